@@ -1,0 +1,170 @@
+tags:
+  - 直流機の原理
+  - 直流電動機の運転
+  - 同期機の構造と励磁
+  - 同期機の特性
+  - 同期機の出力と並行運転
+  - 同期電動機
+  - 誘導機の等価回路
+  - 誘導機のトルク
+  - 誘導機の始動と制動
+  - 誘導機の速度制御
+  - 変圧器の特性
+  - 変圧器の損失と構造
+  - 変圧器の結線
+  - 変圧器の並行運転・多巻線
+  - パワー半導体
+  - 整流回路
+  - チョッパ・電源回路
+  - インバータ・交流変換
+  - 伝達関数と応答
+  - 安定判別
+  - 定常偏差と補償
+  - 照明計算
+  - 光源と色
+  - 伝熱とヒートポンプ
+  - 電気加熱・加工
+  - 電気化学
+  - 電池
+  - 電動機応用
+  - 電気鉄道
+  - 開閉・保護機器
+  - 論理回路
+  - コンピュータと通信
+  - メカトロニクス
+trial:
+  items: []
+  questions: []
+fields:
+  - id: dc-machines
+    name: 直流機
+    basics:
+      - mc-dc-emf
+      - mc-dc-torque
+    keypoints:
+      - mc-commutation
+      - mc-dc-generator
+      - mc-dc-motor-curves
+      - mc-dc-speed-control
+  - id: synchronous
+    name: 同期機
+    basics:
+      - mc-rotating-field
+      - mc-synchronous-circuit
+    keypoints:
+      - mc-winding-factor
+      - mc-armature-reaction
+      - mc-short-circuit-ratio
+      - mc-cylindrical-rotor
+      - mc-salient-pole
+      - mc-parallel-generators
+      - mc-transient-reactance
+      - mc-excitation
+      - mc-synchronous-structure
+      - mc-v-curve
+      - mc-synchronous-starting
+      - mc-pm-motor
+  - id: induction
+    name: 誘導機
+    basics:
+      - mc-slip
+      - mc-induction-power
+    keypoints:
+      - mc-induction-circuit
+      - mc-induction-tests
+      - mc-maximum-torque
+      - mc-proportional-shift
+      - mc-cage-starting
+      - mc-special-cage
+      - mc-vf-control
+      - mc-supply-conditions
+      - mc-vector-control
+      - mc-induction-braking
+      - mc-single-phase-motor
+  - id: transformers
+    name: 変圧器
+    basics:
+      - mc-ideal-transformer
+      - mc-transformer-efficiency
+      - mc-transformer-polarity
+    keypoints:
+      - mc-transformer-tests
+      - mc-voltage-regulation
+      - mc-transformer-losses
+      - mc-inrush
+      - mc-phase-displacement
+      - mc-scott
+      - mc-parallel-transformers
+      - mc-autotransformer
+      - mc-three-winding
+      - mc-transformer-structure
+  - id: power-electronics
+    name: パワーエレクトロニクス
+    basics:
+      - mc-power-conversion
+      - mc-diode-rectifier
+    keypoints:
+      - mc-power-devices
+      - mc-switching-loss
+      - mc-single-phase-rectifier
+      - mc-three-phase-rectifier
+      - mc-overlap
+      - mc-ac-controller
+      - mc-chopper
+      - mc-isolated-converter
+      - mc-inverters
+      - mc-pwm
+      - mc-ups
+  - id: control
+    name: 自動制御
+    basics:
+      - mc-feedback
+      - mc-transfer-function
+    keypoints:
+      - mc-step-response
+      - mc-bode
+      - mc-routh
+      - mc-nyquist
+      - mc-steady-state-error
+      - mc-pid
+  - id: applications
+    name: 電気応用
+    basics:
+      - mc-photometry
+      - mc-heat-quantity
+      - mc-redox
+      - mc-rotation
+      - mc-ratings
+    keypoints:
+      - mc-light-sources
+      - mc-lighting-design
+      - mc-lamps
+      - mc-radiation-colour
+      - mc-heat-transfer
+      - mc-resistance-heating
+      - mc-welding
+      - mc-induction-heating
+      - mc-heat-pump
+      - mc-electrolysis
+      - mc-lead-acid
+      - mc-lithium-ion
+      - mc-fuel-cell
+      - mc-acceleration
+      - mc-pumps-lifts
+      - mc-railway-feeding
+      - mc-traction
+      - mc-switchgear
+      - mc-capacitors-arresters
+  - id: information
+    name: 情報・メカトロニクス
+    basics:
+      - mc-binary
+      - mc-logic-gates
+    keypoints:
+      - mc-combinational-logic
+      - mc-sequential-logic
+      - mc-computer
+      - mc-software
+      - mc-networks
+      - mc-signal-processing
+      - mc-servo

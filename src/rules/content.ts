@@ -1,0 +1,86 @@
+import type { Figure } from './figure';
+import type { RichText } from './rich-text';
+import type { SubjectId } from './subjects';
+
+export const CHOICE_COUNT = 5;
+export const DIFFICULTIES = [1, 2, 3] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
+export type KnowledgeKind = 'basic' | 'keypoint';
+
+export interface Field {
+  id: string;
+  subjectId: SubjectId;
+  name: string;
+}
+
+interface CatalogEntry {
+  id: string;
+  subjectId: SubjectId;
+  fieldId: string;
+  trialFree: boolean;
+  relatedKnowledgeIds: string[];
+}
+
+/** What the study rules need of a question. Its text is in `QuestionBody`, which loads on demand. */
+export interface Question extends CatalogEntry {
+  topicId: string;
+  form: 'numeric' | 'symbolic' | 'blanks' | 'concept';
+  difficulty: Difficulty;
+  tags: string[];
+  needsPaper: boolean;
+  choiceCount: number;
+  correctIndex: number;
+}
+
+export interface KnowledgeItem extends CatalogEntry {
+  kind: KnowledgeKind;
+  title: string;
+  relatedQuestionIds: string[];
+}
+
+export interface Catalog {
+  fields: Field[];
+  questions: Question[];
+  knowledge: KnowledgeItem[];
+}
+
+export interface Citation {
+  lawName: string;
+  article: string;
+  edition: string;
+}
+
+export interface QuestionBody {
+  stem: RichText;
+  figureId?: string;
+  choices: RichText[];
+  /** One per choice: the working for the key, and the mistake behind each other choice. */
+  reasons: RichText[];
+  citations: Citation[];
+}
+
+export interface Mnemonic {
+  phrase: RichText;
+  meaning: RichText;
+}
+
+/** The typeset text of one knowledge item, with its questions and figures by id. */
+export interface TopicBody {
+  overview: RichText;
+  figureId?: string;
+  pitfalls: RichText[];
+  example: { problem: RichText; solution: RichText };
+  mnemonic?: Mnemonic;
+  citations: Citation[];
+  questions: Record<string, QuestionBody>;
+  figures: Record<string, Figure>;
+}
+
+export function isValidQuestion({ choiceCount, correctIndex }: Question): boolean {
+  return choiceCount === CHOICE_COUNT && Number.isInteger(correctIndex) && correctIndex >= 0 && correctIndex < CHOICE_COUNT;
+}
+
+/** Question and figure ids have the form `<topicId>.<localId>`. */
+export function getTopicId(qualifiedId: string): string {
+  return qualifiedId.split('.')[0];
+}

@@ -1,0 +1,17 @@
+import { loadTopics } from '../load-topics';
+import { saveFigureSheets } from '../preview/figure-sheets';
+import { listChoices } from '../source-schema';
+import { qualifyId } from '../sources';
+import { runCommand } from './run-command';
+
+void runCommand(async () => {
+  const topics = loadTopics(process.argv.slice(2));
+  for (const { topic } of topics) {
+    for (const question of topic.questions) {
+      const figureNote = question.figure ? `, figure ${qualifyId(topic, question.figure)}` : '';
+      console.log(`## ${qualifyId(topic, question.id)} (difficulty ${question.difficulty}${figureNote})\n${question.stem}`);
+      listChoices(question).forEach(({ text }, index) => console.log(`[${index + 1}] ${text}`));
+    }
+  }
+  await saveFigureSheets(topics, ({ body }) => Object.values(body.questions).flatMap(({ figureId }) => figureId ?? []), 'paper');
+});

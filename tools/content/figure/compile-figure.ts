@@ -1,0 +1,60 @@
+import type { Figure } from '@/rules/figure';
+import type { GlyphTable } from '@/rules/rich-text';
+import { mapCollectingErrors, withLocation } from '../content-error';
+import { AREA_ELEMENTS } from './area-elements';
+import { Canvas, PIXEL_VIEWPORT } from './canvas';
+import { drawPart, drawPointSymbol } from './circuit-elements';
+import { CURVE_ELEMENTS } from './curve-elements';
+import type { DrawElement } from './element-input';
+import type { FigureSource } from './figure-schema';
+import { samplePath, type Point } from './geometry';
+import { LINE_ELEMENTS } from './line-elements';
+import { placeLabels } from './place-labels';
+import { drawAxes } from './plot';
+import { PARTS, POINT_SYMBOLS } from './symbols';
+
+/** A larger figure would shrink its labels below a readable size on a phone. */
+const MAX_WIDTH_PX = 340;
+const MAX_HEIGHT_PX = 320;
+const PADDING_PX = 3;
+
+const ELEMENTS = { ...LINE_ELEMENTS, ...AREA_ELEMENTS, ...CURVE_ELEMENTS };
+
+const drawElement: DrawElement = (element, canvas, viewport) =>
+  withLocation(`${element.type} [${element.values.join(', ')}]`, () => {
+    if (element.type in PARTS) return drawPart(element, canvas, viewport);
+    if (element.type in POINT_SYMBOLS) return drawPointSymbol(element, canvas, viewport);
+    if (element.type in ELEMENTS) return ELEMENTS[element.type](element, canvas, viewport);
+    throw new Error('unknown element type');
+  });
+
+function measureExtent(points: Point[], axis: keyof Point): [start: number, size: number] {
+  const values = points.map((point) => point[axis]);
+  const start = Math.floor(values.reduce((min, value) => Math.min(min, value))) - PADDING_PX;
+  const end = Math.ceil(values.reduce((max, value) => Math.max(max, value))) + PADDING_PX;
+  return [start, end - start];
+}
+
+export function compileFigure(source: FigureSource, glyphs: GlyphTable): Figure {
+  const canvas = new Canvas();
+  mapCollectingErrors(source.draw, (element) => {
+    if (element.type !== 'plot') return drawElement(element, canvas, PIXEL_VIEWPORT);
+    const viewport = withLocation('plot', () => drawAxes(element, canvas));
+    mapCollectingErrors(element.draw, (child) => drawElement(child, canvas, viewport));
+  });
+  const sampledShapes = canvas.shapes.map((shape) => ({ shape, samples: samplePath(shape.d) }));
+  const strokeSamples = sampledShapes
+    .filter(({ shape }) => shape.strokeWidth > 0 || shape.fill === 'solid')
+    .flatMap(({ samples }) => samples);
+  const { labels, boxes } = placeLabels(canvas.labels, strokeSamples, glyphs);
+  const points = [
+    ...sampledShapes.flatMap(({ samples }) => samples),
+    ...boxes.flatMap((box) => [{ x: box.left, y: box.top }, { x: box.right, y: box.bottom }]),
+  ];
+  const [x, width] = measureExtent(points, 'x');
+  const [y, height] = measureExtent(points, 'y');
+  if (width > MAX_WIDTH_PX || height > MAX_HEIGHT_PX) {
+    throw new Error(`is ${width}x${height} px from (${x}, ${y}) with its labels; the limit is ${MAX_WIDTH_PX}x${MAX_HEIGHT_PX}`);
+  }
+  return { alt: source.alt, viewBox: [x, y, width, height], shapes: canvas.shapes, labels };
+}

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import svgpath from 'svgpath';
+import type { GlyphTable } from '@/rules/rich-text';
+
+export interface PlacedGlyph {
+  outline: string;
+  x: number;
+  y: number;
+}
+
+/** Glyphs on one baseline, in 1/1000 em, with y pointing down. */
+export interface GlyphRun {
+  width: number;
+  ascent: number;
+  depth: number;
+  glyphs: PlacedGlyph[];
+}
+
+/** Scales a path and rewrites it in relative commands, so that a leading moveto positions it. */
+export function createOutline(d: string, scaleX: number, scaleY: number): string {
+  return svgpath(d).scale(scaleX, scaleY).abs().round(0).rel().toString().replace(/^M/, 'm');
+}
+
+export function joinRuns(runs: GlyphRun[]): GlyphRun {
+  return runs.reduce(
+    (left, right) => ({
+      width: left.width + right.width,
+      ascent: Math.max(left.ascent, right.ascent),
+      depth: Math.max(left.depth, right.depth),
+      glyphs: [...left.glyphs, ...right.glyphs.map((glyph) => ({ ...glyph, x: glyph.x + left.width }))],
+    }),
+    { width: 0, ascent: 0, depth: 0, glyphs: [] },
+  );
+}
+
+/** Serializes `run` to the `Formula.math` format and adds its outlines to `glyphTable`. */
+export function encodeRun(run: GlyphRun, glyphTable: GlyphTable): string {
+  const placements = run.glyphs
+    .filter(({ outline }) => outline !== '')
+    .map(({ outline, x, y }) => {
+      const glyphId = createHash('sha1').update(outline).digest('hex').slice(0, 12);
+      glyphTable[glyphId] = outline;
+      return [glyphId, Math.round(x), Math.round(y)].join(',');
+    });
+  return [[run.width, run.ascent, run.depth].map(Math.ceil).join(','), ...placements].join(' ');
+}

@@ -1,0 +1,67 @@
+import { isFormula, type Block, type GlyphTable, type Piece, type RichText, type Span } from '@/rules/rich-text';
+import { mapCollectingErrors } from '../content-error';
+import { encodeRun } from '../math/glyph-run';
+import { flattenTex, speakTex } from '../math/linearize';
+import { splitTex } from '../math/split-tex';
+import { typesetTex } from '../math/typeset';
+import { assertGlyphs } from './font';
+import { parseInlineMarkup, type InlineToken } from './inline-markup';
+import { splitIntoPieces } from './line-breaking';
+
+const MAX_TABLE_COLUMNS = 3;
+const TABLE_RULE = /^[|\s:-]+$/;
+const SPACE_BEFORE_UNIT = /(?<=[\d万]) (?=[A-Za-zΩμ%℃°])/g;
+
+function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[] {
+  if (kind === 'tex') {
+    return splitTex(source).map((tex) => ({ math: encodeRun(typesetTex(tex), glyphs), spoken: speakTex(tex) }));
+  }
+  assertGlyphs(source);
+  const text = source.replace(SPACE_BEFORE_UNIT, '\u00a0');
+  return [kind === 'bold' ? { bold: text } : text];
+}
+
+function compileLine(line: string, glyphs: GlyphTable): Piece[] {
+  const spans = parseInlineMarkup(line).flatMap((token) => compileToken(token, glyphs));
+  return spans.some(isFormula) ? splitIntoPieces(spans) : spans;
+}
+
+function compileTable(lines: string[], glyphs: GlyphTable): Block {
+  const rows = lines
+    .filter((line) => !TABLE_RULE.test(line))
+    .map((line) => (line.match(/(\$[^$]*\$|[^|])+/g) ?? []).map((cell) => compileLine(cell.trim(), glyphs)));
+  if (rows.some((row) => row.length !== rows[0].length || row.length > MAX_TABLE_COLUMNS)) {
+    throw new Error(`table "${lines[0]}" needs equal rows of at most ${MAX_TABLE_COLUMNS} columns`);
+  }
+  return { kind: 'table', rows };
+}
+
+function compileBlock(source: string, glyphs: GlyphTable): Block {
+  if (source.startsWith('|')) return compileTable(source.split('\n'), glyphs);
+  const equation = /^\$(\$[^$]+\$)\$$/.exec(source);
+  if (equation) return { kind: 'equation', pieces: compileLine(equation[1], glyphs) };
+  const item = /^(-|\d\.) (.+)$/.exec(source);
+  if (item) return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], pieces: compileLine(item[2], glyphs) };
+  return { kind: 'paragraph', pieces: compileLine(source, glyphs) };
+}
+
+/** Compiles authored text. Each line is one block, except that adjacent `|` lines form a table. */
+export function compileText(source: string, glyphs: GlyphTable): RichText {
+  const blocks = source.match(/(^\|.*\n?)+|\S.*/gm) ?? [];
+  return mapCollectingErrors(blocks, (block) => compileBlock(block.trim(), glyphs));
+}
+
+/** Returns authored text as one line without markup. */
+export function flattenText(source: string): string {
+  return source
+    .split('\n')
+    .filter((line) => !TABLE_RULE.test(line))
+    .map((line) =>
+      parseInlineMarkup(line.trim().replace(/^\$(\$.*\$)\$$/, '$1').replace(/^- /, ''))
+        .map((token) => (token.kind === 'tex' ? flattenTex(token.source) : token.source.replaceAll('|', ' ')))
+        .join(''),
+    )
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

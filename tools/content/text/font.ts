@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { createOutline, joinRuns, type GlyphRun } from '../math/glyph-run';
+
+export const FONT_FILES = {
+  regular: require.resolve('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf'),
+};
+
+const IDEOGRAPH_ASCENT = 850;
+const IDEOGRAPH_DEPTH = 120;
+
+const font = create(readFileSync(FONT_FILES.regular)) as Font;
+
+export function hasGlyph(character: string): boolean {
+  return font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+}
+
+export function assertGlyphs(text: string): void {
+  const missing = [...text].find((character) => !hasGlyph(character));
+  if (missing) throw new Error(`the app font has no glyph for ${JSON.stringify(missing)}; write it in TeX`);
+}
+
+/** Converts plain text to outlines of the app font. */
+export function outlineText(text: string, scale = 1): GlyphRun {
+  assertGlyphs(text);
+  return joinRuns(
+    font.glyphsForString(text).map((glyph) => ({
+      width: glyph.advanceWidth * scale,
+      ascent: IDEOGRAPH_ASCENT * scale,
+      depth: IDEOGRAPH_DEPTH * scale,
+      glyphs: [{ outline: createOutline(glyph.path.toSVG(), scale, -scale), x: 0, y: 0 }],
+    })),
+  );
+}
