@@ -1,0 +1,155 @@
+title: 突極機の二反作用理論
+basics: [mc-synchronous-circuit, mc-rotating-field]
+figure: power-angle-curve
+overview: |
+  突極機のギャップは、磁極の中心を通る**直軸**（d軸）で短く、磁極の間を通る**横軸**（q軸）で長い。同じ電機子電流でも向きによってできる磁束が違うので、三種のように同期リアクタンス一つでは表せない。そこで電流を直軸分 $I_d$ と横軸分 $I_q$ に分け、別々のリアクタンス $X_d$、$X_q$ を掛ける。これが**二反作用理論**で、界磁巻線をもつ突極機では $X_d>X_q$ である。
+  起電力 $\dot{E}$ は横軸上にある。電機子抵抗を無視し、負荷角を $\delta$ として発電機の端子電圧を両軸に分けると
+  $$V\cos\delta=E-X_dI_d$$
+  $$V\sin\delta=X_qI_q$$
+  となる。単位法の出力は、同じ軸の電圧と電流の積の和 $VI_q\cos\delta+VI_d\sin\delta$ だから
+  $$P=\frac{EV}{X_d}\sin\delta+\frac{V^2}{2}\left(\frac{1}{X_q}-\frac{1}{X_d}\right)\sin2\delta$$
+  を得る。第2項は、磁極が磁束の通りやすい向きにそろおうとする**リラクタンストルク**によるもので、無励磁でも残る。この項のため、出力は $\delta$ が 90° に達する前に最大になる。
+  端子の電圧と電流から軸の向きを知るには、$\dot{V}+jX_q\dot{I}$ が $\dot{E}$ と同じ向きになることを使う。
+pitfalls:
+  - 起電力と同相の電流は横軸分 $I_q$ である。直軸は磁束の向きであり、起電力はそれと 90° ずれている。
+  - $\dot{V}+jX_q\dot{I}$ が与えるのは $\dot{E}$ の向きである。大きさを得るには、さらに $(X_d-X_q)I_d$ を加える。
+example:
+  problem: 単位法で $X_d=1.2$、$X_q=0.8$ の突極発電機が、端子電圧 1.0、起電力 1.8、負荷角 30° で運転している。出力とその内訳を求める。
+  solution: |
+    界磁による項は
+    $$P_1=\frac{1.8\times1.0}{1.2}\sin30^\circ=0.75$$
+    突極性による項は
+    $$P_2=\frac{1}{2}\left(\frac{1}{0.8}-\frac{1}{1.2}\right)\sin60^\circ\fallingdotseq0.18$$
+    合計は 0.93 p.u. で、約2割を突極性が受け持っている。
+  given: { X_d: 1.2, X_q: 0.8, V: 1.0, E_0: 1.8, delta: 30 }
+  steps: |
+    angle = delta*pi/180
+    I_d = (E_0 - V*cos(angle))/X_d
+    I_q = V*sin(angle)/X_q
+    totalPower = V*cos(angle)*I_q + V*sin(angle)*I_d
+    fieldPower = E_0*V/X_d*sin(angle)
+  results:
+    - fieldPower
+    - totalPower - fieldPower
+    - totalPower
+questions:
+  - id: slip-test
+    form: blanks
+    difficulty: 2
+    tags: [同期機の特性]
+    needsPaper: false
+    stem: |
+      突極形同期機の界磁巻線を開放し、電機子に一定の低い三相電圧を加えて、回転子を回転磁界と同じ向きに同期速度よりごくわずか遅く回すと、電機子電流の大きさがゆっくり脈動する。回転磁界の軸が磁極の中心と重なったとき、磁路の磁気抵抗は (ア) 、電機子電流は (イ) になる。このときの相電圧と電流の比から (ウ) 同期リアクタンスが求められる。
+      空欄に当てはまる組合せはどれか。
+    position: 3
+    answer:
+      text: (ア) 最小　(イ) 最小　(ウ) 直軸
+      why: |
+        磁極の中心を通る軸が直軸である。この向きはギャップが短く、磁気抵抗が最小になる。インダクタンスは磁気抵抗に反比例するので、リアクタンスは最大値 $X_d$ をとり、一定の電圧に対する電流は最小になる。
+        回転子が電気角で 90° ずれると磁界は磁極の間を向き、リアクタンスは最小値 $X_q$、電流は最大になる。
+        わずかな滑りで二つの位置を交互につくり、$X_d$ と $X_q$ を一度に測るこの方法を**滑り法**という。
+    wrong:
+      - text: (ア) 最小　(イ) 最大　(ウ) 直軸
+        why: 磁気抵抗を電気抵抗のように考えている。磁束が通りやすいほどリアクタンスは大きく、電流は小さい。
+      - text: (ア) 最大　(イ) 最大　(ウ) 横軸
+        why: 回転磁界の軸が、隣り合う磁極の中間に来たときの状態である。磁極の中心ではギャップが最も短い。
+      - text: (ア) 最小　(イ) 最大　(ウ) 横軸
+        why: 電流が最大の点で横軸の値が求まるのは確かだが、それは磁界が磁極の間を向き、磁気抵抗が最大のときである。
+      - text: (ア) 最大　(イ) 最小　(ウ) 横軸
+        why: 磁極の中心を横軸と取り違え、さらに磁気抵抗が大きいと電流が減るとしている。磁気抵抗が大きいほど励磁の電流は増える。
+  - id: direct-axis-current
+    form: numeric
+    difficulty: 3
+    tags: [同期機の特性, 同期機の出力と並行運転]
+    needsPaper: true
+    figure: axis-phasors
+    stem: 直軸同期リアクタンス 1.1 p.u.、横軸同期リアクタンス 0.65 p.u. の三相突極形同期発電機が、定格電圧、定格電流、遅れ力率 0.8 で運転している。図は端子電圧 $\dot{V}$、電機子電流 $\dot{I}$、無負荷誘導起電力 $\dot{E}$ の関係の概略である。電機子電流の直軸分の大きさに最も近いものはどれか。ただし、電機子抵抗と磁気飽和は無視する。
+    given: { X_d: 1.1, X_q: 0.65, powerFactor: 0.8 }
+    steps: |
+      theta = acos(powerFactor)
+      computeAxisResidual(angle) = sin(angle) - X_q*cos(angle + theta)
+      delta = findRoot(computeAxisResidual, 0, pi/2)
+    position: 4
+    answer:
+      text: 0.84 p.u.
+      value: sin(delta + theta)
+      why: |
+        $\dot{E}=\dot{V}+jX_q\dot{I}+j(X_d-X_q)\dot{I}_d$ の最後の項は $\dot{E}$ と同じ向きなので、初めの2項だけで負荷角 $\delta$ が決まる。
+        $$1+j0.65(0.8-j0.6)=1.39+j0.52$$
+        大きさは 1.484 で、$\cos\delta=0.937$、$\sin\delta=0.350$ である。
+        電流は $\dot{E}$ より $\delta+\theta$ 遅れており、$\dot{E}$ と直角な成分が直軸分になる。加法定理を使うと
+        $$I_d=\sin\delta\cos\theta+\cos\delta\sin\theta$$
+        $$I_d=0.350\times0.8+0.937\times0.6\fallingdotseq0.84$$
+        $X_d$ が要るのは、この後 $E$ の大きさを求める段階である。
+    wrong:
+      - text: 0.35 p.u.
+        value: sin(delta)
+        why: $I\sin\delta$ としている。電流と起電力の位相差は、負荷角に力率角を加えたものである。
+      - text: 0.54 p.u.
+        value: cos(delta + theta)
+        why: 起電力と同相の成分を求めている。これは横軸分で、直軸分は起電力と直角の成分である。
+      - text: 0.60 p.u.
+        value: sin(theta)
+        why: 端子電圧を基準にした無効分 $I\sin\theta$ である。直軸と横軸は起電力を基準にして分ける。
+      - text: 0.90 p.u.
+        value: sin(arg(1 + j*X_d*(cos(theta) - j*sin(theta))) + theta)
+        why: 円筒形機のように $\dot{V}+jX_d\dot{I}$ から負荷角を求めている。突極機の軸の向きは $X_q$ で決まる。
+  - id: load-angle-at-maximum-power
+    form: symbolic
+    difficulty: 3
+    tags: [同期機の出力と並行運転]
+    needsPaper: true
+    stem: |
+      界磁電流と端子電圧が一定の突極形同期発電機の出力は、負荷角を $\delta$、正の定数を $A$、$B$ として
+      $$P=A\sin\delta+B\sin2\delta$$
+      と表される。出力が最大になる負荷角での $\cos\delta$ を表す式はどれか。
+    given: { A: 1.4, B: 0.45 }
+    steps: |
+      computePower(angle) = A*sin(angle) + B*sin(2*angle)
+    position: 1
+    answer:
+      text: $\frac{\sqrt{A^2+32B^2}-A}{8B}$
+      value: cos(findPeak(computePower, 0, pi))
+      why: |
+        最大の点では曲線の傾きが零になる。$\sin2\delta$ を微分すると係数2が前に出るので
+        $$\frac{dP}{d\delta}=A\cos\delta+2B\cos2\delta=0$$
+        $x=\cos\delta$ とおき、$\cos2\delta=2x^2-1$ を代入する。
+        $$4Bx^2+Ax-2B=0$$
+        $$x=\frac{-A\pm\sqrt{A^2+32B^2}}{8B}$$
+        出力の第2項は $\delta<90^\circ$ で正、それを超えると負なので、最大を与えるのは正の根である。$\cos\delta>0$ は、突極機が 90° より手前で最大出力に達することを示している。
+    wrong:
+      - text: $\frac{\sqrt{A^2+8B^2}-A}{4B}$
+        why: $\sin2\delta$ の微分を $\cos2\delta$ とし、係数2を落としている。
+      - text: $\frac{A-\sqrt{A^2+8B^2}}{4B}$
+        why: 微分の係数2を落とし、倍角の公式も $1-2\cos^2\delta$ と符号を逆にしている。
+      - text: $\frac{A-\sqrt{A^2+32B^2}}{8B}$
+        why: $\cos2\delta$ を $1-2\cos^2\delta$ としている。値が負で負荷角が 90° を超え、突極性の項が出力を減らす側に入ってしまう。
+      - text: $\frac{\sqrt{A^2+16B^2}-A}{4B}$
+        why: 倍角の公式を $\cos^2\delta-1$ としている。正しくは $\cos2\delta=2\cos^2\delta-1$ である。
+figures:
+  power-angle-curve:
+    alt: 突極機の出力と負荷角の曲線。90度で最大になる界磁の項と、45度で最大になる突極性の項を加えた合計は、90度より手前で最大になる。
+    draw:
+      - plot: [30, 20, 250, 170]
+        x: [0, 195]
+        y: [-0.45, 1.4]
+        xLabel: $\delta$
+        yLabel: $P$
+        draw:
+          - { line: [90, 0, 90, 1.25], dashed: true, weight: thin, color: muted }
+          - { curve: 'sin(x*pi/180)', domain: [0, 180], color: blue, dashed: true }
+          - { curve: '0.3*sin(x*pi/90)', domain: [0, 180], color: orange, dashed: true }
+          - { curve: 'sin(x*pi/180) + 0.3*sin(x*pi/90)', domain: [0, 180], color: accent }
+          - { note: [60, 1.27], text: 合計, color: accent }
+          - { note: [153, 0.85], text: 第1項, color: blue }
+          - { note: [58, 0.43], text: 第2項, color: orange }
+          - { note: [82, -0.14], text: '$90^\circ$' }
+          - { note: [186, -0.2], text: '$180^\circ$' }
+  axis-phasors:
+    alt: 端子電圧Vに対し、起電力Eは負荷角δだけ進み、電流Iは力率角θだけ遅れているフェーザ図。
+    draw:
+      - { phasor: [30, 110, 140, 0], label: '$\dot{V}$' }
+      - { phasor: [30, 110, 235, 23], label: '$\dot{E}$', color: accent }
+      - { phasor: [30, 110, 100, -37], label: '$\dot{I}$', color: blue }
+      - { arc: [30, 110, 62, 0, 23], label: '$\delta$' }
+      - { arc: [30, 110, 40, -37, 0], label: '$\theta$' }
