@@ -1,0 +1,165 @@
+title: ナイキストの安定判別と安定余裕
+basics: [mc-transfer-function, mc-feedback]
+figure: stability-margins
+overview: |
+  負帰還のループを一周した正弦波が、同じ振幅のまま 180° 遅れて戻ると、加え合わせ点の負号で元の信号と重なり、振動が続く。一巡伝達関数 $GH$ が $-1$ になるこの状態が、安定と不安定の境目である。
+  $\omega$ を零から無限大まで変えて $G(j\omega)H(j\omega)$ を複素平面に描いたものを**ベクトル軌跡**という。$GH$ が右半平面に極をもたないとき、$\omega$ の増える向きにたどって**点 $-1+j0$ を左に見れば安定**、右に見れば不安定である。これが**ナイキストの安定判別法**の簡易形で、むだ時間を含む系や実測した特性にも使える。
+  境目からどれだけ離れているかは、二つの余裕で表す。
+  - **ゲイン余裕**：位相が −180° になる**位相交差角周波数**で測る。そこでの大きさを $a$ として $-20\log_{10}a$ [dB] である。
+  - **位相余裕**：大きさが1になる**ゲイン交差角周波数**で測る。そこでの位相を $\theta$ として $180^\circ+\theta$ である。
+  ボード線図では、前者はゲイン曲線が 0 dB より下にある幅、後者は位相曲線が −180° より上にある幅として読める。余裕が小さいほど、閉ループの応答は振動的になる。
+pitfalls:
+  - 軌跡を描くのは一巡伝達関数で、判定されるのは閉ループ系の安定性である。閉ループ伝達関数を描いて $-1$ と比べるのではない。
+  - ゲイン余裕は、位相交差でのゲインの符号を変えた値である。そこでのゲインが −10 dB なら、余裕は +10 dB になる。
+example:
+  problem: 一巡伝達関数が $5e^{-Ls}/s$ の負帰還系で、むだ時間 $L$ が 0.1 s のときの位相余裕と、安定限界となる $L$ を求める。
+  solution: |
+    大きさは $5/\omega$ なので、ゲイン交差角周波数は 5 rad/s である。ここで積分要素は 90°、むだ時間は 0.5 rad（28.6°）遅れる。
+    $$180^\circ-90^\circ-28.6^\circ=61.4^\circ$$
+    むだ時間の遅れが 90° になると余裕がなくなる。$5L=\pi/2$ から、限界は 0.314 s である。
+  given: { K: 5, L: 0.1 }
+  results:
+    - 90 - K*L*180/pi
+    - pi/(2*K)
+mnemonic:
+  phrase: 余裕があるなら、相手の交差点で待て
+  meaning: ゲイン余裕は「位相」交差角周波数で、位相余裕は「ゲイン」交差角周波数で測る。どちらも相手の名前が付いた交差で読む。
+questions:
+  - id: locus-reading
+    form: blanks
+    difficulty: 2
+    tags: [安定判別]
+    needsPaper: false
+    figure: marked-locus
+    stem: |
+      安定な負帰還系の一巡伝達関数のベクトル軌跡を図に示す。負の実軸と交わる点Pの角周波数を (ア) 交差角周波数といい、ゲイン定数を現在の (イ) 倍にすると安定限界になる。また、ゲイン定数は現在のままでループに小さなむだ時間を加えると、単位円との交点Qは円周上を (ウ) 回りに動く。
+      空欄に当てはまる組合せはどれか。
+    position: 1
+    answer:
+      text: (ア) 位相　(イ) 2.5　(ウ) 時計
+      why: |
+        Pは位相が −180° を横切る点なので、その角周波数を位相交差角周波数という。ゲイン定数を変えると、軌跡は原点を中心に相似に拡大する。Pが $-1$ に達する倍率は
+        $$\frac{1}{0.4}=2.5$$
+        で、デシベルで表した約 8 dB がゲイン余裕である。
+        むだ時間は大きさを変えずに位相を遅らせる。遅れは複素平面では時計回りの回転だから、Qは単位円の上を点 $-1$ へ近づき、位相余裕が減る。
+    wrong:
+      - text: (ア) ゲイン　(イ) 2.5　(ウ) 反時計
+        why: ゲイン余裕を読む点はPだが、ゲイン交差と呼ぶのは大きさが1になるQである。反時計回りは位相が進む向きである。
+      - text: (ア) ゲイン　(イ) 1.6　(ウ) 時計
+        why: ゲイン交差は単位円との交点を指す。倍率も、点 $-1$ までの距離 0.6 を1に足すのではなく、比で求める。
+      - text: (ア) 位相　(イ) 1.6　(ウ) 反時計
+        why: 1.6 倍ではPは $-0.64$ までしか動かない。また、むだ時間は位相を遅らせるので、回る向きが逆である。
+      - text: (ア) 位相　(イ) 1.6　(ウ) 時計
+        why: 点 $-1$ までの距離 0.6 を、ゲインを 60% 増やせるという意味にとっている。限界の倍率は 0.4 の逆数である。
+  - id: gain-margin
+    form: numeric
+    difficulty: 3
+    tags: [安定判別]
+    needsPaper: true
+    stem: 一巡伝達関数が $G(s)=\frac{40}{s(s+2)(s+8)}$ の負帰還系がある。この系のゲイン余裕に最も近いものはどれか。安定側の余裕を正とし、$\log_{10}2=0.301$ とする。
+    given: { K: 40, a: 2, b: 8 }
+    steps: |
+      loopGain(w) = K/(j*w*(j*w + a)*(j*w + b))
+      imaginaryPart(w) = im(loopGain(w))
+      phaseCrossover = findRoot(imaginaryPart, 0.5, 50)
+      magnitude = abs(loopGain(phaseCrossover))
+    position: 5
+    answer:
+      text: 12 dB
+      value: -20*log10(magnitude)
+      why: |
+        $s=j\omega$ を代入し、分母を実部と虚部に分ける。
+        $$G(j\omega)=\frac{40}{-10\omega^2+j\omega(16-\omega^2)}$$
+        位相が −180° になるのは虚部が消えるときで、$\omega=4\ \mathrm{rad/s}$ である。
+        $$G(j4)=\frac{40}{-160}=-0.25$$
+        ゲインをあと4倍にすると軌跡が $-1$ を通る。これをデシベルで表す。
+        $$20\log_{10}4=40\times0.301\fallingdotseq12\ \mathrm{dB}$$
+        ラウスの方法で求めた分子の限界 $10\times16=160$ も、40 の4倍である。
+    wrong:
+      - text: −12 dB
+        value: 20*log10(magnitude)
+        why: 位相交差角周波数でのゲインそのものである。余裕は、ここから 0 dB までの幅なので正になる。
+      - text: −8 dB
+        value: -20*log10(K/(a*b))
+        why: 時定数の形に直したときのゲイン定数 2.5 を、位相交差での大きさとしている。その周波数を代入して大きさを求める必要がある。
+      - text: 4 dB
+        value: 1/magnitude
+        why: 安定限界までの倍率である4倍を、対数をとらずにデシベルの値としている。
+      - text: 6 dB
+        value: -10*log10(magnitude)
+        why: 倍率の4倍を $10\log_{10}$ で換算している。ゲインは振幅の比なので $20\log_{10}$ を使う。
+  - id: gain-for-phase-margin
+    form: numeric
+    difficulty: 3
+    tags: [安定判別, 定常偏差と補償]
+    needsPaper: true
+    stem: サーボ系の一巡伝達関数が $G(s)=\frac{K}{s(1+0.2s)}$ である。この負帰還系の位相余裕を 60° にするゲイン $K$ に最も近いものはどれか。折れ線近似は使わないものとする。
+    given: { T: 0.2, margin: 60 }
+    steps: |
+      unitLoop(w) = 1/(j*w*(1 + j*w*T))
+      marginError(w) = 180 + arg(unitLoop(w))*180/pi - margin
+      gainCrossover = findRoot(marginError, 0.1, 100)
+      mistakenCrossover = tan(margin*pi/180)/T
+    position: 2
+    answer:
+      text: '3.33'
+      value: 1/abs(unitLoop(gainCrossover))
+      why: |
+        位相は $K$ によらないので、先に位相の条件からゲイン交差角周波数 $\omega_c$ を決める。余裕が 60° なら全体の遅れは 120° で、積分要素の 90° を除いた 30° が一次遅れの分である。
+        $$0.2\omega_c=\tan30^\circ=\frac{1}{\sqrt{3}}$$
+        $$\omega_c\fallingdotseq2.887\ \mathrm{rad/s}$$
+        この周波数で $|G|=1$ となるように $K$ を選ぶ。
+        $$K=\omega_c\sqrt{1+(0.2\omega_c)^2}$$
+        $$K=2.887\times\sqrt{\frac{4}{3}}\fallingdotseq3.33$$
+        $K$ をこれより大きくすると $\omega_c$ が上がり、位相余裕は減る。
+    wrong:
+      - text: '2.89'
+        value: gainCrossover
+        why: ゲイン交差角周波数の値である。一次遅れの分母の大きさ 1.155 を1とみなすと、これがそのまま $K$ になってしまう。
+      - text: '3.85'
+        value: gainCrossover*(1 + (T*gainCrossover)^2)
+        why: 一次遅れの分母の絶対値を求めるとき、平方根をとらずに 4/3 を掛けている。
+      - text: '7.07'
+        value: 1/abs(unitLoop(1/T))
+        why: 折れ点の 5 rad/s で大きさが1になるゲインである。このときの位相余裕は 45° しかない。
+      - text: '17.3'
+        value: 1/abs(unitLoop(mistakenCrossover))
+        why: 一次遅れの位相の遅れを 60° としている。全体の遅れは 150° となり、位相余裕は 30° になる。
+figures:
+  stability-margins:
+    alt: ベクトル軌跡が単位円の内側へ入り、負の実軸を−aで横切って原点へ向かう。単位円との交点の方向と負の実軸のなす角が位相余裕である。
+    draw:
+      - plot: [20, 25, 253, 209]
+        x: [-1.8, 0.5]
+        y: [-1.5, 0.4]
+        xLabel: $\mathrm{Re}$
+        yLabel: $\mathrm{Im}$
+        draw:
+          - { curve: ['cos(t)', 'sin(t)'], domain: [2.75, 5.2], color: muted, weight: thin, dashed: true }
+          - { curve: ['-1.6/(1 + t^2)^2', '-0.8*(1 - t^2)/(t*(1 + t^2)^2)'], domain: [0.37, 12] }
+          - { curve: ['-1.6/(1 + t^2)^2', '-0.8*(1 - t^2)/(t*(1 + t^2)^2)'], domain: [0.37, 0.45], head: end, label: '$\omega$ 増加', side: left, small: true }
+          - { line: [0, 0, -0.877, -0.481], weight: thin, color: blue }
+          - { arc: [0, 0, 110, 180, 208.7], color: blue, weight: thick }
+          - { note: [-1.05, -0.27], text: 位相余裕, align: right, color: blue, small: true }
+          - { dot: [-1, 0], label: '$-1$', side: top-left }
+          - { dot: [-0.4, 0], label: '$-a$', side: top-left, color: accent }
+          - { dot: [-0.877, -0.481], color: accent }
+          - { note: [-0.35, -1.12], text: 単位円, color: muted, small: true }
+  marked-locus:
+    alt: 第3象限から来たベクトル軌跡が点Qで単位円と交わり、点P（−0.4）で負の実軸を横切って原点へ向かう。
+    draw:
+      - plot: [20, 25, 253, 209]
+        x: [-1.8, 0.5]
+        y: [-1.5, 0.4]
+        xLabel: $\mathrm{Re}$
+        yLabel: $\mathrm{Im}$
+        draw:
+          - { curve: ['cos(t)', 'sin(t)'], domain: [2.75, 5.2], color: muted, weight: thin, dashed: true }
+          - { curve: ['-1.6/(1 + t^2)^2', '-0.8*(1 - t^2)/(t*(1 + t^2)^2)'], domain: [0.37, 12] }
+          - { curve: ['-1.6/(1 + t^2)^2', '-0.8*(1 - t^2)/(t*(1 + t^2)^2)'], domain: [0.37, 0.45], head: end, label: '$\omega$ 増加', side: left, small: true }
+          - { dot: [-1, 0], label: '$-1$', side: top-left }
+          - { dot: [-0.4, 0], label: P, side: bottom-right }
+          - { note: [-0.52, 0.14], text: '$-0.4$' }
+          - { dot: [-0.877, -0.481], label: Q, side: right }
+          - { note: [0, 0], label: '$0$', side: bottom-right }
+          - { note: [-0.35, -1.12], text: 単位円, color: muted, small: true }
