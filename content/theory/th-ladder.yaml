@@ -1,0 +1,257 @@
+title: はしご形回路と抵抗減衰器
+basics: [th-ohms-law, th-kirchhoff]
+figure: self-similarity
+overview: |
+  直列抵抗と並列抵抗を交互につないだものを**はしご形回路**という。段数が有限なら、電源から最も遠い端から順に合成すればよい。
+  無限に続く場合は端がないので、**1段取り去っても残りは元と同じ回路である**ことを使う。直列抵抗を $R_1$、並列抵抗を $R_2$、入力抵抗を $R_0$ とすると、2段目以降も $R_0$ に置き換えられる。
+  $$R_0=R_1+\frac{R_2R_0}{R_2+R_0}$$
+  $$R_0^2-R_1R_0-R_1R_2=0$$
+  この二次方程式の正の解が入力抵抗である。どの段から先を見ても同じ抵抗なので、電圧と電流は1段ごとに同じ比で小さくなる。有限の段数でも、終端に $R_0$ をつなげば同じ状態になる。$R_1=R$、$R_2=2R$ とした **R-2R回路**は比がちょうど $1/2$ で、D-A変換器に使われる。
+  **抵抗減衰器**も同じ考え方で設計する。負荷 $R_0$ をつないだときの入力抵抗が $R_0$ になる**整合**の条件と、電圧が $1/n$ になる条件から、左右対称な回路の二つの抵抗値が決まる。
+  | 形 | 直列の抵抗 | 並列の抵抗 |
+  | T形 | $\frac{n-1}{n+1}R_0$ | $\frac{2n}{n^2-1}R_0$ |
+  | π形 | $\frac{n^2-1}{2n}R_0$ | $\frac{n+1}{n-1}R_0$ |
+  整合した減衰器は、何段つないでも各段の電圧比が変わらない。
+pitfalls:
+  - 1段の電圧比は $R_2/(R_1+R_2)$ ではない。後ろの段が $R_2$ に並列に入るので、それより小さくなる。
+  - 無限はしごの入力抵抗は、直列抵抗から始まるか並列抵抗から始まるかで $R_1$ だけ異なる。1段の区切りを図で確かめる。
+example:
+  problem: 75 Ω の負荷に整合し、電圧を 4 分の1にする対称T形減衰器を設計する。2個の直列抵抗を $R_1$、中央の並列抵抗を $R_2$ とする。
+  solution: |
+    負荷の電流を 1 A と仮定すると、出力は 75 V である。入力は 300 V で、入力抵抗も 75 Ω だから入力電流は 4 A となる。2個の $R_1$ の電圧降下の和が入出力の電圧の差である。
+    $$R_1=\frac{300-75}{4+1}=45\ \Omega$$
+    中央の点の電圧は $75+45=120\ \mathrm{V}$ で、$R_2$ には電流の差 3 A が流れる。
+    $$R_2=\frac{120}{3}=40\ \Omega$$
+  given: { R_0: 75, n: 4 }
+  results:
+    - R_0*(n - 1)/(n + 1)
+    - R_0*2*n/(n^2 - 1)
+questions:
+  - id: two-wire-input-resistance
+    form: symbolic
+    difficulty: 2
+    tags: [抵抗網の変換]
+    needsPaper: true
+    figure: two-wire-ladder
+    stem: 上下の線に抵抗 $R$ を1個ずつ入れ、その先の線間に抵抗 $3R$ をつないだ区間が、図のように無限に続いている。端子a、bから見た合成抵抗を表す式はどれか。
+    given: { R: 1.4 }
+    steps: |
+      chain = ([[1, 2*R], [0, 1]]*[[1, 0], [1/(3*R), 1]])^30
+    position: 3
+    answer:
+      text: $(\sqrt{7}+1)R$
+      value: chain[1, 1]/chain[2, 1]
+      why: |
+        求める抵抗を $X$ とする。最初の1区間を除いた残りも同じ無限の回路なので、$X$ に置き換えられる。電流は上の $R$ を通って行き、下の $R$ を通って戻るから、直列分は $2R$ である。
+        $$X=2R+\frac{3RX}{3R+X}$$
+        両辺に $3R+X$ を掛けて整理する。
+        $$X^2-2RX-6R^2=0$$
+        $$X=(1\pm\sqrt{7})R$$
+        抵抗は正なので $X\fallingdotseq3.65R$ の方をとる。1区間で打ち切ると $5R$、2区間では約 $3.88R$ であり、この値へ近づいていく。
+    wrong:
+      - text: $\frac{(\sqrt{13}-1)R}{2}$
+        why: 下の線の $R$ を数えず、さらに並列抵抗から始まる回路として式を立てている。
+      - text: $(\sqrt{7}-1)R$
+        why: 線間の $3R$ から始まる回路の値である。端子との間にある上下の抵抗 $2R$ が抜けている。
+      - text: $\frac{(\sqrt{13}+1)R}{2}$
+        why: 1区間の直列分を $R$ としている。戻りの電流が通る下の線の $R$ も直列に入る。
+      - text: $5R$
+        why: 最初の1区間で打ち切った値である。後ろの区間が $3R$ に並列に入るので、これより小さくなる。
+  - id: r-2r-termination-current
+    form: numeric
+    difficulty: 2
+    tags: [抵抗網の変換]
+    needsPaper: false
+    figure: r-2r
+    stem: 抵抗 $R$ と $2R$ を組み合わせた図のはしご形回路で、$E$ は 24 V、$R$ は 1.5 kΩ である。右端の抵抗を流れる電流 $I$ に最も近いものはどれか。
+    given: { E: 24, R: 1.5 }
+    steps: |
+      potentials = lusolve([[2.5, -1, 0], [-1, 2.5, -1], [0, -1, 2]]/R, [E/R, 0, 0])
+      sourceCurrent = (E - potentials[1, 1])/R
+    position: 2
+    answer:
+      text: 1.0 mA
+      value: potentials[3, 1]/(2*R)
+      why: |
+        右端から合成する。節点cでは $2R$ が2個並列で $R$ になり、手前の $R$ を足すと再び $2R$ になる。節点b、aでも同じことが繰り返されるので、電源から見た抵抗は $2R$、すなわち 3 kΩ である。
+        $$I_0=\frac{24}{3}=8\ \mathrm{mA}$$
+        どの節点でも、下へ向かう枝と右へ向かう枝がともに $2R$ なので、電源の電流 $I_0$ はa、b、cで3回半分になる。
+        $$I=8\times\left(\frac{1}{2}\right)^3=1\ \mathrm{mA}$$
+        節点の電圧も 12 V、6 V、3 V と半分ずつになり、2進数の各桁の重みが得られる。
+    wrong:
+      - text: 0.3 mA
+        value: sourceCurrent/3^3
+        why: 各節点で電流が $R:2R$ の比に分かれ、3分の1が右へ進むとしている。右側の抵抗は後ろの段を含めて $2R$ である。
+      - text: 2.0 mA
+        value: sourceCurrent/2^2
+        why: 半分にする回数が1回足りない。これは節点cに流れ込む電流で、さらに2個の $2R$ に分かれる。
+      - text: 4.0 mA
+        value: sourceCurrent/2
+        why: 電源の電流がそのまま節点cに届いて2等分されるとしている。節点aとbでも半分ずつ分流する。
+      - text: 8.0 mA
+        value: E/(2*R)
+        why: $E/(2R)$ は電源から流れ出る全電流である。右端の $2R$ に電源電圧がそのまま加わるのではない。
+  - id: shunt-for-stage-ratio
+    form: symbolic
+    difficulty: 2
+    tags: [抵抗網の変換, 回路方程式]
+    needsPaper: true
+    figure: stage-voltages
+    stem: 直列抵抗 $R_1$ と並列抵抗 $R_2$ が右へ無限に続く図のはしご形回路に、左から直流電圧を加える。下の線を基準とする節点の電圧が、1段進むごとに $1/n$ 倍（$n>1$）になるとき、$R_2$ を表す式はどれか。
+    given: { R_1: 1.6, n: 2.7 }
+    steps: |
+      computeChain(shunt) = ([[1, R_1], [0, 1]]*[[1, 0], [1/shunt, 1]])^30
+      computeRatioError(shunt) = 1 - R_1*computeChain(shunt)[2, 1]/computeChain(shunt)[1, 1] - 1/n
+    position: 1
+    answer:
+      text: $\frac{nR_1}{(n-1)^2}$
+      value: findRoot(computeRatioError, 0.2, 10)
+      why: |
+        電圧が $V_k$ の節点に電流則を使う。左から入る電流が、$R_2$ と右の $R_1$ に分かれる。
+        $$\frac{V_{k-1}-V_k}{R_1}=\frac{V_k}{R_2}+\frac{V_k-V_{k+1}}{R_1}$$
+        $V_{k-1}=nV_k$、$V_{k+1}=V_k/n$ を代入し、両辺に $R_1/V_k$ を掛ける。
+        $$n-1=\frac{R_1}{R_2}+1-\frac{1}{n}$$
+        $$\frac{R_1}{R_2}=n-2+\frac{1}{n}=\frac{(n-1)^2}{n}$$
+        これを $R_2$ について解けばよい。$n=2$ とおくと $R_2=2R_1$ となり、電圧が半分ずつになるR-2R回路に一致する。
+    wrong:
+      - text: $\frac{R_1}{n-1}$
+        why: $R_1$ と $R_2$ だけの分圧比を $1/n$ とおいている。この値になるのは、$R_2$ と後ろの段を並列にした抵抗である。
+      - text: $\frac{nR_1}{n-1}$
+        why: 節点の電圧を右隣の $R_1$ の電流で割った値で、直列抵抗の手前から右を見た入力抵抗である。
+      - text: $\frac{nR_1}{n^2-1}$
+        why: 左右の $R_1$ の電流の和が $R_2$ に流れるとしている。右の電流は節点から出ていくので、差をとる。
+      - text: $\frac{(n-1)^2R_1}{n}$
+        why: $(n-1)^2/n$ は比 $R_1/R_2$ の値である。$R_2$ を求めるには、$R_1$ をこれで割る。
+  - id: pi-attenuator-series-arm
+    form: numeric
+    difficulty: 3
+    tags: [抵抗網の変換]
+    needsPaper: true
+    figure: pi-attenuator
+    stem: 対称なπ形抵抗減衰器に、図のように 600 Ω の負荷 $R_0$ をつなぐ。入力端子から見た抵抗が $R_0$ に等しく、かつ入力電圧 $V_1$ が出力電圧 $V_2$ の 5 倍になるようにしたい。抵抗 $R_1$ の値はどれか。
+    given: { R_0: 600, n: 5 }
+    steps: |
+      computeSeries(shunt) = (n - 1)*parallel(shunt, R_0)
+      computeMismatch(shunt) = parallel(shunt, computeSeries(shunt) + parallel(shunt, R_0)) - R_0
+      R_2 = findRoot(computeMismatch, R_0, 10*R_0)
+    position: 4
+    answer:
+      text: 1440 Ω
+      value: computeSeries(R_2)
+      why: |
+        $R_1$ の電流を $I$ とし、入力側と出力側の節点に電流則を使う。入力抵抗が $R_0$ なので、入力電流は $5V_2/R_0$ である。
+        $$I=\frac{5V_2}{R_0}-\frac{5V_2}{R_2}$$
+        $$I=\frac{V_2}{R_0}+\frac{V_2}{R_2}$$
+        二つを等しいとおくと $4/R_0=6/R_2$ となり、$R_2=900\ \Omega$ と決まる。出力側の $R_2$ と負荷の並列は 360 Ω である。ここに $V_2$、同じ電流が流れる $R_1$ に $4V_2$ が加わるから
+        $$R_1=4\times360=1440\ \Omega$$
+        となる。入力抵抗は 900 Ω と 1800 Ω の並列で、確かに 600 Ω である。
+    wrong:
+      - text: 400 Ω
+        value: R_0*(n - 1)/(n + 1)
+        why: 同じ条件のT形減衰器の直列抵抗である。π形では直列抵抗が1個で、値も異なる。
+      - text: 900 Ω
+        value: R_2
+        why: 途中で求まる並列抵抗 $R_2$ の値である。$R_1$ は、これと負荷の並列抵抗から分圧比で決める。
+      - text: 1200 Ω
+        value: computeSeries(R_0)
+        why: 整合を $R_2=R_0$ のことと考え、並列の 300 Ω を4倍している。これでは入力抵抗が約 429 Ω になる。
+      - text: 2400 Ω
+        value: (n - 1)*R_0
+        why: $R_1$ と負荷だけで分圧するとしている。負荷には出力側の $R_2$ が並列に入る。
+figures:
+  self-similarity:
+    alt: 無限はしご形回路の2段目以降を一つの抵抗R0に置き換えた図。直列抵抗R1の先に並列抵抗R2とR0がつながり、入力から見た抵抗もR0になる。
+    draw:
+      - { box: [205, 15, 85, 120], dashed: true, weight: thin, color: accent, fill: tint }
+      - { resistor: [55, 30, 155, 30], label: '$R_1$', side: top }
+      - { resistor: [155, 30, 155, 120], label: '$R_2$', side: left }
+      - { line: [155, 30, 238, 30] }
+      - { resistor: [238, 30, 238, 120], label: '$R_0$', side: right }
+      - { line: [55, 120, 238, 120] }
+      - { dot: [155, 30] }
+      - { dot: [155, 120] }
+      - { terminal: [55, 30] }
+      - { terminal: [55, 120] }
+      - { arrow: [20, 80, 62, 80], label: '$R_0$', side: top, color: accent }
+      - { note: [247, 150], text: 2段目以降, color: accent }
+  two-wire-ladder:
+    alt: 端子a、bから、上下の線に抵抗Rが1個ずつ入り、その先の線間に抵抗3Rがつながる区間が右へ限りなく続く回路。
+    draw:
+      - { resistor: [20, 30, 98, 30], label: '$R$', side: top }
+      - { resistor: [20, 115, 98, 115], label: '$R$', side: bottom }
+      - { resistor: [98, 30, 98, 115], label: '$3R$', side: left }
+      - { resistor: [98, 30, 176, 30], label: '$R$', side: top }
+      - { resistor: [98, 115, 176, 115], label: '$R$', side: bottom }
+      - { resistor: [176, 30, 176, 115], label: '$3R$', side: left }
+      - { resistor: [176, 30, 254, 30], label: '$R$', side: top }
+      - { resistor: [176, 115, 254, 115], label: '$R$', side: bottom }
+      - { resistor: [254, 30, 254, 115], label: '$3R$', side: left }
+      - { line: [254, 30, 300, 30], dashed: true }
+      - { line: [254, 115, 300, 115], dashed: true }
+      - { dot: [98, 30] }
+      - { dot: [98, 115] }
+      - { dot: [176, 30] }
+      - { dot: [176, 115] }
+      - { dot: [254, 30] }
+      - { dot: [254, 115] }
+      - { terminal: [20, 30], label: a, side: left }
+      - { terminal: [20, 115], label: b, side: left }
+  r-2r:
+    alt: 電源Eから抵抗Rを1個ずつ経て節点a、b、cが並び、各節点と下の線の間に抵抗2Rがつながる。節点cにはもう1個の2Rが右端につながり、電流Iが流れる。
+    draw:
+      - { battery: [22, 120, 22, 30], label: '$E$', side: left }
+      - { resistor: [22, 30, 94, 30], label: '$R$', side: top }
+      - { resistor: [94, 30, 94, 120], label: '$2R$', side: left }
+      - { resistor: [94, 30, 158, 30], label: '$R$', side: top }
+      - { resistor: [158, 30, 158, 120], label: '$2R$', side: left }
+      - { resistor: [158, 30, 222, 30], label: '$R$', side: top }
+      - { resistor: [222, 30, 222, 120], label: '$2R$', side: left }
+      - { line: [222, 30, 284, 30] }
+      - { resistor: [284, 30, 284, 120], label: '$2R$', side: left }
+      - { line: [22, 120, 284, 120] }
+      - { arrow: [300, 57, 300, 93], label: '$I$', side: right, color: accent }
+      - { dot: [94, 30], label: a, side: top }
+      - { dot: [158, 30], label: b, side: top }
+      - { dot: [222, 30], label: c, side: top }
+      - { dot: [94, 120] }
+      - { dot: [158, 120] }
+      - { dot: [222, 120] }
+  stage-voltages:
+    alt: はしご形回路の途中の三つの節点。隣り合う節点の間に抵抗R1、各節点と下の線の間に抵抗R2があり、電圧は左から順にVk−1、Vk、Vk+1である。
+    draw:
+      - { line: [10, 30, 55, 30], dashed: true }
+      - { line: [10, 115, 55, 115], dashed: true }
+      - { resistor: [55, 30, 55, 115], label: '$R_2$', side: right }
+      - { resistor: [55, 30, 155, 30], label: '$R_1$', side: top }
+      - { resistor: [155, 30, 155, 115], label: '$R_2$', side: right }
+      - { resistor: [155, 30, 255, 30], label: '$R_1$', side: top }
+      - { resistor: [255, 30, 255, 115], label: '$R_2$', side: right }
+      - { line: [55, 115, 255, 115] }
+      - { line: [255, 30, 300, 30], dashed: true }
+      - { line: [255, 115, 300, 115], dashed: true }
+      - { dot: [55, 30], label: '$V_{k-1}$', side: top, color: accent }
+      - { dot: [155, 30], label: '$V_k$', side: top, color: accent }
+      - { dot: [255, 30], label: '$V_{k+1}$', side: top, color: accent }
+      - { dot: [55, 115] }
+      - { dot: [155, 115] }
+      - { dot: [255, 115] }
+  pi-attenuator:
+    alt: 直列抵抗R1の両側に並列抵抗R2を1個ずつ置いたπ形回路。入力電圧はV1で、出力側の負荷R0の電圧はV2である。
+    draw:
+      - { line: [20, 30, 70, 30] }
+      - { resistor: [70, 30, 70, 120], label: '$R_2$', side: right }
+      - { resistor: [70, 30, 175, 30], label: '$R_1$', side: top }
+      - { resistor: [175, 30, 175, 120], label: '$R_2$', side: left }
+      - { line: [175, 30, 275, 30] }
+      - { resistor: [275, 30, 275, 120], label: '$R_0$', side: right }
+      - { line: [20, 120, 275, 120] }
+      - { dot: [70, 30] }
+      - { dot: [70, 120] }
+      - { dot: [175, 30] }
+      - { dot: [175, 120] }
+      - { terminal: [20, 30] }
+      - { terminal: [20, 120] }
+      - { terminal: [222, 30] }
+      - { terminal: [222, 120] }
+      - { arrow: [20, 109, 20, 41], label: '$V_1$', side: left, color: accent }
+      - { arrow: [222, 109, 222, 41], label: '$V_2$', side: right, color: accent }
