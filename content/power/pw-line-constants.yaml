@@ -1,0 +1,175 @@
+title: 線路定数と多導体・ねん架
+basics: [pw-overhead-line, pw-voltage-drop]
+figure: transposition
+overview: |
+  抵抗、インダクタンス、静電容量、漏れコンダクタンスを**線路定数**という。二種では、これらを電線の太さと配置から求める。平衡三相で他相の影響まで含めた1線当たりの値が、**作用インダクタンス** $L$ [mH/km] と**作用静電容量** $C$ [μF/km] である。電線の半径を $r$、線間距離を $D$ とすると
+  $$L=0.05+0.4605\log_{10}\frac{D}{r}$$
+  $$C=\frac{0.02413}{\log_{10}(D/r)}$$
+  となる。0.05 は導体内部の磁束による分である。対地静電容量 $C_s$ と線間静電容量 $C_m$ で表すなら、Δ形の $C_m$ をY形に直して $C=C_s+3C_m$ となる。
+  配置が非対称だと定数が相ごとに異なり、中性点の残留電圧や通信線への誘導を生む。そこで電線の位置を順に入れ替える**ねん架**で平均化する。このとき $D$ には、三つの線間距離の幾何平均である**等価線間距離**を使う。
+  $$D=\sqrt[3]{D_{ab}D_{bc}D_{ca}}$$
+  1相を複数の素導体に分けた**多導体**は、太い1本の電線のように働く。間隔 $s$ の2導体の等価半径は $\sqrt{rs}$ で、$L$ は減り、$C$ は増える。
+  交流の抵抗は、電流が表面に偏る**表皮効果**のため直流より大きい。偏りは周波数・導電率・透磁率が高く、電線が太いほど著しい。
+pitfalls:
+  - 線間距離を広げると $L$ は増え、$C$ は減る。対数の中身は同じでも、$C$ では分母にある。
+  - 平常時の充電電流には作用静電容量を使うが、1線地絡電流に関わるのは対地静電容量 $C_s$ だけである。
+  - $D/r$ は同じ単位で計算する。電線の太さが直径で与えられたら半分にする。
+example:
+  problem: 半径 12 mm の単導体を用い、線間距離が 4 m、6 m、9 m で、十分にねん架された三相線路の $L$ と $C$ を求める。$\log_{10}500=2.699$ とする。
+  solution: |
+    等価線間距離は $\sqrt[3]{4\times6\times9}=6\ \mathrm{m}$ で、半径との比は $6/0.012=500$ である。
+    $$L=0.05+0.4605\times2.699\fallingdotseq1.29\ \mathrm{mH/km}$$
+    静電容量は $0.02413/2.699$ から 0.00894 μF/km となる。寸法は対数で効くので、単導体の架空線路ならおおむねこれに近い値になる。
+  given: { r: 12, D_1: 4, D_2: 6, D_3: 9 }
+  steps: |
+    ratio = (D_1*D_2*D_3)^(1/3)/(r*1e-3)
+  results:
+    - 0.05 + 0.2*ln(ratio)
+    - 0.02413/log10(ratio)
+mnemonic:
+  phrase: 大地に一礼、線香三本
+  meaning: 作用静電容量は、大地（対地静電容量）が1倍、線香（線間静電容量）が3倍で、$C=C_s+3C_m$ となる。
+questions:
+  - id: capacitance-from-measurements
+    form: numeric
+    difficulty: 3
+    tags: [線路定数と送電特性]
+    needsPaper: true
+    figure: partial-capacitances
+    stem: 対地静電容量 $C_s$ と線間静電容量 $C_m$ が図のように各相で等しい三相線路がある。3線を一括して大地との間の静電容量を測ると 1.50 μF、b線とc線を接地してa線と大地との間で測ると 0.78 μF であった。1線当たりの作用静電容量に最も近いものはどれか。
+    given: { C_1: 1.50, C_2: 0.78 }
+    steps: |
+      C_s = C_1/3
+      C_m = (C_2 - C_s)/2
+    position: 2
+    answer:
+      text: 0.92 μF
+      value: abs(C_s + C_m*(1 - polar(1, -120)) + C_m*(1 - polar(1, 120)))
+      why: |
+        3線を一括すると線間に電位差がなく、$C_m$ は働かない。三つの $C_s$ の並列だから、μF を単位として
+        $$C_s=1.50/3=0.50$$
+        b線とc線を接地すると、a線から見て $C_s$ と二つの $C_m$ が並列になる。
+        $$C_m=(0.78-0.50)/2=0.14$$
+        平衡三相の電圧を加えたときは、Δ形の $C_m$ がY形の $3C_m$ と等価になる。その中性点は大地と同電位なので、$C_s$ と並列に足せる。
+        $$C=0.50+3\times0.14=0.92$$
+        運転中は他の2線の電位の和がa線と逆向きになる分、接地して測った値より $C_m$ 一つ分だけ大きい。
+    wrong:
+      - text: 0.64 μF
+        value: C_s + C_m
+        why: $C_s+C_m$ としている。線間の $C_m$ は、Y形に換算して3倍にしてから足す。
+      - text: 1.34 μF
+        value: C_s + 3*(C_2 - C_s)
+        why: 2回目の測定値を $C_s+C_m$ とみて、$C_m$ を 0.28 μF としている。a線にはb線側とc線側の二つの $C_m$ がつながる。
+      - text: 1.64 μF
+        value: 3*C_s + C_m
+        why: 3倍する相手を取り違え、$3C_s+C_m$ としている。Δ形からの換算が要るのは線間静電容量である。
+      - text: 1.92 μF
+        value: C_1 + 3*C_m
+        why: 一括して測った 1.50 μF に $3C_m$ を足している。1線当たりの対地静電容量はその3分の1である。
+  - id: bundled-line-inductance
+    form: symbolic
+    difficulty: 3
+    tags: [線路定数と送電特性]
+    needsPaper: true
+    figure: bundle-layout
+    stem: 半径 $r$ の素導体2本を間隔 $s$ で束ねた2導体を、図のように相間隔 $D$ で水平に並べ、十分にねん架した三相線路がある。1相の単位長さ当たりの作用インダクタンスを表す式はどれか。$r\ll s\ll D$ で、電流は2本に等しく分かれ、導体内部の磁束と大地の影響は無視する。空気の透磁率を $\mu_0$ とする。
+    given: { mu_0: 1.3, r: 0.07, s: 0.9, D: 6.1 }
+    steps: |
+      I_b = polar(1, -120)
+      I_c = polar(1, 120)
+      computeFlux(distanceB, distanceC) = mu_0/(2*pi)*(ln(1/r)/2 + ln(1/s)/2 + I_b*ln(1/distanceB) + I_c*ln(1/distanceC))
+    position: 4
+    answer:
+      text: $\frac{\mu_0}{2\pi}\ln\frac{\sqrt[3]{2}\,D}{\sqrt{rs}}$
+      value: re(computeFlux(D, 2*D) + computeFlux(D, D) + computeFlux(2*D, D))/3
+      why: |
+        ねん架で平均されるのは距離の対数なので、線間距離は幾何平均になる。
+        $$D_e=\sqrt[3]{D\cdot D\cdot2D}=\sqrt[3]{2}\,D$$
+        1本の素導体から見ると、自身（半径 $r$）と隣の素導体（距離 $s$）に $I/2$ ずつ流れ、距離 $D_e$ の他の2相を合計 $I$ が戻る。鎖交磁束は
+        $$\psi=\frac{\mu_0}{2\pi}\cdot\frac{I}{2}\left(\ln\frac{D_e}{r}+\ln\frac{D_e}{s}\right)$$
+        である。対数の和は積の対数、その半分は平方根の対数だから
+        $$L=\frac{\psi}{I}=\frac{\mu_0}{2\pi}\ln\frac{D_e}{\sqrt{rs}}$$
+        となる。半径が $\sqrt{rs}$ に太った単導体と同じで、これが多導体でインダクタンスが減る理由である。
+    wrong:
+      - text: $\frac{\mu_0}{2\pi}\ln\frac{4D}{3\sqrt{2}\,r}$
+        why: 線間距離を算術平均 $4D/3$ とし、半径も断面積の等しい単導体の $\sqrt2\,r$ としている。どちらも幾何平均で求める。
+      - text: $\frac{\mu_0}{2\pi}\ln\frac{4D}{3\sqrt{rs}}$
+        why: 等価半径は正しいが、線間距離を $D$、$D$、$2D$ の算術平均にしている。対数を平均するので幾何平均になる。
+      - text: $\frac{\mu_0}{2\pi}\ln\frac{\sqrt[3]{2}\,D}{\sqrt{2}\,r}$
+        why: 2本を、合計断面積の等しい半径 $\sqrt2\,r$ の1本に置き換えている。素導体を $s$ だけ離した効果が入っていない。
+      - text: $\frac{\mu_0}{2\pi}\ln\frac{D}{\sqrt{2}\,r}$
+        why: 合計断面積の等しい単導体を正三角形に並べた場合の式である。両端の相の距離 $2D$ と素導体の間隔 $s$ を見落としている。
+  - id: incomplete-transposition
+    form: blanks
+    difficulty: 2
+    tags: [線路定数と送電特性, 中性点接地と誘導障害]
+    needsPaper: false
+    related: [pw-neutral-grounding]
+    stem: |
+      ねん架が不十分な三相送電線では、各相の (ア) がそろわない。このため、電源電圧が平衡していて事故がなくても、接地していない中性点と大地の間に (イ) が現れる。この中性点に消弧リアクトルをつなぐと、平常時に (ウ) が起こって中性点の電位が異常に高まるおそれがある。
+      空欄に当てはまる組合せはどれか。
+    position: 1
+    answer:
+      text: (ア) 対地静電容量　(イ) 残留電圧　(ウ) 直列共振
+      why: |
+        中性点が非接地なら、3線から大地へ流れる充電電流の和は零でなければならない。対地静電容量が不ぞろいだと、この条件を満たすように中性点の電位がずれる。これが残留電圧である。
+        中性点から系統を見ると、残留電圧を起電力とし、3線分の対地静電容量を内部インピーダンスとする電源になる。ここに同調したリアクトルをつなぐと $L$ と $C$ の直列回路ができ、小さな残留電圧が共振で大きく拡大される。
+    wrong:
+      - text: (ア) 対地静電容量　(イ) 回復電圧　(ウ) 並列共振
+        why: 回復電圧は、電流を遮断した後に遮断器の極間に現れる電圧である。並列共振になるのは、1線地絡時に故障点から見た場合である。
+      - text: (ア) 線間静電容量　(イ) 残留電圧　(ウ) 並列共振
+        why: 線間静電容量の電流は大地を通らず、中性点の対地電位を動かさない。また、残留電圧から見た $L$ と $C$ は直列である。
+      - text: (ア) 線間静電容量　(イ) 回復電圧　(ウ) 直列共振
+        why: 中性点の対地電位を決めるのは、大地との間の静電容量である。回復電圧は遮断後の遮断器の極間電圧を指す。
+      - text: (ア) 導体抵抗　(イ) 残留電圧　(ウ) 並列共振
+        why: 導体抵抗は材質と太さで決まり、ねん架でそろえる量ではない。並列共振は地絡時に電流を打ち消す本来の働きである。
+figures:
+  transposition:
+    alt: 線路を三つの区間に分け、a、b、cの3線が上、中、下の位置を1回ずつ通るように入れ替えるねん架。
+    draw:
+      - { line: [30, 20, 100, 20, 125, 55, 185, 55, 210, 90, 280, 90], color: accent, weight: thick }
+      - { line: [30, 55, 100, 55, 125, 90, 185, 90, 210, 20, 280, 20], color: blue }
+      - { line: [30, 90, 100, 90, 125, 20, 185, 20, 210, 55, 280, 55] }
+      - { note: [18, 20], text: a }
+      - { note: [18, 55], text: b }
+      - { note: [18, 90], text: c }
+      - { note: [292, 20], text: b }
+      - { note: [292, 55], text: c }
+      - { note: [292, 90], text: a }
+      - { dimension: [30, 112, 113, 112], label: '$l/3$', side: bottom }
+      - { dimension: [113, 112, 197, 112], label: '$l/3$', side: bottom }
+      - { dimension: [197, 112, 280, 112], label: '$l/3$', side: bottom }
+  partial-capacitances:
+    alt: a、b、cの3線の相互間に線間静電容量Cmがあり、各線と大地の間に対地静電容量Csがある回路。
+    draw:
+      - { line: [40, 75, 40, 25] }
+      - { line: [260, 75, 260, 25] }
+      - { capacitor: [40, 25, 260, 25], label: '$C_m$', side: top }
+      - { capacitor: [40, 75, 150, 75], label: '$C_m$', side: top }
+      - { capacitor: [150, 75, 260, 75], label: '$C_m$', side: top }
+      - { capacitor: [40, 75, 40, 155], label: '$C_s$', side: right }
+      - { capacitor: [150, 75, 150, 155], label: '$C_s$', side: right }
+      - { capacitor: [260, 75, 260, 155], label: '$C_s$', side: right }
+      - { line: [40, 155, 260, 155] }
+      - { ground: [150, 155] }
+      - { dot: [150, 155] }
+      - { dot: [40, 75], label: a, side: left }
+      - { dot: [150, 75], label: b, side: top }
+      - { dot: [260, 75], label: c, side: right }
+  bundle-layout:
+    alt: 間隔sの2本の素導体からなる三つの相が、中心間の距離Dで水平一列に並ぶ断面図。
+    draw:
+      - { circle: [30, 60, 5], fill: tint, color: accent }
+      - { circle: [60, 60, 5], fill: tint, color: accent }
+      - { circle: [140, 60, 5], fill: tint, color: accent }
+      - { circle: [170, 60, 5], fill: tint, color: accent }
+      - { circle: [250, 60, 5], fill: tint, color: accent }
+      - { circle: [280, 60, 5], fill: tint, color: accent, label: '半径 $r$', side: top }
+      - { line: [30, 34, 30, 52], weight: thin, color: muted }
+      - { line: [60, 34, 60, 52], weight: thin, color: muted }
+      - { dimension: [30, 40, 60, 40], label: '$s$', side: top }
+      - { line: [45, 60, 45, 102], weight: thin, color: muted, dashed: true }
+      - { line: [155, 60, 155, 102], weight: thin, color: muted, dashed: true }
+      - { line: [265, 60, 265, 102], weight: thin, color: muted, dashed: true }
+      - { dimension: [45, 95, 155, 95], label: '$D$', side: bottom }
+      - { dimension: [155, 95, 265, 95], label: '$D$', side: bottom }
