@@ -1,0 +1,163 @@
+title: 電流間の力とコイルのトルク
+basics: [th-current-field, th-calculus]
+figure: force-couple
+overview: |
+  磁束密度 $B$ に直交する電流 $I$ には、単位長さ当たり $IB$ の力が働く。間隔 $d$ の平行導線では、一方の電流 $I_1$ が相手の位置に $\mu_0I_1/(2\pi d)$ の磁束密度をつくるので、単位長さ当たりの力は
+  $$f=\frac{\mu_0I_1I_2}{2\pi d}$$
+  となる。電流が**同じ向きなら吸引**、**逆向きなら反発**である。導線が3本以上あれば、1本ずつの力をベクトルとして合成する。
+  一様な磁界中のコイルでは、向かい合う辺の力が逆向きで合力は零になるが、作用線がずれていれば**偶力**が残る。巻数 $N$、幅 $w$、軸方向の長さ $h$ の長方形コイルで、面の法線と磁界のなす角を $\theta$ とすると、力は $NIBh$、作用線の間隔は $w\sin\theta$ である。面積を $S=wh$ として
+  $$T=NISB\sin\theta$$
+  を得る。$m=NIS$ を**磁気モーメント** [A·m²] といい、向きは電流に対して右ねじの進む向きにとる。この式は円形など任意の形の平面コイルに使える。
+  トルクは $m$ を磁界の向きにそろえるように働く。$\theta=0$ が安定、$\theta=\pi$ が不安定なつり合いの位置である。二種では、トルクを角度で積分して仕事を求めるところまで扱う。
+pitfalls:
+  - $\sin\theta$ の $\theta$ は法線と磁界の角である。コイルの面と磁界の角が与えられたら余弦を使う。
+  - 同符号の電荷は反発するが、同じ向きの電流は引き合う。
+  - トルクが最大になるのは、コイルを貫く外部の磁束が零の位置である。磁束が最大の位置ではトルクは零になる。
+example:
+  problem: 間隔 0.25 m で平行に並ぶ十分に長い往復母線に、直流の短絡電流 20 kA が流れた。長さ 1.5 m の部分が受ける力を求める。導体の太さは無視し、$\mu_0=4\pi\times10^{-7}$ H/m とする。
+  solution: |
+    一方の母線が相手の位置につくる磁束密度は
+    $$B=\frac{2\times10^{-7}\times20000}{0.25}=0.016\ \mathrm{T}$$
+    である。これが相手の電流に直交する。
+    $$F=20000\times0.016\times1.5=480\ \mathrm{N}$$
+    往復の電流は逆向きなので反発力である。力は電流の2乗に比例する。
+  given: { d: 0.25, I: 20, l: 1.5 }
+  results:
+    - 2e-7*I*1e3/d
+    - 2e-7*(I*1e3)^2/d*l
+questions:
+  - id: force-on-third-wire
+    form: symbolic
+    difficulty: 2
+    tags: [電流と磁界, エネルギーと力]
+    needsPaper: true
+    figure: three-wires
+    stem: 3本の細い無限長導線A、B、Cが、真空中で図のように紙面に垂直に並んでいる。間隔 $2a$ のAとBには大きさ $I_1$ の電流が互いに逆向きに流れる。ABの垂直二等分線上で中点から $h$ 離れたCには、Aと同じ向きに電流 $I_2$ が流れる。Cが受ける単位長さ当たりの力の大きさを表す式はどれか。真空の透磁率を $\mu_0$ とする。
+    given: { mu_0: 1.3, I_1: 2.1, I_2: 0.9, a: 0.7, h: 1.9 }
+    steps: |
+      attraction(offset, current) = mu_0*current*I_2/(2*pi*abs(offset))*offset/abs(offset)
+    position: 5
+    answer:
+      text: $\frac{\mu_0I_1I_2a}{\pi(a^2+h^2)}$
+      value: abs(attraction(-a - j*h, I_1) + attraction(a - j*h, -I_1))
+      why: |
+        CからA、Bまでの距離はともに $r=\sqrt{a^2+h^2}$ で、それぞれから受ける力の大きさは等しい。
+        $$f=\frac{\mu_0I_1I_2}{2\pi r}$$
+        同じ向きのAからは左下へ引かれ、逆向きのBからは左上へ押される。上下の成分は打ち消し合い、左向きの成分 $fa/r$ が二つ残る。
+        $$F=2f\frac{a}{r}=\frac{\mu_0I_1I_2a}{\pi(a^2+h^2)}$$
+        $a$ を零に近づけると力も零になる。往復線を密着させれば外部の磁界が消えることと合う。
+    wrong:
+      - text: $\frac{\mu_0I_1I_2h}{\pi(a^2+h^2)}$
+        why: ABに垂直な成分を足している。これはAとBの電流が同じ向きの場合の合力である。
+      - text: $\frac{\mu_0I_1I_2h}{2\pi(a^2+h^2)}$
+        why: 1本から受ける力の、ABに垂直な成分である。この成分はもう1本からの力と打ち消し合う。
+      - text: $\frac{\mu_0I_1I_2}{2\pi\sqrt{a^2+h^2}}$
+        why: AかBの一方から受ける力の大きさである。二つの力を合成していない。
+      - text: $\frac{\mu_0I_1I_2}{\pi\sqrt{a^2+h^2}}$
+        why: 二つの力の大きさをそのまま足している。向きが異なるので、成分に分けて合成する。
+  - id: torque-at-plane-angle
+    form: numeric
+    difficulty: 1
+    tags: [エネルギーと力, 電流と磁界]
+    needsPaper: true
+    figure: tilted-coil
+    stem: 幅 4 cm、回転軸方向の長さ 5 cm、巻数 50 の長方形コイルを、軸に垂直な磁束密度 0.3 T の一様な磁界中に置き、2 A の電流を流した。図は軸の方向から見たもので、コイルの面は磁界と 30° の角をなす。コイルに働くトルクの大きさに最も近いものはどれか。
+    given: { w: 4, h: 5, N: 50, B: 0.3, I: 2, angle: 30 }
+    steps: |
+      sideForce = N*I*B*h/100
+      radius = w/200
+      alpha = angle*pi/180
+    position: 4
+    answer:
+      text: 0.052 N·m
+      value: 2*sideForce*radius*cos(alpha)
+      why: |
+        軸に平行な2辺には、磁界に垂直（図の上下方向）で互いに逆向きの力が働く。
+        $$F=50\times2\times0.3\times0.05=1.5\ \mathrm{N}$$
+        二つの力の作用線の間隔は、コイルの幅を磁界の方向に投影した長さである。
+        $$T=1.5\times0.04\cos30^\circ\fallingdotseq0.052\ \mathrm{N\cdot m}$$
+        公式 $T=NISB\sin\theta$ を使うなら、$\theta$ には面の法線と磁界の角 60° を入れる。面が磁界と平行なときにトルクが最大になる、と覚えておくと取り違えない。
+    wrong:
+      - text: 0.015 N·m
+        value: sideForce*radius*sin(alpha)
+        why: 片側の辺のトルクだけを数え、さらに腕の長さを $\sin30^\circ$ で求めている。
+      - text: 0.026 N·m
+        value: sideForce*radius*cos(alpha)
+        why: 片側の辺によるトルクである。反対側の辺の力も同じ向きに回すので、2倍になる。
+      - text: 0.030 N·m
+        value: 2*sideForce*radius*sin(alpha)
+        why: 面と磁界の角 30° を $NISB\sin\theta$ にそのまま入れている。この式の $\theta$ は法線と磁界の角である。
+      - text: 0.060 N·m
+        value: 2*sideForce*radius
+        why: 面が磁界と平行なときの最大トルクである。傾いても辺の力は変わらないが、腕が短くなる。
+  - id: work-to-rotate-coil
+    form: symbolic
+    difficulty: 2
+    tags: [エネルギーと力]
+    needsPaper: true
+    stem: 面積 $S$、巻数 $N$ の平面コイルに一定の電流 $I$ が流れている。コイルは磁束密度 $B$ の一様な磁界中にあり、コイルの面内にあって磁界に垂直な軸のまわりに回転できる。安定なつり合いの位置から角 $\alpha$ [rad]（$0<\alpha<\pi$）だけゆっくり回すとき、外力がする仕事を表す式はどれか。重力と摩擦は無視する。
+    given: { N: 3, I: 1.2, S: 0.8, B: 1.7, alpha: 1.1 }
+    steps: |
+      torque(theta) = norm(cross(N*I*S*[cos(theta), sin(theta), 0], [B, 0, 0]))
+    position: 1
+    answer:
+      text: $NISB(1-\cos\alpha)$
+      value: integrate(torque, 0, alpha)
+      why: |
+        安定な位置では、磁気モーメント $NIS$ が磁界と同じ向きである。そこから $\theta$ 回すと、戻そうとするトルク $NISB\sin\theta$ が働く。
+        トルクは角度とともに変わるので、微小な仕事 $T\,d\theta$ を足し合わせる。$\sin\theta$ の積分は $-\cos\theta$ である。
+        $$W=\int_0^\alpha NISB\sin\theta\,d\theta$$
+        $$W=NISB\bigl[-\cos\theta\bigr]_0^\alpha=NISB(1-\cos\alpha)$$
+        $\alpha=0$ で零となり、裏返しになる $\alpha=\pi$ の $2NISB$ まで増え続ける。
+    wrong:
+      - text: $NISB(1+\cos\alpha)$
+        why: 積分した $-\cos\theta$ に上限を代入するとき、負号を落としている。これでは $\alpha=0$ でも仕事が零にならない。
+      - text: $NISB\sin\alpha$
+        why: 角 $\alpha$ の位置でコイルを支えるトルクである。仕事にするには角度で積分する。
+      - text: $NISB\alpha\sin\alpha$
+        why: 最後の位置のトルクに回転角を掛けている。トルクは零から変化していくので、一定とはみなせない。
+      - text: $\frac{1}{2}NISB\alpha\sin\alpha$
+        why: ばねのようにトルクが角度に比例するとして、三角形の面積を求めている。$\alpha$ が小さいときの近似である。
+figures:
+  force-couple:
+    alt: 右向きの磁界中のコイルを軸方向から見た図。磁気モーメントmは磁界と角θをなし、両側の辺に働く上向きと下向きの力Fがmを磁界の向きへ回す。
+    draw:
+      - { arrow: [20, 60, 70, 60], color: blue, label: '$B$', side: top }
+      - { arrow: [20, 100, 70, 100], color: blue }
+      - { arrow: [20, 140, 70, 140], color: blue }
+      - { line: [160, 100, 260, 100], dashed: true, weight: thin, color: muted }
+      - { line: [119, 66, 201, 134], weight: thick }
+      - { out-of-page: [114, 61] }
+      - { into-page: [206, 139] }
+      - { arrow: [114, 53, 114, 13], label: '$F$', side: left, color: orange }
+      - { arrow: [206, 147, 206, 187], label: '$F$', side: right, color: orange }
+      - { phasor: [160, 100, 76, 50], label: '$m$', color: accent }
+      - { arc: [160, 100, 28, 0, 50], label: '$\theta$' }
+      - { dot: [160, 100] }
+      - { note: [142, 126], text: コイル }
+  three-wires:
+    alt: 導線AとBが間隔2aで左右に並び、その中点の真上hに導線Cがある。電流はAとCが紙面の裏から表、Bが表から裏へ向かう。
+    draw:
+      - { line: [78, 130, 222, 130], dashed: true, weight: thin, color: muted }
+      - { dimension: [150, 38, 150, 130], label: '$h$', side: right }
+      - { line: [140, 130, 140, 120, 150, 120], weight: thin, color: muted }
+      - { out-of-page: [70, 130], label: A, side: top }
+      - { note: [50, 130], text: '$I_1$' }
+      - { into-page: [230, 130], label: B, side: top }
+      - { note: [250, 130], text: '$I_1$' }
+      - { out-of-page: [150, 30], label: C, side: top, color: accent }
+      - { note: [170, 30], text: '$I_2$', color: accent }
+      - { dimension: [70, 150, 150, 150], label: '$a$', side: bottom }
+      - { dimension: [150, 150, 230, 150], label: '$a$', side: bottom }
+  tilted-coil:
+    alt: 右向きの一様な磁界Bの中で、コイルの面が磁界から30度傾いている。回転軸はコイルの中央にあり、紙面に垂直である。
+    draw:
+      - { arrow: [30, 20, 270, 20], color: blue, label: '$B$', side: top, labelAt: 0.95 }
+      - { arrow: [30, 150, 270, 150], color: blue }
+      - { line: [150, 85, 260, 85], dashed: true, weight: thin, color: muted }
+      - { line: [87, 121.5, 213, 48.5], weight: thick }
+      - { out-of-page: [81, 125] }
+      - { into-page: [219, 45] }
+      - { dot: [150, 85], label: 回転軸, side: top-left }
+      - { arc: [150, 85, 44, 0, 30], label: '$30^\circ$' }
+      - { note: [142, 120], text: コイル }
