@@ -1,0 +1,199 @@
+title: RL回路の微分方程式
+basics: [th-time-constant, th-inductance, th-calculus]
+figure: solution-parts
+overview: |
+  抵抗 $R$ とインダクタンス $L$ の直列回路に直流電圧 $E$ を加えると、電圧則は
+  $$L\frac{di}{dt}+Ri=E$$
+  となる。三種では結果の曲線を覚えたが、二種ではこの式を次の手順で解く。
+  1. **定常解**を求める。直流なら $di/dt=0$ とおいて $i_s=E/R$ である。
+  2. **過渡解**を求める。右辺を零とした式は「減る速さが電流に比例する」ことを表し、解は $i_t=Ke^{-Rt/L}$ である。
+  3. 二つの和に**初期条件**を入れ、積分定数 $K$ を決める。
+  初めの電流が零なら $K=-E/R$ で
+  $$i=\frac{E}{R}\bigl(1-e^{-Rt/L}\bigr)$$
+  を得る。過渡解は、初期値と定常解の食い違いを埋めて消えていく項である。電源の波形が変わっても過渡解の形は同じで、定常解と $K$ を求め直せばよい。
+  コイルの電圧は $L\,di/dt$ なので、流れている電流を急に断つと大きな**逆起電力**が生じ、接点のアークや絶縁破壊の原因になる。これを抑えるには、コイルと並列に放電抵抗やダイオードをつないで電流の通り道を残す。
+pitfalls:
+  - 初期条件は、定常解と過渡解を足した式に入れる。過渡解だけに入れると $K$ を誤る。
+  - コイルの電流は連続だが、電圧は跳ぶ。遮断の直後には極性が反転し、電源電圧を超えることもある。
+example:
+  problem: 抵抗 4 Ω とインダクタンス 0.2 H の直列回路に、12 V の直流電圧を加えた。0.1 s 後の電流とインダクタンスの電圧を求める。初めの電流は零とし、$e^{-2}=0.135$ とする。
+  solution: |
+    定常解は 3 A で、$R/L=20$ より過渡解は $Ke^{-20t}$ である。$i(0)=0$ から $K=-3$ と決まる。
+    $$i=3(1-e^{-2})\fallingdotseq2.6\ \mathrm{A}$$
+    電流の式を微分して $L$ を掛けると $v_L=12e^{-20t}$ となる。
+    $$v_L=12\times0.135\fallingdotseq1.6\ \mathrm{V}$$
+    抵抗の電圧 10.4 V と合わせると電源電圧に戻る。
+  given: { R: 4, L: 0.2, E: 12, t: 0.1 }
+  steps: |
+    slope(time, current) = (E - R*current)/L
+    finalCurrent = solveOde(slope, 0, t)
+  results:
+    - finalCurrent
+    - L*slope(t, finalCurrent)
+    - R*finalCurrent
+questions:
+  - id: general-solution-constants
+    form: blanks
+    difficulty: 1
+    tags: [一次回路の過渡現象]
+    needsPaper: false
+    stem: |
+      直流電圧 $E$ を加えたRL直列回路の電流は、$L\,di/dt+Ri=E$ に従う。解を定常解 $E/R$ と過渡解 $Ke^{pt}$ の和で表すと、$p$ は (ア) である。時刻 $t=0$ に既に正の向きの電流 $I_0$ が流れていたとすれば、$K$ は (イ) である。
+      空欄に当てはまる組合せはどれか。
+    position: 3
+    answer:
+      text: (ア) $-R/L$　(イ) $I_0-E/R$
+      why: |
+        過渡解は、右辺を零とした式を満たす。$Ke^{pt}$ を微分すると $p$ 倍になるので、代入すると
+        $$(Lp+R)Ke^{pt}=0$$
+        となり、$p=-R/L$ である。次に解の全体に $t=0$ を入れる。$e^0=1$ だから
+        $$I_0=\frac{E}{R}+K$$
+        で、$K=I_0-E/R$ と決まる。$K$ は「初期値−定常値」であり、初めから定常値の電流が流れていれば零になって、過渡現象は起こらない。
+    wrong:
+      - text: (ア) $-L/R$　(イ) $I_0$
+        why: 時定数 $L/R$ をそのまま $t$ の係数にしている。初期条件も、定常解を除いた過渡解だけに当てはめている。
+      - text: (ア) $-L/R$　(イ) $E/R-I_0$
+        why: $p$ の大きさは時定数の逆数である。$K$ も引く順序が逆で、$t=0$ の電流が $I_0$ にならない。
+      - text: (ア) $-R/L$　(イ) $E/R-I_0$
+        why: $K$ を「定常値−初期値」としている。これでは $t=0$ の電流が $2E/R-I_0$ になってしまう。
+      - text: (ア) $-L/R$　(イ) $-E/R$
+        why: $p$ に時定数そのものを使っている。この $K$ は電流が零から始まる場合の値で、初期電流 $I_0$ が反映されていない。
+  - id: zero-crossing-after-reversal
+    form: symbolic
+    difficulty: 2
+    tags: [一次回路の過渡現象]
+    needsPaper: true
+    figure: reversing-source
+    stem: RL直列回路に直流電圧 $E_1$ を加えて十分に時間が経った後、図のように時刻 $t=0$ で電源電圧 $v$ を $-E_2$ に切り替えた。電流 $i$ が零になる時刻を表す式はどれか。$E_1$、$E_2$ は正とし、切替えの際に回路は開かないものとする。
+    given: { E_1: 5.3, E_2: 1.9, R: 1.4, L: 2.3 }
+    steps: |
+      secondsPerAmpere(current) = L/(-E_2 - R*current)
+    position: 1
+    answer:
+      text: $\frac{L}{R}\ln\frac{E_1+E_2}{E_2}$
+      value: integrate(secondsPerAmpere, E_1/R, 0)
+      why: |
+        切替え後の式は $L\,di/dt+Ri=-E_2$ で、定常解は $-E_2/R$ である。電流は直前の値 $E_1/R$ から連続して始まるので、過渡解の係数は両者の差 $(E_1+E_2)/R$ になる。
+        $$i=-\frac{E_2}{R}+\frac{E_1+E_2}{R}e^{-Rt/L}$$
+        $i=0$ とおいて整理する。
+        $$e^{Rt/L}=\frac{E_1+E_2}{E_2}$$
+        両辺の自然対数をとり、$L/R$ を掛ければ答えになる。逆電圧 $E_2$ が大きいほど電流は早く零になり、$E_2$ が零に近づくと時間は限りなく長くなる。
+    wrong:
+      - text: $\frac{L}{R}\ln\frac{E_1}{E_2}$
+        why: 過渡解の係数を初期電流 $E_1/R$ そのものとしている。係数は初期値から定常解を引いた値である。
+      - text: $\frac{R}{L}\ln\frac{E_1}{E_2}$
+        why: 過渡解の係数を $E_1/R$ としたうえ、時定数を逆数の $R/L$ にしている。単位も時間にならない。
+      - text: $\frac{L}{R}\cdot\frac{E_1}{E_2}$
+        why: 電流が一定の傾き $-E_2/L$ で減るとしている。抵抗の電圧降下も電流を減らすので、実際はこれより早い。
+      - text: $\frac{L}{R}\cdot\frac{E_1}{E_1+E_2}$
+        why: 切替え直後の傾き $-(E_1+E_2)/L$ が続くとしている。傾きはしだいに緩むので、実際はこれより遅い。
+  - id: switch-voltage-at-opening
+    form: numeric
+    difficulty: 2
+    tags: [一次回路の過渡現象, 初期値とエネルギー]
+    needsPaper: true
+    figure: discharge-resistor
+    stem: 抵抗 $r$ が 20 Ω でインダクタンス $L$ の巻線に、図のように 80 Ω の放電抵抗 $R$ を並列につなぎ、100 V の直流電源 $E$ で励磁している。定常状態でスイッチSを開いた。その直後にSの両端に加わる電圧の大きさに最も近いものはどれか。アークと浮遊容量は無視する。
+    given: { r: 20, R: 80, E: 100 }
+    steps: |
+      coilCurrent = E/r
+      loadPotential = -R*coilCurrent
+    position: 4
+    answer:
+      text: 500 V
+      value: E - loadPotential
+      why: |
+        開く前の巻線には $100/20=5$ A が下向きに流れている。この電流は開いた直後も変わらず、放電抵抗を下から上へ通って巻線に戻る。
+        電源の負極を基準にすると、Sの右側の電位は
+        $$-80\times5=-400\ \mathrm{V}$$
+        へ反転する。Sの左側は電源の 100 V のままなので、両端の電圧は
+        $$100-(-400)=500\ \mathrm{V}$$
+        である。放電抵抗を大きくすると時定数 $L/(R+r)$ が縮んで電流は早く消えるが、この過電圧は高くなる。
+    wrong:
+      - text: 100 V
+        value: E
+        why: 巻線の電流が消えた後の電圧である。直後には、放電抵抗に生じる逆向きの電圧が加わる。
+      - text: 300 V
+        value: R*coilCurrent - E
+        why: 放電抵抗の電圧 400 V を開く前と同じ極性とし、電源電圧との差をとっている。放電抵抗の電流は向きが反転する。
+      - text: 400 V
+        value: R*coilCurrent
+        why: 放電抵抗の両端の電圧である。Sには、これと電源電圧の和が加わる。
+      - text: 600 V
+        value: E + R*E/parallel(R, r)
+        why: 開く前の電源電流 6.25 A が放電抵抗に移るとしている。連続するのは巻線の電流 5 A である。
+  - id: ramp-voltage-response
+    form: symbolic
+    difficulty: 3
+    tags: [一次回路の過渡現象]
+    needsPaper: true
+    stem: 時間に比例して増える電圧 $v=kt$（$k$ は正の定数）を、抵抗 $R$ とインダクタンス $L$ の直列回路に時刻 $t=0$ から加える。初めの電流を零、時定数を $\tau=L/R$ とするとき、$t\geqq0$ の電流を表す式はどれか。
+    given: { k: 2.1, R: 1.3, tau: 0.8, t: 1.5 }
+    steps: |
+      slope(time, current) = (k*time - R*current)/(tau*R)
+    position: 2
+    answer:
+      text: $\frac{k}{R}\bigl(t-\tau+\tau e^{-t/\tau}\bigr)$
+      value: solveOde(slope, 0, t)
+      why: |
+        回路の式は $L\,di/dt+Ri=kt$ である。右辺が $t$ の1次式なので、定常解（特解）も $i_s=At+B$ とおいて代入する。
+        $$RAt+(LA+RB)=kt$$
+        係数を比べると $A=k/R$、$B=-k\tau/R$ である。これに過渡解を加える。
+        $$i=\frac{k}{R}(t-\tau)+Ke^{-t/\tau}$$
+        $i(0)=0$ から $K=k\tau/R$ と決まる。十分に時間が経つと、電流は抵抗だけの場合の直線 $kt/R$ を、時間 $\tau$ だけ遅れて追いかける。
+    wrong:
+      - text: $\frac{kt}{R}\bigl(1-e^{-t/\tau}\bigr)$
+        why: 直流の解の $E$ を $kt$ に置き換えている。その解は電圧が一定のときのもので、電圧が変われば定常解から求め直す。
+      - text: $\frac{k\tau}{R}\bigl(1-e^{-t/\tau}\bigr)$
+        why: コイルの電圧を $R$ で割った値である。電流は、これを $kt/R$ から引いた残りである。
+      - text: $\frac{k(t-\tau)}{R}\bigl(1-e^{-t/\tau}\bigr)$
+        why: 定常解は正しいが、それに $1-e^{-t/\tau}$ を掛けている。過渡解の係数は $t=0$ で決まる定数で、$t$ を含まない。
+      - text: $\frac{k(t-\tau)}{R}$
+        why: 定常解だけで、過渡解を加えていない。$t=0$ の電流が負になり、初期条件を満たさない。
+figures:
+  solution-parts:
+    alt: 一定の定常解と、負の値から零へ近づく過渡解を足すと、零からE/Rへ増える電流になることを示すグラフ。
+    draw:
+      - plot: [60, 20, 220, 170]
+        x: [0, 4.2]
+        y: [-1.15, 1.4]
+        xLabel: $t$
+        yLabel: 電流
+        yTicks: [[-1, '$-E/R$'], 0, [1, '$E/R$']]
+        draw:
+          - { line: [0, 1, 4.2, 1], dashed: true, color: blue }
+          - { curve: '-exp(-x)', dashed: true, color: orange }
+          - { curve: '1 - exp(-x)' }
+          - { note: [1.3, 1.2], text: '定常解 $i_s$', color: blue }
+          - { note: [1.9, -0.55], text: '過渡解 $i_t$', color: orange }
+          - { note: [2.3, 0.55], text: '$i=i_s+i_t$', color: accent }
+  reversing-source:
+    alt: 電圧源vに抵抗RとコイルLを直列につないだ回路と、vが時刻0でE1からマイナスE2へ変わる波形。
+    draw:
+      - { voltage-source: [60, 110, 60, 20], label: '$v$', side: left }
+      - { resistor: [60, 20, 240, 20], label: '$R$', side: top }
+      - { inductor: [240, 20, 240, 110], label: '$L$', side: right }
+      - { line: [240, 110, 60, 110] }
+      - { arrow: [224, 47, 224, 83], label: '$i$', side: left, color: accent }
+      - { arrow: [50, 195, 255, 195], weight: thin }
+      - { arrow: [140, 232, 140, 135], weight: thin }
+      - { line: [55, 158, 140, 158, 140, 218, 240, 218], weight: thick, color: blue }
+      - { note: [264, 195], text: '$t$' }
+      - { note: [128, 137], text: '$v$' }
+      - { note: [156, 158], text: '$E_1$' }
+      - { note: [118, 220], text: '$-E_2$' }
+      - { note: [150, 185], text: '$0$' }
+  discharge-resistor:
+    alt: 直流電源Eから閉じたスイッチSを経て、放電抵抗Rと、抵抗rとインダクタンスLからなる巻線が並列につながる回路。
+    draw:
+      - { battery: [30, 150, 30, 20], label: '$E$', side: left }
+      - { closed-switch: [30, 20, 145, 20], label: S, side: top }
+      - { resistor: [145, 20, 145, 150], label: '$R$', side: left }
+      - { line: [145, 20, 230, 20, 230, 28] }
+      - { resistor: [230, 28, 230, 85], label: '$r$', side: left }
+      - { inductor: [230, 85, 230, 142], label: '$L$', side: left }
+      - { line: [230, 142, 230, 150, 30, 150] }
+      - { box: [196, 31, 58, 109], dashed: true, weight: thin, color: muted }
+      - { note: [260, 85], text: 巻線, align: left }
+      - { dot: [145, 20] }
+      - { dot: [145, 150] }
