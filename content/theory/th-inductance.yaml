@@ -1,0 +1,109 @@
+title: コイルのインダクタンス
+figure: series-connections
+overview: |
+  巻数 $N$ のコイルに電流 $I$ を流して磁束 $\Phi$ ができるとき、$N\Phi$ を**磁束鎖交数**という。磁気飽和がなければこれは電流に比例し、その比例定数が**自己インダクタンス** $L$ [H] である。
+  $$N\Phi=LI$$
+  同じ鉄心で巻数を増やすと、同じ電流でできる磁束も、それと鎖交する回数も増える。このため $L$ は**巻数の2乗**に比例する。
+  電流を変えると、変化を妨げる起電力 $e=-L\,\Delta I/\Delta t$ が生じる。これに逆らって電流を零から $I$ まで増やす仕事が、磁気エネルギーとして蓄えられる。
+  $$W=\frac{1}{2}LI^2$$
+  二つのコイルが磁束を共有するとき、一方の電流 1 A 当たりの他方の磁束鎖交数を**相互インダクタンス** $M$ という。直列につなぐと、各コイルの鎖交数が相手の磁束によって $MI$ ずつ増減する。
+  | 接続 | 磁束 | 合成値 |
+  | 和動 | 強め合う | $L_1+L_2+2M$ |
+  | 差動 | 弱め合う | $L_1+L_2-2M$ |
+  回路図では巻き方を点で示し、電流が両方のコイルに点の側から入れば和動である。二種では、形状から磁束を求めて $L$ や $M$ そのものを導く。
+pitfalls:
+  - 巻数を2倍にすると、インダクタンスは2倍でなく4倍になる。$L=N\Phi/I$ の $\Phi$ も巻数に比例するからである。
+  - 直列接続で増減するのは $M$ でなく $2M$ である。相互誘導は両方のコイルに生じる。
+example:
+  problem: 巻数 500 のコイルに 4 A を流すと、2 mWb の磁束がコイルを貫いた。自己インダクタンスと、この電流を 20 ms の間に一定の割合で零にしたときの起電力の大きさを求める。
+  solution: |
+    磁束鎖交数を電流で割る。
+    $$L=\frac{500\times2\times10^{-3}}{4}=0.25\ \mathrm{H}$$
+    $$|e|=0.25\times\frac{4}{0.02}=50\ \mathrm{V}$$
+    起電力は、電流を流し続けようとする向きに生じる。
+  given: { N: 500, I: 4, Phi: 2, t: 20 }
+  results:
+    - N*Phi*1e-3/I
+    - N*Phi/t
+questions:
+  - id: mutual-from-two-measurements
+    form: numeric
+    difficulty: 1
+    tags: [インダクタンス]
+    needsPaper: false
+    stem: 磁気的に結合した二つのコイルを直列につなぐと、合成インダクタンスは 70 mH であった。位置を変えずに一方のコイルの端子だけを入れ替えると、38 mH になった。二つのコイルの間の相互インダクタンスの大きさはどれか。
+    given: { L_a: 70, L_b: 38 }
+    position: 1
+    answer:
+      text: 8 mH
+      value: lusolve([[1, 2], [1, -2]], [L_a, L_b])[2, 1]
+      why: |
+        端子を入れ替えると、二つの磁束が強め合うか弱め合うかが逆になる。値の大きいほうが和動接続、小さいほうが差動接続である。
+        $$L_1+L_2+2M=70\ \mathrm{mH}$$
+        $$L_1+L_2-2M=38\ \mathrm{mH}$$
+        辺々を引くと自己インダクタンスが消え、$4M$ が残る。
+        $$M=\frac{70-38}{4}=8\ \mathrm{mH}$$
+        $L_1$ と $L_2$ が個別に分からなくても、2回の測定で $M$ が求められる。
+    wrong:
+      - text: 16 mH
+        value: (L_a - L_b)/2
+        why: 合成値を $L_1+L_2\pm M$ として、差を2で割っている。相互誘導は両方のコイルに生じる。
+      - text: 27 mH
+        value: (L_a + L_b)/4
+        why: 差でなく和を4で割っている。これは二つの自己インダクタンスの平均である。
+      - text: 32 mH
+        value: L_a - L_b
+        why: 二つの測定値の差そのもので、相互インダクタンスの4倍に当たる。
+      - text: 54 mH
+        value: (L_a + L_b)/2
+        why: 測定値の平均をとると $M$ の項が消える。残るのは自己インダクタンスの和である。
+  - id: energy-after-rewinding
+    form: symbolic
+    difficulty: 1
+    tags: [インダクタンス, エネルギーと力]
+    needsPaper: true
+    stem: 環状鉄心に巻いた巻数 $N$ のコイルに電流 $I$ を流すと、鉄心の磁束は $\Phi$ であった。同じ鉄心で巻数を $3N$ に巻き直し、電流 $I/2$ を流したときに蓄えられる磁気エネルギーを表す式はどれか。鉄心の透磁率は一定で、漏れ磁束はないものとする。
+    given: { N: 5, I: 1.7, Phi: 0.9 }
+    steps: |
+      reluctance = N*I/Phi
+      magnetomotiveForce(flux) = reluctance*flux
+      finalFlux = 3*N*(I/2)/reluctance
+    position: 3
+    answer:
+      text: $\frac{9}{8}N\Phi I$
+      value: integrate(magnetomotiveForce, 0, finalFlux)
+      why: |
+        元の自己インダクタンスは $L=N\Phi/I$ である。同じ鉄心ならインダクタンスは巻数の2乗に比例するので、巻き直した後は $9L$ になる。
+        $$W=\frac{1}{2}\times\frac{9N\Phi}{I}\times\Bigl(\frac{I}{2}\Bigr)^2=\frac{9}{8}N\Phi I$$
+        起磁力で考えても確かめられる。巻数と電流の積が1.5倍になるから磁束も1.5倍で、エネルギーは元の $N\Phi I/2$ の $1.5^2$ 倍である。
+    wrong:
+      - text: $\frac{3}{8}N\Phi I$
+        why: インダクタンスが巻数に比例するとして $3L$ を使っている。巻数の2乗に比例する。
+      - text: $\frac{3}{4}N\Phi I$
+        why: 磁束が $\Phi$ のままとして、鎖交数 $3N\Phi$ と電流 $I/2$ の積を半分にしている。起磁力が変われば磁束も変わる。
+      - text: $\frac{3}{2}N\Phi I$
+        why: 磁束を $\Phi$ のままとしたうえ、鎖交数と電流の積に係数 $1/2$ を掛けていない。
+      - text: $\frac{9}{4}N\Phi I$
+        why: インダクタンスは正しいが、エネルギーの式の係数 $1/2$ を落としている。
+figures:
+  series-connections:
+    alt: 直列につないだ二つのコイル。和動接続では電流が両方のコイルに点の側から入り、差動接続では一方だけ点と反対の側から入る。
+    draw:
+      - { note: [20, 40], text: 和動 }
+      - { line: [50, 40, 90, 40], head: middle, label: '$I$', side: bottom }
+      - { inductor: [90, 40, 180, 40], label: '$L_1$', side: bottom }
+      - { inductor: [180, 40, 270, 40], label: '$L_2$', side: bottom }
+      - { dot: [112, 28], color: accent }
+      - { dot: [202, 28], color: accent }
+      - { arc: [180, 70, 66, 48, 132], head: both, label: '$M$' }
+      - { terminal: [50, 40] }
+      - { terminal: [270, 40] }
+      - { note: [20, 135], text: 差動 }
+      - { line: [50, 135, 90, 135], head: middle, label: '$I$', side: bottom }
+      - { inductor: [90, 135, 180, 135], label: '$L_1$', side: bottom }
+      - { inductor: [180, 135, 270, 135], label: '$L_2$', side: bottom }
+      - { dot: [112, 123], color: accent }
+      - { dot: [248, 123], color: accent }
+      - { arc: [180, 165, 66, 48, 132], head: both, label: '$M$' }
+      - { terminal: [50, 135] }
+      - { terminal: [270, 135] }

@@ -1,0 +1,185 @@
+title: 線電荷・面電荷・円環電荷の電界
+basics: [th-coulomb, th-field-lines, th-calculus]
+figure: gaussian-surfaces
+overview: |
+  三種の点電荷と違い、連続して分布する電荷の電界は、形に応じて二つの方法を使い分けて求める。
+  **対称性が高ければガウスの法則**を使う。線密度 $\lambda$ の無限に長い直線電荷は、半径 $r$、長さ 1 m の円筒で囲む。電束は面積 $2\pi r$ の側面から出るので
+  $$E=\frac{\lambda}{2\pi\varepsilon r}$$
+  となる。面密度 $\sigma$ の無限平面では電束が両側へ半分ずつ出るから、電界は距離によらず $\sigma/(2\varepsilon)$ である。導体の表面では内部に電界がなく、電束が片側だけに出るので $\sigma/\varepsilon$ になる。
+  **有限の形なら点電荷に分けて積分**する。半径 $a$、全電荷 $Q$ の円環では、中心軸上の高さ $z$ の点までの距離がどの部分からも等しいので、電位がすぐに書ける。軸上の電界は $-dV/dz$ である。
+  $$V=\frac{Q}{4\pi\varepsilon\sqrt{a^2+z^2}}$$
+  $$E=\frac{Qz}{4\pi\varepsilon(a^2+z^2)^{3/2}}$$
+  一様に帯電した半径 $a$ の円板は、細い円環の集まりとして積分すると、$z>0$ で次式になる。
+  $$V=\frac{\sigma}{2\varepsilon}\bigl(\sqrt{a^2+z^2}-z\bigr)$$
+  $$E=\frac{\sigma}{2\varepsilon}\Bigl(1-\frac{z}{\sqrt{a^2+z^2}}\Bigr)$$
+  $a$ を限りなく大きくすれば、無限平面の電界に一致する。
+pitfalls:
+  - $\sigma/(2\varepsilon)$ は1枚の面電荷だけがつくる電界、$\sigma/\varepsilon$ は他の電荷の寄与も含めた導体表面の電界である。後者をさらに重ね合わせると二重に数えることになる。
+  - 微小な電荷の電界は、打ち消されずに残る向きの成分をとってから積分する。電位なら向きを考えずに足してよい。
+  - 無限に長い直線や無限平面では、無限遠を電位の基準にできない。2点間の電位差で考える。
+example:
+  problem: 真空中の無限に長い直線上に、電荷が 50 nC/m で一様に分布している。直線から 0.2 m の点の電界と、この点と 0.4 m の点との電位差を求める。$1/(2\pi\varepsilon_0)=1.8\times10^{10}\ \mathrm{m/F}$、$\ln2=0.693$ とする。
+  solution: |
+    $\lambda/(2\pi\varepsilon_0)=900\ \mathrm{V}$ なので
+    $$E=\frac{900}{0.2}=4500\ \mathrm{V/m}$$
+    である。電位差は電界の積分で、$1/r$ の積分は自然対数になる。
+    $$V=\int_{0.2}^{0.4}\frac{900}{r}dr=900\ln2\fallingdotseq624\ \mathrm{V}$$
+  given: { lambda: 50, r_1: 0.2, r_2: 0.4 }
+  steps: |
+    field(r) = 1.8e10*lambda*1e-9/r
+  results:
+    - field(r_1)
+    - integrate(field, r_1, r_2)
+mnemonic:
+  phrase: 点々ふたつ、線は一本、面は免除
+  meaning: 電界の式の分母にある距離 $r$ の個数である。点電荷は2個で $1/r^2$、無限の線電荷は1個で $1/r$、無限の面電荷は $r$ が「免除」されて一定になる。
+questions:
+  - id: field-beyond-rod-end
+    form: symbolic
+    difficulty: 2
+    tags: [電界と電位]
+    needsPaper: true
+    figure: charged-rod
+    stem: 長さ $l$ の細い棒に、正の電荷が線密度 $\lambda$ で一様に分布している。図のように、棒の延長線上で端から距離 $a$ の点Pにおける電界の大きさを表す式はどれか。周囲は誘電率 $\varepsilon_0$ の真空とする。
+    given: { lambda: 1.3, l: 1.9, a: 0.7, epsilon_0: 0.8 }
+    steps: |
+      elementPotential(x) = lambda/(4*pi*epsilon_0*x)
+      potential(gap) = integrate(elementPotential, gap, gap + l)
+    position: 5
+    answer:
+      text: $\frac{\lambda l}{4\pi\varepsilon_0a(a+l)}$
+      value: -differentiate(potential, a)
+      why: |
+        Pから距離 $x$ にある長さ $dx$ の部分を、点電荷 $\lambda\,dx$ とみなす。どの部分の電界も棒から遠ざかる同じ向きなので、大きさをそのまま積分できる。
+        $$E=\int_a^{a+l}\frac{\lambda}{4\pi\varepsilon_0x^2}dx$$
+        $1/x^2$ の積分は $-1/x$ である。
+        $$E=\frac{\lambda}{4\pi\varepsilon_0}\Bigl(\frac{1}{a}-\frac{1}{a+l}\Bigr)=\frac{\lambda l}{4\pi\varepsilon_0a(a+l)}$$
+        $a$ が $l$ より十分に大きければ分母の $a(a+l)$ は $a^2$ に近づき、点電荷 $\lambda l$ の電界になる。
+    wrong:
+      - text: $\frac{\lambda}{2\pi\varepsilon_0a}$
+        why: 無限に長い直線電荷から、垂直に $a$ 離れた点の式である。有限の棒の延長線上には使えない。
+      - text: $\frac{\lambda}{4\pi\varepsilon_0a}$
+        why: 積分の上限を無限大にしている。電荷があるのは、Pからの距離が $a+l$ の位置までである。
+      - text: $\frac{\lambda}{4\pi\varepsilon_0}\ln\frac{a+l}{a}$
+        value: potential(a)
+        why: $1/x^2$ でなく $1/x$ を積分している。得られるのは点Pの電位である。
+      - text: $\frac{\lambda l}{\pi\varepsilon_0(2a+l)^2}$
+        why: 全電荷を棒の中点に集めている。Pに近い部分ほど強く効くので、実際の電界はこれより大きい。
+  - id: voltage-between-charged-sheets
+    form: symbolic
+    difficulty: 2
+    tags: [電界と電位]
+    needsPaper: false
+    figure: two-sheets
+    stem: 厚さの無視できる無限に広い絶縁シートAとBが、誘電率 $\varepsilon_0$ の真空中に図のように間隔 $d$ で平行に置かれ、それぞれ面密度 $\sigma_1$、$\sigma_2$ で一様に帯電している（$\sigma_1>\sigma_2>0$）。ほかに電荷はない。Bを基準としたAの電位を表す式はどれか。
+    given: { sigma_1: 2.3, sigma_2: 0.6, d: 1.4, epsilon_0: 0.9 }
+    steps: |
+      ringDifference(r) = (sigma_1 - sigma_2)*2*pi*r/(4*pi*epsilon_0)*(1/r - 1/sqrt(r^2 + d^2))
+    position: 1
+    answer:
+      text: $\frac{(\sigma_1-\sigma_2)d}{2\varepsilon_0}$
+      value: integrate(ringDifference, 0, Infinity)
+      why: |
+        面密度 $\sigma$ のシートを挟む底面積 $S$ の筒にガウスの法則を使うと、電束は両側の底面から出るので $2S\varepsilon_0E=\sigma S$ となる。つまり1枚の電界は、距離によらず $\sigma/(2\varepsilon_0)$ である。
+        2枚の間では、Aの電界はBへ向かい、Bの電界はAへ向かうので差になる。
+        $$E=\frac{\sigma_1-\sigma_2}{2\varepsilon_0}$$
+        合成した電界はAからBへ向かって一様だから、Aの電位はBより $Ed$ だけ高い。
+        式に $\sigma_2=-\sigma_1$ を入れると、平行平板コンデンサの電界 $\sigma_1/\varepsilon_0$ が得られる。
+    wrong:
+      - text: $\frac{(\sigma_1+\sigma_2)d}{2\varepsilon_0}$
+        why: 2枚の外側の電界を使っている。正電荷どうしに挟まれた空間では、電界は逆向きで弱め合う。
+      - text: $\frac{(\sigma_1-\sigma_2)d}{\varepsilon_0}$
+        why: 各シートに導体表面の式 $\sigma/\varepsilon_0$ を当てている。シートの電束は両側へ半分ずつ出る。
+      - text: $\frac{(\sigma_1+\sigma_2)d}{\varepsilon_0}$
+        why: 2枚の電束が残らず間の空間を同じ向きに通るとしている。係数 $1/2$ と電界の向きの両方が抜けている。
+      - text: $\frac{\sigma_1d}{\varepsilon_0}$
+        why: Bの面密度が $-\sigma_1$ である平行平板コンデンサの電圧である。ここではBも正に帯電している。
+  - id: ring-axis-maximum-field
+    form: symbolic
+    difficulty: 3
+    tags: [電界と電位]
+    needsPaper: true
+    figure: charged-ring
+    stem: 半径 $a$ の細い円環に、正の電荷 $Q$ が一様に分布している。図の点Pを中心軸に沿って動かし、中心Oからの距離 $z$ を変えるとき、Pの電界の大きさの最大値を表す式はどれか。周囲は誘電率 $\varepsilon_0$ の真空とする。
+    given: { Q: 2.1, a: 1.3, epsilon_0: 0.7 }
+    steps: |
+      potential(z) = Q/(4*pi*epsilon_0*hypot(a, z))
+      field(z) = -differentiate(potential, z)
+    position: 2
+    answer:
+      text: $\frac{Q}{6\sqrt{3}\pi\varepsilon_0a^2}$
+      value: field(findPeak(field, 0.05, 5*a))
+      why: |
+        円環の各部からPまでの距離は $R=\sqrt{a^2+z^2}$ である。軸に垂直な成分は打ち消し合うので、軸方向の割合 $z/R$ を掛けて足す。
+        $$E=\frac{Q}{4\pi\varepsilon_0}\cdot\frac{z}{R^3}$$
+        最大の位置では傾きが零になる。$dR/dz=z/R$ と積の微分法を使う。
+        $$\frac{d}{dz}\frac{z}{R^3}=\frac{1}{R^3}-\frac{3z^2}{R^5}=\frac{a^2-2z^2}{R^5}$$
+        よって $z=a/\sqrt{2}$ で、このとき $R^2=3a^2/2$、$z/R=1/\sqrt{3}$ である。
+        $$E_{\max}=\frac{Q}{6\pi\varepsilon_0a^2}\cdot\frac{1}{\sqrt{3}}$$
+        中心でも無限遠でも電界は零なので、この極値が最大値である。
+    wrong:
+      - text: $\frac{Q}{8\sqrt{2}\pi\varepsilon_0a^2}$
+        value: field(a)
+        why: 最大の位置を $z=a$ としている。傾きが零になるのは、もっと中心に近い $z=a/\sqrt{2}$ である。
+      - text: $\frac{Q}{8\pi\varepsilon_0a^2}$
+        why: 位置を $z=a$ としたうえ、軸方向の成分をとらずに各部の電界の大きさを足している。
+      - text: $\frac{Q}{6\pi\varepsilon_0a^2}$
+        why: 位置は正しいが、値を求めるときに軸方向の割合 $1/\sqrt{3}$ を掛け忘れている。
+      - text: $\frac{Q}{4\pi\varepsilon_0a^2}$
+        why: 電荷に最も近い中心で大きさを足している。中心では向かい合う部分の電界が打ち消し合い、零になる。
+figures:
+  gaussian-surfaces:
+    alt: 直線電荷を囲む円筒では電界が側面から出る。平面電荷を挟む筒では電界が両側の底面から出る。
+    draw:
+      - { line: [75, 14, 75, 146], weight: thick, label: '$\lambda$', labelAt: 0 }
+      - { ellipse: [75, 45, 32, 10], dashed: true, weight: thin, color: blue }
+      - { ellipse: [75, 115, 32, 10], dashed: true, weight: thin, color: blue }
+      - { line: [43, 45, 43, 115], dashed: true, weight: thin, color: blue }
+      - { line: [107, 45, 107, 115], dashed: true, weight: thin, color: blue }
+      - { arrow: [107, 80, 139, 80], color: accent, label: '$E$', side: top }
+      - { arrow: [43, 80, 11, 80], color: accent }
+      - { dimension: [76, 80, 106, 80], label: '$r$', side: bottom }
+      - { note: [75, 164], text: 側面から出る, small: true }
+      - { line: [235, 14, 235, 146], weight: thick, label: '$\sigma$', labelAt: 0 }
+      - { ellipse: [203, 80, 8, 24], dashed: true, weight: thin, color: blue }
+      - { ellipse: [267, 80, 8, 24], dashed: true, weight: thin, color: blue }
+      - { line: [203, 56, 267, 56], dashed: true, weight: thin, color: blue }
+      - { line: [203, 104, 267, 104], dashed: true, weight: thin, color: blue }
+      - { arrow: [267, 80, 307, 80], color: accent, label: '$E$', side: top, labelAt: 0.65 }
+      - { arrow: [203, 80, 163, 80], color: accent }
+      - { note: [241, 128], text: 平面の断面, small: true, align: left, color: muted }
+      - { note: [235, 164], text: 両側の底面から出る, small: true }
+  charged-rod:
+    alt: 線密度λで帯電した長さlの棒と、その延長線上で右端から距離aにある点P。
+    draw:
+      - { line: [30, 40, 180, 40], weight: thick, color: accent, label: '線密度 $\lambda$', side: top }
+      - { line: [180, 40, 270, 40], dashed: true, weight: thin, color: muted }
+      - { dot: [270, 40], label: P, side: top }
+      - { line: [30, 48, 30, 74], weight: thin, color: muted }
+      - { line: [180, 48, 180, 74], weight: thin, color: muted }
+      - { line: [270, 48, 270, 74], weight: thin, color: muted }
+      - { dimension: [30, 66, 180, 66], label: '$l$', side: bottom }
+      - { dimension: [180, 66, 270, 66], label: '$a$', side: bottom }
+  two-sheets:
+    alt: 間隔dで平行に向かい合う2枚のシート。左のAは面密度σ1、右のBは面密度σ2で帯電している。
+    draw:
+      - { polygon: [50, 45, 100, 15, 100, 105, 50, 135], fill: tint, color: accent }
+      - { polygon: [170, 45, 220, 15, 220, 105, 170, 135], fill: tint, color: accent }
+      - { note: [75, 75], text: '$\sigma_1$' }
+      - { note: [195, 75], text: '$\sigma_2$' }
+      - { note: [64, 18], text: A }
+      - { note: [184, 18], text: B }
+      - { line: [50, 139, 50, 158], weight: thin, color: muted }
+      - { line: [170, 139, 170, 158], weight: thin, color: muted }
+      - { dimension: [50, 151, 170, 151], label: '$d$', side: bottom }
+  charged-ring:
+    alt: 電荷Qをもつ半径aの水平な円環と、中心Oから中心軸に沿って距離zにある点P。
+    draw:
+      - { ellipse: [140, 130, 90, 28], weight: thick, color: accent, label: '$Q$', side: left }
+      - { line: [140, 130, 140, 10], dashed: true, weight: thin, color: muted }
+      - { arrow: [140, 130, 229, 130], weight: thin, label: '$a$', side: bottom }
+      - { line: [114, 130, 135, 130], weight: thin, color: muted }
+      - { line: [114, 35, 135, 35], weight: thin, color: muted }
+      - { dimension: [121, 130, 121, 35], label: '$z$', side: left, labelAt: 0.6 }
+      - { dot: [140, 130], label: O, side: bottom }
+      - { dot: [140, 35], label: P, side: right }
