@@ -1,0 +1,120 @@
+title: 荷重と安全率の考え方
+figure: resultant
+overview: |
+  電線や支線は、切れる寸前の力では使わない。材料のばらつきや劣化を見込んだ余裕を表すのが**安全率** $f$ で、**引張強さ** $T_\mathrm{b}$ が実際の張力の何倍あるかをいう。加えてよい張力の上限（許容張力）は次のようになる。
+  $$T=\frac{T_\mathrm{b}}{f}$$
+  電線 1 m には、自重 $w$ と氷雪の重さ $w_\mathrm{i}$ が鉛直に、風圧荷重 $w_\mathrm{w}$ が水平に加わる。同じ向きの力は足し、直角な力は三平方の定理で合わせて**合成荷重** $W$ とする。
+  $$W=\sqrt{(w+w_\mathrm{i})^2+w_\mathrm{w}^2}$$
+  径間 $S$、水平張力 $T$ の電線の**弛度**（たるみ）は $D=WS^2/(8T)$ である。たるませるほど張力は下がるので、解釈は高圧架空電線などを、所定の安全率以上となる弛度で施設するよう求めている。
+  支線の張力は、二つの釣合いから決まる。
+  - **力の釣合い**：電線と同じ高さに付けた支線では、張力の水平成分が電線の水平張力に等しい。電柱となす角が $\theta$ なら、水平成分は張力の $\sin\theta$ 倍である。
+  - **モーメントの釣合い**：取付けの高さが違うときは、「水平の力×地表からの高さ」を左右で等しくする。
+pitfalls:
+  - 許容張力を求めるときは安全率で割り、必要な引張強さを求めるときは掛ける。引張強さのほうが大きくなっているかで確かめる。
+  - 素線の条数は四捨五入せず切り上げる。6.1 条を6条にすると、安全率が所定の値を下回る。
+example:
+  problem: 水平張力 9.8 kN の電線を引き留める電柱に、電線と同じ高さから、電柱と 30° の角度で支線を張る。素線1条の引張強さを 8 kN、安全率を 2.5 として、必要な条数を求める。より合わせによる強さの減少は無視する。
+  solution: |
+    支線の張力の水平成分が、電線の水平張力と釣り合う。
+    $$T=\frac{9.8}{\sin30^\circ}=19.6\ \mathrm{kN}$$
+    必要な引張強さは、これに安全率を掛けた 49 kN である。$49/8=6.125$ を切り上げて、7 条とする。
+  given: { P: 9.8, theta: 30, T_1: 8, f: 2.5 }
+  results:
+    - P/sin(theta*pi/180)
+    - f*P/sin(theta*pi/180)
+    - ceil(f*P/sin(theta*pi/180)/T_1)
+basis:
+  - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 弛度, 合成荷重, 被氷荷重] }
+questions:
+  - id: minimum-sag-with-ice
+    form: numeric
+    difficulty: 2
+    tags: [荷重と支持物]
+    needsPaper: true
+    basis:
+      - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 合成荷重, 被氷荷重] }
+    stem: 引張強さ 22 kN の電線を、高低差のない径間 80 m に張る。電線には自重 6 N/m、被氷荷重 3 N/m と、電線路に直角で水平な風圧荷重 12 N/m が同時に加わる。この状態で安全率を 2.2 以上とする最小の弛度に最も近いものはどれか。ただし、張力は水平張力に等しいとし、弛度は合成荷重の向きに測る。
+    given: { T_b: 22, S: 80, w: 6, w_i: 3, w_w: 12, f: 2.2 }
+    steps: |
+      W = sqrt((w + w_i)^2 + w_w^2)
+      calculateSag(load, tension) = load*S^2/(8*tension*1e3)
+    position: 5
+    answer:
+      text: 1.20 m
+      value: calculateSag(W, T_b/f)
+      why: |
+        自重と被氷荷重はどちらも鉛直なので先に足し、水平の風圧荷重と直角に合成する。
+        $$W=\sqrt{(6+3)^2+12^2}=15\ \mathrm{N/m}$$
+        許容張力は、引張強さを安全率で割った値である。
+        $$T=\frac{22}{2.2}=10\ \mathrm{kN}$$
+        張力がちょうどこの値になる弛度を求める。
+        $$D=\frac{WS^2}{8T}=\frac{15\times80^2}{8\times10000}=1.20\ \mathrm{m}$$
+        張力は弛度に反比例するから、これより浅く張ると安全率が 2.2 を下回る。
+    wrong:
+      - text: 0.25 m
+        value: calculateSag(W, T_b*f)
+        why: 引張強さに安全率を掛けた 48.4 kN を張力にしている。これでは引張強さを超え、電線が切れる。
+      - text: 0.55 m
+        value: calculateSag(W, T_b)
+        why: 引張強さ 22 kN をそのまま張力にしている。安全率が 1 で、余裕のない張り方である。
+      - text: 0.72 m
+        value: calculateSag(w + w_i, T_b/f)
+        why: 鉛直の 9 N/m だけで計算している。水平の風圧荷重も電線の張力を増やす。
+      - text: 1.07 m
+        value: calculateSag(sqrt(w^2 + w_w^2), T_b/f)
+        why: 被氷荷重を落とし、自重と風圧荷重だけを合成した 13.4 N/m を使っている。
+  - id: stay-attached-below-wire
+    form: blanks
+    difficulty: 1
+    tags: [荷重と支持物]
+    needsPaper: false
+    figure: stay
+    basis:
+      - { law: dengi-shorei, article: 第6条, terms: [支線, 断線のおそれがない] }
+    stem: |
+      電線の水平張力 $P$ による電柱の根元まわりのモーメントを、図の支線だけで受け持つ。支線の張力の水平成分は $P$ の (ア) 倍である。同じ支線を使い、取付けの高さを変えずに角 $\theta$ を小さくすると、支線の安全率は (イ) 。
+      空欄に当てはまる組合せはどれか。
+    position: 5
+    answer:
+      text: (ア) 1.25　(イ) 低くなる
+      why: |
+        電柱を倒そうとする働きは「水平の力×高さ」で表される。支線の張力を $T$ として、根元まわりで釣り合わせる。
+        $$T\sin\theta\times8=P\times10$$
+        $$T\sin\theta=1.25P$$
+        低い所で支えるほど大きな力が要るのは、てこと同じである。
+        必要な水平成分は角度によらないので、$\theta$ を小さくすると $\sin\theta$ が減った分だけ $T$ が増える。安全率は引張強さを $T$ で割った値だから、低くなる。
+    wrong:
+      - text: (ア) 0.8　(イ) 高くなる
+        why: 高さの比を逆にしている。また、支線を電柱に寄せると張力が増すので、安全率は高くならない。
+      - text: (ア) 0.8　(イ) 低くなる
+        why: 高さの比を $8/10$ と逆にしている。腕の短い支線の側に、より大きな力が要る。
+      - text: (ア) 1　(イ) 高くなる
+        why: 1倍になるのは、電線と支線を同じ高さに付けた場合である。水平成分も $T\cos\theta$ と取り違えている。
+      - text: (ア) 1.25　(イ) 変わらない
+        why: 角度によらないのは水平成分である。支線そのものの張力は $1.25P/\sin\theta$ で、角度とともに変わる。
+figures:
+  resultant:
+    alt: 電線の断面に、自重と氷雪の重さが下向きに、風圧荷重が水平に加わる。二つを辺とする長方形の対角線が合成荷重Wである。
+    draw:
+      - { circle: [110, 40, 15], color: blue, fill: tint }
+      - { circle: [110, 40, 7], fill: solid }
+      - { line: [240, 40, 240, 140, 110, 140], dashed: true, weight: thin, color: muted }
+      - { arrow: [110, 40, 240, 40], label: '風圧荷重 $w_\mathrm{w}$', side: top, labelAt: 0.62 }
+      - { arrow: [110, 40, 110, 140], label: '自重と氷雪<br>$w+w_\mathrm{i}$', side: left, labelAt: 0.62 }
+      - { arrow: [110, 40, 240, 140], color: accent, weight: thick }
+      - { note: [240, 157], text: '合成荷重 $W$', color: accent }
+      - { note: [88, 36], text: 電線, align: right }
+  stay:
+    alt: 電柱の高さ10 mの点を電線が水平張力Pで引き、反対側では高さ8 mの点から支線が電柱と角θをなして地面へ張られている。
+    draw:
+      - { line: [10, 190, 290, 190], color: muted }
+      - { line: [130, 190, 130, 20], weight: thick }
+      - { arrow: [130, 30, 205, 30], label: '$P$', side: top, color: accent }
+      - { line: [130, 62, 40, 190], label: 支線, side: left, color: blue }
+      - { arc: [130, 62, 40, 235, 270], label: '$\theta$' }
+      - { line: [136, 62, 180, 62], dashed: true, weight: thin, color: muted }
+      - { line: [211, 30, 245, 30], dashed: true, weight: thin, color: muted }
+      - { dimension: [170, 62, 170, 190], label: 8 m, side: right }
+      - { dimension: [235, 30, 235, 190], label: 10 m, side: right }
+      - { dot: [130, 30] }
+      - { dot: [130, 62] }
