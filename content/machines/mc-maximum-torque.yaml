@@ -1,0 +1,165 @@
+title: トルクの式と最大トルク
+basics: [mc-induction-power, mc-slip]
+figure: voltage-curves
+overview: |
+  誘導電動機のトルクは、二次入力 $3I_2'^2r_2'/s$ を同期角速度 $\omega_s$ で割ったものである。L形等価回路で相電圧を $V_1$、漏れリアクタンスの和を $x$ とすると
+  $$T=\frac{3V_1^2}{\omega_s}\times\frac{r_2'/s}{(r_1+r_2'/s)^2+x^2}$$
+  となる。同じ滑りなら**電圧の2乗に比例**する。滑りが小さい間は $s$ にほぼ比例して増え、大きくなるとリアクタンスが電流を抑えて減少に転じる。
+  山の頂上が**最大トルク**（停動トルク）である。トルク最大とは、可変抵抗 $r_2'/s$ の消費電力が最大になることだから、その抵抗が残りのインピーダンスの大きさに等しいときに起こる。
+  $$s_m=\frac{r_2'}{\sqrt{r_1^2+x^2}}$$
+  このときの $r_2'/s_m$ は $r_2'$ を含まないので、**最大トルクの大きさは二次抵抗によらない**。
+  一次抵抗を無視できるなら、$s_m=r_2'/x$、$T_m=3V_1^2/(2\omega_sx)$ であり、曲線の全体を比の形で書ける。
+  $$\frac{T}{T_m}=\frac{2}{s/s_m+s_m/s}$$
+  三種で覚えた曲線の性質を、二種ではこれらの式から導く。
+pitfalls:
+  - トルクが最大になる滑りと、機械出力が最大になる滑りは違う。出力は速度も掛かるので、より小さい滑りで最大になる。
+  - トルクが滑りに比例するという近似は、$s$ が $s_m$ より十分小さい範囲でしか使えない。
+  - 電圧が下がっても、定常運転のトルクは負荷のトルクと等しい。2乗で下がるのは曲線の高さで、運転点は滑りの大きい側へ移る。
+example:
+  problem: L形等価回路の定数が $r_1=0.5\ \Omega$、$r_2'=0.26\ \Omega$、$x=1.2\ \Omega$ の 4極、60 Hz の誘導電動機がある。負荷を増していくと、どの速度で最大トルクに達するか。
+  solution: |
+    $r_2'/s$ を除いたインピーダンスの大きさは $\sqrt{0.5^2+1.2^2}=1.3\ \Omega$ である。
+    $$s_m=\frac{0.26}{1.3}=0.20$$
+    $$N=(1-0.20)\times1800=1440\ \mathrm{min^{-1}}$$
+    負荷トルクがこの点のトルクを超えると、電動機は急に減速して止まる。
+  given: { r_1: 0.5, r_2: 0.26, x: 1.2, p: 4, f: 60 }
+  results:
+    - r_2/abs(r_1 + j*x)
+    - (1 - r_2/abs(r_1 + j*x))*120*f/p
+questions:
+  - id: equilibrium-stability
+    form: blanks
+    difficulty: 1
+    tags: [誘導機のトルク]
+    needsPaper: false
+    figure: load-intersections
+    stem: |
+      誘導電動機のトルク曲線と一定トルクの負荷の直線が、図の2点で交わっている。安定に運転できるのは点 (ア) である。この負荷をつないだまま停止状態で電源を入れると、電動機は (イ) 。また、電源電圧を下げると、最大トルクを生じる滑りは (ウ) 。
+      空欄に当てはまる組合せはどれか。
+    position: 2
+    answer:
+      text: (ア) B　(イ) 始動できない　(ウ) 変わらない
+      why: |
+        点Bでは、速度が少し下がると電動機のトルクが負荷を上回り、元の速度へ戻る。点Aでは、速度が下がるとトルクも減ってますます減速するので、とどまれない。
+        停止状態は滑り1の左端である。そこでのトルクは負荷トルクより小さいから、最大トルクに余裕があっても回り出さない。負荷を軽くして始動する必要がある。
+        電圧を変えると、どの滑りでもトルクは同じ割合で変わる。山の高さは変わるが、その位置は抵抗とリアクタンスで決まっていて動かない。
+    wrong:
+      - text: (ア) A　(イ) 始動できない　(ウ) 大きくなる
+        why: 点Aは、速度のずれが拡大する不安定な平衡点である。電圧の低下で大きくなるのは運転点の滑りで、山の位置ではない。
+      - text: (ア) A　(イ) 加速していく　(ウ) 変わらない
+        why: 停止から点Aまでの間は負荷トルクのほうが大きく、加速できない。点Aに置いても、わずかな変動で離れてしまう。
+      - text: (ア) B　(イ) 加速していく　(ウ) 大きくなる
+        why: 始動の可否は最大トルクではなく滑り1のトルクで決まる。山の位置が滑りの大きい側へ動くのは、二次抵抗を増した場合である。
+      - text: (ア) B　(イ) 始動できない　(ウ) 小さくなる
+        why: 電圧の低下で小さくなるのは最大トルクの値である。それを生じる滑りは、抵抗とリアクタンスの比で決まる。
+  - id: peak-with-stator-resistance
+    form: symbolic
+    difficulty: 2
+    tags: [誘導機のトルク, 誘導機の等価回路]
+    needsPaper: true
+    figure: series-circuit
+    stem: 一次抵抗を無視できない三相誘導電動機について、励磁回路を省いた星形1相分の等価回路を図に示す。$V_1$ は相電圧、$x$ は漏れリアクタンスの和、$s$ は滑りである。同期角速度を $\omega_s$ とするとき、電動機としての最大トルクを表す式はどれか。
+    given: { V_1: 2.3, omega_s: 1.7, r_1: 0.4, x: 1.3 }
+    steps: |
+      rotorResistance = 0.35
+      getTorque(slip) = 3*abs(V_1/(r_1 + rotorResistance/slip + j*x))^2*rotorResistance/slip/omega_s
+    position: 3
+    answer:
+      text: $\frac{3V_1^2}{2\omega_s\bigl(\sqrt{r_1^2+x^2}+r_1\bigr)}$
+      value: getTorque(findPeak(getTorque, 0.01, 1))
+      why: |
+        $R=r_2'/s$ とおき、三相分の二次入力を $\omega_s$ で割る。
+        $$T=\frac{3V_1^2}{\omega_s}\times\frac{R}{(r_1+R)^2+x^2}$$
+        右の分数の分母と分子を $R$ で割ると、分子は1、分母は
+        $$R+\frac{r_1^2+x^2}{R}+2r_1$$
+        になる。初めの2項は積が一定なので、両者が等しい $R=\sqrt{r_1^2+x^2}$ のときに和が最小になる。そのときの分母は
+        $$2\Bigl(\sqrt{r_1^2+x^2}+r_1\Bigr)$$
+        である。$r_2'$ は残らず、$r_1=0$ とすれば $3V_1^2/(2\omega_sx)$ に戻る。
+    wrong:
+      - text: $\frac{3V_1^2}{2\omega_s\sqrt{r_1^2+x^2}}$
+        why: $(r_1+r_2'/s)^2$ を展開するとき、積の項 $2r_1r_2'/s$ を落としている。
+      - text: $\frac{3V_1^2}{2\omega_s\bigl(\sqrt{r_1^2+x^2}-r_1\bigr)}$
+        why: 滑りが負の側の極値で、誘導発電機としての最大トルクの大きさである。電動機では一次抵抗がトルクを減らす。
+      - text: $\frac{V_1^2}{2\omega_s\bigl(\sqrt{r_1^2+x^2}-r_1\bigr)}$
+        why: 発電機側の極値を選び、さらに三相分の3倍を忘れている。
+      - text: $\frac{V_1^2}{2\omega_s\sqrt{r_1^2+x^2}}$
+        why: 分母の展開で $2r_1r_2'/s$ を落とし、1相分のままにしている。$V_1$ は相電圧なので3倍が要る。
+  - id: slip-at-reduced-voltage
+    form: numeric
+    difficulty: 3
+    tags: [誘導機のトルク]
+    needsPaper: true
+    stem: 最大トルクが定格電圧で定格トルクの 2.5 倍、それを生じる滑りが 20% の三相誘導電動機がある。定格トルクに等しい一定トルクの負荷を駆動中に、電圧が定格の 80% に下がった。安定な運転点の滑りに最も近いものはどれか。ただし、周波数と回路の定数は一定とし、一次抵抗、励磁電流、機械損は無視するが、漏れリアクタンスは無視しない。
+    given: { T_m: 2.5, s_m: 20, voltagePercent: 80 }
+    steps: |
+      voltageRatio = voltagePercent/100
+      getTorque(slip) = 2*T_m*(s_m/slip)/abs(s_m/slip + j)^2
+      getRatedExcess(slip) = getTorque(slip) - 1
+      getLinearExcess(slip) = voltageRatio*getTorque(slip) - 1
+      getReducedExcess(slip) = voltageRatio^2*getTorque(slip) - 1
+    position: 4
+    answer:
+      text: 7.0%
+      value: findRoot(getReducedExcess, 0.1, s_m)
+      why: |
+        最大トルクは電圧の2乗に比例し、定格トルクの $2.5\times0.8^2=1.6$ 倍に下がる。それを生じる滑り $s_m=r_2'/x$ は変わらない。
+        一次抵抗を無視したトルクは $(r_2'/s)/\{(r_2'/s)^2+x^2\}$ に比例する。$u=s/s_m$ とおいて最大値との比をとると
+        $$\frac{T}{T_m}=\frac{2u}{1+u^2}=\frac{1}{1.6}$$
+        $$u^2-3.2u+1=0$$
+        $$u=1.6\pm\sqrt{1.6^2-1}$$
+        安定なのは山より高速側の $u<1$ で、$u\fallingdotseq0.351$ である。
+        $$s=0.351\times20\fallingdotseq7.0\%$$
+    wrong:
+      - text: 4.2%
+        value: findRoot(getRatedExcess, 0.1, s_m)
+        why: 電圧が下がる前の滑りである。電圧で変わらないのは最大トルクを生じる滑りで、運転点の滑りは増える。
+      - text: 5.4%
+        value: findRoot(getLinearExcess, 0.1, s_m)
+        why: 最大トルクを電圧の1乗に比例させ、定格トルクの2.0倍としている。
+      - text: 6.5%
+        value: findRoot(getRatedExcess, 0.1, s_m)/voltageRatio^2
+        why: トルクが滑りに比例するとみて、元の滑りを $0.8^2$ で割っている。漏れリアクタンスによる曲線の曲がりが入っていない。
+      - text: 57%
+        value: findRoot(getReducedExcess, s_m, 100)
+        why: 2次方程式の大きいほうの解である。最大トルクより低速側の交点で、一定トルクの負荷では不安定になる。
+figures:
+  voltage-curves:
+    alt: 滑りに対するトルクの曲線を、定格電圧と80パーセントの電圧について示す。電圧を下げると山の高さは0.64倍になるが、山の位置は変わらない。
+    draw:
+      - plot: [60, 20, 225, 150]
+        x: [1, 0]
+        y: [0, 1.2]
+        xLabel: $s$
+        yLabel: $T$
+        xTicks: [1, [0.25, '$s_m$'], 0]
+        yTicks: [[0.64, '$0.64T_m$'], [1, '$T_m$']]
+        draw:
+          - { guide: [0.25, 1] }
+          - { line: [1, 0.64, 0.25, 0.64], dashed: true, weight: thin, color: muted }
+          - { curve: '0.5*x/(x^2 + 0.0625)', color: accent }
+          - { curve: '0.32*x/(x^2 + 0.0625)', color: blue }
+          - { note: [0.25, 1.1], text: 定格電圧, small: true, color: accent }
+          - { note: [0.55, 0.28], text: 電圧 80%, small: true, color: blue }
+  load-intersections:
+    alt: 左端が滑り1、右端が滑り0の山形のトルク曲線と、水平な負荷トルクの直線。山の左側の点Aと右側の点Bで交わる。
+    draw:
+      - plot: [30, 20, 250, 140]
+        x: [1, 0]
+        y: [0, 1.2]
+        xLabel: $s$
+        yLabel: トルク
+        xTicks: [1, 0]
+        draw:
+          - { curve: '0.4*x/(x^2 + 0.04)', color: accent }
+          - { line: [1, 0.6, 0, 0.6], color: blue, label: 負荷, labelAt: 0.13, side: top }
+          - { note: [0.2, 1.11], text: 電動機, color: accent }
+          - { dot: [0.6, 0.6], label: A, side: bottom-right }
+          - { dot: [0.0667, 0.6], label: B, side: bottom-left }
+  series-circuit:
+    alt: 相電圧V1の電源に、一次抵抗r1、漏れリアクタンスx、二次抵抗を滑りで割った可変抵抗が直列につながる回路。
+    draw:
+      - { ac-source: [30, 110, 30, 25], label: '$V_1$', side: left }
+      - { resistor: [30, 25, 130, 25], label: '$r_1$', side: top }
+      - { inductor: [130, 25, 230, 25], label: '$x$', side: top }
+      - { resistor: [230, 25, 230, 110], variable: true, label: '$\frac{r_2^\prime}{s}$', side: right }
+      - { line: [230, 110, 30, 110] }
