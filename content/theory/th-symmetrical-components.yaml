@@ -1,0 +1,152 @@
+title: 三相量の対称分への分解
+basics: [th-three-phase, th-phasor, th-calculus]
+figure: sequences
+overview: |
+  どのように不平衡な三相の電流も、図の3組の和として表せる。三相とも同相の**零相分** $\dot{I}_0$、相順がa、b、cの**正相分** $\dot{I}_1$、相順が逆の**逆相分** $\dot{I}_2$ である。$a=e^{j2\pi/3}$ とすると
+  $$\dot{I}_a=\dot{I}_0+\dot{I}_1+\dot{I}_2$$
+  $$\dot{I}_b=\dot{I}_0+a^2\dot{I}_1+a\dot{I}_2$$
+  $$\dot{I}_c=\dot{I}_0+a\dot{I}_1+a^2\dot{I}_2$$
+  と書ける。一つの成分を取り出すには、その成分が三相で同じ向きにそろうようにb相とc相を回してから平均する。他の成分は $1+a+a^2=0$ によって消える。
+  $$\dot{I}_0=\frac{\dot{I}_a+\dot{I}_b+\dot{I}_c}{3}$$
+  $$\dot{I}_1=\frac{\dot{I}_a+a\dot{I}_b+a^2\dot{I}_c}{3}$$
+  $$\dot{I}_2=\frac{\dot{I}_a+a^2\dot{I}_b+a\dot{I}_c}{3}$$
+  電圧も同じ式で分解でき、正相電圧に対する逆相電圧の大きさの比を**電圧不平衡率**という。
+  零相電流が線路を流れるには、中性線や大地のような帰路が要る。帰路のない三相3線式では、線電流の零相分は零である。三種で扱った平衡三相は正相分だけの場合に当たり、この分解は地絡や短絡を解く**対称座標法**の出発点になる。
+pitfalls:
+  - 正相分を取り出す式でb相に掛けるのは $a$、正相分からb相を組み立てる式で掛けるのは $a^2$ である。分解と合成で逆になる。
+  - 零相電流は一相当たりの値である。中性線や大地には、三相分を合わせた $3\dot{I}_0$ が流れる。
+example:
+  problem: 三相4線式の線路で、位相は相順a、b、cに $120^\circ$ ずつずれたまま、a相に 16 A、b相とc相に 10 A が流れている。各対称分の大きさを求める。
+  solution: |
+    $\dot{I}_a=16$、$\dot{I}_b=10a^2$、$\dot{I}_c=10a$ とおき、$a^3=1$ と $a+a^2=-1$ を使う。
+    $$\dot{I}_0=\frac{16-10}{3}=2\ \mathrm{A}$$
+    $$\dot{I}_1=\frac{16+10+10}{3}=12\ \mathrm{A}$$
+    $$\dot{I}_2=\frac{16+10(a+a^2)}{3}=2\ \mathrm{A}$$
+    三つを足すとa相の電流に戻る。a相だけに余分な 6 A が、三つの成分へ均等に分かれている。
+  given: { I_a: 16, I: 10 }
+  steps: |
+    a = polar(1, 120)
+    Ib = polar(I, -120)
+    Ic = polar(I, 120)
+  results:
+    - abs(I_a + Ib + Ic)/3
+    - abs(I_a + a*Ib + a^2*Ic)/3
+    - abs(I_a + a^2*Ib + a*Ic)/3
+mnemonic:
+  phrase: 正直者はイチ・ニ、逆らう者はニ・イチ、最後は三人で山分け
+  meaning: 分解の式でb相、c相に掛ける $a$ の指数は、正相分なら 1、2 の順、逆相分なら 2、1 の順である。足した後に 3 で割る。
+questions:
+  - id: single-phase-load-component
+    form: symbolic
+    difficulty: 2
+    tags: [不平衡三相, フェーザ計算]
+    needsPaper: true
+    stem: 三相3線式の線路のab間だけに単相負荷があり、線電流は $\dot{I}_a=I$、$\dot{I}_b=-I$、$\dot{I}_c=0$ である。a相を基準とする正相電流 $\dot{I}_1$ を表す式はどれか。正相の相順はa、b、cとする。
+    given: { I: 2.6 }
+    steps: |
+      a = polar(1, 120)
+      components = lusolve([[1, 1, 1], [1, a^2, a], [1, a, a^2]], [I, -I, 0])
+    position: 3
+    answer:
+      text: $\frac{I}{\sqrt{3}}e^{-j\pi/6}$
+      value: components[2, 1]
+      why: |
+        正相分は、b相を $120^\circ$、c相を $240^\circ$ 進めてから平均して取り出す。$a=e^{j2\pi/3}$ とすると
+        $$\dot{I}_1=\frac{\dot{I}_a+a\dot{I}_b+a^2\dot{I}_c}{3}=\frac{1-a}{3}I$$
+        である。$1-a$ を極形式に直す。
+        $$1-a=\frac{3}{2}-j\frac{\sqrt{3}}{2}=\sqrt{3}e^{-j\pi/6}$$
+        これを 3 で割れば答になる。逆相分は同じ大きさで偏角が $+\pi/6$、零相分は零であり、足すと $\dot{I}_a=I$ に戻る。線間の単相負荷は、正相分と同じ大きさの逆相電流を生む。
+    wrong:
+      - text: $\frac{I}{\sqrt{3}}e^{j\pi/6}$
+        why: b相に $a$ ではなく $a^2$ を掛けている。これは逆相電流である。
+      - text: $\sqrt{3}Ie^{j\pi/6}$
+        why: b相に $a^2$ を掛けたうえ、3 で割っていない。逆相電流の3倍に当たる。
+      - text: $\frac{I}{3}e^{j\pi/3}$
+        why: $\dot{I}_b$ の負号を落として $(1+a)I/3$ を計算している。b線の電流は負荷から戻る向きである。
+      - text: $\sqrt{3}Ie^{-j\pi/6}$
+        why: $(1-a)I$ までで止まり、3 で割っていない。向きをそろえて足した値は、正相分の3倍である。
+  - id: unbalance-factor-from-line-voltages
+    form: numeric
+    difficulty: 3
+    tags: [不平衡三相]
+    needsPaper: true
+    figure: voltage-triangle
+    stem: 三相3線式回路の線間電圧を測ると、$V_{ab}$ が 240 V、$V_{bc}$ と $V_{ca}$ がともに 200 V で、フェーザは図の三角形をつくる。相順はa、b、cである。電圧不平衡率（正相電圧に対する逆相電圧の大きさの比）に最も近いものはどれか。
+    given: { V_ab: 240, V_bc: 200 }
+    steps: |
+      a = polar(1, 120)
+      height = sqrt(V_bc^2 - (V_ab/2)^2)
+      Vbc = -V_ab/2 - j*height
+      Vca = -V_ab/2 + j*height
+      V1 = abs(V_ab + a*Vbc + a^2*Vca)/3
+      V2 = abs(V_ab + a^2*Vbc + a*Vca)/3
+    position: 3
+    answer:
+      text: 13.0%
+      value: 100*V2/V1
+      why: |
+        線間電圧の和は零なので、三角形の形から位相が決まる。高さは $\sqrt{200^2-120^2}=160\ \mathrm{V}$ であり、$\dot{V}_{ab}=240$ を基準にすると
+        $$\dot{V}_{bc}=-120-j160$$
+        $$\dot{V}_{ca}=-120+j160$$
+        となる。$a=e^{j2\pi/3}$ として、正相分ではこの二つに $a$、$a^2$ を、逆相分では $a^2$、$a$ を掛けて平均する。$a+a^2=-1$、$a-a^2=j\sqrt{3}$ を使うと
+        $$V_1=\frac{360+160\sqrt{3}}{3}\fallingdotseq212.4\ \mathrm{V}$$
+        $$V_2=\frac{360-160\sqrt{3}}{3}\fallingdotseq27.6\ \mathrm{V}$$
+        で、比は約 13.0% である。$V_1+V_2$ が 240 V に戻ることで検算できる。
+    wrong:
+      - text: 6.25%
+        value: 100*(V_ab - V_bc)/(V_ab + 2*V_bc)
+        why: 位相差を $120^\circ$ のままとして分解している。それでは三つの線間電圧の和が零にならない。
+      - text: 11.5%
+        value: 100*V2/V_ab
+        why: 逆相電圧 27.6 V を、位相の基準にした 240 V で割っている。分母は正相電圧である。
+      - text: 18.8%
+        value: 100*(V_ab - V_bc)/((V_ab + 2*V_bc)/3)
+        why: 最大と最小の差 40 V を、三つの平均値で割っている。対称分による定義とは別の量である。
+      - text: 39.0%
+        value: 100*3*V2/V1
+        why: 逆相電圧を求めるときに 3 で割り忘れ、82.9 V としている。
+  - id: component-properties
+    form: concept
+    difficulty: 2
+    tags: [不平衡三相]
+    needsPaper: false
+    stem: 三相回路の電圧や電流を零相分、正相分、逆相分に分解する。その性質に関する記述として、**誤っている**ものはどれか。大地へ流れる電流はないものとする。
+    position: 4
+    answer:
+      text: 中性線のないY結線負荷の相電圧は、不平衡でも零相分を含まない。
+      why: |
+        中性線がないときに和が零になるのは線電流であって、負荷の相電圧ではない。
+        対称な電源に不平衡なY負荷をつなぐと、負荷の中性点の電位が $\dot{V}_n$ だけずれる。各相の電圧は $\dot{E}_a-\dot{V}_n$ などとなり、起電力の和は零なので
+        $$\dot{V}_0=\frac{\dot{V}_a+\dot{V}_b+\dot{V}_c}{3}=-\dot{V}_n$$
+        が残る。中性点のずれは三相に共通に加わるから、零相電圧そのものである。零相電流が流れないことと、零相電圧がないことは別である。
+    wrong:
+      - text: 三つの線間電圧は、大きさがそろっていなくても零相分を含まない。
+        why: 線間電圧は、aからb、cと一巡して足すと零になる。和の $1/3$ である零相分も零なので、正しい。
+      - text: Δ結線負荷の相電流は、線電流に零相分がなくても零相分を含むことがある。
+        why: 三相で同じ向きの電流はΔの中を循環し、差をとる線電流には現れない。不平衡なΔ負荷では実際に生じるので、正しい。
+      - text: 三相4線式の中性線には、線電流の零相分の3倍が流れる。
+        why: 中性線には三つの線電流の和が流れる。正相分と逆相分は和が零で、零相分だけが三相分残るので、正しい。
+      - text: b相とc相の電流を入れ替えると、正相分と逆相分が入れ替わる。
+        why: 正相分と逆相分の式は、b相とc相に掛ける係数が互いに逆になっているだけである。したがって正しい。
+figures:
+  sequences:
+    alt: 三つの対称分のフェーザ図。零相分は3本が同じ向き、正相分は時計回りにa、b、cの順、逆相分は時計回りにa、c、bの順に120度ずつ並ぶ。
+    draw:
+      - { phasor: [15, 88, 48, 90], label: a, color: orange }
+      - { phasor: [35, 88, 48, 90], label: b, color: orange }
+      - { phasor: [55, 88, 48, 90], label: c, color: orange }
+      - { note: [35, 128], text: '零相分 $\dot{I}_0$' }
+      - { phasor: [138, 72, 44, 90], label: a, color: accent }
+      - { phasor: [138, 72, 44, -30], label: b, color: accent }
+      - { phasor: [138, 72, 44, 210], label: c, color: accent }
+      - { note: [138, 128], text: '正相分 $\dot{I}_1$' }
+      - { phasor: [256, 72, 36, 90], label: a, color: blue }
+      - { phasor: [256, 72, 36, -30], label: c, color: blue }
+      - { phasor: [256, 72, 36, 210], label: b, color: blue }
+      - { note: [256, 128], text: '逆相分 $\dot{I}_2$' }
+  voltage-triangle:
+    alt: 線間電圧のフェーザを順につないだ二等辺三角形。Vabは右向き、その先端からVbcが左下へ、さらにVcaが左上へ向かって始点に戻る。
+    draw:
+      - { arrow: [50, 25, 218, 25], label: '$\dot{V}_{ab}$', side: top }
+      - { arrow: [218, 25, 134, 137], label: '$\dot{V}_{bc}$', side: bottom-right }
+      - { arrow: [134, 137, 50, 25], label: '$\dot{V}_{ca}$', side: bottom-left }
