@@ -1,0 +1,174 @@
+title: 複合誘電体と境界条件
+basics: [th-parallel-plate, th-field-lines]
+figure: refraction
+overview: |
+  誘電率の異なる誘電体が接する面では、電界 $E$ と電束密度 $D$ を、面に垂直な**法線成分**と面に平行な**接線成分**に分けて考える。
+  - 境界面に真電荷がなければ、入った電束はそのまま出ていく。よって **$D$ の法線成分が連続**である。
+  - 境界面に沿う2点の電位差は、どちら側を通っても同じである。よって **$E$ の接線成分が連続**である。
+  法線から測った角を $\theta_1$、$\theta_2$ とすると
+  $$\varepsilon_1E_1\cos\theta_1=\varepsilon_2E_2\cos\theta_2$$
+  $$E_1\sin\theta_1=E_2\sin\theta_2$$
+  であり、辺々を割れば屈折の法則が得られる。
+  $$\frac{\tan\theta_1}{\tan\theta_2}=\frac{\varepsilon_1}{\varepsilon_2}$$
+  三種で覚えたコンデンサの直列と並列は、片方の成分しかない特別な場合に当たる。
+  | 境界面 | 共通の量 | 等価回路 |
+  | 極板に平行 | 電束密度 | 直列 |
+  | 極板に垂直 | 電界 | 並列 |
+  層を重ねた場合は $E=D/\varepsilon$ なので、**誘電率の小さい層ほど電界が強い**。固体絶縁物の中の空隙で部分放電が起きやすいのは、絶縁耐力の低い気体に強い電界が加わるためである。
+pitfalls:
+  - 屈折の法則の角は法線から測る。境界面から測った角を入れると、比が逆になる。
+  - 光の屈折は正弦の比だが、電気力線の屈折は正接の比である。誘電率の大きい側で法線から離れる。
+example:
+  problem: 比誘電率 2 の絶縁油から比誘電率 6 の磁器へ、電気力線が境界面の法線と $30^\circ$ の角で入る。磁器の中で法線となす角を求める。境界面に真電荷はない。
+  solution: |
+    正接の比は誘電率の比に等しい。$\tan30^\circ=1/\sqrt3$ だから
+    $$\tan\theta_2=\frac62\times\frac{1}{\sqrt3}=\sqrt3$$
+    $$\theta_2=60^\circ$$
+    誘電率の大きい磁器の中では電界の法線成分が小さくなり、電気力線は境界面に沿う向きへ傾く。
+  given: { epsilon_1: 2, epsilon_2: 6, theta_1: 30 }
+  results:
+    - atan(epsilon_2/epsilon_1*tan(theta_1*pi/180))*180/pi
+mnemonic:
+  phrase: 電報も解説も、国境を越えて変わらない
+  meaning: 「電・法」は電束密度の法線成分、「界・接」は電界の接線成分。真電荷のない境界面の両側で、この二つが等しい。
+questions:
+  - id: field-beyond-boundary
+    form: symbolic
+    difficulty: 2
+    tags: [誘電体, 電界と電位]
+    needsPaper: true
+    figure: oblique-field
+    stem: 誘電率 $\varepsilon$ の誘電体1と誘電率 $k\varepsilon$ の誘電体2が平面で接している。誘電体1には、図のように境界面の法線と角 $\theta$ をなす大きさ $E_1$ の一様な電界がある。誘電体2の電界の大きさを表す式はどれか。境界面に真電荷はないものとする。
+    given: { E_1: 1.8, k: 2.6, theta: 0.55 }
+    steps: |
+      refractionAngle = atan(k*tan(theta))
+    position: 1
+    answer:
+      text: $E_1\sqrt{\sin^2\theta+\frac{\cos^2\theta}{k^2}}$
+      value: E_1*sin(theta)/sin(refractionAngle)
+      why: |
+        誘電体2の電界を、境界面に平行な成分 $E_t$ と垂直な成分 $E_n$ に分ける。平行な成分は、電界そのものが両側で等しい。
+        $$E_t=E_1\sin\theta$$
+        垂直な成分は、電束密度が両側で等しい。
+        $$k\varepsilon E_n=\varepsilon E_1\cos\theta$$
+        $$E_n=\frac{E_1\cos\theta}{k}$$
+        大きさは $\sqrt{E_t^2+E_n^2}$ である。$\theta=0$ なら層を重ねたコンデンサと同じ $E_1/k$、$\theta=90^\circ$ なら横に並べたコンデンサと同じ $E_1$ になる。
+    wrong:
+      - text: $E_1\sqrt{\sin^2\theta+k^2\cos^2\theta}$
+        why: 法線成分に掛ける誘電率の比が逆である。電束密度が同じなら、誘電率が $k$ 倍の側の電界は $1/k$ 倍になる。
+      - text: $E_1\sqrt{\cos^2\theta+\frac{\sin^2\theta}{k^2}}$
+        why: 電界の法線成分と電束密度の接線成分が連続である、と条件を入れ替えている。
+      - text: $E_1\sqrt{\cos^2\theta+k^2\sin^2\theta}$
+        why: 根号の部分は、両側の電束密度の大きさの比である。電界の比に直すには、さらに $k$ で割る。
+      - text: $\frac{E_1}{k}$
+        why: 電束密度の大きさ全体が連続であるとしている。それが成り立つのは、電界が境界面に垂直な場合である。
+  - id: air-gap-discharge-voltage
+    form: numeric
+    difficulty: 2
+    tags: [誘電体]
+    needsPaper: true
+    figure: air-layer
+    stem: 平行平板電極の間に、厚さ 6 mm、比誘電率 4 の絶縁板と、厚さ 0.5 mm の空気層が図のように重なっている。交流電圧を上げていくとき、空気層で放電が始まる電極間電圧の波高値に最も近いものはどれか。空気は比誘電率が 1 で、電界の瞬時値が 3 kV/mm に達すると放電するものとし、端効果と漏れ電流は無視する。
+    given: { d_s: 6, epsilon_r: 4, d_a: 0.5, E_a: 3 }
+    position: 3
+    answer:
+      text: 6.0 kV
+      value: E_a/parallel(1/d_a, epsilon_r/d_s)
+      why: |
+        電界は境界面に垂直なので、電束密度が二つの層で等しい。空気層が 3 kV/mm に達したとき、絶縁板の電界 $E_s$ は
+        $$4\varepsilon_0E_s=\varepsilon_0\times3$$
+        $$E_s=0.75\ \mathrm{kV/mm}$$
+        である。電極間の電圧は、各層の電界と厚さの積の和になる。
+        $$V=3\times0.5+0.75\times6=6.0\ \mathrm{kV}$$
+        同じ間隔が空気だけなら 19.5 kV まで耐える。隙間を残して絶縁板を入れると電界が空気層に集中し、かえって低い電圧で放電が始まる。
+    wrong:
+      - text: 1.5 kV
+        value: E_a*d_a
+        why: 空気層が分担する電圧である。電極間の電圧には絶縁板の分も加わる。
+      - text: 4.5 kV
+        value: E_a/epsilon_r*d_s
+        why: 絶縁板が分担する電圧だけを求めている。空気層は薄くても電界が強いので、その電圧を無視できない。
+      - text: 19.5 kV
+        value: E_a*(d_a + d_s)
+        why: 二つの層の電界が等しいとしている。層を重ねた配置で等しくなるのは電束密度である。
+      - text: 73.5 kV
+        value: E_a*(d_a + epsilon_r*d_s)
+        why: 絶縁板の電界を空気層の4倍としている。電界は誘電率に反比例するので、4分の1である。
+  - id: half-filled-capacitor
+    form: blanks
+    difficulty: 1
+    tags: [誘電体, 静電容量]
+    needsPaper: false
+    figure: half-filled
+    stem: |
+      真空の平行平板コンデンサに、図のように極板面積の半分を占める比誘電率 3 の誘電体を入れて電圧を加えた。端効果は無視する。誘電体の側を真空の側と比べると、電界の大きさは (ア) 倍、極板上の真電荷の面密度は (イ) 倍である。全体の静電容量は、誘電体を入れる前の (ウ) 倍になる。
+      空欄に当てはまる組合せはどれか。
+    position: 4
+    answer:
+      text: (ア) $1$　(イ) $3$　(ウ) $2$
+      why: |
+        どちらの側も同じ2枚の極板に挟まれているので、電界は電圧を間隔で割った同じ値になる。境界面に平行な電界は連続する、という境界条件そのものである。
+        極板の真電荷の面密度は電束密度 $D=\varepsilon E$ に等しいので、誘電体の側が3倍になる。
+        もとの静電容量を $C_0$ とすると、面積が半分の二つのコンデンサの並列だから
+        $$C=\frac{3C_0}{2}+\frac{C_0}{2}=2C_0$$
+        である。
+    wrong:
+      - text: (ア) $1/3$　(イ) $1$　(ウ) $1.5$
+        why: 間隔の半分の厚さの誘電体を極板に平行に入れた、直列の場合の考え方である。横に並べた場合は電界が共通になる。
+      - text: (ア) $1/3$　(イ) $1$　(ウ) $2$
+        why: 容量は正しいが、電荷が極板に一様に分布するとしている。それでは左右で電位差が異なり、極板が等電位にならない。
+      - text: (ア) $1$　(イ) $1$　(ウ) $1.5$
+        why: 電界が同じでも、面密度は誘電率に比例する。また 1.5 倍は誘電体の側だけの容量で、真空の側の 0.5 倍が抜けている。
+      - text: (ア) $3$　(イ) $3$　(ウ) $4$
+        why: 電界を電束密度と混同して3倍にしている。容量も、それぞれの面積が半分であることを忘れて $3+1$ としている。
+figures:
+  refraction:
+    alt: 誘電率の小さい誘電体から大きい誘電体へ入る電気力線。境界面で折れ曲がり、法線となす角がθ1からθ2へ大きくなる。
+    draw:
+      - { box: [20, 95, 280, 80], fill: tint, color: blue, weight: none }
+      - { line: [20, 95, 300, 95] }
+      - { line: [160, 12, 160, 172], dashed: true, weight: thin, color: muted }
+      - { line: [117.5, 21.4, 160, 95], head: middle, color: accent, label: '$E_1$', side: left, labelAt: 0.35 }
+      - { line: [160, 95, 263.9, 155], head: middle, color: accent, label: '$E_2$', side: top-right, labelAt: 0.7 }
+      - { arc: [160, 95, 34, 90, 120], weight: thin }
+      - { note: [148, 47], text: '$\theta_1$' }
+      - { arc: [160, 95, 26, 270, 330], weight: thin, label: '$\theta_2$' }
+      - { note: [32, 76], text: '$\varepsilon_1$', align: left }
+      - { note: [32, 114], text: '$\varepsilon_2>\varepsilon_1$', align: left }
+      - { note: [168, 20], text: 法線, align: left, small: true, color: muted }
+  oblique-field:
+    alt: 誘電体1と誘電体2の境界面。誘電体1の電界E1が、法線と角θをなして境界面に向かう。
+    draw:
+      - { box: [20, 100, 280, 50], fill: tint, color: blue, weight: none }
+      - { line: [20, 100, 300, 100] }
+      - { line: [130, 16, 130, 146], dashed: true, weight: thin, color: muted }
+      - { arrow: [68, 26, 130, 100], color: accent, label: '$E_1$', side: bottom-left, labelAt: 0.35 }
+      - { arc: [130, 100, 36, 90, 130], weight: thin, label: '$\theta$' }
+      - { note: [192, 76], text: '誘電体1　$\varepsilon$', align: left }
+      - { note: [192, 125], text: '誘電体2　$k\varepsilon$', align: left }
+  air-layer:
+    alt: 上下の平板電極の間に、厚さ0.5 mmの空気層と厚さ6 mmの絶縁板が重なる断面図。
+    draw:
+      - { box: [40, 62, 190, 68], fill: tint, color: blue, weight: thin }
+      - { line: [40, 38, 230, 38], weight: thick }
+      - { line: [40, 130, 230, 130], weight: thick }
+      - { line: [135, 38, 135, 16] }
+      - { terminal: [135, 16] }
+      - { line: [135, 130, 135, 152] }
+      - { terminal: [135, 152] }
+      - { note: [135, 51], text: 空気層, small: true }
+      - { note: [135, 96], text: 絶縁板 }
+      - { dimension: [244, 38, 244, 62], label: 0.5 mm, side: right }
+      - { dimension: [244, 62, 244, 130], label: 6 mm, side: right }
+  half-filled:
+    alt: 上下の極板の間の左半分が比誘電率3の誘電体、右半分が真空であるコンデンサ。
+    draw:
+      - { box: [40, 38, 110, 56], fill: tint, color: blue, weight: thin }
+      - { line: [40, 38, 260, 38], weight: thick }
+      - { line: [40, 94, 260, 94], weight: thick }
+      - { line: [150, 38, 150, 16] }
+      - { terminal: [150, 16] }
+      - { line: [150, 94, 150, 116] }
+      - { terminal: [150, 116] }
+      - { note: [95, 66], text: '$\varepsilon_r=3$' }
+      - { note: [205, 66], text: 真空 }
