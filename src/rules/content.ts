@@ -42,11 +42,12 @@ export interface Catalog {
   fields: Field[];
   questions: Question[];
   knowledge: KnowledgeItem[];
+  laws: Citation[];
 }
 
 export interface Citation {
   lawName: string;
-  article: string;
+  articles: string[];
   edition: string;
 }
 
@@ -68,7 +69,7 @@ export interface Mnemonic {
 export interface TopicBody {
   overview: RichText;
   figureId?: string;
-  pitfalls: RichText[];
+  pitfalls: RichText;
   example: { problem: RichText; solution: RichText };
   mnemonic?: Mnemonic;
   citations: Citation[];
@@ -77,10 +78,25 @@ export interface TopicBody {
 }
 
 export function isValidQuestion({ choiceCount, correctIndex }: Question): boolean {
-  return choiceCount === CHOICE_COUNT && Number.isInteger(correctIndex) && correctIndex >= 0 && correctIndex < CHOICE_COUNT;
+  return (
+    choiceCount === CHOICE_COUNT &&
+    Number.isInteger(correctIndex) &&
+    correctIndex >= 0 &&
+    correctIndex < CHOICE_COUNT
+  );
 }
 
 /** Question and figure ids have the form `<topicId>.<localId>`. */
 export function getTopicId(qualifiedId: string): string {
   return qualifiedId.split('.')[0];
+}
+
+export function isQuestion(entry: Question | KnowledgeItem): entry is Question {
+  return 'topicId' in entry;
+}
+
+export interface Licence {
+  packageName: string;
+  identifier: string;
+  text: string;
 }

@@ -45,7 +45,11 @@ function resolveFill({ fill, color }: FigureShape, palette: FigurePalette): stri
 }
 
 /** Resolves a figure to SVG path attributes, in paint order. */
-export function listFigurePaths(figure: Figure, glyphs: GlyphTable, palette: FigurePalette): PathAttributes[] {
+export function listFigurePaths(
+  figure: Figure,
+  glyphs: GlyphTable,
+  palette: FigurePalette,
+): PathAttributes[] {
   const shapes = figure.shapes.map((shape) => ({
     d: shape.d,
     fill: resolveFill(shape, palette),

@@ -1,7 +1,7 @@
 import type { Catalog, KnowledgeItem, Question } from '@/rules/content';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { listChoices } from './source-schema';
-import { getFieldId, qualifyId, syllabi, type Topic } from './sources';
+import { getFieldId, laws, qualifyId, syllabi, type Topic } from './sources';
 
 function listQuestions(topic: Topic): Question[] {
   return topic.questions.map((question) => {
@@ -32,12 +32,22 @@ export function buildCatalog(topics: Topic[]): Catalog {
     fieldId,
     kind,
     title,
-    relatedKnowledgeIds: [...basics, ...topics.filter((other) => other.basics.includes(id)).map((other) => other.id)],
-    relatedQuestionIds: questions.filter((question) => question.relatedKnowledgeIds.includes(id)).map((question) => question.id),
+    relatedKnowledgeIds: [
+      ...basics,
+      ...topics.filter((other) => other.basics.includes(id)).map((other) => other.id),
+    ],
+    relatedQuestionIds: questions
+      .filter((question) => question.relatedKnowledgeIds.includes(id))
+      .map((question) => question.id),
     trialFree: syllabi[subjectId].trial.items.includes(id),
   }));
   const fields = SUBJECT_IDS.flatMap((subjectId) =>
     syllabi[subjectId].fields.map(({ id, name }) => ({ id: getFieldId(subjectId, id), subjectId, name })),
   );
-  return { fields, questions, knowledge };
+  return {
+    fields,
+    questions,
+    knowledge,
+    laws: Object.values(laws).map(({ name, edition }) => ({ lawName: name, articles: [], edition })),
+  };
 }

@@ -1,8 +1,11 @@
+import { mapCollectingErrors } from '../content-error';
 import { exportBank } from '../export-bank';
-import { loadTopics } from '../load-topics';
+import { readTopic, selectTopicEntries } from '../sources';
+import { listVerificationTasks, runTopicTasks } from '../verify-topic';
 import { runCommand } from './run-command';
 
 void runCommand(() => {
-  const topics = loadTopics(process.argv.slice(2)).map(({ topic }) => topic);
+  const topics = mapCollectingErrors(selectTopicEntries(process.argv.slice(2)), readTopic);
+  mapCollectingErrors(topics, (topic) => runTopicTasks(topic, listVerificationTasks(topic)));
   console.log(JSON.stringify(exportBank(topics)));
 });

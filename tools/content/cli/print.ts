@@ -9,9 +9,15 @@ void runCommand(async () => {
   for (const { topic } of topics) {
     for (const question of topic.questions) {
       const figureNote = question.figure ? `, figure ${qualifyId(topic, question.figure)}` : '';
-      console.log(`## ${qualifyId(topic, question.id)} (difficulty ${question.difficulty}${figureNote})\n${question.stem}`);
+      console.log(
+        `## ${qualifyId(topic, question.id)} (difficulty ${question.difficulty}${figureNote})\n${question.stem}`,
+      );
       listChoices(question).forEach(({ text }, index) => console.log(`[${index + 1}] ${text}`));
     }
   }
-  await saveFigureSheets(topics, ({ body }) => Object.values(body.questions).flatMap(({ figureId }) => figureId ?? []), 'paper');
+  await saveFigureSheets(
+    topics,
+    ({ body }) => Object.values(body.questions).flatMap(({ figureId }) => figureId ?? []),
+    'paper',
+  );
 });

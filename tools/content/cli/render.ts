@@ -6,10 +6,17 @@ import { savePanels } from '../preview/screenshot';
 import { runCommand } from './run-command';
 
 void runCommand(async () => {
-  const { values, positionals } = parseArgs({ options: { figures: { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { figures: { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const topics = loadTopics(positionals);
   if (values.figures) return saveFigureSheets(topics, ({ body }) => Object.keys(body.figures), 'figures');
   for (const compiled of topics) {
-    await savePanels([(colors) => renderTopic(compiled, colors)], 1, `${PREVIEW_DIRECTORY}/${compiled.topic.id}`);
+    await savePanels(
+      [(colors) => renderTopic(compiled, colors)],
+      1,
+      `${PREVIEW_DIRECTORY}/${compiled.topic.id}`,
+    );
   }
 });

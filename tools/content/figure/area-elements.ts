@@ -11,10 +11,16 @@ function getClearance({ side }: ElementSource, width: number, height: number): n
 
 const drawBox: DrawElement = (element, canvas, viewport) => {
   const [x, y, sourceWidth, sourceHeight] = readNumbers(element, 4);
-  const [start, end] = [{ x, y }, { x: x + sourceWidth, y: y + sourceHeight }].map(viewport.project);
+  const [start, end] = [
+    { x, y },
+    { x: x + sourceWidth, y: y + sourceHeight },
+  ].map(viewport.project);
   const [width, height] = [Math.abs(end.x - start.x), Math.abs(end.y - start.y)];
   const center = interpolatePoints(start, end, 0.5);
-  canvas.addPath(transformPath(`M${-width / 2} ${-height / 2}h${width}v${height}h${-width}z`, center, element.rotate), element);
+  canvas.addPath(
+    transformPath(`M${-width / 2} ${-height / 2}h${width}v${height}h${-width}z`, center, element.rotate),
+    element,
+  );
   if (element.id) canvas.boxesById.set(element.id, createBox(center, width, height));
   requestLabels(element, canvas, center, ['top', 'bottom'], getClearance(element, width, height));
 };

@@ -28,7 +28,11 @@ export const ARROWHEAD_LENGTH = 8;
 const STROKE_WIDTHS = { none: 0, thin: 1, normal: 1.5, thick: 3 };
 
 export function transformPath(d: string, origin: Point, degrees = 0, mirror = false): string {
-  return svgpath(d).scale(mirror ? -1 : 1, 1).rotate(-degrees).translate(origin.x, origin.y).toString();
+  return svgpath(d)
+    .scale(mirror ? -1 : 1, 1)
+    .rotate(-degrees)
+    .translate(origin.x, origin.y)
+    .toString();
 }
 
 /** Collects the shapes and label requests of one figure. */
@@ -43,7 +47,13 @@ export class Canvas {
     const strokeWidth = STROKE_WIDTHS[weight];
     const last = this.shapes.at(-1);
     // Adjacent strokes of one style merge, because each shape costs one view at run time.
-    const canMerge = last && !last.fill && !fill && last.color === color && last.strokeWidth === strokeWidth && last.dashed === dashed;
+    const canMerge =
+      last &&
+      !last.fill &&
+      !fill &&
+      last.color === color &&
+      last.strokeWidth === strokeWidth &&
+      last.dashed === dashed;
     if (canMerge) last.d += d;
     else this.shapes.push({ d, color, strokeWidth, dashed, fill });
   }
@@ -54,6 +64,9 @@ export class Canvas {
 
   addArrowhead(tip: Point, degrees: number, style: ShapeStyle): void {
     const halfWidth = style.weight === 'thick' ? 5 : 3.3;
-    this.addSolid(transformPath(`M0 0l${-ARROWHEAD_LENGTH} ${-halfWidth}v${2 * halfWidth}z`, tip, degrees), style);
+    this.addSolid(
+      transformPath(`M0 0l${-ARROWHEAD_LENGTH} ${-halfWidth}v${2 * halfWidth}z`, tip, degrees),
+      style,
+    );
   }
 }

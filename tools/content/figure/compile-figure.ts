@@ -49,12 +49,17 @@ export function compileFigure(source: FigureSource, glyphs: GlyphTable): Figure 
   const { labels, boxes } = placeLabels(canvas.labels, strokeSamples, glyphs);
   const points = [
     ...sampledShapes.flatMap(({ samples }) => samples),
-    ...boxes.flatMap((box) => [{ x: box.left, y: box.top }, { x: box.right, y: box.bottom }]),
+    ...boxes.flatMap((box) => [
+      { x: box.left, y: box.top },
+      { x: box.right, y: box.bottom },
+    ]),
   ];
   const [x, width] = measureExtent(points, 'x');
   const [y, height] = measureExtent(points, 'y');
   if (width > MAX_WIDTH_PX || height > MAX_HEIGHT_PX) {
-    throw new Error(`is ${width}x${height} px from (${x}, ${y}) with its labels; the limit is ${MAX_WIDTH_PX}x${MAX_HEIGHT_PX}`);
+    throw new Error(
+      `is ${width}x${height} px from (${x}, ${y}) with its labels; the limit is ${MAX_WIDTH_PX}x${MAX_HEIGHT_PX}`,
+    );
   }
   return { alt: source.alt, viewBox: [x, y, width, height], shapes: canvas.shapes, labels };
 }

@@ -39,11 +39,17 @@ const drawCurve: DrawElement = (source, canvas, viewport) => {
   const points = sampleCurve(expressions, element, viewport);
   if (element.fillTo) {
     const boundary = sampleCurve([expressions[0], element.fillTo], element, viewport).reverse();
-    canvas.addPath(`${tracePolyline(simplify([...points, ...boundary], 0.2))}z`, { color: element.color, weight: 'none', fill: 'tint' });
+    canvas.addPath(`${tracePolyline(simplify([...points, ...boundary], 0.2))}z`, {
+      color: element.color,
+      weight: 'none',
+      fill: 'tint',
+    });
   }
   const runs = splitVisibleRuns(points, viewport.clip);
   if (runs.length === 0) throw new Error('the curve has no real point inside the plot');
-  runs.forEach((run, index) => strokePolyline(run, index === 0 ? element : { ...element, label: undefined }, canvas));
+  runs.forEach((run, index) =>
+    strokePolyline(run, index === 0 ? element : { ...element, label: undefined }, canvas),
+  );
 };
 
 /** Draws dashed lines from a point to both axes of its plot. */

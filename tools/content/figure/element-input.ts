@@ -33,16 +33,28 @@ function measureAlignment(side: Side, degrees: number): number {
 }
 
 export function listSidesToward(degrees: number): Side[] {
-  return [...SIDES].sort((first, second) => measureAlignment(second, degrees) - measureAlignment(first, degrees));
+  return [...SIDES].sort(
+    (first, second) => measureAlignment(second, degrees) - measureAlignment(first, degrees),
+  );
 }
 
 export function listSidesAcross(degrees: number): Side[] {
-  return [...SIDES].sort((first, second) => Math.abs(measureAlignment(first, degrees)) - Math.abs(measureAlignment(second, degrees)));
+  return [...SIDES].sort(
+    (first, second) =>
+      Math.abs(measureAlignment(first, degrees)) - Math.abs(measureAlignment(second, degrees)),
+  );
 }
 
 /** Requests the element's `label` beside `anchor` and its `text` on it. */
-export function requestLabels(element: ElementSource, canvas: Canvas, anchor: Point, sides: readonly Side[] = SIDES, clearance = 0): void {
+export function requestLabels(
+  element: ElementSource,
+  canvas: Canvas,
+  anchor: Point,
+  sides: readonly Side[] = SIDES,
+  clearance = 0,
+): void {
   const { label, text, side, color, small, align } = element;
-  if (label) canvas.labels.push({ text: label, anchor, sides: side ? [side] : sides, clearance, color, small });
+  if (label)
+    canvas.labels.push({ text: label, anchor, sides: side ? [side] : sides, clearance, color, small });
   if (text) canvas.labels.push({ text, anchor, small, align, color: element.fill ? 'ink' : color });
 }

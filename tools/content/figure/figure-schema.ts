@@ -1,13 +1,24 @@
 import { z } from 'zod';
 import { FIGURE_COLORS } from '@/rules/figure';
 
-export const SIDES = ['top', 'right', 'bottom', 'left', 'top-right', 'top-left', 'bottom-right', 'bottom-left'] as const;
+export const SIDES = [
+  'top',
+  'right',
+  'bottom',
+  'left',
+  'top-right',
+  'top-left',
+  'bottom-right',
+  'bottom-left',
+] as const;
 export type Side = (typeof SIDES)[number];
 
 const text = z.union([z.string(), z.number().transform(String)]);
 const range = z.tuple([z.number(), z.number()]);
 const ticks = z
-  .array(z.union([z.tuple([z.number(), text]), z.number().transform((value) => [value, `$${value}$`] as const)]))
+  .array(
+    z.union([z.tuple([z.number(), text]), z.number().transform((value) => [value, `$${value}$`] as const)]),
+  )
   .default([]);
 
 const elementFields = z.strictObject({

@@ -37,11 +37,19 @@ export function locateAlong(points: Point[], fraction: number): { point: Point; 
   let index = 0;
   while (index < lengths.length - 1 && remaining > lengths[index]) remaining -= lengths[index++];
   const [start, end] = [points[index], points[index + 1]];
-  return { point: interpolatePoints(start, end, remaining / lengths[index] || 0), degrees: measureAngle(start, end) };
+  return {
+    point: interpolatePoints(start, end, remaining / lengths[index] || 0),
+    degrees: measureAngle(start, end),
+  };
 }
 
 export function createBox(center: Point, width: number, height: number): Box {
-  return { left: center.x - width / 2, top: center.y - height / 2, right: center.x + width / 2, bottom: center.y + height / 2 };
+  return {
+    left: center.x - width / 2,
+    top: center.y - height / 2,
+    right: center.x + width / 2,
+    bottom: center.y + height / 2,
+  };
 }
 
 export function containsPoint(box: Box, { x, y }: Point): boolean {
@@ -49,7 +57,12 @@ export function containsPoint(box: Box, { x, y }: Point): boolean {
 }
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
-  return first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
 }
 
 export function tracePolyline(points: Point[]): string {
@@ -64,7 +77,9 @@ export function traceSpline(points: Point[]): string {
     const { x, y } = movePoint(points[index], reach * direction, measureAngle(before, after));
     return `${x} ${y}`;
   };
-  const curves = points.slice(1).map(({ x, y }, index) => `C${getControl(index, 1)} ${getControl(index + 1, -1)} ${x} ${y}`);
+  const curves = points
+    .slice(1)
+    .map(({ x, y }, index) => `C${getControl(index, 1)} ${getControl(index + 1, -1)} ${x} ${y}`);
   return tracePolyline([points[0]]) + curves.join('');
 }
 
@@ -74,23 +89,34 @@ export function pairCoordinates(values: number[]): Point[] {
 
 function evaluateBezier(controls: Point[], fraction: number): Point {
   if (controls.length === 1) return controls[0];
-  return evaluateBezier(controls.slice(1).map((point, index) => interpolatePoints(controls[index], point, fraction)), fraction);
+  return evaluateBezier(
+    controls.slice(1).map((point, index) => interpolatePoints(controls[index], point, fraction)),
+    fraction,
+  );
 }
 
 /** Samples a path at intervals of about 2 px, for collision tests and bounds. */
 export function samplePath(d: string): Point[] {
   const samples: Point[] = [];
   let subpathStart = { x: 0, y: 0 };
-  svgpath(d).abs().unarc().unshort().iterate(([command, ...values], _index, x, y) => {
-    if (command === 'M') {
-      [subpathStart] = pairCoordinates(values);
-      return;
-    }
-    const [value = 0] = values;
-    const endPoints: Record<string, Point[]> = { H: [{ x: value, y }], V: [{ x, y: value }], Z: [subpathStart] };
-    const controls = [{ x, y }, ...(endPoints[command] ?? pairCoordinates(values))];
-    const count = Math.ceil(measureDistance(controls[0], controls[controls.length - 1]) / 2) + 1;
-    for (let step = 0; step <= count; step++) samples.push(evaluateBezier(controls, step / count));
-  });
+  svgpath(d)
+    .abs()
+    .unarc()
+    .unshort()
+    .iterate(([command, ...values], _index, x, y) => {
+      if (command === 'M') {
+        [subpathStart] = pairCoordinates(values);
+        return;
+      }
+      const [value = 0] = values;
+      const endPoints: Record<string, Point[]> = {
+        H: [{ x: value, y }],
+        V: [{ x, y: value }],
+        Z: [subpathStart],
+      };
+      const controls = [{ x, y }, ...(endPoints[command] ?? pairCoordinates(values))];
+      const count = Math.ceil(measureDistance(controls[0], controls[controls.length - 1]) / 2) + 1;
+      for (let step = 0; step <= count; step++) samples.push(evaluateBezier(controls, step / count));
+    });
   return samples;
 }

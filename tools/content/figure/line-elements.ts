@@ -1,15 +1,33 @@
 import simplify from 'simplify-js';
 import { ARROWHEAD_LENGTH, type Canvas } from './canvas';
-import { listSidesAcross, listSidesToward, readNumbers, readPoints, requestLabels, type DrawElement } from './element-input';
+import {
+  listSidesAcross,
+  listSidesToward,
+  readNumbers,
+  readPoints,
+  requestLabels,
+  type DrawElement,
+} from './element-input';
 import type { ElementSource } from './figure-schema';
-import { locateAlong, measureAngle, measureDistance, movePoint, tracePolyline, traceSpline, type Point } from './geometry';
+import {
+  locateAlong,
+  measureAngle,
+  measureDistance,
+  movePoint,
+  tracePolyline,
+  traceSpline,
+  type Point,
+} from './geometry';
 
 const SIMPLIFY_TOLERANCE_PX = 0.05;
 
 /** Draws an arrowhead on the last point and returns the polyline shortened to end inside it. */
 function attachArrowhead(points: Point[], element: ElementSource, canvas: Canvas): Point[] {
   const tip = points[points.length - 1];
-  const baseIndex = Math.max(0, points.findLastIndex((point) => measureDistance(point, tip) >= ARROWHEAD_LENGTH));
+  const baseIndex = Math.max(
+    0,
+    points.findLastIndex((point) => measureDistance(point, tip) >= ARROWHEAD_LENGTH),
+  );
   const degrees = measureAngle(points[baseIndex], tip);
   canvas.addArrowhead(tip, degrees, element);
   return [...points.slice(0, baseIndex + 1), movePoint(tip, 1 - ARROWHEAD_LENGTH, degrees)];
@@ -24,7 +42,10 @@ export function strokePolyline(points: Point[], element: ElementSource, canvas: 
     const { point, degrees } = locateAlong(points, 0.5);
     canvas.addArrowhead(movePoint(point, ARROWHEAD_LENGTH / 2, degrees), degrees, element);
   }
-  canvas.addPath(element.smooth ? traceSpline(shaft) : tracePolyline(simplify(shaft, SIMPLIFY_TOLERANCE_PX, true)), element);
+  canvas.addPath(
+    element.smooth ? traceSpline(shaft) : tracePolyline(simplify(shaft, SIMPLIFY_TOLERANCE_PX, true)),
+    element,
+  );
   const { point, degrees } = locateAlong(points, labelAt);
   const isAtEnd = labelAt === 0 || labelAt === 1;
   const sides = isAtEnd ? listSidesToward(labelAt === 1 ? degrees : degrees + 180) : listSidesAcross(degrees);
@@ -32,13 +53,18 @@ export function strokePolyline(points: Point[], element: ElementSource, canvas: 
 }
 
 function createLineDrawer(defaults: Partial<ElementSource>): DrawElement {
-  return (element, canvas, viewport) => strokePolyline(readPoints(element, viewport), { ...defaults, ...element }, canvas);
+  return (element, canvas, viewport) =>
+    strokePolyline(readPoints(element, viewport), { ...defaults, ...element }, canvas);
 }
 
 const drawPhasor: DrawElement = (element, canvas, viewport) => {
   const [x, y, length, degrees] = readNumbers(element, 4);
   const origin = viewport.project({ x, y });
-  strokePolyline([origin, movePoint(origin, length, degrees)], { head: 'end', labelAt: 1, ...element }, canvas);
+  strokePolyline(
+    [origin, movePoint(origin, length, degrees)],
+    { head: 'end', labelAt: 1, ...element },
+    canvas,
+  );
 };
 
 const drawArc: DrawElement = (element, canvas, viewport) => {
@@ -70,7 +96,14 @@ const drawLink: DrawElement = (element, canvas) => {
     const from = boxes[index];
     const [startX, endX] = findFacingEdges(from.left, from.right, to.left, to.right);
     const [startY, endY] = findFacingEdges(from.top, from.bottom, to.top, to.bottom);
-    strokePolyline([{ x: startX, y: startY }, { x: endX, y: endY }], { head: 'end', ...element }, canvas);
+    strokePolyline(
+      [
+        { x: startX, y: startY },
+        { x: endX, y: endY },
+      ],
+      { head: 'end', ...element },
+      canvas,
+    );
   });
 };
 

@@ -20,9 +20,15 @@ const NUDGE_DISTANCES_PX = [0, 2, 4, 6];
 const SIDE_PENALTY_PX = 5;
 
 function typesetLabel({ text, align = 'center' }: LabelRequest): GlyphRun {
-  const lines = text.split('<br>').map((line) =>
-    joinRuns(parseInlineMarkup(line).map(({ kind, source }) => (kind === 'tex' ? typesetTex(source) : outlineText(source, TEXT_SCALE)))),
-  );
+  const lines = text
+    .split('<br>')
+    .map((line) =>
+      joinRuns(
+        parseInlineMarkup(line).map(({ kind, source }) =>
+          kind === 'tex' ? typesetTex(source) : outlineText(source, TEXT_SCALE),
+        ),
+      ),
+    );
   const width = Math.max(...lines.map((line) => line.width));
   let depth = -LINE_GAP;
   const glyphs = lines.flatMap((line) => {
@@ -35,17 +41,26 @@ function typesetLabel({ text, align = 'center' }: LabelRequest): GlyphRun {
 }
 
 /** Lists the possible centres of a label, best first. */
-function listCandidates({ anchor, sides, clearance = 0, align = 'center' }: LabelRequest, width: number, height: number): Point[] {
+function listCandidates(
+  { anchor, sides, clearance = 0, align = 'center' }: LabelRequest,
+  width: number,
+  height: number,
+): Point[] {
   if (!sides) {
     const center = { x: anchor.x + width * { left: 0.5, center: 0, right: -0.5 }[align], y: anchor.y };
-    return NUDGE_DISTANCES_PX.flatMap((distance) => Object.values(SIDE_DEGREES).map((degrees) => movePoint(center, distance, degrees)));
+    return NUDGE_DISTANCES_PX.flatMap((distance) =>
+      Object.values(SIDE_DEGREES).map((degrees) => movePoint(center, distance, degrees)),
+    );
   }
   return sides
     .flatMap((side, rank) =>
       SIDE_DISTANCES_PX.map((distance) => {
         const edge = movePoint(anchor, clearance + distance, SIDE_DEGREES[side]);
         const direction = movePoint({ x: 0, y: 0 }, 1, SIDE_DEGREES[side]);
-        const center = { x: edge.x + (Math.round(direction.x) * width) / 2, y: edge.y + (Math.round(direction.y) * height) / 2 };
+        const center = {
+          x: edge.x + (Math.round(direction.x) * width) / 2,
+          y: edge.y + (Math.round(direction.y) * height) / 2,
+        };
         return { center, cost: distance + rank * SIDE_PENALTY_PX };
       }),
     )
@@ -56,18 +71,27 @@ function listCandidates({ anchor, sides, clearance = 0, align = 'center' }: Labe
 /** Positions each label clear of every stroke sample and every other label, or throws. */
 export function placeLabels(requests: LabelRequest[], strokeSamples: Point[], glyphs: GlyphTable) {
   const boxes: Box[] = [];
-  const fixedFirst = [...requests].sort((first, second) => (first.sides?.length ?? 0) - (second.sides?.length ?? 0));
+  const fixedFirst = [...requests].sort(
+    (first, second) => (first.sides?.length ?? 0) - (second.sides?.length ?? 0),
+  );
   const labels = mapCollectingErrors(fixedFirst, (request): FigureLabel => {
     const run = typesetLabel(request);
     const fontSize = request.small ? FONT_SIZES.small : FONT_SIZES.normal;
     const [width, height] = [run.width, run.depth].map((units) => (units * fontSize) / UNITS_PER_EM);
     const center = listCandidates(request, width, height).find((candidate) => {
       const padded = createBox(candidate, width + 2 * MARGIN_PX, height + 2 * MARGIN_PX);
-      return !boxes.some((box) => doBoxesOverlap(box, padded)) && !strokeSamples.some((point) => containsPoint(padded, point));
+      return (
+        !boxes.some((box) => doBoxesOverlap(box, padded)) &&
+        !strokeSamples.some((point) => containsPoint(padded, point))
+      );
     });
     if (!center) {
-      const [x, y, roundedWidth, roundedHeight] = [request.anchor.x, request.anchor.y, width, height].map(Math.round);
-      throw new Error(`label "${request.text}" (${roundedWidth}x${roundedHeight} px) near (${x}, ${y}) touches a line or another label`);
+      const [x, y, roundedWidth, roundedHeight] = [request.anchor.x, request.anchor.y, width, height].map(
+        Math.round,
+      );
+      throw new Error(
+        `label "${request.text}" (${roundedWidth}x${roundedHeight} px) near (${x}, ${y}) touches a line or another label`,
+      );
     }
     const box = createBox(center, width, height);
     boxes.push(box);

@@ -36,7 +36,9 @@ export function drawAxes(plot: PlotSource, canvas: Canvas): Viewport {
   }
 
   function drawTick(anchor: Point, degrees: number): void {
-    const ends = [TICK_HALF_LENGTH, -TICK_HALF_LENGTH].map((distance) => movePoint(anchor, distance, degrees));
+    const ends = [TICK_HALF_LENGTH, -TICK_HALF_LENGTH].map((distance) =>
+      movePoint(anchor, distance, degrees),
+    );
     canvas.addPath(tracePolyline(ends), AXIS_STYLE);
   }
 
@@ -45,12 +47,26 @@ export function drawAxes(plot: PlotSource, canvas: Canvas): Viewport {
   for (const [x, text] of plot.xTicks) {
     const anchor = project({ x, y: crossing.y });
     drawTick(anchor, 90);
-    if (text) canvas.labels.push({ text, anchor, small: true, clearance: 2, sides: ['bottom', 'bottom-right', 'bottom-left', 'top'] });
+    if (text)
+      canvas.labels.push({
+        text,
+        anchor,
+        small: true,
+        clearance: 2,
+        sides: ['bottom', 'bottom-right', 'bottom-left', 'top'],
+      });
   }
   for (const [y, text] of plot.yTicks) {
     const anchor = project({ x: crossing.x, y });
     drawTick(anchor, 0);
-    if (text) canvas.labels.push({ text, anchor, small: true, clearance: 2, sides: ['left', 'top-left', 'bottom-left', 'right'] });
+    if (text)
+      canvas.labels.push({
+        text,
+        anchor,
+        small: true,
+        clearance: 2,
+        sides: ['left', 'top-left', 'bottom-left', 'right'],
+      });
   }
   if (plot.xLabel) {
     const isSymbol = /^\$[^$]*\$$/.test(plot.xLabel);
@@ -61,7 +77,13 @@ export function drawAxes(plot: PlotSource, canvas: Canvas): Viewport {
         : { text: plot.xLabel, anchor: belowAxis, sides: ['bottom-left'], small: true },
     );
   }
-  if (plot.yLabel) canvas.labels.push({ text: plot.yLabel, anchor: { x: yTip.x - 14, y: yTip.y }, sides: ['top-right'], small: true });
+  if (plot.yLabel)
+    canvas.labels.push({
+      text: plot.yLabel,
+      anchor: { x: yTip.x - 14, y: yTip.y },
+      sides: ['top-right'],
+      small: true,
+    });
 
   const clip = createBox({ x: left + width / 2, y: top + height / 2 }, width + 1, height + 1);
   return { project, origin, clip, domain: xRange };

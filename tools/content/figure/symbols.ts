@@ -78,7 +78,10 @@ export const POINT_SYMBOLS: Record<string, SymbolShape> = {
   nmos: { clearance: 10, stroke: MOSFET, solid: 'M-2 0l7 -3v6z' },
   pmos: { clearance: 10, stroke: MOSFET, solid: 'M9 0l-7 -3v6z' },
   jfet: { clearance: 10, stroke: 'M-20 0h17M-3 -13v26M-3 -9h13v-11M-3 9h13v11', solid: 'M-4 0l-7 -3v6z' },
-  opamp: { clearance: 16, stroke: 'M-20 -22v44L22 0zM-30 -10h10M-30 10h10M22 0h8M-16 -10h6M-16 10h6M-13 7v6' },
+  opamp: {
+    clearance: 16,
+    stroke: 'M-20 -22v44L22 0zM-30 -10h10M-30 10h10M22 0h8M-16 -10h6M-16 10h6M-13 7v6',
+  },
   and: { clearance: 16, stroke: AND_BODY + OUTPUT },
   nand: { clearance: 16, stroke: AND_BODY + INVERTED_OUTPUT },
   or: { clearance: 16, stroke: OR_BODY + OUTPUT },

@@ -18,5 +18,8 @@ export function lintDepth(topic: Topic): string[] {
   }
   return sections
     .filter(([, text, minimum]) => countVisibleCharacters(text) < minimum)
-    .map(([name, text, minimum]) => `${name}: ${countVisibleCharacters(text)} characters, expected at least ${minimum}`);
+    .map(
+      ([name, text, minimum]) =>
+        `${name}: ${countVisibleCharacters(text)} characters, expected at least ${minimum}`,
+    );
 }

@@ -8,11 +8,17 @@ function lintQuestion(question: QuestionSource): string[] {
   const checks: [failed: boolean, message: string][] = [
     [findRepeats(choices.map(({ text }) => text)).length > 0, 'two choices are identical'],
     [findRepeats(choices.map(({ why }) => why)).length > 0, 'two reasons are identical'],
-    [choices.some(({ why }) => /選択肢\s*[(（]?[1-5１-５](?!つ)/.test(why)), 'a reason names a choice number'],
+    [
+      choices.some(({ why }) => /選択肢\s*[(（]?[1-5１-５](?!つ)/.test(why)),
+      'a reason names a choice number',
+    ],
     [/図のよう|図に示す|下図/.test(stem) && !question.figure, 'the stem refers to a missing figure'],
     [/誤っている(もの|の)は/.test(stem.replace(/\*\*.*?\*\*/g, '')), '誤っている must be bold'],
     [form === 'blanks' && !stem.includes('(ア)'), 'a blanks stem needs (ア) in ASCII parentheses'],
-    [!isCalculation(question) && choices.some(({ value }) => value), `"value" is not evaluated in a ${form} question`],
+    [
+      !isCalculation(question) && choices.some(({ value }) => value),
+      `"value" is not evaluated in a ${form} question`,
+    ],
   ];
   return checks.filter(([failed]) => failed).map(([, message]) => `${question.id}: ${message}`);
 }

@@ -6,7 +6,23 @@ const MAX_FRAGMENT_WIDTH_EM = 19;
 
 /** Tokens that a line may break before, in order of preference. */
 const BREAK_TOKENS = [
-  ['=', '<', '>', '\\approx', '\\fallingdotseq', '\\le', '\\leq', '\\leqq', '\\ge', '\\geq', '\\geqq', '\\to', '\\rightarrow', '\\Rightarrow', '\\rightleftharpoons'],
+  [
+    '=',
+    '<',
+    '>',
+    '\\approx',
+    '\\fallingdotseq',
+    '\\le',
+    '\\leq',
+    '\\leqq',
+    '\\ge',
+    '\\geq',
+    '\\geqq',
+    '\\to',
+    '\\rightarrow',
+    '\\Rightarrow',
+    '\\rightleftharpoons',
+  ],
   ['+', '-'],
   ['\\times', '\\cdot'],
 ];
@@ -36,7 +52,9 @@ export function splitTex(tex: string, level = 0): string[] {
     return splitBefore(tex, BREAK_TOKENS[level]).flatMap((fragment) => splitTex(fragment, level + 1));
   }
   if (widthEm > MAX_FRAGMENT_WIDTH_EM) {
-    throw new Error(`$${tex}$ cannot wrap and is ${widthEm.toFixed(1)} em wide; the limit is ${MAX_FRAGMENT_WIDTH_EM} em`);
+    throw new Error(
+      `$${tex}$ cannot wrap and is ${widthEm.toFixed(1)} em wide; the limit is ${MAX_FRAGMENT_WIDTH_EM} em`,
+    );
   }
   return [tex];
 }

@@ -67,11 +67,14 @@ function collectClippedGlyphs(element: LiteElement, transform: Transform): Place
 }
 
 function collectChildGlyphs(element: LiteElement, transform: Transform): PlacedGlyph[] {
-  return element.children.flatMap((child) => (child instanceof LiteElement ? collectGlyphs(child, transform) : []));
+  return element.children.flatMap((child) =>
+    child instanceof LiteElement ? collectGlyphs(child, transform) : [],
+  );
 }
 
 function collectGlyphs(element: LiteElement, parent: Transform): PlacedGlyph[] {
-  if (adaptor.getAttribute(element, 'data-mml-node') === 'menclose') throw new Error('\\boxed is unsupported');
+  if (adaptor.getAttribute(element, 'data-mml-node') === 'menclose')
+    throw new Error('\\boxed is unsupported');
   const transform = applyTransformAttribute(parent, element);
   switch (element.kind) {
     case 'g':

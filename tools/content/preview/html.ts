@@ -1,6 +1,15 @@
 import { getFigurePalette, type Colors } from '@/constants/colors';
 import { listFigurePaths } from '@/rules/figure';
-import { buildFormulaPath, isFormula, measureFormula, UNITS_PER_EM, type GlyphTable, type Piece, type RichText, type Span } from '@/rules/rich-text';
+import {
+  buildFormulaPath,
+  isFormula,
+  measureFormula,
+  UNITS_PER_EM,
+  type GlyphTable,
+  type Piece,
+  type RichText,
+  type Span,
+} from '@/rules/rich-text';
 import type { CompiledTopic } from '../compile-topic';
 
 function escapeHtml(text: string): string {
@@ -16,7 +25,11 @@ function renderSpan(span: Span, glyphs: GlyphTable): string {
 }
 
 function renderText(text: RichText, glyphs: GlyphTable): string {
-  const renderPieces = (pieces: Piece[]) => pieces.flat().map((span) => renderSpan(span, glyphs)).join('');
+  const renderPieces = (pieces: Piece[]) =>
+    pieces
+      .flat()
+      .map((span) => renderSpan(span, glyphs))
+      .join('');
   const renderRow = (row: Piece[][]) => `<tr>${row.map((cell) => `<td>${renderPieces(cell)}`).join('')}`;
   return text
     .map((block) =>
@@ -27,7 +40,11 @@ function renderText(text: RichText, glyphs: GlyphTable): string {
     .join('');
 }
 
-export function renderFigure({ body, glyphs }: CompiledTopic, figureId: string | undefined, colors: Colors): string {
+export function renderFigure(
+  { body, glyphs }: CompiledTopic,
+  figureId: string | undefined,
+  colors: Colors,
+): string {
   if (!figureId) return '';
   const figure = body.figures[figureId];
   const paths = listFigurePaths(figure, glyphs, getFigurePalette(colors)).map((path) => {
@@ -46,6 +63,11 @@ export function renderTopic(compiled: CompiledTopic, colors: Colors): string {
     const explainedChoices = choices.map((choice, index) => [...choice, ...reasons[index]]);
     return `<h4>${id}</h4>${renderText(stem, glyphs)}${renderFigure(compiled, figureId, colors)}${renderTexts(explainedChoices)}`;
   });
-  const sections = [body.overview, ...body.pitfalls, ...Object.values(body.example), ...Object.values(body.mnemonic ?? {})];
+  const sections = [
+    body.overview,
+    body.pitfalls,
+    ...Object.values(body.example),
+    ...Object.values(body.mnemonic ?? {}),
+  ];
   return `<h3>${escapeHtml(topic.title)}</h3>${renderFigure(compiled, body.figureId, colors)}${renderTexts(sections)}${questions.join('')}`;
 }

@@ -17,21 +17,33 @@ const STYLES = `
 
 function renderThemes(renderPanel: RenderPanel): string {
   return [LIGHT_COLORS, DARK_COLORS]
-    .map((colors) => `<section style="background:${colors.surface};color:${colors.ink}">${renderPanel(colors)}</section>`)
+    .map(
+      (colors) =>
+        `<section style="background:${colors.surface};color:${colors.ink}">${renderPanel(colors)}</section>`,
+    )
     .join('');
 }
 
 /** Saves panels, light beside dark, as `<filePrefix>-<n>.png`, and prints each path. */
-export async function savePanels(panels: RenderPanel[], panelsPerFile: number, filePrefix: string): Promise<void> {
+export async function savePanels(
+  panels: RenderPanel[],
+  panelsPerFile: number,
+  filePrefix: string,
+): Promise<void> {
   const browser = await chromium.launch(getChromiumOptions());
   try {
     const columnCount = 2 * Math.min(2, panelsPerFile, panels.length || 1);
     const page = await browser.newPage({ viewport: { width: PANEL_WIDTH_PX * columnCount, height: 100 } });
     const fontFace = `@font-face { font-family: App; src: url(data:font/ttf;base64,${readFileSync(FONT_FILES.regular, 'base64')}) }`;
     for (let start = 0; start < panels.length; start += panelsPerFile) {
-      const html = panels.slice(start, start + panelsPerFile).map(renderThemes).join('');
+      const html = panels
+        .slice(start, start + panelsPerFile)
+        .map(renderThemes)
+        .join('');
       // Figure labels are outlines, so only pages with paragraphs need the font.
-      await page.setContent(`<style>${html.includes('<p ') ? fontFace : ''}${STYLES}</style>${html}`);
+      await page.setContent(
+        `<!doctype html><style>${html.includes('<p ') ? fontFace : ''}${STYLES}</style>${html}`,
+      );
       await page.evaluate('document.fonts.ready');
       const path = `${filePrefix}-${start / panelsPerFile + 1}.png`;
       await page.screenshot({ path, fullPage: true });

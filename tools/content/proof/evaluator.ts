@@ -21,7 +21,9 @@ export function createEvaluator({ given, steps }: ProofSource): Evaluate {
       const result: unknown = math.evaluate(expression, new Map(scope));
       const value = typeof result === 'number' ? math.complex(result, 0) : result;
       if (math.isComplex(value) && Number.isFinite(value.re + value.im)) return value;
-      throw new Error(`expected a finite number, received ${math.typeOf(result)} ${String(result)}; is a symbol undefined?`);
+      throw new Error(
+        `expected a finite number, received ${math.typeOf(result)} ${String(result)}; is a symbol undefined?`,
+      );
     });
 }
 

@@ -32,7 +32,8 @@ function differentiate(curve: AnyFunction, x: number): MathType {
 
 function findRoot(curve: RealFunction, lower: number, upper: number): number {
   const lowerSign = Math.sign(curve(lower));
-  if (lowerSign === Math.sign(curve(upper))) throw new Error(`findRoot: no sign change in [${lower}, ${upper}]`);
+  if (lowerSign === Math.sign(curve(upper)))
+    throw new Error(`findRoot: no sign change in [${lower}, ${upper}]`);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const middle = (lower + upper) / 2;
     if (Math.sign(curve(middle)) === lowerSign) lower = middle;
@@ -52,7 +53,11 @@ function findPeak(curve: RealFunction, lower: number, upper: number): number {
 }
 
 /** Returns y(endTime) for dy/dt = slope(t, y) and y(0) = initial, where y is a number or a list. */
-function solveOde<State extends number | number[]>(slope: (t: number, y: State) => State, initial: State, endTime: number): State {
+function solveOde<State extends number | number[]>(
+  slope: (t: number, y: State) => State,
+  initial: State,
+  endTime: number,
+): State {
   const toState = (values: number[]) => (Array.isArray(initial) ? values : values[0]) as State;
   const toList = (state: State) => [state].flat() as number[];
   const states: number[][] = evaluate('solveODE(f, span, y0, { tol: 1e-8 }).y', {
@@ -71,5 +76,6 @@ export const NUMERICAL_METHODS = {
   findPeak,
   solveOde,
   parallel: (...impedances: MathType[]) => divide(1, sumValues(impedances.map((value) => divide(1, value)))),
-  polar: (magnitude: number, degrees: number) => multiply(magnitude, complex({ r: 1, phi: (degrees * Math.PI) / 180 })),
+  polar: (magnitude: number, degrees: number) =>
+    multiply(magnitude, complex({ r: 1, phi: (degrees * Math.PI) / 180 })),
 };

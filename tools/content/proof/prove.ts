@@ -41,7 +41,9 @@ function assertGivenIsStated({ given }: ProofSource, statement: string): void {
 function assertAscending(question: QuestionSource): void {
   const values = listChoices(question).map((choice) => listDisplayedNumbers(choice.text)[0]?.value);
   if (!values.every((value, index) => index === 0 || value >= values[index - 1])) {
-    throw new Error(`numeric choices must ascend with the key at position ${question.position}: ${values.join(', ')}`);
+    throw new Error(
+      `numeric choices must ascend with the key at position ${question.position}: ${values.join(', ')}`,
+    );
   }
 }
 
@@ -49,7 +51,8 @@ function assertAscending(question: QuestionSource): void {
 export function proveQuestion(question: QuestionSource): void {
   const { answer, wrong, form } = question;
   if (!answer.value) throw new Error(`a ${form} question needs answer.value`);
-  if (form === 'symbolic' && !question.steps) throw new Error('a symbolic question needs "steps" that derive the key');
+  if (form === 'symbolic' && !question.steps)
+    throw new Error('a symbolic question needs "steps" that derive the key');
   assertDependsOnGiven(question, answer.value);
   const evaluate = createEvaluator(question);
   const keyValues = answer.value.map(evaluate);
@@ -57,17 +60,23 @@ export function proveQuestion(question: QuestionSource): void {
   function showsValues({ text }: ChoiceSource, values: Complex[]): boolean {
     if (form === 'numeric') {
       const numbers = listDisplayedNumbers(text);
-      return values.every((value, index) => index < numbers.length && roundsTo(getRealPart(value), numbers[index]));
+      return values.every(
+        (value, index) => index < numbers.length && roundsTo(getRealPart(value), numbers[index]),
+      );
     }
     const formulas = evaluateDisplayedFormulas(text, evaluate);
-    return formulas.length === values.length && values.every((value, index) => areClose(formulas[index], value));
+    return (
+      formulas.length === values.length && values.every((value, index) => areClose(formulas[index], value))
+    );
   }
 
   mapCollectingErrors([answer, ...wrong], (choice) =>
     withLocation(`choice "${choice.text}"`, () => {
       const values = choice.value?.map(evaluate);
-      if (values && !showsValues(choice, values)) throw new Error(`disagrees with its value ${formatValues(values)}`);
-      if (choice !== answer && showsValues(choice, keyValues)) throw new Error(`equals the key's value ${formatValues(keyValues)}`);
+      if (values && !showsValues(choice, values))
+        throw new Error(`disagrees with its value ${formatValues(values)}`);
+      if (choice !== answer && showsValues(choice, keyValues))
+        throw new Error(`equals the key's value ${formatValues(keyValues)}`);
     }),
   );
   if (form === 'numeric') {
@@ -79,7 +88,9 @@ export function proveQuestion(question: QuestionSource): void {
 /** Proves that each expression in `results` evaluates to a number shown in the solution. */
 export function proveExample(example: ExampleSource): void {
   if (example.results.length === 0) {
-    const hasArithmetic = /\d\}?\s*(\\times|\\div|\}\{)\s*\d[^$]*(=|\\approx|\\fallingdotseq)\s*\d/.test(example.solution);
+    const hasArithmetic = /\d\}?\s*(\\times|\\div|\}\{)\s*\d[^$]*(=|\\approx|\\fallingdotseq)\s*\d/.test(
+      example.solution,
+    );
     if (hasArithmetic) throw new Error('the solution calculates, so it needs "given" and "results"');
     return;
   }
@@ -89,6 +100,7 @@ export function proveExample(example: ExampleSource): void {
   const shown = listDisplayedNumbers(example.solution);
   mapCollectingErrors(example.results, (expression) => {
     const value = getRealPart(evaluate(expression));
-    if (!shown.some((number) => roundsTo(value, number))) throw new Error(`"${expression}" = ${value} is not shown in the solution`);
+    if (!shown.some((number) => roundsTo(value, number)))
+      throw new Error(`"${expression}" = ${value} is not shown in the solution`);
   });
 }

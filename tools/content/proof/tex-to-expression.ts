@@ -53,7 +53,8 @@ class TexParser {
 
   private parseImplicitProduct({ stopAtFunction = false } = {}): string {
     const factors = [this.parsePower()];
-    while (this.isAtFactor() && !(stopAtFunction && FUNCTION.test(this.tokens[0]))) factors.push(this.parsePower());
+    while (this.isAtFactor() && !(stopAtFunction && FUNCTION.test(this.tokens[0])))
+      factors.push(this.parsePower());
     return `(${factors.join('*')})`;
   }
 

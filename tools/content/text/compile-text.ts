@@ -1,4 +1,11 @@
-import { isFormula, type Block, type GlyphTable, type Piece, type RichText, type Span } from '@/rules/rich-text';
+import {
+  isFormula,
+  type Block,
+  type GlyphTable,
+  type Piece,
+  type RichText,
+  type Span,
+} from '@/rules/rich-text';
 import { mapCollectingErrors } from '../content-error';
 import { encodeRun } from '../math/glyph-run';
 import { flattenTex, speakTex } from '../math/linearize';
@@ -14,7 +21,10 @@ const SPACE_BEFORE_UNIT = /(?<=[\d万]) (?=[A-Za-zΩμ%℃°])/g;
 
 function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[] {
   if (kind === 'tex') {
-    return splitTex(source).map((tex) => ({ math: encodeRun(typesetTex(tex), glyphs), spoken: speakTex(tex) }));
+    return splitTex(source).map((tex) => ({
+      math: encodeRun(typesetTex(tex), glyphs),
+      spoken: speakTex(tex),
+    }));
   }
   assertGlyphs(source);
   const text = source.replace(SPACE_BEFORE_UNIT, '\u00a0');
@@ -41,7 +51,8 @@ function compileBlock(source: string, glyphs: GlyphTable): Block {
   const equation = /^\$(\$[^$]+\$)\$$/.exec(source);
   if (equation) return { kind: 'equation', pieces: compileLine(equation[1], glyphs) };
   const item = /^(-|\d\.) (.+)$/.exec(source);
-  if (item) return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], pieces: compileLine(item[2], glyphs) };
+  if (item)
+    return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], pieces: compileLine(item[2], glyphs) };
   return { kind: 'paragraph', pieces: compileLine(source, glyphs) };
 }
 
@@ -57,7 +68,12 @@ export function flattenText(source: string): string {
     .split('\n')
     .filter((line) => !TABLE_RULE.test(line))
     .map((line) =>
-      parseInlineMarkup(line.trim().replace(/^\$(\$.*\$)\$$/, '$1').replace(/^- /, ''))
+      parseInlineMarkup(
+        line
+          .trim()
+          .replace(/^\$(\$.*\$)\$$/, '$1')
+          .replace(/^- /, ''),
+      )
         .map((token) => (token.kind === 'tex' ? flattenTex(token.source) : token.source.replaceAll('|', ' ')))
         .join(''),
     )

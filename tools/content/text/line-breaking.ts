@@ -1,6 +1,7 @@
 import { isFormula, type Piece, type Span } from '@/rules/rich-text';
 
-const CANNOT_START_LINE = /^[、。，．,.・：；:;？！）」』】〕\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％℃°\s]/;
+const CANNOT_START_LINE =
+  /^[、。，．,.・：；:;？！）」』】〕\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％℃°\s]/;
 const CANNOT_END_LINE = /[（「『【〔[(\u00a0]$/;
 const LATIN_PAIR = /^[!-~·°²³µμΩ]{2}$/;
 /** Shorter words merge, because each piece costs one view at run time. */

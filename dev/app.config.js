@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  experiments: { reactCompiler: expo.experiments.reactCompiler },
+};

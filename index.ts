@@ -1,0 +1,4 @@
+import { startApp } from '@/start-app';
+import { deviceServices } from '@/services/device-services';
+
+startApp({ services: deviceServices });

@@ -1,0 +1,1 @@
+module.exports = require('./tools/create-metro-config')(__dirname);

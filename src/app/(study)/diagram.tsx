@@ -1,0 +1,1 @@
+export { DiagramScreen as default } from '@/features/quiz/diagram-screen';

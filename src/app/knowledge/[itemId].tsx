@@ -1,0 +1,1 @@
+export { KnowledgeDetailScreen as default } from '@/features/knowledge/knowledge-detail-screen';

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import type { Tone } from '@/constants/colors';
+import { RADII } from '@/constants/layout';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { createThemedStyles } from '@/hooks/use-theme';
+import type { QuestionStatus } from '@/rules/review';
+import type { SubjectId } from '@/rules/subjects';
+import type { Mastery } from '@/rules/user-data';
+import { AppText } from './app-text';
+import { Badge } from './badge';
+import { Icon, type IconName } from './icon';
+import { Row } from './stack';
+import { Touchable } from './touchable';
+
+const { studyStates, masteryLevels } = COMMON_TEXT;
+
+const BADGES: Record<QuestionStatus | Mastery | 'locked', { label: string; tone: Tone; icon?: IconName }> = {
+  locked: { label: COMMON_TEXT.locked, tone: 'neutral', icon: 'lock-closed' },
+  unanswered: { label: studyStates.unanswered, tone: 'accent' },
+  correct: { label: studyStates.correct, tone: 'right', icon: 'ellipse-outline' },
+  wrong: { label: studyStates.wrong, tone: 'wrong', icon: 'close' },
+  new: { label: masteryLevels.new, tone: 'accent' },
+  learning: { label: masteryLevels.learning, tone: 'caution' },
+  mastered: { label: masteryLevels.mastered, tone: 'right', icon: 'checkmark' },
+};
+
+export interface EntryRowProps {
+  subjectId: SubjectId;
+  title: ReactNode;
+  caption: string;
+  excerpt?: ReactNode;
+  state: QuestionStatus | Mastery;
+  isLocked: boolean;
+  isBookmarked?: boolean;
+  onPress: () => void;
+}
+
+/** A list row for a question or a knowledge item. */
+export function EntryRow({
+  subjectId,
+  title,
+  caption,
+  excerpt,
+  state,
+  isLocked,
+  isBookmarked,
+  onPress,
+}: EntryRowProps) {
+  const styles = useStyles();
+  const isKnowledge = state in masteryLevels;
+  return (
+    <Touchable testID="entry-row" style={styles.row} onPress={onPress}>
+      <Row gap={6}>
+        <AppText variant="caption" color="inkMuted" style={styles.caption}>
+          <AppText variant="caption" color={subjectId} bold>
+            {COMMON_TEXT.subjects[subjectId]}
+          </AppText>
+          {`  ${caption}`}
+        </AppText>
+        {isBookmarked && <Icon name="bookmark" color="accent" size={16} />}
+        <Badge {...BADGES[isLocked ? 'locked' : state]} />
+      </Row>
+      <AppText
+        variant={isKnowledge ? 'body' : 'detail'}
+        color={isLocked ? 'inkSoft' : 'ink'}
+        bold={isKnowledge}
+      >
+        {title}
+      </AppText>
+      {excerpt && (
+        <AppText variant="caption" color="inkSoft">
+          {excerpt}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    gap: 4,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  caption: { flex: 1 },
+}));

@@ -1,0 +1,15 @@
+export const SEARCH_TEXT = {
+  label: 'キーワード',
+  placeholder: '用語や読みで検索',
+  clearQuery: '入力を消去',
+  studyState: '学習状況',
+  recent: '最近の検索',
+  clearRecent: '履歴を消去',
+  introTitle: '問題と知識をまとめて検索',
+  introMessage: 'ひらがなの読みでも見つかります。空白で区切ると、すべての語を含む項目に絞れます。',
+  examples: ['りきりつ', '変圧器 効率', '影像法', '電技 接地'],
+  subjectFilter: '科目（選ぶとタグも選べます）',
+  tag: 'タグ',
+  formatPractise: (count: number) => `${count}問を解く`,
+  formatTooLong: (limit: number) => `キーワードは${limit}文字以内で入力してください`,
+};

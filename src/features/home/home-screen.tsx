@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { HeaderBar, Screen, ScrollBody } from '@/components/screen';
+import { Column } from '@/components/stack';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { openStore } from '@/hooks/use-entry-rows';
+import { AccuracyCard } from './accuracy-card';
+import { ForecastCard } from './forecast-card';
+import { PaceCard } from './pace-card';
+import { StreakCard } from './streak-card';
+import { TodayCard } from './today-card';
+import { WeakTagsCard } from './weak-tags-card';
+
+export function HomeScreen() {
+  return (
+    <Screen isTab>
+      <HeaderBar>
+        <Image source={require('../../../assets/logo.png')} accessibilityLabel="" style={styles.logo} />
+        <Column fill>
+          <AppText role="heading" variant="heading">
+            {COMMON_TEXT.appName}
+          </AppText>
+          <AppText variant="caption" color="inkMuted">
+            {COMMON_TEXT.appSubtitle}
+          </AppText>
+        </Column>
+        <IconButton icon="bag-handle-outline" label={COMMON_TEXT.viewStore} onPress={() => openStore()} />
+      </HeaderBar>
+      <ScrollBody>
+        <TodayCard />
+        <StreakCard />
+        <AccuracyCard />
+        <WeakTagsCard />
+        <ForecastCard />
+        <PaceCard />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ logo: { width: 40, height: 40, marginRight: 2 } });

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { Icon, IconSquare } from '@/components/icon';
+import { Quantity } from '@/components/quantity';
+import { Column, Row } from '@/components/stack';
+import { RADII } from '@/constants/layout';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { HOME_TEXT } from '@/constants/strings/home';
+import { useScreenSelector } from '@/hooks/use-store';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { listWeekDays, toDate } from '@/rules/day';
+import { selectAnswerCounts, selectStreak, selectToday } from '@/store/selectors';
+
+export function StreakCard() {
+  const styles = useStyles();
+  const today = useScreenSelector(selectToday);
+  const answerCounts = useScreenSelector(selectAnswerCounts);
+  const { current, best } = useScreenSelector(selectStreak);
+  return (
+    <Card>
+      <Row wrap spread>
+        <Row gap={12}>
+          <IconSquare name="flame" tone="power" />
+          <Quantity testID="streak" value={current} unit={HOME_TEXT.streakUnit} />
+        </Row>
+        <Badge icon="trophy" tone="caution" label={HOME_TEXT.formatBestStreak(best)} />
+      </Row>
+      <Row gap={0} spread>
+        {listWeekDays(today).map((day) => {
+          const weekday = COMMON_TEXT.weekdays[toDate(day).getDay()];
+          const isStudied = Boolean(answerCounts[day]);
+          return (
+            <Column
+              key={day}
+              gap={2}
+              accessible
+              role="img"
+              aria-label={`${weekday} ${isStudied ? HOME_TEXT.studied : HOME_TEXT.notStudied}`}
+            >
+              <View style={[styles.ring, day === today && styles.todayRing]}>
+                <View style={[styles.circle, isStudied && styles.studiedCircle]}>
+                  {isStudied && <Icon name="checkmark" color="surface" size={18} />}
+                </View>
+              </View>
+              <AppText
+                variant="caption"
+                color={day === today ? 'accent' : 'inkMuted'}
+                bold={day === today}
+                centered
+              >
+                {weekday}
+              </AppText>
+            </Column>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  ring: { padding: 2, borderRadius: RADII.pill, borderWidth: 2, borderColor: 'transparent' },
+  todayRing: { borderColor: colors.accent },
+  circle: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.hairline,
+  },
+  studiedCircle: { backgroundColor: colors.right },
+}));

@@ -1,0 +1,124 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card, Divider, SectionTitle } from '@/components/card';
+import { EntryRow } from '@/components/entry-row';
+import { InlineFigure } from '@/components/figure-view';
+import { LockedScreen, NotFoundScreen } from '@/components/message-screen';
+import { RichTextView } from '@/components/rich-text/rich-text-view';
+import { Screen, ScrollBody, StackHeader } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Column, Row } from '@/components/stack';
+import { StudyAids } from '@/components/study-aids';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
+import { getTopicBody } from '@/content/bodies';
+import { findKnowledgeItem, getFieldName, listKnowledgeItems, listQuestions } from '@/content/catalog';
+import { openStore, useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
+import { useStartSession } from '@/hooks/use-start-session';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import type { KnowledgeItem } from '@/rules/content';
+import { getScope, isUsable } from '@/rules/products';
+import { MASTERY_LEVELS } from '@/rules/user-data';
+import { masteryChanged } from '@/store/progress-slice';
+import { selectUnlockedScopes } from '@/store/selectors';
+
+/** Enough of the overview to fill the first screen. The rest of the page renders right after it. */
+const INITIAL_BLOCK_COUNT = 3;
+
+function LaterSections({ item }: { item: KnowledgeItem }) {
+  const dispatch = useAppDispatch();
+  const getKnowledgeRow = useKnowledgeRows();
+  const getQuestionRow = useQuestionRows('knowledge');
+  const { pitfalls, example, mnemonic, citations } = getTopicBody(item.id);
+  return (
+    <>
+      <Card title={KNOWLEDGE_TEXT.pitfalls} icon="warning" tone="caution">
+        <RichTextView text={pitfalls} />
+      </Card>
+      <Card title={KNOWLEDGE_TEXT.example} icon="calculator">
+        <RichTextView text={example.problem} />
+        <Divider />
+        <AppText variant="label" color="accent">
+          {KNOWLEDGE_TEXT.solution}
+        </AppText>
+        <RichTextView text={example.solution} />
+      </Card>
+      <StudyAids mnemonic={mnemonic} citations={citations} />
+      <Card>
+        <SegmentedControl
+          title={KNOWLEDGE_TEXT.mastery}
+          values={MASTERY_LEVELS}
+          getLabel={(level) => COMMON_TEXT.masteryLevels[level]}
+          selected={getKnowledgeRow(item).state}
+          onChange={(mastery) => dispatch(masteryChanged({ itemId: item.id, mastery, now: Date.now() }))}
+        />
+      </Card>
+      <Column gap={8}>
+        <SectionTitle>{KNOWLEDGE_TEXT.relatedTitles[item.kind]}</SectionTitle>
+        {listKnowledgeItems(item.relatedKnowledgeIds).map((related) => (
+          <EntryRow key={related.id} {...getKnowledgeRow(related)} />
+        ))}
+      </Column>
+      <Column gap={8}>
+        <SectionTitle>{KNOWLEDGE_TEXT.relatedQuestions}</SectionTitle>
+        {listQuestions(item.relatedQuestionIds).map((question) => (
+          <EntryRow key={question.id} {...getQuestionRow(question)} />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+export function KnowledgeDetailScreen() {
+  const item = findKnowledgeItem(useLocalSearchParams<{ itemId: string }>().itemId);
+  const scopes = useAppSelector(selectUnlockedScopes);
+  const startSession = useStartSession();
+  const isComplete = useDeferredValue(true, false);
+  if (!item) return <NotFoundScreen />;
+  if (!isUsable(item, scopes)) return <LockedScreen scope={getScope(item)} />;
+
+  const { overview, figureId } = getTopicBody(item.id);
+  const questions = listQuestions(item.relatedQuestionIds).filter((question) => isUsable(question, scopes));
+  const footer =
+    questions.length > 0 ? (
+      <Button
+        label={KNOWLEDGE_TEXT.practiseThese}
+        icon="create"
+        onPress={() => startSession({ mode: 'practice', source: 'knowledge', questions })}
+      />
+    ) : (
+      <Button
+        label={KNOWLEDGE_TEXT.unlockQuestions}
+        icon="lock-closed"
+        variant="tinted"
+        onPress={() => openStore(`questions.${item.subjectId}`)}
+      />
+    );
+
+  return (
+    <Screen footer={footer}>
+      <StackHeader title={COMMON_TEXT.knowledgeKinds[item.kind]} />
+      <ScrollBody testID={`item:${item.id}`}>
+        <Column gap={8}>
+          <Row>
+            <Badge
+              tone={item.subjectId}
+              label={`${COMMON_TEXT.subjects[item.subjectId]}・${getFieldName(item.fieldId)}`}
+            />
+          </Row>
+          <AppText role="heading" variant="title">
+            {item.title}
+          </AppText>
+        </Column>
+        <Card title={KNOWLEDGE_TEXT.overview} icon="book">
+          {figureId && <InlineFigure figureId={figureId} />}
+          <RichTextView text={isComplete ? overview : overview.slice(0, INITIAL_BLOCK_COUNT)} />
+        </Card>
+        {isComplete && <LaterSections item={item} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { AppText } from '@/components/app-text';
+import { ChipGroup } from '@/components/chip';
+import { NoMatches } from '@/components/empty-state';
+import { EntryRow } from '@/components/entry-row';
+import { FieldChips } from '@/components/field-chips';
+import { SubjectChips } from '@/components/filter-chips';
+import { FilterSheet } from '@/components/filter-sheet';
+import { Screen, TabHeader } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Column } from '@/components/stack';
+import { VirtualList } from '@/components/virtual-list';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
+import { catalog } from '@/content/catalog';
+import { useKnowledgeRows } from '@/hooks/use-entry-rows';
+import { matchesSelection, sortBy } from '@/rules/collections';
+import type { KnowledgeKind } from '@/rules/content';
+import type { SubjectId } from '@/rules/subjects';
+import { MASTERY_LEVELS, type Mastery } from '@/rules/user-data';
+
+interface KnowledgeFilters {
+  subjectIds: SubjectId[];
+  fieldIds: string[];
+  masteryLevels: Mastery[];
+}
+
+const KINDS: KnowledgeKind[] = ['basic', 'keypoint'];
+const NO_FILTERS: KnowledgeFilters = { subjectIds: [], fieldIds: [], masteryLevels: [] };
+
+export function KnowledgeScreen() {
+  const getKnowledgeRow = useKnowledgeRows();
+  const [kind, setKind] = useState<KnowledgeKind>('basic');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const clearFilters = () => setFilters(NO_FILTERS);
+  const selectSubjects = (subjectIds: SubjectId[]) => setFilters({ ...filters, subjectIds, fieldIds: [] });
+
+  const matchingRows = catalog.knowledge
+    .filter(
+      (item) =>
+        item.kind === kind &&
+        matchesSelection(filters.subjectIds, item.subjectId) &&
+        matchesSelection(filters.fieldIds, item.fieldId),
+    )
+    .map(getKnowledgeRow)
+    .filter(({ state }) => matchesSelection(filters.masteryLevels, state));
+  const rows = sortBy(matchingRows, ({ isLocked }) => Number(isLocked));
+
+  const header = (
+    <Column gap={8}>
+      <SegmentedControl
+        title={KNOWLEDGE_TEXT.kind}
+        hideTitle
+        values={KINDS}
+        getLabel={(value) => COMMON_TEXT.knowledgeKinds[value]}
+        selected={kind}
+        onChange={setKind}
+      />
+      <SubjectChips selection={filters.subjectIds} onChange={selectSubjects} />
+      <AppText variant="caption" color="inkMuted">
+        {COMMON_TEXT.formatResultCount(rows.length, rows.filter(({ isLocked }) => isLocked).length)}
+      </AppText>
+    </Column>
+  );
+
+  return (
+    <Screen isTab>
+      <TabHeader title={COMMON_TEXT.tabs.knowledge}>
+        <FilterSheet
+          activeCount={Object.values(filters).flat().length}
+          resultCount={rows.length}
+          onClear={clearFilters}
+        >
+          <ChipGroup
+            title={KNOWLEDGE_TEXT.mastery}
+            values={MASTERY_LEVELS}
+            getLabel={(level) => COMMON_TEXT.masteryLevels[level]}
+            selection={filters.masteryLevels}
+            onChange={(masteryLevels) => setFilters({ ...filters, masteryLevels })}
+          />
+          <SubjectChips
+            title={COMMON_TEXT.subject}
+            selection={filters.subjectIds}
+            onChange={selectSubjects}
+          />
+          <FieldChips
+            subjectIds={filters.subjectIds}
+            selection={filters.fieldIds}
+            onChange={(fieldIds) => setFilters({ ...filters, fieldIds })}
+          />
+        </FilterSheet>
+      </TabHeader>
+      <VirtualList
+        data={rows}
+        resetKey={filters}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoMatches onClear={clearFilters} />}
+        renderItem={({ item }) => <EntryRow {...item} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { RichTextView } from '@/components/rich-text/rich-text-view';
+import { Column, Row } from '@/components/stack';
+import { Touchable } from '@/components/touchable';
+import { RADII } from '@/constants/layout';
+import { QUIZ_TEXT } from '@/constants/strings/quiz';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { speakRichText, type RichText } from '@/rules/rich-text';
+
+export type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
+
+const NUMBER_COLORS = { idle: 'inset', selected: 'accent', right: 'right', wrong: 'wrong' } as const;
+
+interface ChoiceLineProps {
+  position: number;
+  text: RichText;
+  state: ChoiceState;
+}
+
+export function ChoiceLine({ position, text, state }: ChoiceLineProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Row gap={10}>
+      <View style={[styles.number, { backgroundColor: colors[NUMBER_COLORS[state]] }]}>
+        <AppText variant="label" color={state === 'idle' ? 'inkSoft' : 'surface'}>
+          {position}
+        </AppText>
+      </View>
+      <Column fill>
+        <RichTextView text={text} />
+      </Column>
+    </Row>
+  );
+}
+
+interface ChoiceCardProps extends ChoiceLineProps {
+  index: number;
+  isLocked: boolean;
+  onSelect: (index: number) => void;
+}
+
+/** The verdict sits on the border, so that revealing it moves no text. */
+export function ChoiceCard({ index, position, text, state, isLocked, onSelect }: ChoiceCardProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const verdict = state === 'right' || state === 'wrong' ? QUIZ_TEXT[state] : '';
+  return (
+    <Touchable
+      testID="choice"
+      role="radio"
+      aria-checked={state === 'selected'}
+      aria-label={`${position} ${speakRichText(text)} ${verdict}`}
+      style={[styles.card, styles[state]]}
+      onPress={isLocked ? undefined : () => onSelect(index)}
+    >
+      <ChoiceLine position={position} text={text} state={state} />
+      {verdict !== '' && (
+        <View style={[styles.verdict, { backgroundColor: colors[NUMBER_COLORS[state]] }]}>
+          <AppText variant="caption" color="surface" bold>
+            {verdict}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, getTextMetrics }) => {
+  const numberSize = getTextMetrics('label').lineHeight + 8;
+  return {
+    card: { paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.control, borderWidth: 2 },
+    idle: { borderColor: colors.hairline, backgroundColor: colors.surface },
+    selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+    right: { borderColor: colors.right, backgroundColor: colors.rightTint },
+    wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
+    number: {
+      width: numberSize,
+      height: numberSize,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+    },
+    verdict: { position: 'absolute', top: -10, right: 12, paddingHorizontal: 8, borderRadius: RADII.pill },
+  };
+});

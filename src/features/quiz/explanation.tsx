@@ -1,0 +1,95 @@
+import { Fragment } from 'react';
+import { Card, Divider, SectionTitle } from '@/components/card';
+import { EntryRow } from '@/components/entry-row';
+import { IconLine } from '@/components/notice';
+import { RichTextView } from '@/components/rich-text/rich-text-view';
+import { Column } from '@/components/stack';
+import { StudyAids } from '@/components/study-aids';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { QUIZ_TEXT } from '@/constants/strings/quiz';
+import { getQuestionBody, getTopicBody } from '@/content/bodies';
+import { listKnowledgeItems } from '@/content/catalog';
+import { useKnowledgeRows } from '@/hooks/use-entry-rows';
+import { useAppSelector } from '@/hooks/use-store';
+import type { Question } from '@/rules/content';
+import { toDate } from '@/rules/day';
+import { selectQuestionStates } from '@/store/selectors';
+import { ChoiceLine, type ChoiceState } from './choice-card';
+
+const TEXT = QUIZ_TEXT.explanation;
+
+interface ReasonProps {
+  question: Question;
+  choiceOrder: number[];
+  index: number;
+  state: ChoiceState;
+}
+
+function Reason({ question, choiceOrder, index, state }: ReasonProps) {
+  const { choices, reasons } = getQuestionBody(question);
+  return (
+    <Column gap={8}>
+      <ChoiceLine position={choiceOrder.indexOf(index) + 1} text={choices[index]} state={state} />
+      <RichTextView text={reasons[index]} />
+    </Column>
+  );
+}
+
+function KnowledgeLinks({ itemIds }: { itemIds: string[] }) {
+  const getKnowledgeRow = useKnowledgeRows();
+  return (
+    <Column gap={8}>
+      <SectionTitle>{TEXT.knowledge}</SectionTitle>
+      {listKnowledgeItems(itemIds).map((item) => (
+        <EntryRow key={item.id} {...getKnowledgeRow(item)} />
+      ))}
+    </Column>
+  );
+}
+
+function NextReview({ questionId }: { questionId: string }) {
+  const dueDay = useAppSelector((state) => selectQuestionStates(state)[questionId]?.dueDay);
+  if (dueDay === undefined) return null;
+  return (
+    <IconLine
+      icon="alarm-outline"
+      tone="accent"
+      message={QUIZ_TEXT.formatNextReview(COMMON_TEXT.formatMonthDay(toDate(dueDay)))}
+    />
+  );
+}
+
+export function Explanation({
+  question,
+  choiceOrder,
+  chosenIndex,
+}: Pick<ReasonProps, 'question' | 'choiceOrder'> & { chosenIndex: number | null }) {
+  const { correctIndex } = question;
+  const otherIndexes = choiceOrder.filter((index) => index !== correctIndex && index !== chosenIndex);
+  return (
+    <>
+      {chosenIndex !== null && chosenIndex !== correctIndex && (
+        <Card title={TEXT.chosen} icon="close-circle" tone="wrong">
+          <Reason question={question} choiceOrder={choiceOrder} index={chosenIndex} state="wrong" />
+        </Card>
+      )}
+      <Card title={TEXT.working} icon="bulb">
+        <Reason question={question} choiceOrder={choiceOrder} index={correctIndex} state="right" />
+      </Card>
+      <Card title={TEXT.others} icon="git-branch">
+        {otherIndexes.map((index) => (
+          <Fragment key={index}>
+            <Divider />
+            <Reason question={question} choiceOrder={choiceOrder} index={index} state="idle" />
+          </Fragment>
+        ))}
+      </Card>
+      <StudyAids
+        mnemonic={getTopicBody(question.topicId).mnemonic}
+        citations={getQuestionBody(question).citations}
+      />
+      <KnowledgeLinks itemIds={question.relatedKnowledgeIds} />
+      <NextReview questionId={question.id} />
+    </>
+  );
+}

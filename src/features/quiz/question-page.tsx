@@ -1,0 +1,112 @@
+import { Activity, memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { InlineFigure } from '@/components/figure-view';
+import { RichTextView } from '@/components/rich-text/rich-text-view';
+import { ScrollBody } from '@/components/screen';
+import { Column, Row } from '@/components/stack';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { QUIZ_TEXT } from '@/constants/strings/quiz';
+import { getQuestionBody } from '@/content/bodies';
+import { getFieldName } from '@/content/catalog';
+import type { Question } from '@/rules/content';
+import { STORED_CHOICE_ORDER } from '@/rules/session';
+import { ChoiceCard, type ChoiceState } from './choice-card';
+import { Explanation } from './explanation';
+
+/** After an answer, the explanation starts this far down the window, below the last choices. */
+const EXPLANATION_OFFSET_FRACTION = 0.35;
+
+interface QuestionPageProps {
+  question: Question;
+  mode: 'practice' | 'mock' | 'review';
+  choiceOrder?: number[];
+  /** The stored index; null for わからない, and undefined before an answer. */
+  chosenIndex: number | null | undefined;
+  onChoose?: (questionId: string, chosenIndex: number | null) => void;
+  /** Controls beside the badges. */
+  children?: ReactNode;
+}
+
+export const QuestionPage = memo(function QuestionPage({
+  question,
+  mode,
+  choiceOrder = STORED_CHOICE_ORDER,
+  chosenIndex,
+  onChoose,
+  children,
+}: QuestionPageProps) {
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const isScrollPending = useRef(false);
+  const { stem, figureId, choices } = getQuestionBody(question);
+  const isRevealed = mode !== 'mock' && chosenIndex !== undefined;
+
+  const getChoiceState = (index: number): ChoiceState => {
+    if (isRevealed && index === question.correctIndex) return 'right';
+    if (index !== chosenIndex) return 'idle';
+    return isRevealed ? 'wrong' : 'selected';
+  };
+
+  const selectChoice = (index: number | null) => {
+    isScrollPending.current = true;
+    onChoose?.(question.id, index);
+  };
+
+  const scrollToExplanation = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (!isScrollPending.current || layout.height === 0) return;
+    isScrollPending.current = false;
+    scrollRef.current?.scrollTo({ y: layout.y - windowHeight * EXPLANATION_OFFSET_FRACTION });
+  };
+
+  return (
+    <ScrollBody ref={scrollRef} testID={`question:${question.id}`}>
+      <Row style={styles.badges}>
+        <Row gap={6} wrap fill>
+          <Badge
+            tone={question.subjectId}
+            label={`${COMMON_TEXT.subjects[question.subjectId]}・${getFieldName(question.fieldId)}`}
+          />
+          {mode !== 'mock' && <Badge tone="accent" label={COMMON_TEXT.difficulties[question.difficulty]} />}
+        </Row>
+        {children}
+      </Row>
+      <Card>
+        <RichTextView text={stem} variant="stem" />
+        {figureId && <InlineFigure figureId={figureId} />}
+      </Card>
+      <Column gap={10}>
+        {choiceOrder.map((index, displayIndex) => (
+          <ChoiceCard
+            key={index}
+            index={index}
+            position={displayIndex + 1}
+            text={choices[index]}
+            state={getChoiceState(index)}
+            isLocked={isRevealed}
+            onSelect={selectChoice}
+          />
+        ))}
+        {!isRevealed && (
+          <Button
+            label={mode === 'mock' ? QUIZ_TEXT.clearAnswer : QUIZ_TEXT.unknown}
+            variant="plain"
+            compact
+            onPress={() => selectChoice(null)}
+          />
+        )}
+      </Column>
+      {mode !== 'mock' && (
+        <Activity mode={isRevealed ? 'visible' : 'hidden'}>
+          <Column testID="explanation" gap={16} onLayout={scrollToExplanation}>
+            <Explanation question={question} choiceOrder={choiceOrder} chosenIndex={chosenIndex ?? null} />
+          </Column>
+        </Activity>
+      )}
+    </ScrollBody>
+  );
+});
+
+const styles = StyleSheet.create({ badges: { marginTop: 8, marginBottom: -4 } });

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { AppText } from '@/components/app-text';
+import { Card, SectionTitle } from '@/components/card';
+import { Dialog } from '@/components/dialog';
+import { MenuRow } from '@/components/menu-row';
+import { IconLine } from '@/components/notice';
+import { Screen, StackHeader } from '@/components/screen';
+import { Column } from '@/components/stack';
+import { CitationText } from '@/components/study-aids';
+import { VirtualList } from '@/components/virtual-list';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { SETTINGS_TEXT } from '@/constants/strings/settings';
+import { getLicences } from '@/content/bodies';
+import { catalog } from '@/content/catalog';
+import type { Licence } from '@/rules/content';
+
+const TEXT = SETTINGS_TEXT.about;
+
+export function AboutScreen() {
+  const [openLicence, setOpenLicence] = useState<Licence | null>(null);
+  const header = (
+    <Column gap={16}>
+      <Card title={TEXT.disclaimerTitle} icon="shield-checkmark">
+        {TEXT.disclaimer.map((line) => (
+          <IconLine key={line} icon="information-circle-outline" tone="neutral" message={line} />
+        ))}
+      </Card>
+      <Card title={TEXT.lawsTitle} icon="library">
+        <AppText variant="detail" color="inkSoft">
+          {TEXT.lawsNotice}
+        </AppText>
+        {catalog.laws.map((law, index) => (
+          <CitationText key={index} {...law} />
+        ))}
+      </Card>
+      <SectionTitle>{TEXT.licencesTitle}</SectionTitle>
+    </Column>
+  );
+  return (
+    <Screen>
+      <StackHeader title={TEXT.title} />
+      <VirtualList
+        data={getLicences()}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <MenuRow
+            icon="code-slash"
+            title={item.packageName}
+            hint={item.identifier}
+            onPress={() => setOpenLicence(item)}
+          />
+        )}
+      />
+      {openLicence && (
+        <Dialog
+          icon="code-slash"
+          title={openLicence.packageName}
+          message={openLicence.text}
+          cancelLabel={COMMON_TEXT.close}
+          onCancel={() => setOpenLicence(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { AppText } from '@/components/app-text';
+import { Card, Divider } from '@/components/card';
+import { MenuRow } from '@/components/menu-row';
+import { SETTINGS_TEXT } from '@/constants/strings/settings';
+import { SHOP_TEXT } from '@/constants/strings/shop';
+import { openStore } from '@/hooks/use-entry-rows';
+import { useRestorePurchases } from '@/hooks/use-restore-purchases';
+import { useSettings } from '@/hooks/use-settings';
+import { parseRestoreCode } from '@/rules/settings';
+import { InputDialog } from './input-dialog';
+
+const TEXT = SETTINGS_TEXT.restoreCode;
+
+export function PurchaseSection() {
+  const [settings, updateSettings] = useSettings();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+
+  const adoptCode = (restoreCode: string) => {
+    setIsEnteringCode(false);
+    updateSettings({ restoreCode });
+    restorePurchases();
+  };
+
+  return (
+    <Card title={SETTINGS_TEXT.sections.purchases}>
+      <MenuRow icon="bag-handle" title={SHOP_TEXT.title} onPress={() => openStore()} />
+      <Divider />
+      <MenuRow
+        icon="refresh"
+        tone="machines"
+        title={SHOP_TEXT.restore}
+        disabled={isRestoring}
+        onPress={restorePurchases}
+      />
+      <Divider />
+      <MenuRow icon="key" tone="law" title={TEXT.label} value={settings.restoreCode} />
+      <Divider />
+      <MenuRow
+        icon="keypad"
+        tone="law"
+        title={TEXT.enter}
+        disabled={isRestoring}
+        onPress={() => setIsEnteringCode(true)}
+      />
+      <AppText variant="caption" color="inkMuted">
+        {SHOP_TEXT.accountNotice}
+      </AppText>
+      {isEnteringCode && (
+        <InputDialog
+          icon="key"
+          title={TEXT.enter}
+          message={TEXT.hint}
+          label={TEXT.label}
+          confirmLabel={SHOP_TEXT.restore}
+          inputProps={{
+            placeholder: 'XXXX-XXXX-XXXX',
+            keyboardType: 'ascii-capable',
+            autoCapitalize: 'characters',
+            autoCorrect: false,
+          }}
+          parseInput={parseRestoreCode}
+          errorMessage={TEXT.malformed}
+          onSubmit={adoptCode}
+          onCancel={() => setIsEnteringCode(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { MessageScreen } from '@/components/message-screen';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { SHELL_TEXT } from '@/constants/strings/shell';
+import { FONT_FAMILIES } from '@/constants/typography';
+import { ServicesContext } from '@/hooks/use-services';
+import { DEFAULT_SETTINGS } from '@/rules/settings';
+import type { Services } from '@/services/services';
+import { createAppStore, type AppStore } from '@/store/create-store';
+import { NewerVersionError } from '@/store/persistence/head';
+import { StoredThemeProvider, ThemeProvider } from './theme-provider';
+
+const FONTS = {
+  ...Ionicons.font,
+  [FONT_FAMILIES.regular]: require('@/content/generated/regular.ttf'),
+  [FONT_FAMILIES.bold]: require('@/content/generated/bold.ttf'),
+};
+
+export interface AppProvidersProps {
+  services: Services;
+  children?: ReactNode;
+}
+
+/** Holds the splash screen until the fonts and user data are loaded. */
+export function AppProviders({ services, children }: AppProvidersProps) {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState<{ store?: AppStore; error?: unknown }>();
+  const isReady = result !== undefined && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    createAppStore(services).then(
+      (store) => setResult({ store }),
+      (error: unknown) => setResult({ error }),
+    );
+  }, [services, retryCount]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {result.store ? (
+        <Provider store={result.store}>
+          <ServicesContext value={services}>
+            <StoredThemeProvider>{children}</StoredThemeProvider>
+          </ServicesContext>
+        </Provider>
+      ) : (
+        <ThemeProvider settings={DEFAULT_SETTINGS}>
+          <MessageScreen
+            icon="alert-circle"
+            title={SHELL_TEXT.loadFailed.title}
+            message={
+              SHELL_TEXT.loadFailed[result.error instanceof NewerVersionError ? 'newerVersion' : 'message']
+            }
+            actionLabel={COMMON_TEXT.retry}
+            onAction={() => {
+              setResult(undefined);
+              setRetryCount(retryCount + 1);
+            }}
+          />
+        </ThemeProvider>
+      )}
+    </SafeAreaProvider>
+  );
+}

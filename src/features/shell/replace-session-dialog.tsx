@@ -1,0 +1,34 @@
+import { Dialog } from '@/components/dialog';
+import { SHELL_TEXT } from '@/constants/strings/shell';
+import { openQuiz } from '@/hooks/use-start-session';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { requestDeferred } from '@/store/device-slice';
+import { startSession } from '@/store/progress-thunks';
+
+const TEXT = SHELL_TEXT.replaceSession;
+
+export function ReplaceSessionDialog() {
+  const dispatch = useAppDispatch();
+  const request = useAppSelector((state) => state.device.deferredRequest);
+  const isMock = useAppSelector((state) => state.progress.activeSession?.mode === 'mock');
+  if (!request) return null;
+
+  const closeDialog = () => dispatch(requestDeferred(null));
+  const replaceSession = () => {
+    closeDialog();
+    dispatch(startSession(request));
+    openQuiz();
+  };
+
+  return (
+    <Dialog
+      icon="swap-horizontal"
+      tone={isMock ? 'wrong' : 'accent'}
+      title={TEXT.title}
+      message={isMock ? TEXT.mock : TEXT.practice}
+      confirmLabel={TEXT.confirm}
+      onConfirm={replaceSession}
+      onCancel={closeDialog}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import serveHandler from 'serve-handler';
+
+/** Serves a web export on a free loopback port, falling back to index.html for app routes. */
+export async function serveDirectory(directory) {
+  const options = { public: directory, rewrites: [{ source: '**', destination: '/index.html' }] };
+  const server = createServer((request, response) => serveHandler(request, response, options)).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+  server.unref();
+  return `http://127.0.0.1:${server.address().port}`;
+}

@@ -1,0 +1,49 @@
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { builder } from 'kuromoji';
+import { z } from 'zod';
+import { foldText, toHiragana } from '@/rules/search/fold';
+import { readSource } from '../sources';
+
+const KANJI = /[一-龯]/;
+const TWO_KANJI = /^[一-龯]{2}$/;
+const ON_READING = /^[^ゃゅょっん][ゃゅょ]?[いうきくちつっん]?$/;
+
+type ReadingPair = [reading: string, spelling: string];
+
+/**
+ * Derives each kanji's reading from a two-kanji word where only one split is possible. Technical
+ * compounds that the tokenizer does not know, such as 界磁, are then found kanji by kanji.
+ */
+export function splitReading([reading, spelling]: ReadingPair): ReadingPair[] {
+  if (!TWO_KANJI.test(spelling)) return [];
+  const splits = [...reading]
+    .map((_, index) => [reading.slice(0, index), reading.slice(index)])
+    .filter((parts) => parts.every((part) => ON_READING.test(part)));
+  return splits.length === 1 ? splits[0].map((part, index) => [part, spelling[index]]) : [];
+}
+
+/** Lists the readings of the words in `texts`, with those of content/search-terms.yaml, as map entries. */
+export async function buildLexicon(texts: string[]): Promise<[string, string[]][]> {
+  const tokenizerBuilder = builder({
+    dicPath: path.join(path.dirname(require.resolve('kuromoji/package.json')), 'dict'),
+  });
+  const tokenizer = await promisify(tokenizerBuilder.build.bind(tokenizerBuilder))();
+  const phrases = new Set(texts.flatMap((text) => text.match(/[ぁ-ん一-龯々]+/g) ?? []));
+  const wordPairs = [...phrases]
+    .flatMap((phrase) => tokenizer.tokenize(phrase))
+    .flatMap(({ reading, surface_form: spelling }): ReadingPair[] =>
+      reading && KANJI.test(spelling) ? [[toHiragana(reading), spelling]] : [],
+    );
+  const listedTerms = readSource('content/search-terms.yaml', z.record(z.string(), z.array(z.string())));
+  const listedPairs = Object.entries(listedTerms).flatMap(([spelling, variants]) =>
+    variants.map((variant): ReadingPair => [variant, spelling]),
+  );
+
+  const lexicon = new Map<string, Set<string>>();
+  for (const pair of [...wordPairs, ...wordPairs.flatMap(splitReading), ...listedPairs]) {
+    const [reading, spelling] = pair.map(foldText);
+    lexicon.set(reading, (lexicon.get(reading) ?? new Set<string>()).add(spelling));
+  }
+  return [...lexicon].map(([reading, spellings]) => [reading, [...spellings]]);
+}

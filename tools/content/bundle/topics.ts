@@ -1,0 +1,26 @@
+import type { GlyphTable } from '@/rules/rich-text';
+import type { CompiledTopic } from '../compile-topic';
+
+const GLYPH_HASH = /(?<= )[0-9a-f]+(?=,)/g;
+
+/**
+ * Serializes each topic to its own JSON string, which the app parses on demand, and merges the glyph
+ * tables under short ids.
+ */
+export function bundleTopics(compiledTopics: CompiledTopic[]) {
+  const glyphs: GlyphTable = {};
+  const shortIds = new Map<string, string>();
+  const topics: Record<string, string> = {};
+  for (const compiled of compiledTopics) {
+    const shortenId = (hash: string) => {
+      const shortId = shortIds.get(hash) ?? shortIds.size.toString(36);
+      shortIds.set(hash, shortId);
+      glyphs[shortId] = compiled.glyphs[hash];
+      return shortId;
+    };
+    topics[compiled.topic.id] = JSON.stringify(compiled.body, (key, value: unknown) =>
+      key === 'math' ? String(value).replace(GLYPH_HASH, shortenId) : value,
+    );
+  }
+  return { topics, glyphs };
+}

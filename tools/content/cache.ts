@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+
+const CACHE_DIRECTORY = '.cache/content';
+
+/** Reads every file at or under `paths`, in a stable order. */
+export function readTree(...paths: string[]): string[] {
+  return paths.flatMap((entry) =>
+    statSync(entry).isDirectory()
+      ? readTree(
+          ...readdirSync(entry)
+            .sort()
+            .map((name) => path.join(entry, name)),
+        )
+      : [readFileSync(entry, 'utf8')],
+  );
+}
+
+export function hashValues(...values: unknown[]): string {
+  return createHash('sha1').update(JSON.stringify(values)).digest('hex');
+}
+
+/** Writes through a rename, so that commands running side by side never read half a file. */
+export function writeFileAtomically(file: string, data: string | Buffer): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  const temporaryFile = `${file}.${process.pid}.tmp`;
+  writeFileSync(temporaryFile, data);
+  renameSync(temporaryFile, file);
+}
+
+/** Returns the value cached under `name` if it was computed for `hash`, and computes it otherwise. */
+export function withCache<Value>(name: string, hash: string, computeValue: () => Value): Value {
+  const file = `${CACHE_DIRECTORY}/${name}.json`;
+  const cached = existsSync(file)
+    ? (JSON.parse(readFileSync(file, 'utf8')) as { hash: string; value: Value })
+    : null;
+  if (cached?.hash === hash) return cached.value;
+  const value = computeValue();
+  writeFileAtomically(file, JSON.stringify({ hash, value }));
+  return value;
+}
