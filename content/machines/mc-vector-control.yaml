@@ -1,0 +1,174 @@
+title: 誘導電動機のベクトル制御
+basics: [mc-rotating-field, mc-slip, mc-dc-torque]
+figure: control-loop
+overview: |
+  他励直流電動機は、磁束を界磁電流で、トルクを電機子電流で別々に操作できる。誘導電動機では一次電流が両方の役目を兼ねる。これを計算で二つの成分に分け、瞬時のトルクを制御するのが**ベクトル制御**である。V/f制御と違い、電流の位相まで操作する。
+  まず**三相二相変換**で、三相の電流を固定子上の直交二軸の電流 $i_\alpha$、$i_\beta$ に直す。次に、**二次磁束**の向き（角 $\theta$）をd軸、それより 90° 進んだ向きをq軸とする回転座標へ移す。
+  $$i_d=i_\alpha\cos\theta+i_\beta\sin\theta$$
+  $$i_q=-i_\alpha\sin\theta+i_\beta\cos\theta$$
+  $i_d$ が**励磁電流**、$i_q$ が**トルク電流**である。相互インダクタンスを $M$、二次の自己インダクタンスと抵抗を $L_2$、$R_2$ とすると、二次磁束は時定数 $L_2/R_2$ で遅れて $Mi_d$ に落ち着く。トルクは二次磁束と $i_q$ の積に比例するので、$i_d$ を一定に保ち $i_q$ を動かせば速い応答が得られる。
+  角 $\theta$ の求め方は二通りある。
+  - **直接形**：磁束を検出するか、電圧と電流から推定する。
+  - **間接形**（滑り周波数形）：$i_q/i_d$ に比例する滑り角周波数を計算し、回転子の電気角速度に足して積分する。
+  速度も電圧と電流から推定する**速度センサレス**方式は、起電力の小さい極低速で精度が落ちる。
+pitfalls:
+  - d-q座標は回転子ではなく磁束とともに回る。回転子に対しては滑り角周波数の分だけ速い。
+  - 励磁電流とトルク電流は直交している。一次電流の大きさは和ではなく2乗和の平方根である。
+  - 間接形は滑りの計算に二次抵抗を使う。温度で抵抗が変わると軸がずれ、磁束とトルクに誤差が出る。
+example:
+  problem: ある瞬間の一次電流が $i_\alpha=-3.2\ \mathrm{A}$、$i_\beta=12.6\ \mathrm{A}$ で、二次磁束の角は $\cos\theta=0.8$、$\sin\theta=0.6$ である。励磁電流とトルク電流を求める。
+  solution: |
+    電流ベクトルを、磁束の向きとそれに直角な向きに投影する。
+    $$i_d=-3.2\times0.8+12.6\times0.6=5\ \mathrm{A}$$
+    $$i_q=3.2\times0.6+12.6\times0.8=12\ \mathrm{A}$$
+    座標を回しただけなので、ベクトルの大きさは変換の前後とも 13 A である。
+  given: { i_alpha: -3.2, i_beta: 12.6, cosine: 0.8, sine: 0.6 }
+  results:
+    - re((i_alpha + j*i_beta)/(cosine + j*sine))
+    - im((i_alpha + j*i_beta)/(cosine + j*sine))
+    - abs(i_alpha + j*i_beta)
+questions:
+  - id: coordinate-transform-signals
+    form: blanks
+    difficulty: 2
+    tags: [誘導機の速度制御]
+    needsPaper: false
+    figure: current-detection
+    stem: |
+      誘導電動機のベクトル制御で、検出した一次電流を処理する部分を図に示す。$\omega_r$ は回転子の電気角速度、$\omega_s$ は電流の指令値と電動機定数から計算した滑り角周波数である。一定の負荷を一定の速度で駆動しているとき、$i_\alpha$ と $i_\beta$ は (ア) であり、$i_d$ と $i_q$ は (イ) である。座標の角 $\theta$ をこのように求める方式を (ウ) 形という。
+      空欄に当てはまる組合せはどれか。
+    position: 5
+    answer:
+      text: (ア) 一次周波数の交流　(イ) 直流　(ウ) 間接
+      why: |
+        三相二相変換は、固定子に固定した軸を3本から2本に取り直すだけである。電流ベクトルは一次角周波数で回り続けるので、その成分 $i_\alpha$、$i_\beta$ は位相が 90° 違う一次周波数の交流になる。
+        d-q座標は $\omega_r+\omega_s$、すなわち一次角周波数で回る。この座標からは電流ベクトルが止まって見えるため、$i_d$、$i_q$ は直流になり、PI制御で偏差なく指令値に合わせられる。
+        磁束を検出せず、滑り角周波数から磁束の向きを決める方式が間接形（滑り周波数形）である。
+    wrong:
+      - text: (ア) 直流　(イ) 滑り周波数の交流　(ウ) 直接
+        why: 相数を変えても周波数は変わらず、直流になるのは回転座標へ移した後である。直接形は磁束を検出又は推定して角を得る。
+      - text: (ア) 一次周波数の交流　(イ) 滑り周波数の交流　(ウ) 直接
+        why: 滑り周波数に見えるのは $\omega_r$ で回る回転子上の座標である。速度を検出していても、磁束を求めていなければ直接形とは呼ばない。
+      - text: (ア) 直流　(イ) 直流　(ウ) 直接
+        why: 静止した軸の成分が直流では磁界が回転しない。また、図には直接形に必要な磁束の検出器や推定器がない。
+      - text: (ア) 一次周波数の交流　(イ) 滑り周波数の交流　(ウ) 間接
+        why: 座標が回転子と同じ速さで回ると考えている。$\omega_s$ を足して積分するので、電流ベクトルとの速度差は残らない。
+  - id: current-with-weakened-flux
+    form: numeric
+    difficulty: 2
+    tags: [誘導機の速度制御, 誘導機のトルク]
+    needsPaper: true
+    stem: ベクトル制御された誘導電動機が定格磁束で定格トルクを出すとき、一次電流は 26 A で、その励磁電流成分は 10 A である（いずれも実効値）。二次磁束を定格の 80% に弱め、定格の 50% のトルクを出す定常状態での一次電流に最も近いものはどれか。ただし、磁気飽和と鉄損は無視する。
+    given: { I_1: 26, I_d: 10, fluxPercent: 80, torquePercent: 50 }
+    steps: |
+      I_q = sqrt(I_1^2 - I_d^2)
+      fluxRatio = fluxPercent/100
+      torqueRatio = torquePercent/100
+    position: 4
+    answer:
+      text: 17.0 A
+      value: hypot(I_d*fluxRatio, I_q*torqueRatio/fluxRatio)
+      why: |
+        励磁電流とトルク電流は直交するので、定格時のトルク電流は
+        $$\sqrt{26^2-10^2}=24\ \mathrm{A}$$
+        である。磁束は励磁電流に比例するから、弱めた後の励磁電流は 8 A になる。トルクは磁束とトルク電流の積に比例するので、必要なトルク電流は
+        $$24\times\frac{0.5}{0.8}=15\ \mathrm{A}$$
+        となる。二つを合成する。
+        $$I_1=\sqrt{8^2+15^2}=17.0\ \mathrm{A}$$
+        直流電動機の弱め界磁で、同じトルクに必要な電機子電流が増えるのと同じ関係である。
+    wrong:
+      - text: 13.0 A
+        value: I_1*torqueRatio
+        why: 一次電流の全体がトルクに比例するとしている。二つの成分に分け、別々に求め直す必要がある。
+      - text: 14.4 A
+        value: hypot(I_d*fluxRatio, I_q*torqueRatio)
+        why: トルク電流を単に半分の 12 A としている。磁束が 80% なので、これでは定格の 40% のトルクしか出ない。
+      - text: 15.6 A
+        value: hypot(I_d, I_q*torqueRatio)
+        why: 定格磁束のままトルクを半分にした場合の電流であり、磁束を弱めたことが入っていない。
+      - text: 23.0 A
+        value: I_d*fluxRatio + I_q*torqueRatio/fluxRatio
+        why: 励磁電流 8 A とトルク電流 15 A をそのまま足している。両者の位相は 90° 違う。
+  - id: slip-frequency-command
+    form: symbolic
+    difficulty: 3
+    tags: [誘導機の速度制御]
+    needsPaper: true
+    stem: |
+      かご形誘導電動機の二次鎖交磁束は、一次角周波数で回るd-q座標で次のように表される。$i_d$、$i_q$ は一次電流、$i_{2d}$、$i_{2q}$ は二次電流、$M$ は相互インダクタンス、$L_2$ は二次自己インダクタンスである。
+      $$\psi_d=Mi_d+L_2i_{2d}$$
+      $$\psi_q=Mi_q+L_2i_{2q}$$
+      二次抵抗を $R_2$、滑り角周波数を $\omega_s$ とすると、定常状態では次式が成り立つ。
+      $$R_2i_{2d}-\omega_s\psi_q=0$$
+      $$R_2i_{2q}+\omega_s\psi_d=0$$
+      二次磁束の向きをd軸に一致させる $\omega_s$ を表す式はどれか。
+    given: { R_2: 0.7, L_2: 1.9, M: 1.6, i_d: 1.2, i_q: 2.3 }
+    steps: |
+      primaryCurrent = i_d + j*i_q
+      getSecondaryCurrent(w) = -j*w*M*primaryCurrent/(R_2 + j*w*L_2)
+      getQuadratureFlux(w) = im(M*primaryCurrent + L_2*getSecondaryCurrent(w))
+    position: 2
+    answer:
+      text: $\frac{R_2i_q}{L_2i_d}$
+      value: findRoot(getQuadratureFlux, 0, 10)
+      why: |
+        磁束がd軸を向くとは $\psi_q=0$ のことである。$\psi_q$ の式から
+        $$i_{2q}=-\frac{M}{L_2}i_q$$
+        となる。また $R_2i_{2d}=\omega_s\psi_q=0$ なので、$\psi_d=Mi_d$ である。これらを残りの式に入れる。
+        $$-\frac{R_2M}{L_2}i_q+\omega_sMi_d=0$$
+        $$\omega_s=\frac{R_2i_q}{L_2i_d}$$
+        $M$ は消え、必要な定数は二次時定数 $L_2/R_2$ だけになる。磁束が一定なら、滑り角周波数はトルク電流に比例する。
+    wrong:
+      - text: $\frac{R_2i_q}{Mi_d}$
+        why: $i_{2q}=-i_q$ としている。二次に漏れインダクタンスがあるので、$M/L_2$ 倍しなければならない。
+      - text: $\frac{R_2i_d}{Mi_q}$
+        why: 磁束を作る電流とトルク電流を取り違え、さらに二次電流の係数 $M/L_2$ を落としている。
+      - text: $\frac{L_2R_2i_q}{M^2i_d}$
+        why: $\psi_q=0$ を解くときに比を逆にして、$i_{2q}=-L_2i_q/M$ としている。
+      - text: $\frac{MR_2i_q}{L_2^2i_d}$
+        why: 二次磁束を $L_2i_d$ としている。一次電流が二次巻線に作る鎖交磁束は、相互インダクタンスで決まる。
+figures:
+  control-loop:
+    alt: 励磁電流とトルク電流の指令が電流制御に入り、逆変換とインバータを経て電動機を駆動する。検出した三相電流は座標変換されて電流制御へ戻る。二つの変換には磁束の角θを使う。
+    draw:
+      - { note: [45, 0], text: '$i_d$、$i_q$ の指令', small: true }
+      - { arrow: [45, 12, 45, 34] }
+      - { box: [20, 34, 50, 42], id: controller, text: '電流<br>制御' }
+      - { box: [92, 34, 66, 42], id: inverse, text: '三相へ<br>逆変換', fill: tint, color: accent }
+      - { box: [178, 34, 78, 42], id: inverter, text: インバータ }
+      - { link: [controller, inverse, inverter] }
+      - { arrow: [256, 55, 292, 55] }
+      - { circle: [310, 55, 18], text: IM }
+      - { dot: [270, 55] }
+      - { box: [92, 146, 66, 42], text: 'd-q座標<br>へ変換', fill: tint, color: accent }
+      - { arrow: [270, 55, 270, 167, 158, 167] }
+      - { note: [216, 153], text: 三相電流, small: true }
+      - { arrow: [92, 167, 45, 167, 45, 76] }
+      - { note: [52, 122], text: '$i_d,\ i_q$', align: left }
+      - { line: [125, 76, 125, 146], head: both }
+      - { line: [125, 111, 160, 111] }
+      - { dot: [125, 111] }
+      - { note: [166, 111], text: '磁束の角 $\theta$', align: left, small: true }
+  current-detection:
+    alt: 三相電流が三相二相変換でiαとiβになり、回転座標変換でidとiqになる。回転座標変換の角θは、ωrとωsの和を積分して得る。
+    draw:
+      - { note: [10, 22], text: '$i_u$' }
+      - { note: [10, 45], text: '$i_v$' }
+      - { note: [10, 68], text: '$i_w$' }
+      - { arrow: [22, 22, 50, 22] }
+      - { arrow: [22, 45, 50, 45] }
+      - { arrow: [22, 68, 50, 68] }
+      - { box: [50, 10, 70, 70], text: '三相二相<br>変換' }
+      - { arrow: [120, 32, 180, 32], label: '$i_\alpha$', side: top }
+      - { arrow: [120, 66, 180, 66], label: '$i_\beta$', side: top }
+      - { box: [180, 10, 70, 70], text: '回転座標<br>変換' }
+      - { arrow: [250, 32, 300, 32], label: '$i_d$', side: top }
+      - { arrow: [250, 66, 300, 66], label: '$i_q$', side: top }
+      - { arrow: [65, 130, 123, 130], label: '$\omega_r$', side: top, labelAt: 0.2 }
+      - { junction: [130, 130] }
+      - { note: [113, 117], text: '$+$', small: true }
+      - { note: [144, 147], text: '$+$', small: true }
+      - { arrow: [130, 178, 130, 137], label: '$\omega_s$', side: left, labelAt: 0.2 }
+      - { arrow: [137, 130, 190, 130] }
+      - { box: [190, 116, 50, 28], text: 積分 }
+      - { arrow: [215, 116, 215, 80], label: '$\theta$', side: right, color: accent }
