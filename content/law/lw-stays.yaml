@@ -1,0 +1,203 @@
+title: 支線と架空電線の強度
+basics: [lw-safety-factor, lw-wire-basics]
+figure: stay-parts
+overview: |
+  直線路の柱では両側の電線の張力が打ち消し合うが、線路の端や曲がり角では力が残る。これを地面へ逃がすのが**支線**である。解釈は、高圧以上の電線路の木柱やA種の柱について、電線を**引き留める**箇所、水平角度が **5° を超える**箇所、両側の径間の差が大きい箇所に支線を求める。
+  両側の張力が $T$、水平角度（直進方向からの振れ）が $\alpha$ なら、曲がりの内側へ働く力 $P$ は次のようになる。
+  $$P=2T\sin\frac{\alpha}{2}$$
+  支線が柱と角 $\theta$ をなすとき、その張力は $P/\sin\theta$ である。これに安全率を掛けた引張強さが要る。
+  | 対象 | 安全率 |
+  | 支線（原則） | 2.5 以上 |
+  | 上記の引留め箇所などの支線 | 1.5 以上 |
+  | 硬銅線、耐熱銅合金線 | 2.2 以上 |
+  | その他の電線 | 2.5 以上 |
+  より線の支線は、**直径 2 mm 以上**の素線を**3条以上**より合わせる。道路を横断する高さは原則として路面上 5 m 以上とし、同等以上の効力のある支柱で代えてもよい。
+  電線の安全率は、高圧架空電線のほか、高圧ケーブルをつる**ちょう架用線**にも同じ値を使う。ちょう架用線にはD種接地工事を施し、高圧ケーブルのハンガーの間隔は 50 cm 以下とする。
+  なお、公衆が柱に登らないよう、足場金具は原則として地表上 1.8 m 以上に付ける。
+pitfalls:
+  - 角度柱の式に入るのは水平角度の半分である。水平角度が零なら力も零になることで、正弦か余弦かを確かめられる。
+  - 安全率 2.2 を使えるのは硬銅線と耐熱銅合金線である。鋼心アルミより線や鋼より線は、強い線でも「その他」の 2.5 になる。
+  - ちょう架用線の荷重には、線自身とケーブルの両方の重量と風圧を入れる。
+example:
+  problem: 高圧架空電線路の端のA種鉄筋コンクリート柱で、高さ 10 m の高圧線（想定最大張力の合計 9 kN）と高さ 8 m の低圧線（同 4.5 kN）を引き留める。支線を高さ 9 m の点に、柱と 30° の角度で取り付けるとき、必要な引張強さを求める。
+  solution: |
+    支線が受け持つ水平力 $P$ は、地際のまわりのモーメントの釣合いで決まる。
+    $$P=\frac{9\times10+4.5\times8}{9}=14\ \mathrm{kN}$$
+    支線の張力は $14/\sin30^\circ=28\ \mathrm{kN}$ である。引留め箇所の支線の安全率は 1.5 以上なので、引張強さは 42 kN 以上とする。
+  given: { h_1: 10, T_1: 9, h_2: 8, T_2: 4.5, h: 9, theta: 30 }
+  results:
+    - (T_1*h_1 + T_2*h_2)/h
+    - 1.5*(T_1*h_1 + T_2*h_2)/h/sin(theta*pi/180)
+mnemonic:
+  phrase: 銅は夫婦、ほかは双子、引き留めるならイチゴ
+  meaning: 安全率は、硬銅線と耐熱銅合金線が 2.2（ふうふ）、その他の電線と一般の支線が 2.5（ふたご）、引留め箇所などの支線が 1.5（イチゴ）。
+basis:
+  - { law: dengi-shorei, article: 第24条, terms: [容易に昇塔できない] }
+  - { law: dengi-kaishaku-2018, article: 第61条, terms: [支線の安全率は、2.5, '1.5', 3条以上, 直径が2mm以上, 路面上5m以上, 支柱] }
+  - { law: dengi-kaishaku-2018, article: 第62条, terms: [5度を超える, 引き留める箇所, 径間の差] }
+  - { law: dengi-kaishaku-2018, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2, その他 2.5] }
+  - { law: dengi-kaishaku-2018, article: 第67条, terms: [ちょう架用線, 50cm以下, D種接地工事] }
+questions:
+  - id: stranded-stay-specification
+    form: blanks
+    difficulty: 1
+    tags: [荷重と支持物]
+    needsPaper: false
+    basis:
+      - { law: dengi-kaishaku-2018, article: 第61条, terms: [直径が2mm以上, 素線を3条以上, 路面上5m以上] }
+    stem: |
+      より線を電柱の支線に使う場合は、直径 (ア) 以上の金属線を素線とし、これを (イ) 以上より合わせる。支線が車の通る道路を横断する部分の高さは、原則として路面上 (ウ) 以上とする。
+      解釈の規定として、空欄に当てはまる組合せはどれか。
+    position: 2
+    answer:
+      text: (ア) 2 mm　(イ) 3条　(ウ) 5 m
+      why: |
+        支線は風雨にさらされ続ける。細い素線はわずかな腐食で強さを失い、条数が少ないと1条の傷が全体の破断につながる。このため強度の計算とは別に、直径 2 mm 以上、3条以上という下限がある。計算では2条で足りても、3条にしなければならない。
+        高さの規定は、交通に支障を及ぼさないためのもので、原則は路面上 5 m 以上である。技術上やむを得ず交通に支障がなければ 4.5 m、歩行専用の部分では 2.5 m まで下げられる。
+    wrong:
+      - text: (ア) 2 mm　(イ) 7条　(ウ) 6 m
+        why: 7本よりは広く使われる構成だが、下限は3条である。6 m は低高圧の架空電線が道路を横断する高さである。
+      - text: (ア) 2.6 mm　(イ) 3条　(ウ) 6 m
+        why: 2.6 mm は低圧架空引込線などの硬銅線の太さ、6 m は架空電線の道路横断の高さで、どちらも電線の値である。
+      - text: (ア) 2.6 mm　(イ) 7条　(ウ) 5 m
+        why: 直径も条数も大きく取りすぎている。この構成の支線は使えるが、解釈の下限は 2 mm と3条である。
+      - text: (ア) 1.6 mm　(イ) 3条　(ウ) 2.5 m
+        why: 1.6 mm は低圧屋内配線の軟銅線の太さである。2.5 m にできるのは、歩行の用だけに供する部分である。
+  - id: angle-pole-strand-count
+    form: numeric
+    difficulty: 3
+    tags: [荷重と支持物]
+    needsPaper: true
+    figure: angle-pole
+    basis:
+      - { law: dengi-kaishaku-2018, article: 第62条, terms: [想定最大張力により生じる水平横分力] }
+      - { law: dengi-kaishaku-2018, article: 第61条, terms: [支線の安全率] }
+    stem: 高圧架空電線路が、図のように水平角度 40° で曲がる。電線の想定最大張力は、柱の両側とも合計 15 kN である。その合力を、電線と同じ高さから柱と 30° の角度で張った支線だけで支える。直径 2.6 mm、引張強さ 1.23 kN/mm² の素線を使い、安全率を 1.5 以上とするとき、最少の条数はどれか。ただし、より合わせによる強さの減少は無視し、$\sin20^\circ=0.342$、$\cos20^\circ=0.940$、$\sin40^\circ=0.643$ とする。
+    given: { alpha: 40, T: 15, theta: 30, d: 2.6, sigma: 1.23, f: 1.5 }
+    steps: |
+      strandStrength = sigma*pi*d^2/4
+      countStrands(force) = ceil(f*force/sin(theta*pi/180)/strandStrength)
+    position: 1
+    answer:
+      text: 5 条
+      value: countStrands(abs(polar(T, 180) + polar(T, alpha)))
+      why: |
+        両側の張力は、線路に沿う成分が打ち消し合い、曲がりの内側へ向く成分だけが残る。
+        $$P=2\times15\sin20^\circ=10.26\ \mathrm{kN}$$
+        支線の張力の水平成分がこれと釣り合うので、安全率を含めて必要な引張強さは
+        $$1.5\times\frac{10.26}{\sin30^\circ}\fallingdotseq30.8\ \mathrm{kN}$$
+        である。素線1条の強さは、断面積を掛けて求める。
+        $$1.23\times\frac{\pi\times2.6^2}{4}\fallingdotseq6.53\ \mathrm{kN}$$
+        $30.8/6.53\fallingdotseq4.7$ を切り上げて5条となる。上から見た力の合成と、横から見た力の分解を、順に分けて行うとよい。
+    wrong:
+      - text: 7 条
+        value: countStrands(T)
+        why: 引留め柱と同じく、片側の 15 kN をそのまま水平力にしている。角度柱では両側の張力をベクトルで合成する。
+      - text: 9 条
+        value: countStrands(2*T*sin(alpha*pi/180))
+        why: 合力を $2T\sin40^\circ$ としている。対称な二つの張力の合成に使うのは、水平角度の半分の 20° である。
+      - text: 13 条
+        value: countStrands(2*T*cos(alpha/2*pi/180))
+        why: 合力を $2T\cos20^\circ$ としている。それは両側の電線の間の角が 40° の場合で、この柱では 140° である。
+      - text: 14 条
+        value: countStrands(2*T)
+        why: 両側の張力を、向きを考えずに足して 30 kN としている。二つの力は大部分が打ち消し合う。
+  - id: messenger-wire-strength
+    form: numeric
+    difficulty: 3
+    tags: [荷重と支持物]
+    needsPaper: true
+    related: [lw-wind-load]
+    basis:
+      - { law: dengi-kaishaku-2018, article: 第67条, terms: [ちょう架用線及びケーブルの重量, 合成荷重, その他 2.5] }
+    stem: 高圧ケーブル（外径 40 mm、重量 24 N/m）を、亜鉛めっき鋼より線のちょう架用線（外径 10 mm、重量 4 N/m）の下にハンガーでつる。高低差のない径間 40 m で、線路に直角で水平な 490 Pa の風圧を受けたときの弛度を 0.8 m とする。この状態で解釈の安全率を満たす、ちょう架用線の最小の引張強さに最も近いものはどれか。ただし、弛度は合成荷重の向きに測り、張力は水平張力に等しいとし、氷雪とハンガーの荷重は無視する。
+    given: { d_c: 40, w_c: 24, d_m: 10, w_m: 4, S: 40, p: 490, D: 0.8 }
+    steps: |
+      verticalLoad = w_c + w_m
+      windLoad = p*(d_c + d_m)/1000
+      resultantLoad = sqrt(verticalLoad^2 + windLoad^2)
+      calculateTension(load) = load*S^2/(8*D)/1000
+    position: 4
+    answer:
+      text: 23.3 kN
+      value: 2.5*calculateTension(resultantLoad)
+      why: |
+        ケーブルには張力を負担させず、2本分の荷重をちょう架用線が受け持つ。重量は合計 28 N/m で、風は上下に並ぶ両方に当たる。
+        $$490\times(0.040+0.010)=24.5\ \mathrm{N/m}$$
+        鉛直と水平の荷重を合成する。
+        $$W=\sqrt{28^2+24.5^2}\fallingdotseq37.2\ \mathrm{N/m}$$
+        径間 $S$ と弛度 $D$ から張力を求める。
+        $$T=\frac{WS^2}{8D}=\frac{37.2\times40^2}{8\times0.8}=9300\ \mathrm{N}$$
+        鋼より線は硬銅線でも耐熱銅合金線でもないので、安全率は 2.5 以上である。必要な引張強さは $2.5\times9.3\fallingdotseq23.3\ \mathrm{kN}$ となる。
+    wrong:
+      - text: 9.3 kN
+        value: calculateTension(resultantLoad)
+        why: ちょう架用線に実際に加わる張力である。引張強さは、これに安全率を掛けた値以上が要る。
+      - text: 17.5 kN
+        value: 2.5*calculateTension(verticalLoad)
+        why: 重量の 28 N/m だけで計算している。安全率は、風圧荷重を含む合成荷重に対して確保する。
+      - text: 20.5 kN
+        value: 2.2*calculateTension(resultantLoad)
+        why: 安全率を 2.2 としている。この値を使えるのは、ちょう架用線が硬銅線か耐熱銅合金線の場合である。
+      - text: 32.8 kN
+        value: 2.5*calculateTension(verticalLoad + windLoad)
+        why: 重量と風圧荷重をそのまま足して 52.5 N/m としている。二つは直角なので、2乗の和の平方根で合成する。
+  - id: overhead-line-work-review
+    form: concept
+    difficulty: 2
+    tags: [荷重と支持物]
+    needsPaper: false
+    basis:
+      - { law: dengi-kaishaku-2018, article: 第62条, terms: [A種鉄筋コンクリート柱, 水平角度が5度を超える] }
+      - { law: dengi-kaishaku-2018, article: 第61条, terms: [同等以上の効力のある支柱] }
+      - { law: dengi-kaishaku-2018, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2] }
+      - { law: dengi-kaishaku-2018, article: 第67条, terms: [ハンガーの間隔は50cm以下, D種接地工事] }
+    stem: A種鉄筋コンクリート柱を使う高圧架空電線路の工事として、解釈に**適合しない**ものはどれか。
+    position: 4
+    answer:
+      text: 水平角度が 8° で両側の径間が等しい箇所の柱を、支線も支柱もなしで建てる。
+      why: |
+        高圧の電線路のA種鉄筋コンクリート柱には、水平角度が 5° を超える箇所で、電線の想定最大張力による水平横分力に耐える支線を設ける。8° はこれに当たる。
+        両側の径間が等しければ線路方向の力は釣り合うが、曲がりの内側へ引く力は消えない。片側の張力を $T$ とすると
+        $$2T\sin4^\circ\fallingdotseq0.14T$$
+        が残り、風のない日も柱を横へ引き続ける。径間の差で支線の要否が決まるのは、水平角度が 5° 以下の箇所である。
+    wrong:
+      - text: 耐熱銅合金線の電線を、引張強さに対する安全率が 2.3 となる弛度で張る。
+        why: 適合する。耐熱銅合金線は硬銅線と同じ区分で、安全率は 2.2 以上であればよい。
+      - text: 電線を引き留める箇所の柱に、支線に代えて、それと同等の効力がある支柱を設ける。
+        why: 適合する。支線は、同等以上の効力のある支柱で代えることができる。
+      - text: ケーブルを、間隔 40 cm のハンガーでちょう架用線に支持する。
+        why: 適合する。高圧のケーブルをハンガーで支持する場合、その間隔は 50 cm 以下であればよい。
+      - text: ちょう架用線とケーブルの被覆の金属体に、D種接地工事を施す。
+        why: 適合する。架空ケーブルのちょう架用線と被覆の金属体は、高圧でもD種接地工事でよい。
+figures:
+  stay-parts:
+    alt: 電線の水平力Pを受ける柱と、反対側へ角θで張った支線。支線の上部にがいしがあり、地中の端は根かせに固定されている。
+    draw:
+      - { line: [10, 170, 280, 170], color: muted }
+      - { line: [180, 205, 180, 15], weight: thick }
+      - { arrow: [180, 30, 255, 30], label: '水平力 $P$', side: top, labelAt: 0.6, color: accent }
+      - { line: [180, 30, 68, 198], color: blue }
+      - { circle: [138, 93, 6], fill: background, label: がいし, side: top-left }
+      - { note: [98, 130], text: 支線, align: right, color: blue }
+      - { arc: [180, 30, 38, 236.3, 270], label: '$\theta$' }
+      - { line: [55, 189.3, 81, 206.7], weight: thick }
+      - { note: [90, 202], text: 根かせ, align: left }
+      - { note: [188, 115], text: 柱, align: left }
+      - { dot: [180, 30] }
+  angle-pole:
+    alt: 上から見ると、電線路は柱で直進方向から40度曲がり、両側の電線が15 kNずつで柱を引く。支線は曲がりの外側へ張られ、横から見ると柱と30度の角をなす。
+    draw:
+      - { arrow: [95, 80, 15, 80], label: 15 kN, side: bottom, color: accent }
+      - { arrow: [95, 80, 156.3, 131.4], label: 15 kN, side: bottom-left, labelAt: 0.7, color: accent }
+      - { line: [95, 80, 175, 80], dashed: true, weight: thin, color: muted }
+      - { arc: [95, 80, 40, 320, 360], label: 40° }
+      - { line: [95, 80, 116.2, 21.7], color: blue, label: 支線, labelAt: 0.7 }
+      - { circle: [95, 80, 6], fill: background }
+      - { note: [95, 165], text: 上から見た図, small: true, color: muted }
+      - { line: [210, 145, 315, 145], color: muted }
+      - { line: [230, 145, 230, 18], weight: thick, label: 柱, side: left }
+      - { line: [230, 28, 297.5, 145], color: blue, label: 支線, side: top-right }
+      - { arc: [230, 28, 52, 270, 300], label: 30° }
+      - { dot: [230, 28] }
+      - { note: [262, 165], text: 横から見た図, small: true, color: muted }
