@@ -1,0 +1,210 @@
+title: 電界中の電子の運動
+basics: [th-electron-energy, th-calculus]
+figure: parabola
+overview: |
+  到達したときの速さはエネルギー保存で求まるが、時間や軌道を知るには**運動方程式**を解く。質量 $m$、電荷 $-e$ の電子では、電界と速度の正の向きをそろえると
+  $$m\frac{dv}{dt}=-eE$$
+  である。時間で1回積分すれば速度、もう1回積分すれば位置になり、積分定数は初めの速度と位置で決める。
+  **一様で一定の電界**では、加速度の大きさ $a=eE/m$ の等加速度運動になる。初速が零なら、時間 $t$ の後の速さは $at$、進む距離は $at^2/2$ である。
+  **電界に垂直に入射**した電子は、入射方向には速さ $v_0$ のまま進み、電界と逆の向きにだけ加速される。$x=v_0t$ で時間を消去すると、軌道は放物線になる。
+  $$y=\frac{eE}{2mv_0^2}x^2$$
+  長さ $l$ の偏向板を出た後は直進し、その傾きは速度の成分の比で決まる。
+  $$\tan\theta=\frac{eEl}{mv_0^2}$$
+  この直線を逆に延ばすと、偏向板の中央で入射軸と交わる。これが**静電偏向**で、振れは偏向電圧に比例し、加速電圧に反比例する。
+  二種では**時間とともに変わる電界**も扱う。このとき等加速度の公式は使えないので、運動方程式の積分に戻る。
+pitfalls:
+  - 電界に垂直な速度成分は変化しない。斜めに入射して押し戻される電子は、折り返す点でも運動エネルギーをもっている。
+  - 放物線を描くのは偏向板の間だけである。蛍光面での振れは、板の中の変位と、出た後の直進による変位の和になる。
+  - 正弦波の電界を積分するとき、積分定数を落とすと初速の条件を満たさなくなる。
+example:
+  problem: 速さ $2.0\times10^{7}\ \mathrm{m/s}$ の電子が、長さ 4.0 cm にわたる 10 kV/m の一様な電界に垂直に入射する。電界を出るまでの横方向の変位を求める。電子の比電荷 $e/m$ を $1.76\times10^{11}\ \mathrm{C/kg}$ とする。
+  solution: |
+    通過時間は、入射方向の等速運動から決まる。
+    $$t=\frac{0.040}{2.0\times10^{7}}=2.0\times10^{-9}\ \mathrm{s}$$
+    横方向の加速度は、比電荷に電界を掛けたものである。
+    $$a=\frac{eE}{m}=1.76\times10^{15}\ \mathrm{m/s^2}$$
+    $$y=\frac{1}{2}at^2=3.52\times10^{-3}\ \mathrm{m}$$
+    電子は電界と逆の向きに約 3.5 mm ずれる。
+  given: { v_0: 2.0e+7, l: 4.0, E: 10, specificCharge: 1.76e+11 }
+  results:
+    - l*1e-2/v_0
+    - specificCharge*E*1e3
+    - specificCharge*E*1e3*(l*1e-2/v_0)^2/2
+questions:
+  - id: transit-time
+    form: symbolic
+    difficulty: 1
+    tags: [電子の運動]
+    needsPaper: true
+    stem: 間隔 $d$ の平行平板電極に、真空中で一定の電圧 $V$ を加える。陰極を初速零で出た電子（質量 $m$、電荷 $-e$）が陽極に達するまでの走行時間を表す式はどれか。電界は一様とし、重力と相対論の効果は無視する。
+    given: { d: 1.7, V: 2.3, m: 0.9, e: 1.6 }
+    steps: |
+      secondsPerMeter(x) = 1/sqrt(2*e*V*(x/d)/m)
+    position: 4
+    answer:
+      text: $d\sqrt{\frac{2m}{eV}}$
+      value: integrate(secondsPerMeter, 0, d)
+      why: |
+        電界は $V/d$ で一定なので、電子は加速度 $a=eV/(md)$ の等加速度運動をする。速さ $at$ を時間で積分した距離が $d$ になるとおく。
+        $$d=\frac{1}{2}\cdot\frac{eV}{md}t^2$$
+        $$t^2=\frac{2md^2}{eV}$$
+        この平方根が走行時間である。
+        速さは零から到達時の $\sqrt{2eV/m}$ まで時間に比例して増えるので、その半分の平均の速さで $d$ を割っても同じ式になる。到達時の速さは間隔によらないが、走行時間は間隔に比例する。
+    wrong:
+      - text: $d\sqrt{\frac{m}{2eV}}$
+        why: 陽極に達したときの速さで全区間を進むとしている。平均の速さはその半分である。
+      - text: $d\sqrt{\frac{m}{eV}}$
+        why: 進む距離を $at^2$ としている。速さ $at$ を積分すると係数 $1/2$ が付く。
+      - text: $\sqrt{\frac{2md}{eV}}$
+        why: 力を $eV$ としている。力は電荷と電界の積なので、電圧を間隔で割った $eV/d$ である。
+      - text: $\sqrt{\frac{md}{eV}}$
+        why: 電圧をそのまま電界として加速度を $eV/m$ とし、進む距離 $at^2/2$ の係数 $1/2$ も落としている。
+  - id: oblique-entry-height
+    form: numeric
+    difficulty: 2
+    tags: [電子の運動]
+    needsPaper: true
+    figure: oblique-entry
+    stem: 運動エネルギー 120 eV の電子が、図のように電極Aの小孔から、電極面と $30^\circ$ の角をなして真空の電極間に入る。Aから 40 mm 離れた平行な電極Bの電位は、Aより 150 V 低い。電子がAから最も離れたときの距離 $h$ に最も近いものはどれか。電極は十分に広く、電界は一様とする。
+    given: { W: 120, angle: 30, d: 40, V: 150 }
+    steps: |
+      theta = angle*pi/180
+      height(t) = sqrt(2*W)*sin(theta)*t - V/d*t^2/2
+    position: 1
+    answer:
+      text: 8.0 mm
+      value: height(findPeak(height, 0, 20))
+      why: |
+        電子はAへ押し戻す力を受けるが、電極に平行な速度成分は変わらない。最も離れるのは、垂直な成分 $v_0\sin30^\circ$ が零になったときである。それまでに失う運動エネルギーは
+        $$\frac{1}{2}mv_0^2\sin^230^\circ=120\times\frac{1}{4}=30\ \mathrm{eV}$$
+        なので、電子はAより電位が 30 V 低い位置で折り返す。電位は 40 mm で 150 V の割合で直線的に下がるから
+        $$h=40\times\frac{30}{150}=8.0\ \mathrm{mm}$$
+        となる。残りの 90 eV は、頂点でも電極に平行な運動のエネルギーとして保たれている。
+    wrong:
+      - text: 16.0 mm
+        value: d*W*sin(theta)/V
+        why: エネルギーに $\sin30^\circ$ を1回だけ掛けている。成分に分けられるのは速度であり、エネルギーにはその2乗が効く。
+      - text: 24.0 mm
+        value: d*W*cos(theta)^2/V
+        why: 垂直な速度成分を $v_0\cos30^\circ$ としている。角度は法線からではなく、電極面から測っている。
+      - text: 27.7 mm
+        value: d*W*cos(theta)/V
+        why: 角度を法線から測ったものと取り違え、さらにエネルギーをベクトルのように $\cos30^\circ$ 倍している。
+      - text: 32.0 mm
+        value: d*W/V
+        why: 120 eV を使い切って止まるとしており、垂直に入射した場合の距離である。
+  - id: screen-deflection
+    form: symbolic
+    difficulty: 3
+    tags: [電子の運動]
+    needsPaper: true
+    figure: deflection-tube
+    stem: 静止状態から電圧 $V_a$ で加速された電子が、図のように長さ $l$、間隔 $d$ の偏向板の間へ中心軸に沿って入り、板に当たらずに通り抜ける。偏向板間の電圧は $V_d$ である。板の出口から距離 $D$ の蛍光面における振れ $Y$ を表す式はどれか。偏向電界は板の間だけに一様に存在し、重力と相対論の効果は無視する。
+    given: { V_a: 4.7, V_d: 0.8, l: 1.3, d: 0.6, D: 3.1, e: 1.6, m: 0.9 }
+    steps: |
+      axialSpeed = sqrt(2*e*V_a/m)
+      slope(t, y) = [y[2], e*V_d/(m*d)]
+      exitState = solveOde(slope, [0, 0], l/axialSpeed)
+    position: 2
+    answer:
+      text: $\frac{V_d\,l(l+2D)}{4dV_a}$
+      value: exitState[1] + exitState[2]*D/axialSpeed
+      why: |
+        電子の質量を $m$、電荷を $-e$ とすると、入射の速さ $v_0$ は $mv_0^2=2eV_a$ を満たす。板の間では、時間 $t_1=l/v_0$ だけ加速度 $a=eV_d/(md)$ を受ける。出口での変位は
+        $$y_1=\frac{1}{2}at_1^2=\frac{V_d\,l^2}{4dV_a}$$
+        である。板を出た後は、横向きの速さ $at_1$ のまま時間 $D/v_0$ だけ直進する。
+        $$y_2=at_1\frac{D}{v_0}=\frac{V_d\,lD}{2dV_a}$$
+        $$Y=y_1+y_2=\frac{V_d\,l(l+2D)}{4dV_a}$$
+        $e$ と $m$ は消え、振れは二つの電圧の比と寸法で決まる。
+    wrong:
+      - text: $\frac{V_d\,lD}{2dV_a}$
+        why: 板を出た後の直進による変位だけである。$D$ は出口から測っているので、板の中での変位を加える。
+      - text: $\frac{V_d\,l(l+D)}{2dV_a}$
+        why: 板の入口から、出口での傾きのまま直進するとしている。直線を逆に延ばして軸と交わるのは板の中央である。
+      - text: $\frac{V_d(l+D)^2}{4dV_a}$
+        why: 蛍光面まで放物線が続くとしている。板の外には電界がないので、電子は直進する。
+      - text: $\frac{V_d\,l(l+2D)}{2dV_a}$
+        why: 加速の式で運動エネルギーの係数 $1/2$ を落とし、$mv_0^2=eV_a$ としている。
+  - id: position-in-alternating-field
+    form: symbolic
+    difficulty: 3
+    tags: [電子の運動]
+    needsPaper: true
+    stem: 真空中の原点に静止している電子（質量 $m$、電荷 $-e$）に、時刻 $t=0$ から、$x$ 軸の正の向きを正とする一様な交番電界 $E_0\sin\omega t$ を加える。時刻 $t$ における電子の位置 $x$ を表す式はどれか。電界による力だけを考え、相対論の効果は無視する。
+    given: { e: 1.6, m: 0.9, E_0: 1.3, omega: 2.1, t: 1.1 }
+    steps: |
+      slope(t, y) = [y[2], -e*E_0*sin(omega*t)/m]
+      finalState = solveOde(slope, [0, 0], t)
+    position: 3
+    answer:
+      text: $\frac{eE_0}{m\omega^2}(\sin\omega t-\omega t)$
+      value: finalState[1]
+      why: |
+        加速度が時間とともに変わるので、運動方程式を順に積分する。
+        $$m\frac{dv}{dt}=-eE_0\sin\omega t$$
+        $-\sin\omega t$ の積分は $(\cos\omega t)/\omega$ である。$v(0)=0$ となるように積分定数を決める。
+        $$v=\frac{eE_0}{m\omega}(\cos\omega t-1)$$
+        もう一度積分し、$x(0)=0$ を使う。
+        $$x=\frac{eE_0}{m\omega}\left(\frac{\sin\omega t}{\omega}-t\right)$$
+        速度は正になることがない。電界の平均が零でも電子はその場で往復せず、平均の速さ $eE_0/(m\omega)$ で負の向きへ進んでいく。
+    wrong:
+      - text: $\frac{eE_0}{m\omega^2}\sin\omega t$
+        why: 速度を求めるときの積分定数を落としている。この式では $t=0$ の速度が $eE_0/(m\omega)$ となり、静止の条件に合わない。
+      - text: $\frac{eE_0}{m\omega}(\cos\omega t-1)$
+        why: 運動方程式を1回積分して得られる速度である。位置にするには、もう1回積分する。
+      - text: $\frac{eE_0}{m\omega^2}(\omega t-\sin\omega t)$
+        why: 力を電界と同じ向きにとっており、正の電荷の運動である。電子は初め負の向きへ動き出す。
+      - text: $-\frac{eE_0t^2}{2m}\sin\omega t$
+        why: 等加速度運動の式 $at^2/2$ に、その瞬間の加速度を代入している。加速度が変化する運動には使えない。
+figures:
+  parabola:
+    alt: 上が正、下が負の偏向板の間で電子が上向きの放物線を描き、板を出た後は直進する。直線を逆に延ばすと、板の中央で入射軸と角θで交わる。
+    draw:
+      - { line: [70, 50, 190, 50], weight: thick, label: '$+$', side: top }
+      - { line: [70, 130, 190, 130], weight: thick, label: '$-$', side: bottom }
+      - { line: [70, 90, 295, 90], dashed: true, weight: thin, color: muted }
+      - { arrow: [172, 96, 172, 125], label: '$E$', side: left, color: muted }
+      - { line: [130, 90, 190, 66], dashed: true, weight: thin }
+      - { negative: [18, 90], color: accent }
+      - { arrow: [26, 90, 70, 90], label: '$v_0$', side: top, color: accent }
+      - { curve: ['70 + 120*t', '90 - 24*t^2'], domain: [0, 1], color: accent, weight: normal }
+      - { arrow: [190, 66, 290, 26], color: accent, label: 直線, side: top-left, labelAt: 0.65, small: true }
+      - { note: [108, 70], text: 放物線, color: accent, small: true }
+      - { arc: [130, 90, 95, 0, 21.8], label: '$\theta$', side: right, weight: thin }
+      - { dot: [130, 90] }
+      - { dimension: [70, 160, 190, 160], label: '$l$', side: bottom }
+  oblique-entry:
+    alt: 下の電極Aの小孔から電極面と30度の角で入った電子が、山なりの軌道を描いてAへ戻る。頂点の高さがh。上の電極Bは40 mm離れ、電位は−150 V。縮尺は正確でない。
+    draw:
+      - { line: [30, 30, 275, 30], weight: thick, label: 'B（$-150$ V）', side: top }
+      - { line: [30, 120, 46, 120], weight: thick }
+      - { line: [64, 120, 275, 120], weight: thick, label: 'A（0 V）', side: bottom, labelAt: 0.42 }
+      - { negative: [18, 141.4], color: accent }
+      - { line: [24, 137.9, 55, 120], color: accent }
+      - { curve: ['55 + 200*t', '120 - 115.47*t*(1 - t)'], domain: [0, 0.99], color: accent, weight: normal, head: end }
+      - { line: [55, 120, 128, 77.9], dashed: true, weight: thin, color: muted }
+      - { arc: [55, 120, 40, 0, 30], weight: thin }
+      - { note: [117, 109], text: '$30^\circ$', small: true }
+      - { dimension: [155, 120, 155, 91.1], label: '$h$', side: right }
+      - { dimension: [268, 30, 268, 120], label: 40 mm, side: left, labelAt: 0.35 }
+      - { note: [275, 160], text: 縮尺は正確でない, align: right, small: true, color: muted }
+  deflection-tube:
+    alt: 長さl、間隔dの偏向板の間を通って上へ曲げられた電子が、板の出口から距離Dの蛍光面に、中心軸からYだけ離れて当たる。
+    draw:
+      - { line: [75, 65, 155, 65], weight: thick, label: '$+$', side: top }
+      - { line: [75, 115, 155, 115], weight: thick, label: '$-$', side: bottom }
+      - { line: [75, 90, 295, 90], dashed: true, weight: thin, color: muted }
+      - { line: [275, 22, 275, 130], weight: thick }
+      - { note: [275, 9], text: 蛍光面, small: true }
+      - { negative: [14, 90], color: accent }
+      - { line: [21, 90, 75, 90], head: middle, color: accent }
+      - { curve: ['75 + 80*t', '90 - 12*t^2'], domain: [0, 1], color: accent, weight: normal }
+      - { arrow: [155, 78, 275, 42], color: accent }
+      - { dimension: [67, 65, 67, 115], label: '$d$', side: left, labelAt: 0.15 }
+      - { line: [275, 42, 295, 42], weight: thin, color: muted }
+      - { dimension: [289, 42, 289, 90], label: '$Y$', side: right }
+      - { line: [75, 120, 75, 153], weight: thin, color: muted }
+      - { line: [155, 120, 155, 153], weight: thin, color: muted }
+      - { line: [275, 134, 275, 153], weight: thin, color: muted }
+      - { dimension: [75, 147, 155, 147], label: '$l$', side: bottom }
+      - { dimension: [155, 147, 275, 147], label: '$D$', side: bottom }

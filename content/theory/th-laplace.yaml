@@ -1,0 +1,207 @@
+title: ラプラス変換による回路解析
+basics: [th-calculus, th-time-constant, th-kirchhoff]
+figure: equivalent-elements
+overview: |
+  **ラプラス変換**は、時間の関数 $f(t)$ に $e^{-st}$ を掛けて $t=0$ から無限大まで積分し、$s$ の関数 $F(s)$ に移す操作である。微分は $sF(s)-f(0)$ に、0からの積分は $F(s)/s$ に変わるので、微分方程式を初期値ごと四則演算で解ける。
+  電流の向きに生じる電圧降下は、コイルとコンデンサで次のようになる。
+  $$V_L(s)=sLI(s)-Li(0)$$
+  $$V_C(s)=\frac{I(s)}{sC}+\frac{v(0)}{s}$$
+  つまり、交流回路の $j\omega$ を $s$ に替え、初期値を表す電源を直列に加えればよい。求めた式は**部分分数**に分け、表を逆に引いて時間の関数に戻す。
+  | $f(t)$ | $F(s)$ |
+  | $1$ | $1/s$ |
+  | $t$ | $1/s^2$ |
+  | $e^{-at}$ | $1/(s+a)$ |
+  | $\sin\omega t$ | $\omega/(s^2+\omega^2)$ |
+  | $\cos\omega t$ | $s/(s^2+\omega^2)$ |
+  | $e^{-at}f(t)$ | $F(s+a)$ |
+  最初と最後の値だけなら、逆変換をせずに**初期値の定理**と**最終値の定理**で求まる。
+  $$f(+0)=\lim_{s\to\infty}sF(s)$$
+  $$f(\infty)=\lim_{s\to0}sF(s)$$
+pitfalls:
+  - 直流電圧 $E$ とコンデンサの初期電圧は $s$ で割るが、コイルの初期電流による項 $Li(0)$ は $s$ で割らない。
+  - 最終値の定理が使えるのは、$sF(s)$ の極の実部がすべて負のときである。損失のないLC回路のように振動が続く場合には使えない。
+example:
+  problem: 抵抗 4 Ω とインダクタンス 2 H の直列回路に、時刻 $t=0$ から 12 V の直流電圧を加える。そのとき既に同じ向きの電流 1 A が流れていたとして、電流 $i(t)$ を求める。
+  solution: |
+    電圧の式をラプラス変換する。
+    $$2\{sI(s)-1\}+4I(s)=\frac{12}{s}$$
+    $$I(s)=\frac{s+6}{s(s+2)}=\frac{A}{s}+\frac{B}{s+2}$$
+    両辺に $s$ を掛けて $s=0$ とおくと $A=3$、$s+2$ を掛けて $s=-2$ とおくと $B=-2$ である。
+    $$i(t)=3-2e^{-2t}\ \mathrm{[A]}$$
+    $t=0$ を代入すると初期値の 1 A に戻る。
+  given: { R: 4, L: 2, E: 12, I_0: 1 }
+  results:
+    - E/R
+    - I_0 - E/R
+mnemonic:
+  phrase: エースに賭けたら、初めは無限大、最後はゼロ
+  meaning: $F(s)$ に $s$（エース）を掛け、初期値なら $s$ を無限大に、最終値なら $s$ を零に近づける。時間 $t$ とは行き先が逆になる。
+questions:
+  - id: initial-condition-sources
+    form: symbolic
+    difficulty: 2
+    tags: [二次回路・ラプラス変換, 初期値とエネルギー]
+    needsPaper: true
+    figure: series-loop
+    stem: 直流電圧 $E$ を加えた図のRLC直列回路で、時刻 $t=0$ の電流は $i=I_0$、コンデンサの電圧（上側の電極が正）は $v=V_0$ である。$Z(s)=R+sL+1/(sC)$ とおき、$i$ のラプラス変換を $I(s)$ とするとき、$Z(s)I(s)$ に等しい式はどれか。
+    given: { E: 3.1, V_0: 1.2, I_0: 0.7, R: 1.3, L: 1.9, C: 0.4, s: 1.6 }
+    steps: |
+      stateMatrix = [[-R/L, -1/L], [1/C, 0]]
+      transformedState = lusolve([[s, 0], [0, s]] - stateMatrix, [I_0 + E/(L*s), V_0])
+    position: 4
+    answer:
+      text: $\frac{E-V_0}{s}+LI_0$
+      value: (R + s*L + 1/(s*C))*transformedState[1, 1]
+      why: |
+        電圧の式 $Ri+L\,di/dt+v=E$ を項ごとに変換する。微分の変換から、コイルの電圧は $sLI(s)-LI_0$ となる。コンデンサの電圧は $V_0$ に電流の積分の $1/C$ 倍を加えたものなので、$V_0/s+I(s)/(sC)$ となる。$I(s)$ の項をまとめると
+        $$Z(s)I(s)-LI_0+\frac{V_0}{s}=\frac{E}{s}$$
+        $$Z(s)I(s)=\frac{E-V_0}{s}+LI_0$$
+        である。コイルは流れていた電流を保つ向きの電源、コンデンサは充電を妨げる向きの電源として働く、と符号を確かめられる。
+    wrong:
+      - text: $\frac{E+V_0}{s}-LI_0$
+        why: 電圧降下の側にある $-LI_0$ と $V_0/s$ を、符号を変えないまま電源の側へ移している。
+      - text: $\frac{E-V_0+LI_0}{s}$
+        why: $LI_0$ も直流電源と同じように $s$ で割っている。微分の変換 $sI(s)-I_0$ から出る項に $1/s$ は付かない。
+      - text: $\frac{E-V_0}{s}-LI_0$
+        why: 微分の変換を $sI(s)+I_0$ としている。これでは $t=0$ の電流が $-I_0$ になってしまう。
+      - text: $\frac{E}{s}-CV_0+LI_0$
+        why: $CV_0$ は初期電荷を並列の電流源で表すときの値である。直列の電圧源で表すなら $V_0/s$ になる。
+  - id: inverse-with-complex-poles
+    form: symbolic
+    difficulty: 2
+    tags: [二次回路・ラプラス変換]
+    needsPaper: true
+    stem: |
+      過渡電流 $i(t)$ のラプラス変換が次の式で与えられた。$t>0$ における $i(t)$ を表す式はどれか。
+      $$I(s)=\frac{s+7}{s^2+2s+5}$$
+    given: { t: 0.45 }
+    steps: |
+      slope(t, y) = [y[2], -5*y[1] - 2*y[2]]
+      impulseResponse = solveOde(slope, [0, 1], t)
+    position: 1
+    answer:
+      text: $e^{-t}(\cos2t+3\sin2t)$
+      value: impulseResponse[2] + 7*impulseResponse[1]
+      why: |
+        分母は実数の範囲で因数分解できないので、平方完成して $(s+1)^2+2^2$ とする。分子も $s+1$ を単位にして、$s+7=(s+1)+3\times2$ と分ける。
+        $$I(s)=\frac{s+1}{(s+1)^2+2^2}+\frac{3\times2}{(s+1)^2+2^2}$$
+        $s/(s^2+2^2)$ は $\cos2t$、$2/(s^2+2^2)$ は $\sin2t$ の変換であり、$s$ が $s+1$ に替わると $e^{-t}$ が掛かる。
+        $$i(t)=e^{-t}\cos2t+3e^{-t}\sin2t$$
+        分母の根 $-1\pm j2$ の実部が減衰の速さ、虚部が角周波数になっている。
+    wrong:
+      - text: $e^{-t}(\cos2t+6\sin2t)$
+        why: 分子の残り6をそのまま正弦の係数にしている。$\sin2t$ の変換は分子に2をもつので、2で割る。
+      - text: $e^{-t}(\cos4t+6\sin4t)$
+        why: 平方完成で残る4を角周波数とし、分子の残り6もそのまま係数にしている。4は角周波数の2乗である。
+      - text: $e^{-2t}(\cos t+5\sin t)$
+        why: 分母を $(s+2)^2+1$ と平方完成している。括弧に入るのは、$s$ の係数2の半分である。
+      - text: $e^{t}(\cos2t+4\sin2t)$
+        why: 分母の根を $1\pm j2$ と取り違え、$s-1$ を単位にして分けている。根の実部は負で、電流は減衰する。
+  - id: initial-and-final-values
+    form: numeric
+    difficulty: 2
+    tags: [二次回路・ラプラス変換, 初期値とエネルギー]
+    needsPaper: false
+    stem: |
+      スイッチを切り替えた後のある端子の電圧 $v(t)$ [V] をラプラス変換すると、次の式になった。切替え直後の値（初期値）と、十分に時間が経過した後の値（最終値）の組合せはどれか。
+      $$V(s)=\frac{18s^2+70s+60}{s(2s^2+14s+20)}$$
+    given: { b_2: 18, b_1: 70, b_0: 60, a_2: 2, a_1: 14, a_0: 20 }
+    steps: |
+      transform(s) = (b_2*s^2 + b_1*s + b_0)/(s*(a_2*s^2 + a_1*s + a_0))
+      initialValue = 1e8*transform(1e8)
+      finalValue = 1e-8*transform(1e-8)
+    position: 5
+    answer:
+      text: 初期値 9 V、最終値 3 V
+      value: [initialValue, finalValue]
+      why: |
+        どちらの値も、$V(s)$ に $s$ を掛けた式の極限で求まる。
+        $$sV(s)=\frac{18s^2+70s+60}{2s^2+14s+20}$$
+        初期値は $s\to\infty$ の極限で、最高次の係数の比が残る。
+        $$v(+0)=\frac{18}{2}=9\ \mathrm{V}$$
+        最終値は $s\to0$ の極限で、定数項の比が残る。
+        $$v(\infty)=\frac{60}{20}=3\ \mathrm{V}$$
+        分母は $2(s+2)(s+5)$ で、過渡項 $e^{-2t}$、$e^{-5t}$ はともに消えるから、最終値の定理を使ってよい。
+    wrong:
+      - text: 初期値 0 V、最終値 3 V
+        value: [transform(1e8), finalValue]
+        why: 初期値を求めるときに $s$ を掛け忘れ、$V(s)$ のまま $s\to\infty$ としている。
+      - text: 初期値 3 V、最終値 0 V
+        value: [finalValue, transform(1e8)]
+        why: $s$ を時間のように扱い、定数項の比を初期値、$s\to\infty$ での $V(s)$ を最終値としている。
+      - text: 初期値 3 V、最終値 9 V
+        value: [finalValue, initialValue]
+        why: 二つの極限が逆である。$t\to0$ には $s\to\infty$ が、$t\to\infty$ には $s\to0$ が対応する。
+      - text: 初期値 9 V、最終値 0 V
+        value: [initialValue, 1e-16*transform(1e-8)]
+        why: 分母の因数 $s$ を見落とし、減衰する項しかないとしている。$1/s$ の項は一定値として残る。
+  - id: exponential-input-response
+    form: symbolic
+    difficulty: 3
+    tags: [二次回路・ラプラス変換, 一次回路の過渡現象]
+    needsPaper: true
+    figure: exponential-input
+    stem: 指数関数状に減衰する電圧 $v_1=Ee^{-3at}$ を、図のRC回路に時刻 $t=0$ から加える。$a=1/(CR)$ で、コンデンサの初期電荷は零、出力端子は開放とする。$t\geqq0$ における出力電圧 $v_2$ を表す式はどれか。
+    given: { E: 2.7, a: 0.8, t: 0.9 }
+    steps: |
+      slope(t, v) = a*(E*exp(-3*a*t) - v)
+    position: 2
+    answer:
+      text: $\frac{E}{2}\bigl(e^{-at}-e^{-3at}\bigr)$
+      value: solveOde(slope, 0, t)
+      why: |
+        入力の変換は $E/(s+3a)$ である。初期電荷がないので、出力は $R$ と $1/(sC)$ の分圧で求まり、分圧比は $1/(1+sCR)=a/(s+a)$ となる。
+        $$V_2(s)=\frac{aE}{(s+a)(s+3a)}$$
+        $s+a$ を掛けて $s=-a$ とおくと係数 $E/2$、$s+3a$ を掛けて $s=-3a$ とおくと係数 $-E/2$ が得られる。
+        $$V_2(s)=\frac{E}{2}\left(\frac{1}{s+a}-\frac{1}{s+3a}\right)$$
+        各項を $e^{-at}$、$e^{-3at}$ に戻せばよい。零から立ち上がり、山を一つ作って零に戻る波形で、インパルス電圧の表し方と同じ形である。
+    wrong:
+      - text: $Ee^{-3at}\bigl(1-e^{-at}\bigr)$
+        why: 直流で充電する式の $E$ を、そのまま $v_1$ に置き換えている。この式は入力が一定のときにしか使えない。
+      - text: $\frac{E}{2}\bigl(3e^{-3at}-e^{-at}\bigr)$
+        why: 分圧比を $s/(s+a)$ として求めた、抵抗の電圧である。$t=0$ で $E$ となり、初期電荷が零であることと合わない。
+      - text: $\frac{E}{4}\bigl(e^{3at}-e^{-at}\bigr)$
+        why: 入力の変換を $E/(s-3a)$ としている。減衰する指数関数では、分母は $s+3a$ である。
+      - text: $\frac{E}{3}\bigl(1-e^{-3at}\bigr)$
+        why: 分圧比を $a/s$ とした理想的な積分回路の出力である。実際は入力が下がると、コンデンサが抵抗を通して放電する。
+figures:
+  equivalent-elements:
+    alt: s領域の等価回路。コイルはインピーダンスsLと、電流の向きに働く電源Li(0)の直列。コンデンサはインピーダンス1/(sC)と、電流に逆らう向きの電源v(0)/sの直列。
+    draw:
+      - { note: [20, 10], text: コイル, align: left, color: muted, small: true }
+      - { line: [25, 55, 85, 55], head: middle, label: '$I(s)$', side: top }
+      - { inductor: [85, 55, 175, 55], label: '$sL$', side: top }
+      - { voltage-source: [175, 55, 285, 55], label: '$Li(0)$', side: top, color: accent }
+      - { terminal: [25, 55] }
+      - { terminal: [285, 55] }
+      - { note: [20, 100], text: コンデンサ, align: left, color: muted, small: true }
+      - { line: [25, 145, 85, 145], head: middle, label: '$I(s)$', side: top }
+      - { capacitor: [85, 145, 175, 145], label: '$1/(sC)$', side: top }
+      - { voltage-source: [285, 145, 175, 145], label: '$v(0)/s$', side: top, color: accent, mirror: true }
+      - { terminal: [25, 145] }
+      - { terminal: [285, 145] }
+  series-loop:
+    alt: 直流電源E、抵抗R、コイルL、コンデンサCの直列回路。電流iは電源の正極から出てコンデンサの上側の電極に入る向きで、電圧vは上側が正。
+    draw:
+      - { battery: [30, 115, 30, 20], label: '$E$', side: left }
+      - { resistor: [30, 20, 140, 20], label: '$R$', side: top }
+      - { inductor: [140, 20, 240, 20], label: '$L$', side: top }
+      - { capacitor: [240, 20, 240, 115], label: '$C$', side: left }
+      - { line: [240, 115, 30, 115] }
+      - { arrow: [118, 36, 158, 36], label: '$i$', side: bottom, color: accent }
+      - { arrow: [266, 95, 266, 40], label: '$v$', side: right, color: accent }
+  exponential-input:
+    alt: 入力電圧v1の端子に抵抗Rが直列につながり、その先のコンデンサCの両端から出力電圧v2を取り出す回路。
+    draw:
+      - { resistor: [40, 20, 180, 20], label: '$R$', side: top }
+      - { line: [180, 20, 250, 20] }
+      - { capacitor: [180, 20, 180, 105], label: '$C$', side: left }
+      - { line: [40, 105, 250, 105] }
+      - { arrow: [40, 92, 40, 33], label: '$v_1$', side: left }
+      - { arrow: [250, 92, 250, 33], label: '$v_2$', side: right, color: accent }
+      - { dot: [180, 20] }
+      - { dot: [180, 105] }
+      - { terminal: [40, 20] }
+      - { terminal: [40, 105] }
+      - { terminal: [250, 20] }
+      - { terminal: [250, 105] }
