@@ -1,0 +1,173 @@
+title: エネルギーバンドとpn接合
+basics: [th-semiconductor, th-electron-energy, th-parallel-plate]
+figure: bands
+overview: |
+  結晶中の電子がとれるエネルギーは帯状に分かれる。価電子帯の上端 $E_V$ と伝導帯の下端 $E_C$ の差が**禁制帯幅** $E_g$ で、シリコンでは約 1.1 eV である。電子の占有確率が $1/2$ となる**フェルミ準位** $E_F$ は、n形では伝導帯寄り、p形では価電子帯寄りにある。
+  両者を接合すると多数キャリヤが相手側へ拡散し、動けない不純物イオンだけの**空乏層**が残る。その電界が拡散を押しとどめたところが熱平衡で、$E_F$ は全体で水平にそろい、**拡散電位** $V_D$ の段差ができる。
+  $$V_D=\frac{kT}{q}\ln\frac{N_AN_D}{n_i^2}$$
+  $N_A$、$N_D$ はアクセプタとドナーの密度、$n_i$ は真性キャリヤ密度、$k$ はボルツマン定数、$T$ は絶対温度、$q$ は電気素量である。
+  順電圧 $V$ は段差を $V_D-V$ に下げ、これを越えるキャリヤが指数関数的に増える。逆方向飽和電流を $I_s$ とすると
+  $$I=I_s\bigl(e^{qV/(kT)}-1\bigr)$$
+  となる。逆電圧では空乏層が広がり、**接合容量**が減る。さらに逆電圧を上げると、次のどちらかの仕組みで電流が急増する。
+  | 降伏 | 仕組み | 昇温時の降伏電圧 |
+  | ツェナー | トンネル効果 | 下がる |
+  | なだれ | 衝突電離 | 上がる |
+  三種では整流作用の向きを覚えれば足りたが、二種では電位の段差と空乏層の幅を式で扱う。
+pitfalls:
+  - バンド図の縦軸は電子のエネルギーであり、電位とは上下が逆になる。電位が高いのは、図で低く描かれるn側である。
+  - 空乏層のn側に残るのは正のドナーイオン、p側に残るのは負のアクセプタイオンである。多数キャリヤの符号と取り違えやすい。
+  - 拡散電位は電極との接触電位差と打ち消し合うので、端子に電圧計をつないでも測れない。
+example:
+  problem: アクセプタ密度 $1\times10^{23}\ \mathrm{m^{-3}}$、ドナー密度 $1\times10^{22}\ \mathrm{m^{-3}}$ のpn接合の拡散電位を求める。真性キャリヤ密度は $1\times10^{16}\ \mathrm{m^{-3}}$、$kT/q$ は 26 mV、$\ln10=2.303$ とする。
+  solution: |
+    電子の密度はn側で $N_D$、p側で $n_i^2/N_A$ である。その比は
+    $$\frac{N_AN_D}{n_i^2}=\frac{10^{45}}{10^{32}}=10^{13}$$
+    となる。この密度差による拡散を止める電位差が $V_D$ である。
+    $$V_D=0.026\times13\times2.303\fallingdotseq0.78\ \mathrm{V}$$
+  given: { N_A: 1e23, N_D: 1e22, n_i: 1e16, V_T: 26 }
+  results:
+    - V_T*1e-3*ln(N_A*N_D/n_i^2)
+questions:
+  - id: barrier-under-bias
+    form: blanks
+    difficulty: 2
+    tags: [半導体の物性, 半導体素子]
+    needsPaper: false
+    stem: |
+      n形半導体のフェルミ準位は、禁制帯の中央よりも (ア) に近い。これをp形半導体と接合すると、熱平衡状態の空乏層には (イ) へ向かう電界ができる。拡散電位を $V_D$、電気素量を $q$ とすると、p側を正とする電圧 $V$（$0<V<V_D$）を加えたとき、n側の電子がp側へ移るのに越えるエネルギー障壁は (ウ) になる。
+      空欄に当てはまる組合せはどれか。
+    position: 1
+    answer:
+      text: (ア) 伝導帯　(イ) n側からp側　(ウ) $q(V_D-V)$
+      why: |
+        n形ではドナーが伝導帯に電子を供給するので、電子の占有確率が $1/2$ となるフェルミ準位は伝導帯の側へ上がる。
+        接合付近では電子と正孔が拡散して再結合し、n側に正のドナーイオン、p側に負のアクセプタイオンが残る。電界は正電荷から負電荷、すなわちn側からp側へ向かい、n側の電位が $V_D$ だけ高くなる。
+        p側を正とする電圧はこの電位差を打ち消す向きなので、障壁は $qV_D$ から $q(V_D-V)$ に下がる。障壁を越えられる電子が急に増えることが、順方向電流の正体である。
+    wrong:
+      - text: (ア) 伝導帯　(イ) p側からn側　(ウ) $q(V_D+V)$
+        why: 空乏層の電荷を多数キャリヤと同じ符号に考えている。残るイオンはn側が正であり、p側を正とする電圧はその電界を弱める。
+      - text: (ア) 伝導帯　(イ) p側からn側　(ウ) $qV$
+        why: p側からn側は正孔が拡散する向きで、電界はそれを押し戻す向きにできる。$qV$ は障壁の高さではなく、その減少分である。
+      - text: (ア) 価電子帯　(イ) n側からp側　(ウ) $q(V_D+V)$
+        why: フェルミ準位が価電子帯に近いのはp形である。障壁が $q(V_D+V)$ に高まるのは、n側を正とする逆電圧の場合である。
+      - text: (ア) 価電子帯　(イ) p側からn側　(ウ) $q(V_D-V)$
+        why: 障壁は正しいが、価電子帯寄りのフェルミ準位はp形のものである。電界は、正のドナーイオンが残るn側から出る。
+  - id: forward-voltage-increase
+    form: numeric
+    difficulty: 2
+    tags: [半導体素子]
+    needsPaper: true
+    stem: pn接合ダイオードの電流 $I$ と順電圧 $V$ の関係が $I=I_s(e^{V/V_T}-1)$ で表され、$V_T$ は 26 mV である。温度を一定に保ち、電流を 0.2 mA から 10 mA に増やすとき、順電圧の増加分に最も近いものはどれか。ただし、$I$ は $I_s$ より十分大きく、$\ln2=0.693$、$\ln10=2.303$ とする。
+    given: { V_T: 26, I_1: 0.2, I_2: 10 }
+    steps: |
+      dynamicResistance(current) = V_T/current
+    position: 3
+    answer:
+      text: 102 mV
+      value: integrate(dynamicResistance, I_1, I_2)
+      why: |
+        $I\gg I_s$ では括弧内の 1 を省ける。変化の前後で電流の比をとると、値の分からない $I_s$ が消える。
+        $$\frac{10}{0.2}=50=e^{\Delta V/V_T}$$
+        両辺の自然対数をとる。$50=10^2/2$ なので
+        $$\ln50=2\times2.303-0.693=3.913$$
+        $$\Delta V=26\times3.913\fallingdotseq102\ \mathrm{mV}$$
+        電流を50倍にしても電圧は 0.1 V ほどしか増えない。三種で順電圧を一定値とみなせたのは、この対数の関係による。
+    wrong:
+      - text: 44 mV
+        value: V_T*log10(I_2/I_1)
+        why: 電流比 50 の常用対数 1.70 を $V_T$ に掛けている。指数関数の底が $e$ なので、自然対数を使う。
+      - text: 60 mV
+        value: V_T*ln(I_2)
+        why: 変化後の電流の数値 10 をそのまま対数に入れている。これは電流が10倍になるときの増加分で、実際の比は50倍である。
+      - text: 138 mV
+        value: V_T*(2*ln(I_2) + ln(2))
+        why: $\ln50$ を $2\ln10+\ln2$ と計算している。50 は 100 を 2 で割った数なので、$\ln2$ は引く。
+      - text: 1274 mV
+        value: dynamicResistance(I_1)*(I_2 - I_1)
+        why: 0.2 mA での微分抵抗 130 Ω に電流の増加分 9.8 mA を掛けている。微分抵抗は電流に反比例して下がるので、大きな変化には使えない。
+  - id: junction-capacitance
+    form: symbolic
+    difficulty: 3
+    tags: [半導体素子, 静電容量]
+    needsPaper: true
+    figure: space-charge
+    related: [th-poisson]
+    stem: p側の不純物密度がn側より十分高いpn接合では、空乏層はn側だけに広がるとみなせる。図のように、幅 $w$ の空乏層内の電荷密度 $\rho$ は $qN_D$（$q$ は電気素量、$N_D$ はドナー密度）で一様であり、$x=w$ で電界は零である。半導体の誘電率を $\varepsilon$、拡散電位を $V_D$ とする。大きさ $V$ の逆電圧を加えたとき、微小な電圧変化に対する単位面積当たりの接合容量を表す式はどれか。
+    given: { q: 1.6, N_D: 2.3, epsilon: 1.2, V_D: 0.9, V: 0.4 }
+    steps: |
+      fieldStrength(distance) = q*N_D*distance/epsilon
+      potentialDrop(width) = integrate(fieldStrength, 0, width)
+      voltageResidual(width) = potentialDrop(width) - V_D - V
+      depletionWidth = findRoot(voltageResidual, 0.01, 10)
+    position: 5
+    answer:
+      text: $\sqrt{\frac{q\varepsilon N_D}{2(V_D+V)}}$
+      value: q*N_D/differentiate(potentialDrop, depletionWidth)
+      why: |
+        ガウスの法則から、電界の大きさは $x=w$ の零から接合面へ向かって直線的に増え、$x=0$ で $qN_Dw/\varepsilon$ になる。電位差はこの三角形の面積で、逆電圧では $V_D+V$ に等しい。
+        $$V_D+V=\frac{qN_Dw^2}{2\varepsilon}$$
+        $$w=\sqrt{\frac{2\varepsilon(V_D+V)}{qN_D}}$$
+        電圧がわずかに変わると電荷は空乏層の両端で増減するので、間隔 $w$ の平行平板コンデンサと同じに扱える。
+        $$C=\frac{\varepsilon}{w}=\sqrt{\frac{q\varepsilon N_D}{2(V_D+V)}}$$
+        逆電圧を上げるほど容量は減る。可変容量ダイオードはこの性質を使う。
+    wrong:
+      - text: $\sqrt{\frac{2\varepsilon(V_D-V)}{qN_D}}$
+        why: 順電圧を加えたときの空乏層の幅である。逆電圧での電位差は $V_D+V$ であり、容量は誘電率を幅で割って得られる。
+      - text: $\sqrt{\frac{q\varepsilon N_D}{V_D-V}}$
+        why: 最大電界が空乏層全体に続くとして電位差を $qN_Dw^2/\varepsilon$ とし、逆電圧の符号も誤っている。電位差はその半分で、$V_D+V$ に等しい。
+      - text: $\sqrt{\frac{2q\varepsilon N_D}{V_D+V}}$
+        why: 全電荷 $qN_Dw$ を全電圧で割っている。電荷は電圧に比例しないので、微小変化に対する容量は $dQ/dV$ で求める。
+      - text: $\sqrt{\frac{q\varepsilon N_D}{2(V_D-V)}}$
+        why: 順電圧を加えた場合の式である。逆電圧は拡散電位と同じ向きに加わり、空乏層を広げる。
+  - id: breakdown-mechanisms
+    form: concept
+    difficulty: 2
+    tags: [半導体素子]
+    needsPaper: false
+    stem: シリコンのpn接合の降伏現象に関する記述として、**誤っている**ものはどれか。
+    position: 2
+    answer:
+      text: 高温では格子振動がキャリヤの加速を助けるため、なだれ降伏はより低い逆電圧で始まる。
+      why: |
+        なだれ降伏が起こるには、キャリヤが散乱されずに走る間に、電子・正孔対をつくれるだけのエネルギーを電界から受け取らなければならない。温度が上がって格子振動が激しくなると散乱が増え、加速はむしろ妨げられる。より強い電界が必要になるので、降伏電圧は**高くなる**。
+        ツェナー降伏の温度係数はこれと逆の負である。二つの仕組みが混在する 5〜6 V 付近の定電圧ダイオードでは両者が打ち消し合い、温度による電圧の変化が小さい。
+    wrong:
+      - text: ツェナー降伏は、強い電界のもとで価電子帯の電子がトンネル効果により伝導帯へ移って起こる。
+        why: 正しい記述である。空乏層が薄いと、p側の価電子帯の電子が禁制帯を通り抜けて、n側の伝導帯へ直接移れる。
+      - text: なだれ降伏は、空乏層で加速されたキャリヤが次々に電子・正孔対をつくって起こる。
+        why: 正しい記述である。衝突電離で生まれたキャリヤも加速されて次の電離を起こし、電流が増倍される。
+      - text: ツェナー降伏の電圧は、温度が上がると禁制帯幅がわずかに狭まるので低くなる。
+        why: 正しい記述である。通り抜ける障壁が小さくなるため、より低い逆電圧でトンネル電流が流れ始める。
+      - text: 接合の両側の不純物密度を高くすると、空乏層が薄くなるので降伏電圧は低くなる。
+        why: 正しい記述である。同じ逆電圧でも薄い空乏層ほど電界が強く、低い電圧で降伏に必要な電界に達する。
+figures:
+  bands:
+    alt: 熱平衡状態のpn接合のバンド図。フェルミ準位は水平で、伝導帯の下端と価電子帯の上端は空乏層の中でp側からn側へqVDだけ下がる。
+    draw:
+      - { box: [115, 18, 70, 154], fill: tint, color: muted, weight: none }
+      - { curve: ['t', 't < 115 ? 30 : (t < 150 ? 30 + 25*((t - 115)/35)^2 : (t < 185 ? 80 - 25*((185 - t)/35)^2 : 80))'], domain: [25, 275], color: blue }
+      - { curve: ['t', 't < 115 ? 110 : (t < 150 ? 110 + 25*((t - 115)/35)^2 : (t < 185 ? 160 - 25*((185 - t)/35)^2 : 160))'], domain: [25, 275], color: blue }
+      - { line: [25, 97, 275, 97], dashed: true, color: accent }
+      - { line: [125, 30, 240, 30], dashed: true, weight: thin, color: muted }
+      - { dimension: [225, 30, 225, 80], label: '$qV_D$', side: right }
+      - { dimension: [60, 30, 60, 110], label: '$E_g$', side: right }
+      - { note: [281, 78], text: '$E_C$', align: left }
+      - { note: [281, 99], text: '$E_F$', align: left, color: accent }
+      - { note: [281, 160], text: '$E_V$', align: left }
+      - { note: [65, 6], text: p形 }
+      - { note: [150, 6], text: 空乏層 }
+      - { note: [235, 6], text: n形 }
+  space-charge:
+    alt: 接合面をxの原点とした電荷密度の分布。n側は0からwまで一様な正の値qNDで、p側にはごく薄い負電荷の層がある。
+    draw:
+      - { box: [100, 61, 120, 13], fill: tint, color: accent }
+      - { box: [87, 74, 13, 120], fill: tint, color: blue }
+      - { arrow: [30, 74, 275, 74] }
+      - { arrow: [100, 74, 100, 16] }
+      - { note: [284, 74], text: '$x$' }
+      - { note: [100, 5], text: '$\rho$' }
+      - { note: [94, 59], text: '$qN_D$', align: right }
+      - { note: [109, 86], text: '$0$' }
+      - { note: [220, 86], text: '$w$' }
+      - { note: [52, 120], text: p側 }
+      - { note: [170, 120], text: n側 }
