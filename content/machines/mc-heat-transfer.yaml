@@ -1,0 +1,191 @@
+title: 伝導・対流・放射の伝熱
+basics: [mc-heat-quantity]
+figure: wall-circuit
+overview: |
+  **伝導**は物質の中を熱が伝わる現象で、熱流 $\Phi$ は断面積 $S$ と温度の勾配に比例する（**フーリエの法則**）。$\lambda$ は熱伝導率である。
+  $$\Phi=-\lambda S\frac{d\theta}{dx}$$
+  厚さ $l$ の平板なら、熱抵抗は $l/(\lambda S)$ になる。二種では、円筒や球のように断面積が変わる形も、薄い層の熱抵抗を積分して扱う。
+  **対流**は流体の動きが熱を運ぶ現象である。表面と流体の温度差を $\Delta\theta$、**熱伝達係数**を $h$ とすると $\Phi=hS\Delta\theta$ で、熱抵抗は $1/(hS)$ となる。炉壁では、図のように各層と表面の熱抵抗が直列になる。
+  **放射**は電磁波による伝熱で、真空中でも起こる。放射率 $\varepsilon$、絶対温度 $T_1$ の物体が、温度 $T_2$ の十分広い壁に囲まれているとき、正味の熱流は**ステファン・ボルツマンの法則**から
+  $$\Phi=\varepsilon\sigma S(T_1^4-T_2^4)$$
+  となる。$\sigma$ は $5.67\times10^{-8}$ W/(m²·K⁴) で、高温ほど放射の比重が増す。
+  熱容量 $C$ の物体が熱抵抗 $R$ を通して放熱するときは、温度が時定数 $CR$ で変化する。
+  温度の測定には、二つの接点の温度差で生じる起電力を使う**熱電対**や、放射の強さから非接触で測る**放射温度計**を用いる。
+pitfalls:
+  - 熱伝導率の単位は W/(m·K)、熱伝達係数の単位は W/(m²·K) である。表面の熱抵抗には厚さが入らない。
+  - 放射の熱流は、絶対温度の4乗の差に比例する。温度差の4乗ではなく、セルシウス温度も使えない。
+  - 直列の各層で等しいのは熱流である。温度差は熱抵抗に比例して配分され、断熱材に大きくかかる。
+example:
+  problem: 熱容量 90 kJ/K、周囲への熱抵抗 0.02 K/W の槽を、周囲と同じ温度から 4 kW で加熱する。槽内の温度は一様として、温度上昇が 60 K になるまでの時間を求める。$\ln4=1.386$ とする。
+  solution: |
+    温度上昇を $\theta$ とすると、電力は蓄熱と放熱に分かれる。
+    $$P=C\frac{d\theta}{dt}+\frac{\theta}{R}$$
+    最終値 $PR$ は 80 K、時定数 $CR$ は 1800 s、すなわち 30 分である。$t$ を分で表すと
+    $$60=80(1-e^{-t/30})$$
+    から $e^{-t/30}=1/4$ となり、$t=30\ln4$ で約 41.6 分を得る。放熱がなければ 22.5 分で済む。
+  given: { C: 90, R: 0.02, P: 4, targetRise: 60 }
+  steps: |
+    secondsPerKelvin(theta) = C*1000/(P*1000 - theta/R)
+  results:
+    - P*1000*R
+    - C*1000*R
+    - integrate(secondsPerKelvin, 0, targetRise)/60
+    - C*targetRise/P/60
+questions:
+  - id: insulation-thickness
+    form: numeric
+    difficulty: 3
+    tags: [伝熱とヒートポンプ]
+    needsPaper: true
+    figure: furnace-wall
+    stem: 電気炉の平らな炉壁を、図のように厚さ 300 mm の耐火れんがと断熱材の2層で作る。内面が 820 ℃、外気が 20 ℃ の定常状態で、外面を 70 ℃ にする断熱材の厚さ $d$ に最も近いものはどれか。熱伝導率はれんがが 1.2 W/(m·K)、断熱材が 0.16 W/(m·K)、外面の熱伝達係数は放射の分を含めて 10 W/(m²·K) とし、層の間の接触熱抵抗は無視する。
+    given: { l: 300, innerTemperature: 820, airTemperature: 20, outerTemperature: 70, lambda_1: 1.2, lambda_2: 0.16, h: 10 }
+    steps: |
+      heatFlux = h*(outerTemperature - airTemperature)
+      brickResistance = l/1000/lambda_1
+      wallDrop = innerTemperature - outerTemperature
+      totalDrop = innerTemperature - airTemperature
+    position: 2
+    answer:
+      text: 200 mm
+      value: (totalDrop/heatFlux - brickResistance - 1/h)*lambda_2*1000
+      why: |
+        定常状態では、れんが、断熱材、外面を同じ熱流が通る。1 m² 当たりの熱流 $q$ は、両側の温度が分かっている外面の熱伝達から決まる。
+        $$q=10\times(70-20)=500\ \mathrm{W/m^2}$$
+        れんがの中での温度降下は、熱流と熱抵抗の積である。
+        $$\Delta\theta_1=500\times\frac{0.3}{1.2}=125\ \mathrm{K}$$
+        層の境界は 695 ℃ となり、70 ℃ までの残り 625 K を断熱材が受け持つ。
+        $$625=500\times\frac{d}{0.16}$$
+        これを解いて $d$ は 0.2 m となる。れんがより薄い断熱材に、れんがの5倍の温度差がかかる。
+    wrong:
+      - text: 131 mm
+        value: (wallDrop/(h*outerTemperature) - brickResistance)*lambda_2*1000
+        why: 熱伝達係数に外面の温度 70 ℃ を掛け、熱流を 700 W/m² としている。掛けるのは外気との温度差である。
+      - text: 216 mm
+        value: (totalDrop/heatFlux - brickResistance)*lambda_2*1000
+        why: 内面と外気の差 800 K を、2層だけで受け持たせている。そのうち 50 K は外面と外気の間にかかる。
+      - text: 240 mm
+        value: wallDrop/heatFlux*lambda_2*1000
+        why: れんがの熱抵抗を見落とし、内面と外面の差 750 K を断熱材だけで受け持たせている。
+      - text: 256 mm
+        value: totalDrop/heatFlux*lambda_2*1000
+        why: 内面から外気までの熱抵抗の合計を、そのまま断熱材の厚さに換算している。れんがと外面の分を引く必要がある。
+  - id: spherical-shell-temperature-difference
+    form: symbolic
+    difficulty: 3
+    tags: [伝熱とヒートポンプ]
+    needsPaper: true
+    stem: 内半径 $a$、外半径 $b$ の中空の球を、熱伝導率 $\lambda$ の断熱材で作り、内部のヒータで一定の電力 $P$ を消費する。熱は半径方向に一様に流れるものとして、定常状態での内面と外面の温度差を表す式はどれか。
+    given: { a: 0.7, b: 1.9, lambda: 1.3, P: 2.2 }
+    steps: |
+      temperatureGradient(r) = P/(lambda*4*pi*r^2)
+    position: 1
+    answer:
+      text: $\frac{P(b-a)}{4\pi\lambda ab}$
+      value: integrate(temperatureGradient, a, b)
+      why: |
+        熱の通る面積が半径とともに広がるので、薄い球殻に分けて考える。半径 $r$、厚さ $dr$ の球殻は、面積 $4\pi r^2$ の平板とみなせる。
+        $$dR=\frac{dr}{4\pi\lambda r^2}$$
+        これらは直列なので、$a$ から $b$ まで足し合わせる。$1/r^2$ の積分は $-1/r$ である。
+        $$R=\frac{1}{4\pi\lambda}\left(\frac{1}{a}-\frac{1}{b}\right)=\frac{b-a}{4\pi\lambda ab}$$
+        定常状態では電力 $P$ がそのまま熱流になるので、温度差は $PR$ である。
+        壁が薄く $b$ が $a$ に近ければ、厚さ $b-a$、面積 $4\pi a^2$ の平板の式に戻る。
+    wrong:
+      - text: $\frac{P(b-a)}{4\pi\lambda a^2}$
+        why: 内面の面積のままの平板として計算している。外側ほど面積が広がるので、実際の温度差はこれより小さい。
+      - text: $\frac{P(b-a)}{\pi\lambda(a+b)^2}$
+        why: 半径の相加平均での面積を使った平板の近似である。壁が厚いと、温度差を小さく見積もる。
+      - text: $\frac{P(b-a)}{4\pi\lambda b^2}$
+        why: 外面の面積をもつ平板として計算している。内側ほど熱の通り道が狭いので、実際の温度差はこれより大きい。
+      - text: $\frac{P}{4\pi\lambda a}$
+        why: 無限遠まで積分している。断熱材があるのは半径 $b$ までなので、$1/b$ の項が残る。
+  - id: radiating-heater-temperature
+    form: numeric
+    difficulty: 2
+    tags: [伝熱とヒートポンプ]
+    needsPaper: true
+    stem: 真空炉の中で、表面積 0.1 m²、放射率 0.6 の棒状の発熱体が 4.2 kW を消費している。これを囲む炉壁は十分に広く、温度は 727 ℃ である。熱は放射だけで伝わるものとして、定常状態での発熱体の表面温度に最も近いものはどれか。ステファン・ボルツマン定数は $5.67\times10^{-8}$ W/(m²·K⁴)、0 ℃ は 273 K とする。
+    given: { S: 0.1, epsilon: 0.6, P: 4.2, theta_2: 727, sigma: 5.67e-8 }
+    steps: |
+      T_2 = theta_2 + 273
+      blackBodyTerm = P*1000/(sigma*S)
+    position: 4
+    answer:
+      text: 950 ℃
+      value: (blackBodyTerm/epsilon + T_2^4)^(1/4) - 273
+      why: |
+        発熱体が出す放射と、炉壁から受け取る放射との差が消費電力に等しい。
+        $$P=\varepsilon\sigma S(T_1^4-T_2^4)$$
+        $\varepsilon\sigma S$ は $3.402\times10^{-9}$ W/K⁴、炉壁の絶対温度 $T_2$ は 1000 K である。
+        $$T_1^4=\frac{4200}{3.402\times10^{-9}}+1000^4$$
+        $$T_1^4\fallingdotseq2.235\times10^{12}$$
+        4乗根は、電卓で平方根を2回とれば求まる。2.235 の4乗根は 1.223 なので $T_1$ は 1223 K、273 を引いて 950 ℃ となる。
+    wrong:
+      - text: 781 ℃
+        value: (blackBodyTerm/epsilon)^(1/4) - 273
+        why: 炉壁から戻ってくる放射を無視している。炉壁が高温なので、$T_2^4$ の項は省略できない。
+      - text: 823 ℃
+        value: (blackBodyTerm*epsilon + T_2^4)^(1/4) - 273
+        why: 電力を放射率で割るところを、掛けている。放射率が小さいほど、同じ熱を出すのに高い温度が要る。
+      - text: 876 ℃
+        value: (blackBodyTerm + T_2^4)^(1/4) - 273
+        why: 放射率を 1 とした、発熱体が黒体の場合の温度である。
+      - text: 1223 ℃
+        value: (blackBodyTerm/epsilon + T_2^4)^(1/4)
+        why: 絶対温度の 1223 K を、セルシウス温度に戻さずに答えている。
+  - id: thermometer-errors
+    form: blanks
+    difficulty: 2
+    tags: [伝熱とヒートポンプ, 電気加熱・加工]
+    needsPaper: false
+    stem: |
+      炉の温度測定に使う熱電対は、(ア) 効果を利用する。基準接点が 25 ℃ のまま補償をせず、基準接点 0 ℃ の起電力の表で換算すると、実際より (イ) 温度が得られる。また、一つの波長帯の放射の強さを測る放射温度計で、放射率を対象の真の値より小さく設定すると、実際より (ウ) 温度が表示される。
+      空欄に当てはまる組合せはどれか。周囲からの放射の反射は無視する。
+    position: 5
+    answer:
+      text: (ア) ゼーベック　(イ) 低い　(ウ) 高い
+      why: |
+        2種類の金属で閉回路を作り、二つの接点に温度差を与えると起電力が生じる。これがゼーベック効果である。基準接点が 25 ℃ だと、起電力は 0 ℃ から 25 ℃ までの分だけ小さくなり、表から読む温度は低く出る。この分を足すのが基準接点補償である。
+        放射温度計は、受けた放射の強さを設定された放射率で割り、黒体の強さに直してから温度に換算する。設定が小さすぎると割った結果が大きくなりすぎるので、表示は高く出る。逆に、光沢のある金属を放射率 1 のまま測れば低く出る。
+    wrong:
+      - text: (ア) ペルチェ　(イ) 低い　(ウ) 低い
+        why: ペルチェ効果は、電流によって接点で吸熱や発熱が起こる現象である。放射温度計が低く出るのは、放射率を大きく設定したときである。
+      - text: (ア) トムソン　(イ) 高い　(ウ) 高い
+        why: トムソン効果は、温度勾配のある1種類の導体に電流を流したときの吸熱や発熱である。基準接点が温まると起電力は減る。
+      - text: (ア) ゼーベック　(イ) 高い　(ウ) 低い
+        why: 誤差の向きがどちらも逆である。基準接点の温度は起電力から差し引かれ、放射の強さは設定した放射率で割られる。
+      - text: (ア) ゼーベック　(イ) 低い　(ウ) 低い
+        why: 対象の放射率が設定より小さい場合と混同している。設定のほうが小さいと、計器は放射の不足を補正しすぎる。
+figures:
+  wall-circuit:
+    alt: 2層の壁の温度分布と熱回路。温度は各層の中で直線的に下がり、表面から外気へさらに下がる。二つの伝導の熱抵抗と表面の熱抵抗が直列になる。
+    draw:
+      - { box: [40, 25, 85, 110], fill: tint, color: muted }
+      - { box: [125, 25, 85, 110], color: muted }
+      - { note: [82, 12], text: 耐火材, small: true }
+      - { note: [167, 12], text: 断熱材, small: true }
+      - { note: [255, 12], text: 外気, small: true }
+      - { line: [40, 36, 125, 54, 210, 112], color: accent }
+      - { curve: ['210 + 85*t', '127 - 15*exp(-7*t)'], domain: [0, 1], color: accent, weight: normal }
+      - { note: [80, 64], text: 温度, color: accent, small: true }
+      - { arrow: [228, 66, 285, 66], label: '熱流 $\Phi$', side: top }
+      - { resistor: [40, 160, 125, 160], label: '$\frac{l_1}{\lambda_1S}$', side: bottom }
+      - { resistor: [125, 160, 210, 160], label: '$\frac{l_2}{\lambda_2S}$', side: bottom }
+      - { resistor: [210, 160, 295, 160], label: '$\frac{1}{hS}$', side: bottom }
+      - { dot: [40, 160] }
+      - { dot: [125, 160] }
+      - { dot: [210, 160] }
+      - { dot: [295, 160] }
+  furnace-wall:
+    alt: 炉内の側から順に、厚さ300mmの耐火れんがと厚さdの断熱材が重なる炉壁の断面。内面は820℃、外面は70℃、外気は20℃である。
+    draw:
+      - { box: [70, 20, 100, 105], fill: tint, color: orange }
+      - { box: [170, 20, 56, 105], fill: tint, color: muted }
+      - { note: [120, 72], text: 耐火れんが }
+      - { note: [198, 72], text: 断熱材 }
+      - { note: [36, 36], text: 炉内 }
+      - { note: [282, 38], text: '外気<br>20 ℃' }
+      - { dot: [70, 98], label: '内面<br>820 ℃', side: left }
+      - { dot: [226, 98], label: '外面<br>70 ℃', side: right }
+      - { dimension: [70, 138, 170, 138], label: 300 mm, side: bottom }
+      - { dimension: [170, 138, 226, 138], label: '$d$', side: bottom }
