@@ -24,11 +24,11 @@ export function BarChart({ bars, maximum, color, threshold, formatSpokenValue }:
     <Row accessible role="img" aria-label={description} gap={0} style={styles.chart}>
       {bars.map(({ label, value }, index) => (
         <View key={index} style={styles.column}>
-          <AppText variant="caption" bold centered>
-            {value}
-          </AppText>
           <View style={styles.plot}>
             {threshold !== undefined && <View style={[styles.threshold, { bottom: toHeight(threshold) }]} />}
+            <AppText variant="caption" bold style={styles.value}>
+              {value}
+            </AppText>
             <View style={[styles.bar, { height: toHeight(value), backgroundColor: colors[color] }]} />
           </View>
           <AppText variant="caption" color="inkMuted" centered>
@@ -40,11 +40,12 @@ export function BarChart({ bars, maximum, color, threshold, formatSpokenValue }:
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, getTextMetrics }) => ({
+  value: { paddingHorizontal: 2, backgroundColor: colors.surface },
   chart: { alignItems: 'flex-start' },
   column: { flex: 1, gap: 4 },
   plot: {
-    height: PLOT_HEIGHT + 1,
+    height: PLOT_HEIGHT + getTextMetrics('caption').lineHeight + 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     borderBottomWidth: 1,

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   button: { paddingHorizontal: 14, paddingVertical: 8 },
   regular: { minHeight: 52, borderRadius: RADII.control },
   compact: { borderRadius: RADII.pill },
-  fill: { flexGrow: 1, minWidth: '40%' },
+  fill: { flexGrow: 1, minWidth: '48%' },
   content: { justifyContent: 'center' },
 });

@@ -53,4 +53,4 @@ export function MenuRow({
   return touchableProps.onPress ? <Touchable {...touchableProps}>{content}</Touchable> : content;
 }
 
-const styles = StyleSheet.create({ title: { marginRight: 8 } });
+const styles = StyleSheet.create({ title: { maxWidth: '100%', paddingRight: 8 } });

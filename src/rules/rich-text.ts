@@ -4,13 +4,15 @@ export interface Formula {
   spoken: string;
 }
 
-export type Span = string | { bold: string } | Formula;
+/** `blank` marks the name of a blank, such as ア. */
+export type Span = string | { text: string; style: 'bold' | 'blank' } | Formula;
 
 /** A run that never breaks across lines. */
 export type Piece = Span | Span[];
 
 export type Block =
-  | { kind: 'paragraph' | 'equation'; pieces: Piece[] }
+  | { kind: 'paragraph'; pieces: Piece[] }
+  | { kind: 'equations' | 'blankAnswers'; parts: Piece[][] }
   | { kind: 'item'; marker: string; pieces: Piece[] }
   | { kind: 'table'; rows: Piece[][][] };
 
@@ -44,16 +46,18 @@ export function buildFormulaPath(math: string, glyphs: GlyphTable): string {
 
 function speakSpan(span: Span): string {
   if (typeof span === 'string') return span;
-  return isFormula(span) ? ` ${span.spoken} ` : span.bold;
+  return isFormula(span) ? ` ${span.spoken} ` : span.text;
 }
 
 export function speakPieces(pieces: Piece[]): string {
   return pieces.flat().map(speakSpan).join('').trim();
 }
 
+function listParagraphs(block: Block): Piece[][] {
+  if (block.kind === 'table') return block.rows.flat();
+  return 'parts' in block ? block.parts : [block.pieces];
+}
+
 export function speakRichText(text: RichText): string {
-  return text
-    .flatMap((block) => (block.kind === 'table' ? block.rows.flat() : [block.pieces]))
-    .map(speakPieces)
-    .join(' ');
+  return text.flatMap(listParagraphs).map(speakPieces).join(' ');
 }

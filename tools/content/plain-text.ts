@@ -2,7 +2,7 @@ import { listChoices } from './source-schema';
 import { laws, qualifyId, type Topic } from './sources';
 import { flattenText } from './text/compile-text';
 
-const OPENING_LENGTH = 56;
+const OPENING_LENGTH = 44;
 
 /** The text of a question or knowledge item without markup. It never includes a question's reasons. */
 export interface PlainText {

@@ -14,7 +14,7 @@ export function estimatePieceWidth(piece: Piece, fontSize: number): number {
   if (Array.isArray(piece))
     return piece.reduce((width: number, span) => width + estimatePieceWidth(span, fontSize), 0);
   if (isFormula(piece)) return getFormulaWidth(piece.math, fontSize);
-  return (typeof piece === 'string' ? piece : piece.bold).length * fontSize;
+  return (typeof piece === 'string' ? piece : piece.text).length * fontSize;
 }
 
 export function hasFormula(pieces: Piece[]): boolean {
@@ -33,15 +33,18 @@ export function Paragraph({ pieces, variant, bold, centered }: ParagraphProps) {
   const { colors, getTextMetrics } = useTheme();
   const { fontSize } = getTextMetrics(variant);
   const textStyle = useTextStyle({ variant, bold });
-  const boldStyle = useTextStyle({ variant, bold: true });
+  const spanStyles = {
+    bold: useTextStyle({ variant, bold: true }),
+    blank: [useTextStyle({ variant, bold: true, color: 'accent' }), { backgroundColor: colors.accentTint }],
+  };
 
   const renderSpan = (span: Span, key: number) => {
     if (isFormula(span))
       return <FormulaView key={key} math={span.math} fontSize={fontSize} color={colors.ink} />;
     const isPlain = typeof span === 'string';
     return (
-      <Text key={key} allowFontScaling={false} style={isPlain ? textStyle : boldStyle}>
-        {isPlain ? span : span.bold}
+      <Text key={key} allowFontScaling={false} style={isPlain ? textStyle : spanStyles[span.style]}>
+        {isPlain ? span : span.text}
       </Text>
     );
   };
@@ -80,6 +83,6 @@ export function Paragraph({ pieces, variant, bold, centered }: ParagraphProps) {
 
 const styles = StyleSheet.create({
   piece: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
   centered: { justifyContent: 'center', rowGap: 4 },
 });

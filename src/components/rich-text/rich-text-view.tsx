@@ -14,10 +14,18 @@ export function RichTextView({ text, variant = 'body' }: { text: RichText; varia
     switch (block.kind) {
       case 'paragraph':
         return <Paragraph key={key} pieces={block.pieces} variant={variant} />;
-      case 'equation':
+      case 'equations':
+      case 'blankAnswers':
         return (
-          <View key={key} style={styles.equation}>
-            <Paragraph pieces={block.pieces} variant={variant} centered />
+          <View key={key} style={styles[block.kind]}>
+            {block.parts.map((pieces, index) => (
+              <Paragraph
+                key={index}
+                pieces={pieces}
+                variant={variant}
+                centered={block.kind === 'equations'}
+              />
+            ))}
           </View>
         );
       case 'item':
@@ -41,7 +49,9 @@ export function RichTextView({ text, variant = 'body' }: { text: RichText; varia
 
 const useStyles = createThemedStyles(({ colors }) => ({
   blocks: { gap: 8 },
-  equation: {
+  blankAnswers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 2 },
+  equations: {
+    gap: 8,
     paddingHorizontal: 4,
     paddingVertical: 8,
     borderRadius: RADII.cell,

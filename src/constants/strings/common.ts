@@ -57,7 +57,7 @@ export const COMMON_TEXT = {
   examDate: {
     label: '試験日',
     set: '試験日を設定',
-    hint: '日程は試験の実施機関の発表で確かめてください。',
+    hint: '日程は実施機関の発表をご確認ください。',
     inPast: '試験日には今日以降の日付を選んでください',
     clear: '試験日を未設定に戻す',
   },

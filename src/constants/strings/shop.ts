@@ -1,7 +1,7 @@
 export const SHOP_TEXT = {
   title: 'ストア',
   heroTitle: 'お支払いは一度だけ',
-  heroSubtitle: '買い切りです。定期購入ではありません。',
+  heroSubtitle: '買い切りで、月額料金はなし',
   facts: ['期限なし', '回数制限なし', 'オフライン対応'],
   suggested: 'この内容を使える商品',
   packs: '4科目パック',

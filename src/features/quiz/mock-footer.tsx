@@ -35,7 +35,7 @@ export function MockFooter({ session }: { session: ActiveSession }) {
       <Row>
         <Button
           label={QUIZ_TEXT.previous}
-          icon="chevron-back"
+
           variant="tinted"
           disabled={currentIndex === 0}
           onPress={() => openQuestion(currentIndex - 1)}

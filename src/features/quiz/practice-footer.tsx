@@ -37,10 +37,8 @@ export function PracticeFooter({ session }: { session: ActiveSession }) {
   const attempt = findAttempt(session, question.id);
   const choiceOrder = session.choiceOrders[question.id] ?? STORED_CHOICE_ORDER;
 
-  const advanceSession = () => {
-    const now = Date.now();
-    dispatch(nextQuestion ? questionOpened({ questionId: nextQuestion.id, now }) : sessionClosed({ now }));
-  };
+  const openNextQuestion = () => dispatch(questionOpened({ questionId: nextQuestion.id, now: Date.now() }));
+  const showResult = () => dispatch(sessionClosed({ now: Date.now() }));
 
   return (
     <Row>
@@ -60,7 +58,7 @@ export function PracticeFooter({ session }: { session: ActiveSession }) {
         <Button
           label={nextQuestion ? QUIZ_TEXT.next : QUIZ_TEXT.showResult}
           disabled={!attempt}
-          onPress={advanceSession}
+          onPress={nextQuestion ? openNextQuestion : showResult}
         />
       </Column>
     </Row>

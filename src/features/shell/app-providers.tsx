@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { MessageScreen } from '@/components/message-screen';
 import { COMMON_TEXT } from '@/constants/strings/common';
@@ -20,6 +20,23 @@ const FONTS = {
   [FONT_FAMILIES.regular]: require('@/content/generated/regular.ttf'),
   [FONT_FAMILIES.bold]: require('@/content/generated/bold.ttf'),
 };
+
+function LoadFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { title, message, newerVersion } = SHELL_TEXT.loadFailed;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider settings={DEFAULT_SETTINGS}>
+        <MessageScreen
+          icon="alert-circle"
+          title={title}
+          message={error instanceof NewerVersionError ? newerVersion : message}
+          actionLabel={COMMON_TEXT.retry}
+          onAction={onRetry}
+        />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}
 
 export interface AppProvidersProps {
   services: Services;
@@ -44,31 +61,18 @@ export function AppProviders({ services, children }: AppProvidersProps) {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
+  const retryLoad = () => {
+    setResult(undefined);
+    setRetryCount(retryCount + 1);
+  };
+
   if (!isReady) return null;
+  if (!result.store) return <LoadFailureScreen error={result.error} onRetry={retryLoad} />;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {result.store ? (
-        <Provider store={result.store}>
-          <ServicesContext value={services}>
-            <StoredThemeProvider>{children}</StoredThemeProvider>
-          </ServicesContext>
-        </Provider>
-      ) : (
-        <ThemeProvider settings={DEFAULT_SETTINGS}>
-          <MessageScreen
-            icon="alert-circle"
-            title={SHELL_TEXT.loadFailed.title}
-            message={
-              SHELL_TEXT.loadFailed[result.error instanceof NewerVersionError ? 'newerVersion' : 'message']
-            }
-            actionLabel={COMMON_TEXT.retry}
-            onAction={() => {
-              setResult(undefined);
-              setRetryCount(retryCount + 1);
-            }}
-          />
-        </ThemeProvider>
-      )}
-    </SafeAreaProvider>
+    <Provider store={result.store}>
+      <ServicesContext value={services}>
+        <StoredThemeProvider>{children}</StoredThemeProvider>
+      </ServicesContext>
+    </Provider>
   );
 }

@@ -1,5 +1,6 @@
 import { loadTopics } from '../load-topics';
-import { saveFigureSheets } from '../preview/figure-sheets';
+import { listFigureSheets } from '../preview/figure-sheets';
+import { saveSheets } from '../preview/screenshot';
 import { listChoices } from '../source-schema';
 import { qualifyId } from '../sources';
 import { runCommand } from './run-command';
@@ -15,9 +16,10 @@ void runCommand(async () => {
       listChoices(question).forEach(({ text }, index) => console.log(`[${index + 1}] ${text}`));
     }
   }
-  await saveFigureSheets(
+  const sheets = listFigureSheets(
     topics,
     ({ body }) => Object.values(body.questions).flatMap(({ figureId }) => figureId ?? []),
     'paper',
   );
+  await saveSheets(sheets);
 });

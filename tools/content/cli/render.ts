@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { loadTopics } from '../load-topics';
-import { PREVIEW_DIRECTORY, saveFigureSheets } from '../preview/figure-sheets';
+import { listFigureSheets } from '../preview/figure-sheets';
 import { renderTopic } from '../preview/html';
-import { savePanels } from '../preview/screenshot';
+import { saveSheets } from '../preview/screenshot';
 import { runCommand } from './run-command';
 
 void runCommand(async () => {
@@ -11,12 +11,12 @@ void runCommand(async () => {
     allowPositionals: true,
   });
   const topics = loadTopics(positionals);
-  if (values.figures) return saveFigureSheets(topics, ({ body }) => Object.keys(body.figures), 'figures');
-  for (const compiled of topics) {
-    await savePanels(
-      [(colors) => renderTopic(compiled, colors)],
-      1,
-      `${PREVIEW_DIRECTORY}/${compiled.topic.id}`,
-    );
-  }
+  await saveSheets(
+    values.figures
+      ? listFigureSheets(topics, ({ body }) => Object.keys(body.figures), 'figures')
+      : topics.map((compiled) => ({
+          name: compiled.topic.id,
+          renderPanels: (colors) => renderTopic(compiled, colors),
+        })),
+  );
 });

@@ -1,21 +1,20 @@
 import type { CompiledTopic } from '../compile-topic';
 import { renderFigure } from './html';
-import { savePanels, type RenderPanel } from './screenshot';
+import type { Sheet } from './screenshot';
 
-export const PREVIEW_DIRECTORY = '.cache/preview';
 const FIGURES_PER_SHEET = 8;
 
-export async function saveFigureSheets(
+export function listFigureSheets(
   topics: CompiledTopic[],
   listFigureIds: (topic: CompiledTopic) => string[],
   suffix: string,
-): Promise<void> {
-  const panels = topics.flatMap((topic) =>
-    [...new Set(listFigureIds(topic))].map(
-      (id): RenderPanel =>
-        (colors) =>
-          renderFigure(topic, id, colors),
-    ),
-  );
-  await savePanels(panels, FIGURES_PER_SHEET, `${PREVIEW_DIRECTORY}/${topics[0].topic.id}-${suffix}`);
+): Sheet[] {
+  const figures = topics.flatMap((topic) => [...new Set(listFigureIds(topic))].map((id) => ({ topic, id })));
+  return Array.from({ length: Math.ceil(figures.length / FIGURES_PER_SHEET) }, (_, index) => ({
+    name: `${topics[0].topic.id}-${suffix}-${index + 1}`,
+    renderPanels: (colors) =>
+      figures
+        .slice(index * FIGURES_PER_SHEET, (index + 1) * FIGURES_PER_SHEET)
+        .map(({ topic, id }) => renderFigure(topic, id, colors)),
+  }));
 }

@@ -5,6 +5,7 @@ import {
   isFormula,
   measureFormula,
   UNITS_PER_EM,
+  type Block,
   type GlyphTable,
   type Piece,
   type RichText,
@@ -18,7 +19,7 @@ function escapeHtml(text: string): string {
 
 function renderSpan(span: Span, glyphs: GlyphTable): string {
   if (typeof span === 'string') return escapeHtml(span);
-  if (!isFormula(span)) return `<b>${escapeHtml(span.bold)}</b>`;
+  if (!isFormula(span)) return `<b>${escapeHtml(span.text)}</b>`;
   const { width, ascent, depth } = measureFormula(span.math);
   const style = `width:${width / UNITS_PER_EM}em;vertical-align:${-depth / UNITS_PER_EM}em;overflow:visible`;
   return `<svg style="${style}" viewBox="0 ${-ascent} ${width} ${ascent + depth}"><path fill="currentColor" d="${buildFormulaPath(span.math, glyphs)}"/></svg>`;
@@ -31,13 +32,12 @@ function renderText(text: RichText, glyphs: GlyphTable): string {
       .map((span) => renderSpan(span, glyphs))
       .join('');
   const renderRow = (row: Piece[][]) => `<tr>${row.map((cell) => `<td>${renderPieces(cell)}`).join('')}`;
-  return text
-    .map((block) =>
-      block.kind === 'table'
-        ? `<table border="1">${block.rows.map(renderRow).join('')}</table>`
-        : `<p class="${block.kind}">${block.kind === 'item' ? block.marker : ''}${renderPieces(block.pieces)}</p>`,
-    )
-    .join('');
+  const renderBlock = (block: Block) => {
+    if (block.kind === 'table') return `<table border="1">${block.rows.map(renderRow).join('')}</table>`;
+    const lines = 'parts' in block ? block.parts : [block.pieces];
+    return `<p class="${block.kind}">${block.kind === 'item' ? block.marker : ''}${lines.map(renderPieces).join('<br>')}</p>`;
+  };
+  return text.map(renderBlock).join('');
 }
 
 export function renderFigure(
@@ -56,7 +56,8 @@ export function renderFigure(
   return `<small>${figureId}</small><svg class="figure" width="${figure.viewBox[2]}" viewBox="${figure.viewBox.join(' ')}">${paths.join('')}</svg>`;
 }
 
-export function renderTopic(compiled: CompiledTopic, colors: Colors): string {
+/** Returns the knowledge item and then each question. */
+export function renderTopic(compiled: CompiledTopic, colors: Colors): string[] {
   const { topic, body, glyphs } = compiled;
   const renderTexts = (texts: RichText[]) => texts.map((text) => renderText(text, glyphs)).join('<hr>');
   const questions = Object.entries(body.questions).map(([id, { stem, figureId, choices, reasons }]) => {
@@ -69,5 +70,8 @@ export function renderTopic(compiled: CompiledTopic, colors: Colors): string {
     ...Object.values(body.example),
     ...Object.values(body.mnemonic ?? {}),
   ];
-  return `<h3>${escapeHtml(topic.title)}</h3>${renderFigure(compiled, body.figureId, colors)}${renderTexts(sections)}${questions.join('')}`;
+  return [
+    `<h3>${escapeHtml(topic.title)}</h3>${renderFigure(compiled, body.figureId, colors)}${renderTexts(sections)}`,
+    ...questions,
+  ];
 }

@@ -15,7 +15,9 @@ export type Evaluate = (expression: string) => Complex;
 /** Runs `steps` on `given` and returns a function that evaluates expressions in the resulting scope. */
 export function createEvaluator({ given, steps }: ProofSource): Evaluate {
   const scope = new Map<string, unknown>(Object.entries(given));
-  if (steps) withLocation('steps', () => math.evaluate(steps, scope));
+  // In one block, mathjs reads `a/2/3` before a line that starts with a name as `a/(2/3)`.
+  for (const step of steps?.split('\n') ?? [])
+    withLocation(`step "${step}"`, () => math.evaluate(step, scope));
   return (expression) =>
     withLocation(`"${expression}"`, () => {
       const result: unknown = math.evaluate(expression, new Map(scope));

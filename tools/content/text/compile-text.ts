@@ -16,6 +16,8 @@ import { parseInlineMarkup, type InlineToken } from './inline-markup';
 import { splitIntoPieces } from './line-breaking';
 
 const MAX_TABLE_COLUMNS = 3;
+const BLANK_MARK = /\(([アイウ])\)/;
+const BLANK_ANSWER_SEPARATOR = /\u3000(?=\([イウ]\))/;
 const TABLE_RULE = /^[|\s:-]+$/;
 const SPACE_BEFORE_UNIT = /(?<=[\d万]) (?=[A-Za-zΩμ%℃°])/g;
 
@@ -28,7 +30,11 @@ function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[]
   }
   assertGlyphs(source);
   const text = source.replace(SPACE_BEFORE_UNIT, '\u00a0');
-  return [kind === 'bold' ? { bold: text } : text];
+  if (kind === 'bold') return [{ text, style: 'bold' }];
+  return text
+    .split(BLANK_MARK)
+    .map((part, index): Span => (index % 2 === 0 ? part : { text: `\u00a0${part}\u00a0`, style: 'blank' }))
+    .filter(Boolean);
 }
 
 function compileLine(line: string, glyphs: GlyphTable): Piece[] {
@@ -46,19 +52,27 @@ function compileTable(lines: string[], glyphs: GlyphTable): Block {
   return { kind: 'table', rows };
 }
 
+function unwrapEquation(line: string): string {
+  return line.trim().replace(/^\$(\$[^$]+\$)\$$/, '$1');
+}
+
 function compileBlock(source: string, glyphs: GlyphTable): Block {
   if (source.startsWith('|')) return compileTable(source.split('\n'), glyphs);
-  const equation = /^\$(\$[^$]+\$)\$$/.exec(source);
-  if (equation) return { kind: 'equation', pieces: compileLine(equation[1], glyphs) };
+  const compileParts = (parts: string[]) => parts.map((part) => compileLine(part, glyphs));
+  if (source.startsWith('$$'))
+    return { kind: 'equations', parts: compileParts(source.split('\n').map(unwrapEquation)) };
+  if (source.startsWith('(ア) ') && BLANK_ANSWER_SEPARATOR.test(source)) {
+    return { kind: 'blankAnswers', parts: compileParts(source.split(BLANK_ANSWER_SEPARATOR)) };
+  }
   const item = /^(-|\d\.) (.+)$/.exec(source);
   if (item)
     return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], pieces: compileLine(item[2], glyphs) };
   return { kind: 'paragraph', pieces: compileLine(source, glyphs) };
 }
 
-/** Compiles authored text. Each line is one block, except that adjacent `|` lines form a table. */
+/** Compiles authored text. Each line is one block, except that adjacent table rows or equations share one. */
 export function compileText(source: string, glyphs: GlyphTable): RichText {
-  const blocks = source.match(/(^\|.*\n?)+|\S.*/gm) ?? [];
+  const blocks = source.match(/(^\|.*\n?)+|(^\$\$.*\n?)+|\S.*/gm) ?? [];
   return mapCollectingErrors(blocks, (block) => compileBlock(block.trim(), glyphs));
 }
 
@@ -68,12 +82,7 @@ export function flattenText(source: string): string {
     .split('\n')
     .filter((line) => !TABLE_RULE.test(line))
     .map((line) =>
-      parseInlineMarkup(
-        line
-          .trim()
-          .replace(/^\$(\$.*\$)\$$/, '$1')
-          .replace(/^- /, ''),
-      )
+      parseInlineMarkup(unwrapEquation(line).replace(/^- /, ''))
         .map((token) => (token.kind === 'tex' ? flattenTex(token.source) : token.source.replaceAll('|', ' ')))
         .join(''),
     )

@@ -1,8 +1,8 @@
 import { isFormula, type Piece, type Span } from '@/rules/rich-text';
 
 const CANNOT_START_LINE =
-  /^[、。，．,.・：；:;？！）」』】〕\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％℃°\s]/;
-const CANNOT_END_LINE = /[（「『【〔[(\u00a0]$/;
+  /^[、。，．,.・：；:;？！）」』】〕\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％℃° ]|^\u00a0$/;
+const CANNOT_END_LINE = /([（「『【〔[(]|[\d万]\u00a0)$/;
 const LATIN_PAIR = /^[!-~·°²³µμΩ]{2}$/;
 /** Shorter words merge, because each piece costs one view at run time. */
 const MAX_MERGED_LENGTH = 4;
@@ -11,13 +11,13 @@ const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
 function getSpanText(span: Span): string {
   if (typeof span === 'string') return span;
-  return isFormula(span) ? '' : span.bold;
+  return isFormula(span) ? '' : span.text;
 }
 
 function splitWords(span: Span): Span[] {
-  if (isFormula(span)) return [span];
+  if (isFormula(span) || (typeof span !== 'string' && span.style === 'blank')) return [span];
   const words = [...wordSegmenter.segment(getSpanText(span))].map(({ segment }) => segment);
-  return typeof span === 'string' ? words : words.map((bold) => ({ bold }));
+  return typeof span === 'string' ? words : words.map((text) => ({ ...span, text }));
 }
 
 function canBreakBetween(left: Span, right: Span): boolean {

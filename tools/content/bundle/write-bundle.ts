@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import { foldText } from '@/rules/search/fold';
 import type { SearchDocument } from '@/rules/search/search-documents';
+import { readTree, writeFileAtomically } from '../cache';
 import { buildCatalog } from '../catalog';
 import type { CompiledTopic } from '../compile-topic';
 import { FONT_FILES } from '../text/font';
@@ -9,11 +10,11 @@ import { buildLexicon } from './lexicon';
 import { listLicences } from './licences';
 import { bundleTopics } from './topics';
 
-/** Returns the files that the app bundles, by name. The fonts cover the content and `screenText`. */
-export async function buildBundle(
-  compiledTopics: CompiledTopic[],
-  screenText: string,
-): Promise<Record<string, string | Buffer>> {
+export const OUTPUT_DIRECTORY = 'src/content/generated';
+export const SCREEN_TEXT_DIRECTORY = 'src/constants/strings';
+
+/** Writes the files that the app bundles. The fonts cover the content and the screen text. */
+export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void> {
   const plainTexts = compiledTopics.flatMap((compiled) => compiled.plainTexts);
   const { topics, glyphs } = bundleTopics(compiledTopics);
   const documents = plainTexts.map(({ id, title, text }): SearchDocument => ({
@@ -33,11 +34,16 @@ export async function buildBundle(
       await buildLexicon(plainTexts.flatMap(({ title, text }) => [title, text])),
     ),
   };
-  const characters = [...new Set(Object.values(jsonFiles).join('') + screenText)].join('');
-  const subsetWeight = (file: string) => subsetFont(readFileSync(file), characters, { targetFormat: 'sfnt' });
-  return {
-    ...jsonFiles,
-    'regular.ttf': await subsetWeight(FONT_FILES.regular),
-    'bold.ttf': await subsetWeight(FONT_FILES.bold),
-  };
+  for (const [name, json] of Object.entries(jsonFiles))
+    writeFileAtomically(`${OUTPUT_DIRECTORY}/${name}`, json);
+
+  const characters = [
+    ...new Set([...Object.values(jsonFiles), ...readTree(SCREEN_TEXT_DIRECTORY)].join('')),
+  ].join('');
+  for (const [weight, file] of Object.entries(FONT_FILES)) {
+    writeFileAtomically(
+      `${OUTPUT_DIRECTORY}/${weight}.ttf`,
+      await subsetFont(readFileSync(file), characters, { targetFormat: 'sfnt' }),
+    );
+  }
 }

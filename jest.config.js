@@ -1,0 +1,39 @@
+process.env.TZ = 'Asia/Tokyo';
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function createNativeProject(platform) {
+  const [nodeModulesPattern, ...otherPatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/native'],
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace('(?!(', '(?!(react-redux|@reduxjs|immer|@shopify/flash-list|'),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots: ['<rootDir>/src'],
+      moduleNameMapper,
+      transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE_CONTEXT } from './test/support/browser';
+import { getChromiumOptions } from './tools/chromium';
+
+process.env.TZ = PHONE_CONTEXT.timezoneId;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { ...PHONE_CONTEXT, actionTimeout: 30_000, launchOptions: getChromiumOptions() },
+});
