@@ -1,0 +1,197 @@
+title: 自家発電・蓄電池と受電電力量
+basics: [lw-load-curve, lw-demand-factors]
+figure: surplus-and-shortage
+overview: |
+  自家発電設備を系統に連系した需要家では、需要と発電の差が受電点を流れる。需要のほうが大きい時間は**不足分を受電**し、発電のほうが大きい時間は**余剰分を送電**する。まず二つの曲線の**交点**の時刻を求め、曲線に挟まれた面積を、受電と送電に分けて数える。
+  1日の需要、発電、受電、送電の電力量を順に $W_L$、$W_G$、$W_R$、$W_S$ とすると、構内の損失を無視すれば
+  $$W_G+W_R=W_L+W_S$$
+  が成り立つ。形の簡単な面積だけを求め、残りはこの収支から出すと速い。
+  **蓄電池**で受電電力の山を削る**ピークカット**では、二つの大きさを別々に決める。
+  - **出力**（kW）：受電の上限からはみ出す部分の高さ
+  - **容量**（kW·h）：はみ出す部分の面積を、放電時の効率と、容量のうち使える割合で割った値
+  放電した分は別の時間に充電しなければならず、その電力量は放電した電力量を**充放電効率**で割った値になる。最大電力は下がっても、受電電力量は損失の分だけ増える。二種では、交点が未知数になる場合や、効率が何段も重なる場合まで扱う。
+pitfalls:
+  - 需要電力量から発電電力量を引いた値は、受電と送電の差引きである。余剰が出る日には、受電電力量はそれより大きい。
+  - 交直変換装置は、充電のときと放電のときの2回通る。効率が片道の値か往復の値かを確かめる。
+example:
+  problem: 工場の需要は 0 時の 200 kW から直線的に増えて 12 時に 800 kW となり、直線的に減って 24 時に 200 kW へ戻る。自家用水力を終日 600 kW で運転するとき、受電する時間帯と、1日の送電電力量を求める。
+  solution: |
+    需要は1時間に 50 kW ずつ増えるので、発電に追いつく時刻は
+    $$\frac{600-200}{50}=8$$
+    より 8 時である。左右対称なので、受電するのは 8 時から 16 時までとなる。
+    余剰は、その前後にできる底辺 8 h、高さ 400 kW の三角形二つである。
+    $$W_S=2\times\frac{8\times400}{2}=3200\ \mathrm{kW\cdot h}$$
+  given: { base: 200, peak: 800, peakTime: 12, P_G: 600 }
+  steps: |
+    crossing = (P_G - base)/((peak - base)/peakTime)
+  results:
+    - crossing
+    - crossing*(P_G - base)
+questions:
+  - id: purchased-energy-with-solar
+    form: numeric
+    difficulty: 2
+    tags: [発電・蓄電の運用計算]
+    needsPaper: true
+    figure: solar-and-demand
+    stem: 太陽電池発電設備をもつ工場の、ある日の発電と需要は図のとおりである。発電は 12 時に最大の 600 kW となり、需要は 13 時から 20 時までが 400 kW、そのほかは 200 kW である。余剰は系統へ送電し、不足は系統から受電するとき、この日の受電電力量に最も近いものはどれか。送電した分は差し引かないものとする。
+    given: { P_G: 600, P_high: 400, P_low: 200 }
+    steps: |
+      solar(t) = max(0, P_G*(1 - abs(t - 12)/6))
+      lowShortage(t) = max(0, P_low - solar(t))
+      highShortage(t) = max(0, P_high - solar(t))
+      purchased = P_low*10 + integrate(lowShortage, 6, 8) + integrate(highShortage, 14, 18) + P_high*2
+      demand = P_low*17 + P_high*7
+      generated = P_G*12/2
+    position: 4
+    answer:
+      text: 3800 kW·h
+      value: purchased
+      why: |
+        発電は1時間に 100 kW ずつ増減するので、朝は 8 時に需要の 200 kW に追いつき、午後は 14 時に需要の 400 kW を下回る。受電するのは 8 時までと 14 時からで、その不足の面積を足す。
+        | 時間帯 | 不足の形 | kW·h |
+        | 0〜6 時 | 長方形 | 1200 |
+        | 6〜8 時 | 三角形 | 200 |
+        | 14〜18 時 | 三角形 | 800 |
+        | 18〜20 時 | 長方形 | 800 |
+        | 20〜24 時 | 長方形 | 800 |
+        合計は 3800 kW·h である。需要 6200 kW·h から発電 3600 kW·h を引き、送電した余剰 1200 kW·h を足しても同じ値になる。
+    wrong:
+      - text: 1200 kW·h
+        value: purchased + generated - demand
+        why: 8 時から 14 時に発電が需要を上回る部分の面積で、系統へ送電した電力量である。
+      - text: 2400 kW·h
+        value: demand - purchased
+        why: 二つの曲線の下で重なる部分の面積で、発電のうち工場で使った電力量である。
+      - text: 2600 kW·h
+        value: demand - generated
+        why: 需要電力量から発電電力量を全部引いている。昼の余剰は送電されるので、夜の不足には充てられない。
+      - text: 4200 kW·h
+        value: demand - generated + (P_G - P_low)*8/2
+        why: 余剰を 8 時から 16 時の三角形の 1600 kW·h として収支をとっている。13 時に需要が増えるので、余剰は 14 時でなくなる。
+  - id: achievable-peak-reduction
+    form: numeric
+    difficulty: 3
+    tags: [発電・蓄電の運用計算, 需要率・負荷率]
+    needsPaper: true
+    figure: afternoon-peak
+    stem: 定格容量 400 kW·h の蓄電池を使い、図の需要のうち一定の上限を超える部分を放電で賄う。使えるのは定格容量の 80% で、取り出した電力量の 90% が負荷に届く。受電電力の最大値を 1200 kW から何 kW 下げられるか。最も近いものを選べ。ただし、充電は夜間に済ませ、蓄電池の出力には十分な余裕があるものとする。
+    given: { capacity: 400, usable: 80, eta: 90, peak: 1200 }
+    steps: |
+      delivered = capacity*usable/100*eta/100
+      duration(x) = x/((peak - 600)/4) + x/((peak - 600)/2)
+      energyError(x) = x*duration(x)/2 - delivered
+      rectangleError(x) = x*duration(x) - delivered
+      ratedError(x) = x*duration(x)/2 - capacity
+    position: 4
+    answer:
+      text: 240 kW
+      value: findRoot(energyError, 0, 600)
+      why: |
+        負荷に届けられる電力量は
+        $$400\times0.8\times0.9=288\ \mathrm{kW\cdot h}$$
+        である。頂上から $x$（kW）だけ削る部分は、底辺 6 h、高さ 600 kW の山全体と相似な三角形なので、放電する時間は $x/100$（h）になる。その面積を 288 kW·h に等しいとおく。
+        $$\frac{1}{2}\times\frac{x}{100}\times x=288$$
+        $$x=\sqrt{57600}=240\ \mathrm{kW}$$
+        受電の上限は 960 kW、放電は 2.4 時間である。深く削るほど時間も延びるため、削る幅を2倍にするには容量が4倍要る。
+    wrong:
+      - text: 48 kW
+        value: delivered/6
+        why: 10 時から 16 時まで一定の出力で放電している。上限を超える時間だけに放電を集めれば、もっと下げられる。
+      - text: 96 kW
+        value: 2*delivered/6
+        why: 削る三角形の底辺を 6 時間に固定している。頂上付近だけを削るので、底辺はもっと短い。
+      - text: 170 kW
+        value: findRoot(rectangleError, 0, 600)
+        why: 削る部分の面積を、高さと放電時間の積としている。三角形なので、その半分で足りる。
+      - text: 283 kW
+        value: findRoot(ratedError, 0, 600)
+        why: 定格容量の 400 kW·h がそのまま負荷に届くとしている。使える割合と放電時の効率を掛ける。
+  - id: added-energy-from-storage-losses
+    form: numeric
+    difficulty: 2
+    tags: [発電・蓄電の運用計算]
+    needsPaper: true
+    stem: 蓄電設備を導入した工場が、毎日、交流側で 300 kW の放電を 4 時間行い、使った分を夜間に受電して充電する。交直変換装置の効率は充電時、放電時とも 95%、蓄電池本体の充放電効率（直流側の電力量の比）は 90% である。このほか、空調などの補機が交流 5 kW を終日消費する。導入前と比べた1日の受電電力量の増加に最も近いものはどれか。工場の需要は変わらず、系統への送電はないものとする。
+    given: { P: 300, T: 4, eta_c: 95, eta_b: 90, P_a: 5 }
+    steps: |
+      discharged = P*T
+      roundTrip = (eta_c/100)^2*eta_b/100
+      auxiliary = P_a*24
+    position: 5
+    answer:
+      text: 397 kW·h
+      value: discharged/roundTrip - discharged + auxiliary
+      why: |
+        放電する 1200 kW·h の分だけ昼の受電は減るので、正味で増えるのは損失と補機の分である。電気は変換装置、蓄電池、変換装置の順に通るから、充電に要する電力量は
+        $$\frac{1200}{0.95\times0.9\times0.95}\fallingdotseq1477\ \mathrm{kW\cdot h}$$
+        となる。放電した分を引き、補機の 24 時間分を足す。
+        $$1477-1200+5\times24=397\ \mathrm{kW\cdot h}$$
+        補機まで含めた効率は約 75% で、蓄電池本体の 90% よりかなり低い。
+    wrong:
+      - text: 253 kW·h
+        value: discharged/(eta_b/100) - discharged + auxiliary
+        why: 蓄電池本体の損失と補機だけを数えている。交直変換装置の損失が抜けている。
+      - text: 277 kW·h
+        value: discharged/roundTrip - discharged
+        why: 充放電の損失だけである。補機が消費する1日 120 kW·h も受電に加わる。
+      - text: 324 kW·h
+        value: discharged/(eta_c/100*eta_b/100) - discharged + auxiliary
+        why: 変換装置の効率を1回しか入れていない。充電と放電で1回ずつ損失が生じる。
+      - text: 345 kW·h
+        value: discharged*(1 - roundTrip) + auxiliary
+        why: 1200 kW·h を充電側の電力量として損失を求めている。これは放電側の値なので、効率で割って充電側に戻す。
+figures:
+  surplus-and-shortage:
+    alt: 山形の需要曲線と一定の発電出力。需要が発電を上回る昼の部分が受電、下回る朝と夜の部分が送電になる。
+    draw:
+      - plot: [45, 22, 225, 145]
+        x: [0, 25.5]
+        y: [0, 1080]
+        xLabel: 時刻
+        yLabel: 電力
+        xTicks: [0, 12, 24]
+        yTicks: [[150, 需要], [600, 発電]]
+        draw:
+          - { polygon: [0, 150, 6.75, 600, 0, 600], fill: tint, color: blue, weight: none }
+          - { polygon: [24, 150, 17.25, 600, 24, 600], fill: tint, color: blue, weight: none }
+          - { polygon: [6.75, 600, 12, 950, 17.25, 600], fill: tint, color: orange, weight: none }
+          - { line: [0, 600, 24, 600], color: blue }
+          - { line: [0, 150, 12, 950, 24, 150] }
+          - { note: [12, 700], text: 受電, small: true }
+          - { note: [2.1, 510], text: 送電, small: true }
+          - { note: [21.9, 510], text: 送電, small: true }
+  solar-and-demand:
+    alt: 発電は6時の零から12時の600 kWまで直線的に増え、18時の零まで直線的に減る。需要は13時から20時が400 kW、そのほかは200 kWである。
+    draw:
+      - plot: [32, 22, 250, 140]
+        x: [0, 25]
+        y: [0, 690]
+        xLabel: 時刻
+        yLabel: 電力 [kW]
+        xTicks: [0, 6, 13, 18, 20, 24]
+        yTicks: [200, 400, 600]
+        draw:
+          - { line: [0, 600, 12, 600], dashed: true, weight: thin, color: muted }
+          - { guide: [13, 400] }
+          - { line: [20, 0, 20, 200], dashed: true, weight: thin, color: muted }
+          - { line: [6, 0, 12, 600, 18, 0], color: orange }
+          - { line: [0, 200, 13, 200, 13, 400, 20, 400, 20, 200, 24, 200], color: blue }
+          - { note: [12, 655], text: 12時, small: true }
+          - { note: [8.4, 500], text: 発電, color: orange }
+          - { note: [18, 460], text: 需要, color: blue }
+  afternoon-peak:
+    alt: 日負荷曲線。10時までは600 kWで、直線的に増えて14時に1200 kWとなり、直線的に減って16時に600 kWへ戻り、その後は一定である。
+    draw:
+      - plot: [40, 22, 240, 135]
+        x: [0, 25]
+        y: [0, 1360]
+        xLabel: 時刻
+        yLabel: 需要 [kW]
+        xTicks: [0, 10, 14, 16, 24]
+        yTicks: [600, 1200]
+        draw:
+          - { guide: [14, 1200] }
+          - { line: [10, 0, 10, 600], dashed: true, weight: thin, color: muted }
+          - { line: [16, 0, 16, 600], dashed: true, weight: thin, color: muted }
+          - { line: [0, 600, 10, 600, 14, 1200, 16, 600, 24, 600], color: accent }
