@@ -1,0 +1,205 @@
+title: 電動機の加減速と安定運転
+basics: [mc-rotation, mc-ratings]
+figure: accelerating-torque
+overview: |
+  電動機のトルク $T_M$ と負荷のトルク $T_L$ の差が回転体を加速する。慣性モーメントを $J$、角速度を $\omega$ とすると
+  $$J\frac{d\omega}{dt}=T_M-T_L$$
+  である。**はずみ車効果** $GD^2$ は半径の代わりに直径を使った表し方で、$GD^2=4J$ になる。三種では一定速度の動力が中心だったが、二種ではこの式を積分して加減速の時間を求める。
+  $$t=\int_{\omega_1}^{\omega_2}\frac{J}{T_M-T_L}d\omega$$
+  歯車で速度を $1/a$ に落とした先の負荷は、電動機軸に換算する。動力 $T\omega$ が等しいことからトルクは $1/a$ 倍、運動エネルギー $J\omega^2/2$ が等しいことから慣性モーメントは $1/a^2$ 倍になる。
+  定常運転点は二つのトルク曲線の交点である。速度が少し上がったとき負荷のトルクが勝てば元に戻るので、**安定条件**は次のようになる。
+  $$\frac{dT_M}{d\omega}<\frac{dT_L}{d\omega}$$
+  加減速は発熱も伴う。誘導電動機を無負荷で直入れ始動すると、得た運動エネルギーと同量の熱が二次導体に生じる。短い周期で負荷が変わる用途では、銅損が電流の2乗に比例することから、トルクの2乗の平均の平方根で容量を選ぶ（**2乗平均法**）。
+pitfalls:
+  - 運動方程式の速度は rad/s である。$\mathrm{min^{-1}}$ の回転速度には $2\pi/60$ を掛け、$GD^2$ は4で割ってから使う。
+  - 電動機のトルク曲線が右上がりでも、不安定とは限らない。安定かどうかは負荷の曲線との傾きの大小で決まる。
+  - 電気制動中はトルクが負でも電流が流れ、巻線は発熱する。2乗平均では力行と同じように加える。
+example:
+  problem: 負荷を含むはずみ車効果が 12 kg·m² の回転体が 1200 $\mathrm{min^{-1}}$ で回っている。負荷のトルク 20 N·m に加えて、ブレーキで 55 N·m の一定トルクをかけたとき、停止するまでの時間を求める。負荷のトルクも一定とする。
+  solution: |
+    慣性モーメントは $J=12/4=3$ kg·m²、初めの角速度は
+    $$\omega=\frac{2\pi\times1200}{60}\fallingdotseq125.7\ \mathrm{rad/s}$$
+    である。減速では負荷のトルクもブレーキと同じ向きに働く。
+    $$t=\frac{3\times125.7}{55+20}\fallingdotseq5.0\ \mathrm{s}$$
+  given: { flywheelEffect: 12, N: 1200, T_L: 20, T_B: 55 }
+  results:
+    - 2*pi*N/60
+    - flywheelEffect/4*2*pi*N/60/(T_L + T_B)
+questions:
+  - id: starting-time-with-gear
+    form: numeric
+    difficulty: 3
+    tags: [電動機応用]
+    needsPaper: true
+    stem: 慣性モーメント 0.5 kg·m² の電動機が、回転速度を 5 分の1に落とす減速機を介して負荷を駆動する。負荷の軸で見た負荷の慣性モーメントは 40 kg·m²、負荷トルクは 200 N·m で一定である。電動機が 100 N·m の一定トルクを出すとき、静止状態から電動機の回転速度が 1500 $\mathrm{min^{-1}}$ に達するまでの時間に最も近いものはどれか。ただし、減速機の損失と慣性は無視する。
+    given: { J_M: 0.5, a: 5, J_L: 40, T_L: 200, T_M: 100, N: 1500 }
+    steps: |
+      omega = 2*pi*N/60
+      inertia = J_M + J_L/a^2
+      netTorque = T_M - T_L/a
+    position: 3
+    answer:
+      text: 5.5 s
+      value: inertia*omega/netTorque
+      why: |
+        負荷を電動機の軸に換算する。慣性モーメントは速度比の2乗で、トルクは速度比の1乗で小さくなる。
+        $$J=0.5+\frac{40}{5^2}=2.1\ \mathrm{kg\cdot m^2}$$
+        $$T_M-T_L=100-\frac{200}{5}=60\ \mathrm{N\cdot m}$$
+        到達する角速度は $2\pi\times1500/60\fallingdotseq157$ rad/s である。加速トルクが一定なので、速度は時間に比例して上がる。
+        $$t=\frac{2.1\times157}{60}\fallingdotseq5.5\ \mathrm{s}$$
+        負荷の軸に換算しても、52.5 kg·m² を 300 N·m で 31.4 rad/s まで加速することになり、同じ時間が得られる。
+    wrong:
+      - text: 3.3 s
+        value: inertia*omega/T_M
+        why: 電動機のトルクが全部加速に使えるとしている。換算した負荷トルク 40 N·m を差し引く。
+      - text: 4.2 s
+        value: J_L/a^2*omega/netTorque
+        why: 換算した負荷の慣性モーメント 1.6 kg·m² だけを使っている。電動機自身の回転子も加速しなければならない。
+      - text: 22.3 s
+        value: (J_M + J_L/a)*omega/netTorque
+        why: 負荷の慣性モーメントを、トルクと同じく5で割っている。運動エネルギーは速度の2乗に比例するので、25で割る。
+      - text: 52.5 s
+        value: inertia*N/netTorque
+        why: 回転速度の 1500 をそのまま角速度として使っている。$2\pi/60$ を掛けて rad/s に直す。
+  - id: fan-coasting-time
+    form: symbolic
+    difficulty: 3
+    tags: [電動機応用]
+    needsPaper: true
+    stem: 送風機が角速度 $\omega_0$、負荷トルク $T_0$ で運転しており、負荷トルクは角速度の2乗に比例する。電動機の電源を切ってから、角速度が $\omega_0/3$ に下がるまでの時間を表す式はどれか。ただし、電動機を含む全体の慣性モーメントを $J$ とし、電源を切った後は負荷トルクだけが働くものとする。
+    given: { J: 1.7, omega_0: 2.3, T_0: 1.1 }
+    steps: |
+      secondsPerSpeed(omega) = -J/(T_0*(omega/omega_0)^2)
+    position: 2
+    answer:
+      text: $\frac{2J\omega_0}{T_0}$
+      value: integrate(secondsPerSpeed, omega_0, omega_0/3)
+      why: |
+        電動機のトルクは零なので、運動方程式は次のようになる。
+        $$J\frac{d\omega}{dt}=-T_0\frac{\omega^2}{\omega_0^2}$$
+        $dt$ について解き、$\omega_0$ から $\omega_0/3$ まで足し合わせる。$-1/\omega^2$ の積分は $1/\omega$ である。
+        $$dt=-\frac{J\omega_0^2}{T_0}\cdot\frac{d\omega}{\omega^2}$$
+        $$t=\frac{J\omega_0^2}{T_0}\left(\frac{3}{\omega_0}-\frac{1}{\omega_0}\right)=\frac{2J\omega_0}{T_0}$$
+        遅くなるほど減速させるトルクも弱まるので、トルクが $T_0$ のままの場合の3倍かかる。大形の送風機がなかなか止まらないのはこのためである。
+    wrong:
+      - text: $\frac{2J\omega_0}{3T_0}$
+        why: 負荷トルクが $T_0$ のまま一定として求めている。送風機のトルクは減速とともに小さくなる。
+      - text: $\frac{6J\omega_0}{5T_0}$
+        why: 初めと終わりのトルクの平均 $5T_0/9$ で減速するとしている。実際はトルクの小さい低速側で長い時間を費やす。
+      - text: $\frac{6J\omega_0}{T_0}$
+        why: 終わりの速度でのトルク $T_0/9$ が初めから働くとしている。速いうちはもっと大きなトルクで減速する。
+      - text: $\frac{J\omega_0}{T_0}\ln 3$
+        why: 角速度が指数関数で減るとしている。そうなるのは、負荷トルクが角速度の1乗に比例する場合である。
+  - id: operating-point-stability
+    form: blanks
+    difficulty: 2
+    tags: [電動機応用]
+    needsPaper: false
+    figure: torque-intersections
+    stem: |
+      誘導電動機のトルク曲線と、負荷1及び負荷2のトルク曲線を図に示す。負荷1をつないで点Aで運転しているとき、回転速度がわずかに上がると、運転点は (ア) 。負荷2をつないだときの点Cは (イ) な運転点である。また、静止状態から自力で始動できるのは (ウ) をつないだときである。
+      空欄に当てはまる組合せはどれか。
+    position: 5
+    answer:
+      text: (ア) 点Bへ移る　(イ) 安定　(ウ) 負荷2
+      why: |
+        交点から少しずれた速度で、どちらのトルクが大きいかを見る。
+        点Aの右側では電動機のトルクが負荷1を上回るので、加速が続いて点Bに落ち着く。点Aは不安定である。
+        点Cの右側では負荷2のほうが大きくて減速し、左側では電動機のほうが大きくて加速する。電動機の曲線は右上がりだが、負荷の曲線の傾きがそれより急なので安定である。
+        始動できるかどうかは速度が零のところで比べる。電動機の始動トルクは負荷1より小さく、負荷2より大きい。
+    wrong:
+      - text: (ア) 点Aに戻る　(イ) 安定　(ウ) 負荷1
+        why: トルクが釣り合う点でも、ずれを戻す力がなければ安定ではない。また、負荷1は静止時に電動機のトルクを上回っている。
+      - text: (ア) 点Aに戻る　(イ) 不安定　(ウ) 負荷2
+        why: 安定条件の不等号を逆にしている。速度が上がったときに負荷のトルクのほうが大きくなる交点が安定である。
+      - text: (ア) 停止に向かう　(イ) 不安定　(ウ) 負荷1
+        why: 点Aから停止に向かうのは、速度が下がる側へずれたときである。点Cにはずれを戻す力が働き、負荷1では始動トルクが足りない。
+      - text: (ア) 点Bへ移る　(イ) 不安定　(ウ) 負荷2
+        why: 最大トルクより低速側は不安定、という判断は定トルク負荷の場合のものである。点Cでは負荷の曲線のほうが急に立ち上がる。
+  - id: duty-cycle-rating
+    form: numeric
+    difficulty: 2
+    tags: [電動機応用]
+    needsPaper: true
+    figure: torque-cycle
+    stem: 電動機が図のように、120 N·m で 10 s の加速、50 N·m で 40 s の定速運転、逆向きの 80 N·m で 10 s の回生制動、60 s の停止を繰り返す。2乗平均法で求めた等価な連続トルクに最も近いものはどれか。ただし、損失はトルクの2乗に比例し、周期は熱時定数より十分に短い。冷却能力は加減速中も定速運転中と同じで、停止中はその 0.5 倍とする。
+    given: { T_1: 120, t_1: 10, T_2: 50, t_2: 40, T_3: 80, t_3: 10, t_4: 60, cooling: 0.5 }
+    steps: |
+      heat = T_1^2*t_1 + T_2^2*t_2 + T_3^2*t_3
+      runTime = t_1 + t_2 + t_3
+      coolingTime = runTime + cooling*t_4
+    position: 4
+    answer:
+      text: 58.5 N·m
+      value: sqrt(heat/coolingTime)
+      why: |
+        同じ温度上昇になる一定のトルクを求める。1周期の発熱は、トルクの2乗と時間の積の和に比例する。制動中も電流は流れるので、発熱に加える。
+        $$120^2\times10+50^2\times40+80^2\times10=308\,000$$
+        この熱を逃がす時間は、冷えにくい停止中を半分に数える。
+        $$10+40+10+0.5\times60=90\ \mathrm{s}$$
+        $$T_e=\sqrt{\frac{308\,000}{90}}\fallingdotseq58.5\ \mathrm{N\cdot m}$$
+        これは温度から決まる条件である。選んだ電動機が加速時の 120 N·m を出せるかどうかは、別に確かめる。
+    wrong:
+      - text: 26.7 N·m
+        value: (T_1*t_1 + T_2*t_2 - T_3*t_3)/coolingTime
+        why: トルクを符号付きのまま単純に平均している。発熱はトルクの2乗に比例するので、2乗してから平均する。
+      - text: 44.7 N·m
+        value: sqrt((heat - 2*T_3^2*t_3)/coolingTime)
+        why: 回生制動の期間の項を差し引いている。電力が電源へ戻る間も、巻線には銅損が生じる。
+      - text: 50.7 N·m
+        value: sqrt(heat/(runTime + t_4))
+        why: 周期の 120 s でそのまま割っている。停止中は冷却能力が半分なので、60 s を 30 s と数える。
+      - text: 71.6 N·m
+        value: sqrt(heat/runTime)
+        why: 運転している 60 s だけで平均している。停止中にも熱は逃げるので、その分を時間に加える。
+figures:
+  accelerating-torque:
+    alt: 電動機と負荷のトルクを角速度に対して描いた曲線。二つの曲線の差が加速トルクで、交点が運転点になる。
+    draw:
+      - plot: [30, 20, 250, 150]
+        x: [0, 1.2]
+        y: [0, 2.4]
+        xLabel: $\omega$
+        yLabel: トルク
+        draw:
+          - { curve: '1.1*(1 - x)/((1 - x)^2 + 0.0625)', domain: [0, 0.938], fillTo: '0.15 + x^2', color: accent, weight: none }
+          - { curve: '1.1*(1 - x)/((1 - x)^2 + 0.0625)', domain: [0, 1], color: accent, label: '$T_M$', labelAt: 0.22, side: top-left }
+          - { curve: '0.15 + x^2', domain: [0, 1.08], color: blue, label: '$T_L$', labelAt: 0.55, side: bottom-right }
+          - { dimension: [0.45, 0.3525, 0.45, 1.6575], label: 加速トルク, side: right, small: true, labelAt: 0.65 }
+          - { dot: [0.938, 1.03], label: 運転点, side: bottom-right, small: true }
+  torque-intersections:
+    alt: 電動機のトルクは静止時の値から速度とともに増え、最大値を経て零に下がる。負荷1は静止時の電動機トルクより高い水平線で、上り側の点Aと下り側の点Bで交わる。負荷2は原点から立ち上がる放物線で、上り側の点Cで電動機の曲線を下から横切る。
+    draw:
+      - plot: [30, 20, 225, 170]
+        x: [0, 1.12]
+        y: [0, 2.8]
+        xLabel: 回転速度
+        yLabel: トルク
+        xTicks: [0]
+        draw:
+          - { curve: '0.88*(1 - x)/((1 - x)^2 + 0.04)', domain: [0, 1], color: accent }
+          - { line: [0, 1.1, 1.1, 1.1], color: blue }
+          - { curve: '4.889*x^2', domain: [0, 0.73], color: orange }
+          - { note: [1.0, 2.3], text: 電動機, color: accent }
+          - { note: [0.74, 0.92], text: 負荷1, color: blue }
+          - { note: [0.57, 2.55], text: 負荷2, color: orange }
+          - { dot: [0.2536, 1.1], label: A, side: top }
+          - { dot: [0.9464, 1.1], label: B, side: top-right }
+          - { dot: [0.6, 1.76], label: C, side: top-left }
+  torque-cycle:
+    alt: 1周期のトルク。0から10 sは120 N·m、50 sまでは50 N·m、60 sまでは−80 N·m、120 sまでは零である。
+    draw:
+      - plot: [45, 20, 220, 160]
+        x: [0, 130]
+        y: [-100, 140]
+        yLabel: トルク [N·m]
+        xTicks: [10, 120]
+        yTicks: [-80, 0, 50, 120]
+        draw:
+          - { line: [0, 50, 10, 50, 10, 0], dashed: true, weight: thin, color: muted }
+          - { line: [0, -80, 50, -80], dashed: true, weight: thin, color: muted }
+          - { line: [0, 120, 10, 120, 10, 50, 50, 50, 50, -80, 60, -80, 60, 0, 120, 0, 120, 120, 126, 120], color: accent, weight: thick }
+          - { note: [43, -19], text: '50', small: true }
+          - { note: [67, -19], text: '60', small: true }
+          - { note: [90, 20], text: 停止, small: true }
+          - { note: [149, 0], text: '$t$ [s]', small: true }
