@@ -1,0 +1,167 @@
+title: 計器の負荷効果と電位差計
+basics: [th-ohms-law, th-dc-power, th-shunt-multiplier]
+figure: loaded-source
+overview: |
+  計器をつなぐと、その内部抵抗のために回路の状態が変わる。これを**負荷効果**という。測る端子から見た回路を、テブナンの定理で開放電圧 $E$ と抵抗 $R_0$ に置き換えると、内部抵抗 $r_V$ の電圧計の指示は
+  $$V=\frac{r_V}{R_0+r_V}E$$
+  となり、$E$ より低い。計器が正確でも生じる系統誤差で、二種ではその大きさを式で表して補正する。
+  電圧計と電流計の指示の比 $V/I$ から抵抗 $R$ を求める**電圧降下法**には、二つの接続がある。
+  - **電圧計を抵抗に直接つなぐ**：電流計が電圧計の電流まで測るので、$V/I$ は $R$ と $r_V$ の並列抵抗になる。低い抵抗に向く。
+  - **電圧計を電流計の電源側につなぐ**：電圧計が電流計の電圧降下まで測るので、$V/I$ は $R$ と電流計の内部抵抗 $r_A$ の和になる。高い抵抗に向く。
+  使い分けの境目は $R\fallingdotseq\sqrt{r_Ar_V}$ である。
+  指針の振れを読む**偏位法**に対し、既知の量を調整して測定量と釣り合わせる方法を**零位法**という。**電位差計**は、一定の電流を流した抵抗の電圧降下を未知の電圧と釣り合わせる。平衡時には測定対象から電流を取らないので、負荷効果がない。
+pitfalls:
+  - 電圧降下法で誤差の原因になるのは、抵抗に近い側の計器の内部抵抗である。電源側の計器の内部抵抗は $V/I$ に現れない。
+  - 電圧計の Ω/V の値に掛けるのは、指示値ではなくレンジの最大目盛値である。内部抵抗は指針の位置では変わらない。
+example:
+  problem: 内部抵抗 1.5 Ω の電流計と未知の抵抗を直列にし、その全体に電圧計をつないだところ、指示は 12 V と 0.4 A であった。抵抗の真の値と、補正しない場合の誤差率を求める。
+  solution: |
+    指示の比 $12/0.4=30\ \Omega$ には、電流計の内部抵抗が含まれている。
+    $$R=30-1.5=28.5\ \Omega$$
+    補正しなければ、1.5 Ω だけ大きく測ることになる。
+    $$\frac{1.5}{28.5}\times100\fallingdotseq5.3\ \%$$
+  given: { r_A: 1.5, V: 12, I: 0.4 }
+  results:
+    - V/I - r_A
+    - r_A/(V/I - r_A)*100
+questions:
+  - id: voltmeter-ammeter-error
+    form: symbolic
+    difficulty: 2
+    tags: [指示計器と誤差, ブリッジと抵抗測定]
+    needsPaper: true
+    figure: voltmeter-ammeter
+    stem: 内部抵抗 $r_A$ の電流計と内部抵抗 $r_V$ の電圧計を図のようにつなぎ、電圧計の指示を電流計の指示で割った値 $R_M$ を抵抗 $R$ の測定値とする。誤差率 $(R_M-R)/R$ を近似せずに表す式はどれか。計器の目盛は正確である。
+    given: { R: 2.3, r_A: 0.6, r_V: 5.1, E: 3 }
+    steps: |
+      ammeterReading = E/(r_A + parallel(R, r_V))
+      voltmeterReading = E - r_A*ammeterReading
+    position: 3
+    answer:
+      text: $-\frac{R}{R+r_V}$
+      value: (voltmeterReading/ammeterReading - R)/R
+      why: |
+        電圧計は $R$ の電圧 $V$ を正しく指すが、電流計には $R$ の電流と電圧計の電流の和が流れる。
+        $$I=\frac{V}{R}+\frac{V}{r_V}$$
+        $$R_M=\frac{V}{I}=\frac{Rr_V}{R+r_V}$$
+        これを誤差率の式に入れる。
+        $$\frac{R_M}{R}-1=\frac{r_V}{R+r_V}-1=-\frac{R}{R+r_V}$$
+        電流を多めに測るので誤差は負になり、$r_V$ を無限大にすると零に近づく。$r_A$ は $V$ と $I$ を同じ割合で減らすので、比には影響しない。
+    wrong:
+      - text: $\frac{r_A}{R}$
+        why: 電圧計を電流計の電源側につないだ場合の誤差率である。図の電圧計は、電流計の電圧降下を測っていない。
+      - text: $-\frac{R}{r_V}$
+        why: 誤差 $R_M-R$ を、真の値ではなく測定値 $R_M$ で割っている。誤差率としては $R\ll r_V$ のときの近似にとどまる。
+      - text: $\frac{r_A}{R}-\frac{R}{R+r_V}$
+        why: 電源から見た全抵抗を測定値としている。電圧計が指すのは電源の電圧ではなく、$R$ の両端の電圧である。
+      - text: $\frac{r_V}{R+r_V}$
+        why: 測定値と真の値の比 $R_M/R$ である。誤差率にするには、ここから1を引く。
+  - id: open-voltage-from-two-ranges
+    form: numeric
+    difficulty: 3
+    tags: [指示計器と誤差, 回路の定理]
+    needsPaper: true
+    related: [th-thevenin]
+    stem: 直流電源と抵抗からなる回路の2端子間の電圧を、内部抵抗が最大目盛 1 V 当たり 10 kΩ の多重レンジ電圧計で測った。指示は 10 V レンジで 7.0 V、25 V レンジで 10.0 V であった。電圧計をつながないときの端子間の電圧に最も近いものはどれか。計器の目盛は正確である。
+    given: { sensitivity: 10, lowRange: 10, highRange: 25, V_1: 7.0, V_2: 10.0 }
+    steps: |
+      r_1 = sensitivity*lowRange
+      r_2 = sensitivity*highRange
+      source = lusolve([[1, -V_1/r_1], [1, -V_2/r_2]], [V_1, V_2])
+    position: 4
+    answer:
+      text: 14.0 V
+      value: source[1, 1]
+      why: |
+        回路を開放電圧 $E$ と抵抗 $R_0$ の直列に置き換える。電圧計の内部抵抗は 100 kΩ と 250 kΩ なので、それぞれの測定で流れた電流は
+        $$I_1=\frac{7.0}{100}=0.07\ \mathrm{mA}$$
+        $$I_2=\frac{10.0}{250}=0.04\ \mathrm{mA}$$
+        である。指示に $R_0$ の電圧降下を足せば、どちらも $E$ になる。
+        $$7.0+0.07R_0=10.0+0.04R_0$$
+        これから $R_0=100\ \mathrm{k\Omega}$ が得られる。
+        $$E=7.0+0.07\times100=14.0\ \mathrm{V}$$
+        レンジを替えて指示が変わるのは、負荷効果が無視できないしるしである。
+    wrong:
+      - text: 8.5 V
+        value: (V_1 + V_2)/2
+        why: 二つの指示を平均している。負荷効果はどちらの指示も下げる系統誤差なので、平均しても消えない。
+      - text: 10.0 V
+        value: V_2
+        why: 内部抵抗の高いレンジの指示を真の値としている。250 kΩ でも電流は流れ、回路の内部で電圧が下がる。
+      - text: 12.0 V
+        value: (V_2*r_2 - V_1*r_1)/(r_2 - r_1)
+        why: 電圧の低下分が電圧計の内部抵抗に反比例するとしている。低下分は電流に比例し、その比は 2.5 ではなく 1.75 である。
+      - text: 20.0 V
+        value: V_2*(1 + source[2, 1]/r_1)
+        why: 回路の抵抗 100 kΩ を求めた後、25 V レンジの指示を 10 V レンジの内部抵抗で補正している。
+  - id: slide-wire-balance
+    form: blanks
+    difficulty: 1
+    tags: [指示計器と誤差]
+    needsPaper: false
+    figure: slide-wire
+    stem: |
+      一様な抵抗線abに一定の電流を流した図の電位差計で、検流計Gが振れなくなる長さ $l$ は、1.02 V の標準電圧 $E_s$ に対して 34.0 cm、電池 $E_x$ に対して 51.0 cm であった。電池の起電力は (ア) であり、このような測り方を (イ) 法という。起電力が同じで内部抵抗の大きい電池に替えると、Gが振れなくなる長さは (ウ) 。
+      空欄に当てはまる組合せはどれか。
+    position: 4
+    answer:
+      text: (ア) 1.53 V　(イ) 零位　(ウ) 変わらない
+      why: |
+        Gが振れないとき、抵抗線には全長にわたって同じ電流が流れ、aから接点までの電圧降下は長さ $l$ に比例する。これが起電力と釣り合っているので、起電力の比は長さの比に等しい。
+        $$E_x=1.02\times\frac{51.0}{34.0}=1.53\ \mathrm{V}$$
+        既知の量を加減して検出器の振れを零にする測り方が零位法である。平衡時には電池に電流が流れず、内部抵抗による電圧降下も生じない。したがって、内部抵抗が増えても平衡する位置は同じである。
+    wrong:
+      - text: (ア) 0.68 V　(イ) 零位　(ウ) 短くなる
+        why: 長さの比を逆に掛けている。また、内部抵抗で端子電圧が下がるのは、電池から電流を取り出すときである。
+      - text: (ア) 1.53 V　(イ) 偏位　(ウ) 短くなる
+        why: 偏位法は、電圧計のように指針の振れの大きさを読む方法である。電流を取らない電位差計では、内部抵抗で測定値は下がらない。
+      - text: (ア) 0.68 V　(イ) 偏位　(ウ) 変わらない
+        why: 電圧降下は長さに比例するので、長い位置で釣り合う $E_x$ は $E_s$ より高い。Gは振れの大きさを読むためのものではない。
+      - text: (ア) 1.53 V　(イ) 零位　(ウ) 長くなる
+        why: 内部抵抗の電圧降下を補うために長さが要るとしている。平衡時の電池の電流は零なので、補うべき電圧降下はない。
+figures:
+  loaded-source:
+    alt: 開放電圧Eと抵抗R0の直列で表した回路の端子に、内部抵抗rVの電圧計をつないだ図。電圧計へ流れる電流がR0に電圧降下をつくる。
+    draw:
+      - { box: [10, 5, 160, 135], dashed: true, weight: thin, color: muted, label: 測られる回路, side: bottom }
+      - { battery: [55, 125, 55, 40], label: '$E$', side: left }
+      - { resistor: [55, 40, 165, 40], label: '$R_0$', side: top }
+      - { line: [165, 40, 265, 40] }
+      - { meter: [265, 40, 265, 125], text: V, label: '$r_V$', side: right }
+      - { line: [265, 125, 55, 125] }
+      - { terminal: [195, 40] }
+      - { terminal: [195, 125] }
+      - { arrow: [195, 113, 195, 52], label: '$V$', side: right }
+      - { arrow: [215, 29, 253, 29], label: '$V/r_V$', side: top, color: accent }
+  voltmeter-ammeter:
+    alt: 直流電源から電流計を通った先に、電圧計と抵抗Rが並列につながる回路。
+    draw:
+      - { battery: [30, 125, 30, 30] }
+      - { meter: [30, 30, 165, 30], text: A, label: '$r_A$', side: top }
+      - { meter: [165, 30, 165, 125], text: V, label: '$r_V$', side: left }
+      - { line: [165, 30, 250, 30] }
+      - { resistor: [250, 30, 250, 125], label: '$R$', side: right }
+      - { line: [250, 125, 30, 125] }
+      - { dot: [165, 30] }
+      - { dot: [165, 125] }
+  slide-wire:
+    alt: 補助電源の正極を抵抗線のa端につないだ電位差計。標準電圧Esと電池Exは正極をaにつなぎ、負極は切換スイッチと検流計Gを経て、aから長さlの位置の接点につながる。
+    draw:
+      - { battery: [160, 20, 30, 20], label: 補助電源, side: top }
+      - { resistor: [160, 20, 290, 20], variable: true }
+      - { line: [30, 20, 30, 190] }
+      - { line: [290, 20, 290, 90] }
+      - { line: [30, 90, 290, 90], weight: thick, color: accent }
+      - { dot: [30, 90], label: a, side: left }
+      - { dot: [290, 90], label: b, side: right }
+      - { dimension: [32, 75, 235, 75], label: '$l$', side: top }
+      - { line: [235, 69, 235, 84], weight: thin, color: muted }
+      - { battery: [120, 145, 30, 145], label: '$E_s$', side: top }
+      - { battery: [120, 190, 30, 190], label: '$E_x$', side: bottom }
+      - { dot: [30, 145] }
+      - { line: [155, 168, 122, 147] }
+      - { meter: [155, 168, 235, 168], text: G }
+      - { arrow: [235, 168, 235, 92] }
+      - { terminal: [120, 145] }
+      - { terminal: [120, 190] }
+      - { dot: [155, 168] }
