@@ -1,0 +1,201 @@
+title: 定態安定度と同期化力
+basics: [pw-percent-impedance, pw-reactive-power]
+figure: power-angle
+overview: |
+  **定態安定度**は、負荷の緩やかな変化のような小さな乱れに対して、発電機が同期を保つ能力である。内部電圧 $E$ の発電機が、リアクタンス $X$ を介して電圧 $V$ の無限大母線へ送る電力は、相差角を $\delta$ として
+  $$P=\frac{EV}{X}\sin\delta$$
+  となる。回転子が少し進んだとき、出力が増えれば減速して元へ戻る。この引き戻す強さが曲線の傾きで、**同期化力**という。
+  $$\frac{dP}{d\delta}=\frac{EV}{X}\cos\delta$$
+  $E$ が一定なら、これが正となる $\delta<90^\circ$ で安定であり、山の高さ $EV/X$ が**定態安定極限電力**になる。極限電力を高めるには、高電圧化、多回線化、線路の途中の電圧を支える中間調相設備のほか、次の方法がある。二種では副作用まで押さえたい。
+  - **直列コンデンサ**：$X$ の一部を打ち消す。ただし商用周波数より低い電気的な共振が生じ、タービン発電機の**軸ねじれ共振**を招くことがある。
+  - **速応励磁**：電圧の低下に応じて $E$ を素早く上げ、同期化力を増す。ただし界磁回路の遅れで動揺を助長する**負制動**が起こり得るので、**系統安定化装置（PSS）** を併用する。
+pitfalls:
+  - 同期化力は曲線の高さではなく傾きである。送電電力が最大になる $\delta=90^\circ$ で、同期化力は零になる。
+  - $E$ に発電機の内部電圧を使うなら、$X$ には線路だけでなく発電機と変圧器のリアクタンスも含める。
+  - 同期化力が正でも、制動が負なら動揺は次第に大きくなる。安定には両方が正であることが要る。
+example:
+  problem: 両端の線間電圧を 275 kV に保った、1線のリアクタンスが 125 Ω の三相送電線がある。各線に 25 Ω の直列コンデンサを入れる前後の極限電力を比べる。抵抗は無視する。
+  solution: |
+    線間電圧を kV で入れると、三相の電力が MW で得られる。挿入前は
+    $$P_{\max}=\frac{275^2}{125}=605\ \mathrm{MW}$$
+    である。挿入後はリアクタンスが差し引かれる。
+    $$P_{\max}=\frac{275^2}{125-25}\fallingdotseq756\ \mathrm{MW}$$
+    同じ電力を小さい相差角で送れるようになり、安定の余裕が増す。
+  given: { V: 275, X: 125, X_C: 25 }
+  results:
+    - V^2/X
+    - V^2/(X - X_C)
+questions:
+  - id: synchronizing-power-after-outage
+    form: numeric
+    difficulty: 3
+    tags: [安定度]
+    needsPaper: true
+    figure: double-circuit
+    stem: 並行2回線で無限大母線へ 1.0 p.u. の有効電力を送る図の系統で、1回線を停止し、同じ電力を送る定常状態に移った。このときの同期化力 $dP/d\delta$ に最も近いものはどれか。発電機の内部電圧 $E$ は 1.1 p.u.、母線の電圧 $V$ は 1.0 p.u. で一定とし、$\delta$ は両者の相差角である。発電機と変圧器を合わせたリアクタンス $X_g$ は 0.38 p.u.、1回線のリアクタンス $X_l$ は 0.50 p.u. で、抵抗は無視する。
+    given: { P: 1.0, E: 1.1, V: 1.0, X_g: 0.38, X_l: 0.50 }
+    steps: |
+      peakBefore = E*V/(X_g + X_l/2)
+      peakAfter = E*V/(X_g + X_l)
+      powerAfter(angle) = peakAfter*sin(angle)
+    position: 2
+    answer:
+      text: 0.75 p.u./rad
+      value: differentiate(powerAfter, asin(P/peakAfter))
+      why: |
+        停止後の曲線と、その上の新しい運転点を順に求める。極限電力は
+        $$P_{\max}=\frac{1.1\times1.0}{0.38+0.50}=1.25$$
+        である。送る電力は変わらないので、相差角が開く。
+        $$\sin\delta=\frac{1.0}{1.25}=0.8$$
+        よって $\cos\delta=0.6$ である。$\sin\delta$ を微分すると $\cos\delta$ になるから
+        $$\frac{dP}{d\delta}=1.25\times0.6=0.75$$
+        となる。山が低くなることと運転点が頂上へ近づくことが重なり、停止前の 1.43 p.u./rad からほぼ半減する。
+    wrong:
+      - text: 0.25 p.u./rad
+        value: peakAfter - P
+        why: 極限電力 1.25 p.u. と送電電力の差を求めている。これは電力の余裕であり、曲線の傾きではない。
+      - text: 1.02 p.u./rad
+        value: peakAfter*cos(asin(P/peakBefore))
+        why: 相差角を停止前の約 35° のままにしている。同じ電力を1回線で送ると、相差角は約 53° まで開く。
+      - text: 1.25 p.u./rad
+        value: peakAfter
+        why: 停止後の極限電力の値で、$\cos\delta$ を掛けていない。傾きがこの値になるのは無負荷のときである。
+      - text: 1.43 p.u./rad
+        value: peakBefore*cos(asin(P/peakBefore))
+        why: 線路のリアクタンスを2回線並列の 0.25 p.u. としている。これは停止前の同期化力である。
+  - id: intermediate-support-at-limit
+    form: symbolic
+    difficulty: 3
+    tags: [安定度, 直流送電と調相]
+    needsPaper: true
+    figure: intermediate-support
+    stem: 送電線の途中の母線Mに、図のように中間調相設備をつなぎ、送電端、母線M、受電端の電圧の大きさをどれも $V$ に保つ。母線Mの両側のリアクタンスは $X$ と $2X$ である。この線路で送れる最大の有効電力を送っているとき、調相設備が供給する遅れ無効電力 $Q$ を表す式はどれか。各量は単位法で表し、線路の抵抗と静電容量は無視する。各区間の相差角は $90^\circ$ 以下とする。
+    given: { V: 1.05, X: 0.37 }
+    steps: |
+      receivingVoltage(angle) = V*exp(-j*angle)
+      receivingPower(angle) = V*conj((V - receivingVoltage(angle))/(j*2*X))
+      activePower(angle) = re(receivingPower(angle))
+      limitAngle = findPeak(activePower, 0, pi)
+      sendingPower(angle) = V*conj((V - V*exp(j*angle))/(j*X))
+      powerMismatch(angle) = re(sendingPower(angle)) + activePower(limitAngle)
+    position: 5
+    answer:
+      text: $\frac{(3-\sqrt{3})V^2}{2X}$
+      value: im(receivingPower(limitAngle) + sendingPower(findRoot(powerMismatch, 0, pi/2)))
+      why: |
+        二つの区間には同じ有効電力が流れるので、先に限界に達するのは $2X$ の区間である。その相差角は $90^\circ$、電力は $V^2/(2X)$ となる。$X$ の区間では
+        $$\frac{V^2}{X}\sin\delta_1=\frac{V^2}{2X}$$
+        から $\delta_1=30^\circ$ である。両端の電圧が等しい区間へは、どちらの端からも $V^2(1-\cos\delta)$ をリアクタンスで割った無効電力が流れ込む。母線Mが両側へ出す分は
+        $$Q_1=\frac{V^2}{X}\Bigl(1-\frac{\sqrt3}{2}\Bigr)$$
+        $$Q_2=\frac{V^2}{2X}$$
+        で、この和が $Q$ である。中間の電圧を支えると全体の相差角は $120^\circ$ まで開け、極限電力は調相設備がないときの $V^2/(3X)$ の1.5倍になる。
+    wrong:
+      - text: $\frac{V^2}{2X}$
+        why: $2X$ の区間へ出す分だけを数えている。送電端側の $X$ の区間へも、母線Mから無効電力が流れ込む。
+      - text: $\frac{3V^2}{2X}$
+        why: 両方の区間の相差角を $90^\circ$ としている。同じ電力を運ぶ $X$ の区間は、$30^\circ$ までしか開かない。
+      - text: $\frac{V^2}{X}$
+        why: $2X$ の区間が消費する無効電力の全体である。その半分は受電端が供給し、母線Mはほかに $X$ の区間へも供給する。
+      - text: $\frac{(5-2\sqrt{3})V^2}{4X}$
+        why: 全体の相差角 $90^\circ$ を限界と考え、$30^\circ$ と $60^\circ$ に分けている。母線Mの電圧を保てば、限界は区間ごとに決まる。
+  - id: torque-pulsation-frequency
+    form: numeric
+    difficulty: 2
+    tags: [安定度]
+    needsPaper: true
+    stem: 直列コンデンサで線路のリアクタンスの 30% を補償した 60 Hz の送電線を介して、タービン発電機が無限大母線につながっている。60 Hz でのリアクタンスは、補償前の線路が 0.50 p.u.、発電機と変圧器の合計が 0.45 p.u. である。この直列回路の共振周波数をもつ正相の電流が流れたとき、同期速度で回る回転子が受ける脈動トルクの周波数に最も近いものはどれか。抵抗は無視し、インダクタンスは一定とする。
+    given: { k: 30, f: 60, X_l: 0.50, X_g: 0.45 }
+    steps: |
+      X_C = k/100*X_l
+      reactance(frequency) = (X_l + X_g)*frequency/f - X_C*f/frequency
+      resonance = findRoot(reactance, 1, f)
+    position: 3
+    answer:
+      text: 36.2 Hz
+      value: f - resonance
+      why: |
+        60 Hz での容量性リアクタンスは $0.50\times0.3=0.15$、誘導性は合計 0.95 p.u. である。前者は周波数に反比例し、後者は比例するので、共振周波数 $f_e$ では
+        $$0.95\times\frac{f_e}{60}=0.15\times\frac{60}{f_e}$$
+        $$f_e=60\sqrt{\frac{0.15}{0.95}}\fallingdotseq23.8\ \mathrm{Hz}$$
+        となる。この電流の回転磁界を回転子が追い越していくため、トルクは差の周波数で脈動する。
+        $$60-23.8=36.2\ \mathrm{Hz}$$
+        これが軸のねじれの固有振動数に近いと、軸ねじれ共振のおそれがある。
+    wrong:
+      - text: 23.8 Hz
+        value: resonance
+        why: 固定子側の回路の共振周波数である。回転子が受けるトルクの周波数は、回転磁界との相対速度で決まる。
+      - text: 27.1 Hz
+        value: f - f*sqrt(X_C/X_l)
+        why: 線路だけで共振周波数を 32.9 Hz と求めている。電流は発電機と変圧器のインダクタンスも通る。
+      - text: 50.5 Hz
+        value: f - f*X_C/(X_l + X_g)
+        why: リアクタンスの比の平方根をとらず、共振周波数を 9.5 Hz としている。
+      - text: 83.8 Hz
+        value: f + resonance
+        why: 共振周波数を 60 Hz に足している。和になるのは、磁界が回転子と逆向きに回る逆相の電流の場合である。
+  - id: stabilizer-principle
+    form: blanks
+    difficulty: 2
+    tags: [安定度, 発電機の運用]
+    needsPaper: false
+    stem: |
+      応答が速く利得の高い自動電圧調整器（AVR）をもつ発電機で重い潮流を長距離送電すると、(ア) トルクが負になり、周期1秒前後の動揺が次第に大きくなることがある。系統安定化装置（PSS）は、発電機の (イ) の変化分などから補助信号を作ってAVRに加え、(ウ) の変化と同相の電気トルクを生じさせて、この動揺を抑える。電気トルクは回転を妨げる向きを正とする。
+      空欄に当てはまる組合せはどれか。
+    position: 4
+    answer:
+      text: (ア) 制動　(イ) 有効電力　(ウ) 回転速度
+      why: |
+        動揺中の電気トルクは、相差角の変化と同相の**同期化トルク**（ばねの役）と、回転速度の変化と同相の**制動トルク**（摩擦の役）に分けられる。振動しながら振幅が育つのは、後者が負のときである。
+        高利得のAVRは同期化トルクを増すが、界磁回路の遅れで磁束の変化が後へずれるため、重潮流では制動トルクを減らす。PSSは有効電力や回転速度、周波数の変化分から動揺を捉え、位相を補償してAVRに加える。回転子が速いときに電気トルクが増えるようにすれば、動揺は減衰する。
+    wrong:
+      - text: (ア) 同期化　(イ) 有効電力　(ウ) 相差角
+        why: 相差角と同相の同期化トルクが負なら、振動せずに一方向へ脱調する。振幅が育つのは制動の不足による。
+      - text: (ア) 制動　(イ) 無効電力　(ウ) 端子電圧
+        why: 無効電力と端子電圧は電圧制御で扱う量である。回転子の加減速は有効電力の過不足で起こり、制動には速度と同相のトルクが要る。
+      - text: (ア) 同期化　(イ) 無効電力　(ウ) 回転速度
+        why: 速応励磁は同期化トルクをむしろ増す。また、回転子の加減速を直接表すのは無効電力ではなく有効電力である。
+      - text: (ア) 制動　(イ) 有効電力　(ウ) 相差角
+        why: 相差角と同相のトルクは、ばねを強くするのと同じで周期を縮めるが、振動のエネルギーを吸収しない。
+figures:
+  power-angle:
+    alt: 送電電力Pと相差角δの正弦曲線。機械入力の水平線と2点で交わり、傾きが正の左の交点は安定、負の右の交点は不安定である。
+    draw:
+      - plot: [50, 20, 240, 140]
+        x: [0, 195]
+        y: [0, 1.2]
+        xLabel: $\delta$
+        yLabel: $P$
+        xTicks: [0, [90, '$90^\circ$'], [180, '$180^\circ$']]
+        yTicks: [[0.5, 入力], [1, '$EV/X$']]
+        draw:
+          - { guide: [90, 1] }
+          - { line: [0, 0.5, 180, 0.5], weight: thin, color: muted }
+          - { curve: 'sin(x*pi/180)', domain: [0, 180] }
+          - { line: [10, 0.198, 56, 0.893], color: orange }
+          - { note: [24, 0.85], text: '傾きが<br>同期化力', small: true, color: orange }
+          - { dot: [30, 0.5], label: 安定, side: bottom-right }
+          - { dot: [150, 0.5], label: 不安定, side: top-right }
+  double-circuit:
+    alt: 内部電圧Eの発電機が、リアクタンスXgと、1回線当たりXlの並行2回線を通って、電圧Vの無限大母線につながる単線図。
+    draw:
+      - { circle: [25, 60, 14], text: G, label: '$E$', side: top }
+      - { inductor: [39, 60, 120, 60], label: '$X_g$', side: top }
+      - { line: [120, 22, 120, 98], weight: thick }
+      - { inductor: [120, 36, 250, 36], label: '$X_l$', side: top }
+      - { inductor: [120, 84, 250, 84], label: '$X_l$', side: top }
+      - { line: [250, 22, 250, 98], weight: thick, label: '$V$', side: right }
+      - { note: [250, 113], text: 無限大母線, small: true }
+  intermediate-support:
+    alt: 送電端からリアクタンスXを通って母線M、さらに2Xを通って受電端に至る単線図。母線Mには調相設備が無効電力Qを供給する。
+    draw:
+      - { line: [30, 28, 30, 72], weight: thick }
+      - { note: [30, 7], text: '送電端<br>$V$', small: true }
+      - { inductor: [30, 44, 130, 44], label: '$X$', side: bottom }
+      - { line: [130, 28, 130, 72], weight: thick }
+      - { note: [130, 7], text: '母線M<br>$V$', small: true }
+      - { inductor: [130, 44, 280, 44], label: '$2X$', side: bottom }
+      - { line: [280, 28, 280, 72], weight: thick }
+      - { note: [280, 7], text: '受電端<br>$V$', small: true }
+      - { line: [130, 63, 146, 63, 146, 112] }
+      - { box: [110, 112, 72, 26], text: 調相設備 }
+      - { arrow: [158, 104, 158, 74], label: '$Q$', side: right, color: accent }
