@@ -115,8 +115,8 @@ questions:
         why: 2倍になったリアクタンスどうしが打ち消し合うので、電流は抵抗だけで決まり、変わらない。
       - text: 共振曲線の半値幅は2倍になる。
         why: 角周波数で表した半値幅は $R/L$ である。$L$ が2倍になれば、幅は半分に狭まる。
-      - text: 回路のせん鋭度は4倍になる。
-        why: 4倍になるのは $L/C$ である。せん鋭度はその平方根に比例するので、2倍にとどまる。
+      - text: コイルの両端の電圧は4倍になる。
+        why: 4倍になるのは $L/C$ である。コイルの電圧は電源電圧の $Q$ 倍で、せん鋭度 $Q$ は $L/C$ の平方根に比例するから、2倍にとどまる。
       - text: 回路に蓄えられるエネルギーは半分になる。
         why: 静電容量の減少だけを見ている。蓄積エネルギーは電流の波高値を $I_m$ として $LI_m^2/2$ であり、2倍になる。
 figures:
@@ -124,7 +124,7 @@ figures:
     alt: 最大値をそろえた二つの共振曲線。Qが大きい曲線は鋭く、最大値のルート2分の1になる角周波数ω1とω2の間隔が狭い。
     draw:
       - plot: [50, 20, 240, 140]
-        x: [0.3, 1.9]
+        x: [0, 1.9]
         y: [0, 1.12]
         xLabel: $\omega$
         yLabel: 電流（最大値との比）
@@ -133,15 +133,15 @@ figures:
         draw:
           - { guide: [1.18, 0.707] }
           - { line: [0.847, 0, 0.847, 0.707], dashed: true, weight: thin, color: muted }
-          - { curve: '1/sqrt(1 + (x - 1/x)^2)', color: blue }
-          - { curve: '1/sqrt(1 + 9*(x - 1/x)^2)', color: accent }
+          - { curve: '1/sqrt(1 + (x - 1/x)^2)', domain: [0.001, 1.9], color: blue }
+          - { curve: '1/sqrt(1 + 9*(x - 1/x)^2)', domain: [0.001, 1.9], color: accent }
           - { note: [1.7, 0.84], text: '$Q$ 小', color: blue }
           - { note: [1.7, 0.41], text: '$Q$ 大', color: accent }
   measured-curve:
     alt: 周波数に対する電流の共振曲線。最大値はI0で、その両側の周波数f1とf2で電流がI0のルート2分の1になる。
     draw:
       - plot: [55, 20, 230, 125]
-        x: [1300, 2800]
+        x: [0, 3300]
         y: [0, 1.15]
         xLabel: $f$
         yLabel: $I$
@@ -150,5 +150,5 @@ figures:
         draw:
           - { guide: [2150, 0.707] }
           - { line: [1850, 0, 1850, 0.707], dashed: true, weight: thin, color: muted }
-          - { line: [1300, 1, 1994, 1], dashed: true, weight: thin, color: muted }
-          - { curve: '1/sqrt(1 + ((x - 1850*2150/x)/300)^2)' }
+          - { line: [0, 1, 1994, 1], dashed: true, weight: thin, color: muted }
+          - { curve: '1/sqrt(1 + ((x - 1850*2150/x)/300)^2)', domain: [1, 3300] }

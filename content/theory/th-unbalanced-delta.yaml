@@ -26,38 +26,41 @@ example:
     - abs(V/R_1 - polar(V, 120)/R_2)
     - V^2*(2/R_1 + 1/R_2)
 questions:
-  - id: power-after-line-break
+  - id: line-current-ratio-after-break
     form: numeric
     difficulty: 2
-    tags: [不平衡三相, 交流電力]
+    tags: [不平衡三相, フェーザ計算]
     needsPaper: true
     figure: open-line
-    stem: 線間電圧 200 V の対称三相電源につないだ図のΔ結線負荷で、c線が×印の点で断線した。抵抗 $R_1$ は 25 Ω、$R_2$ は 12 Ω、誘導性リアクタンス $X$ は 16 Ω である。断線後の負荷全体の消費電力に最も近いものはどれか。線路のインピーダンスは無視する。
+    stem: 線間電圧 200 V、相順a、b、cの対称三相電源につないだ図のΔ結線負荷で、c線が×印の点で断線した。抵抗 $R_1$ は 25 Ω、$R_2$ は 12 Ω、誘導性リアクタンス $X$ は 16 Ω である。断線後のa線の電流の大きさは、断線前のおよそ何倍か。線路のインピーダンスは無視する。
     given: { V: 200, R_1: 25, R_2: 12, X: 16 }
+    steps: |
+      currentBefore = abs(V/R_1 - polar(V, 120)/(j*X))
+      currentAfter = abs(V/parallel(R_1, R_2 + j*X))
     position: 4
     answer:
-      text: 2.80 kW
-      value: re(V^2/parallel(R_1, R_2 + j*X))/1e3
+      text: 2.35 倍
+      value: currentAfter/currentBefore
       why: |
-        断線後は、ab間の 200 V だけが加わる単相回路になる。$R_1$ の電圧は変わらない。
-        $$P_1=\frac{200^2}{25}=1600\ \mathrm{W}$$
-        $X$ と $R_2$ は直列になってab間に入る。
-        $$I=\frac{200}{\sqrt{12^2+16^2}}=10\ \mathrm{A}$$
-        $$P_2=10^2\times12=1200\ \mathrm{W}$$
-        合計は 2.80 kW である。三相とも同じ負荷なら1線の断線で電力はちょうど半分になるが、不平衡負荷では回路を描き直して計算する必要がある。
+        $\dot{V}_{ab}$ を位相の基準にとる。$R_1$ の電流 $\dot{I}_{ab}$ は、断線の前後とも $200/25=8\ \mathrm{A}$ である。
+        断線前の $\dot{I}_{ca}$ は大きさが $200/16=12.5\ \mathrm{A}$ で、偏角は $\dot{V}_{ca}$ の $120^\circ$ から $90^\circ$ 遅れた $30^\circ$ である。線電流は差 $\dot{I}_{ab}-\dot{I}_{ca}$ になる。
+        $$\dot{I}_a=8-(10.83+j6.25)=-2.83-j6.25$$
+        断線後は $X$ と $R_2$ が直列になり、$R_1$ と並列にab間へ入る。
+        $$\dot{I}_a'=8+\frac{200}{12+j16}=14-j8$$
+        大きさは約 6.86 A から約 16.1 A へ、約 2.35 倍に増える。断線前のa線では、二つの相電流の一部が打ち消し合っていたことになる。
     wrong:
-      - text: 1.60 kW
-        value: V^2/R_1/1e3
-        why: c線につながる二つの相の電流を零としている。この二相には、aからbへ直列に電流が流れる。
-      - text: 2.21 kW
-        value: (V^2/R_1 + (V/(R_2 + X))^2*R_2)/1e3
-        why: 直列になった枝のインピーダンスを $12+16=28\ \Omega$ としている。抵抗とリアクタンスは直角に合成する。
-      - text: 2.47 kW
-        value: (V^2/R_1 + V^2/R_2)/2/1e3
-        why: 断線前の 4.93 kW を半分にしている。半分になるという関係は、平衡負荷について導いたものである。
-      - text: 3.60 kW
-        value: (V^2/R_1 + V^2/abs(R_2 + j*X))/1e3
-        why: 直列になった枝の皮相電力 2 kV·A をそのまま足している。この枝の力率は 0.6 である。
+      - text: 0.81 倍
+        value: currentAfter/abs(V/R_1 + polar(V, 120)/(j*X))
+        why: 断線前の線電流を、相電流の差ではなく和の 19.8 A としている。相順を逆にとった場合も同じ値になる。
+      - text: 0.90 倍
+        value: currentAfter/abs(V/R_1 - polar(V, 120)/X)
+        why: $\dot{I}_{ca}$ を $\dot{V}_{ca}$ と同相とみなし、断線前を 17.9 A としている。コイルの電流は電圧より $90^\circ$ 遅れる。
+      - text: 1.17 倍
+        value: V/R_1/currentBefore
+        why: 断線後を $R_1$ の 8 A だけとしている。c線につながる二つの相にも、aからbへ直列に電流が流れる。
+      - text: 2.62 倍
+        value: (V/R_1 + V/abs(R_2 + j*X))/currentBefore
+        why: 断線後の二つの枝の電流 8 A と 10 A を、大きさのまま足している。力率が違うので、フェーザとして足す。
   - id: balancing-reactances
     form: symbolic
     difficulty: 3
