@@ -95,12 +95,12 @@ questions:
     figure: stranded-conductor
     basis:
       - { law: dengi-kaishaku-2018, article: 第58条, terms: [海岸地その他の低温季に最大風圧を生じる地方, いずれか大きいもの, 厚さ6mm, 980Pa] }
-    stem: 氷雪が多く、低温季に最大風圧を生じる海岸地の原野に、直線の高圧架空電線路がある。電線は3条で、図のように直径 3.2 mm の素線19本をより合わせ、厚さ 2.5 mm の絶縁体で覆ってある。両側の径間が 40 m と 60 m の柱が受け持つ、低温季の電線の風圧荷重に最も近いものはどれか。ただし、甲種の圧力は 980 Pa、乙種の氷雪の厚さは 6 mm とし、各径間の荷重は両端の柱が等分する。
-    given: { n: 3, d_s: 3.2, t: 2.5, S_1: 40, S_2: 60, p: 980, t_i: 6 }
+    stem: 氷雪が多く、低温季に最大風圧を生じる海岸地の原野に、直線の高圧架空電線路がある。電線は3条で、図のように直径 3.2 mm の素線19本をより合わせ、厚さ 2.5 mm の絶縁体で覆ってある。両側の径間が 40 m と 60 m の柱が受け持つ、低温季の電線の風圧荷重に最も近いものはどれか。ただし、圧力は甲種で 980 Pa、乙種で 490 Pa、氷雪の厚さは 6 mm とし、各径間の荷重は両端の柱が等分する。
+    given: { n: 3, d_s: 3.2, t: 2.5, S_1: 40, S_2: 60, p: 980, p_i: 490, t_i: 6 }
     steps: |
       diameter = (5*d_s + 2*t)/1000
       icedDiameter = diameter + 2*t_i/1000
-      designLoad = max(p*diameter, p/2*icedDiameter)
+      designLoad = max(p*diameter, p_i*icedDiameter)
       totalLength = n*(S_1 + S_2)/2
     position: 2
     answer:
@@ -116,14 +116,14 @@ questions:
         外径が 12 mm を超えると、氷雪が付いても幅は2倍に届かないので、甲種が上回る。
     wrong:
       - text: 2.43 kN
-        value: p/2*icedDiameter*totalLength/1000
+        value: p_i*icedDiameter*totalLength/1000
         why: 氷雪の多い地方だからと乙種で決めている。低温季に最大風圧を生じる地方では、甲種と比べて大きいほうをとる。
       - text: 3.70 kN
         value: designLoad*n*S_2/1000
         why: 長いほうの径間 60 m をそのまま使っている。柱が受け持つのは、両側の半分ずつを足した 50 m である。
       - text: 4.85 kN
         value: p*icedDiameter*totalLength/1000
-        why: 氷雪の付いた外径 33 mm に 980 Pa を掛けている。氷雪を考える乙種では、圧力は半分になる。
+        why: 甲種の 980 Pa を、氷雪の付いた外径 33 mm に掛けている。氷雪の付着を考えるのは乙種だけである。
       - text: 6.17 kN
         value: designLoad*n*(S_1 + S_2)/1000
         why: 両側の径間の合計 100 m を1本の柱に負わせている。各径間の半分は、隣の柱が受け持つ。
@@ -135,15 +135,15 @@ questions:
     figure: pole-in-wind
     basis:
       - { law: dengi-kaishaku-2018, article: 第60条, terms: [基礎の安全率, 荷重が加わった状態において、2] }
-    stem: 地上の高さ 12 m のB種鉄筋コンクリート柱が、図のように、垂直投影面に一様な 780 Pa の風圧を受け、高さ 11 m の点には電線の風圧荷重 1.8 kN が同じ向きに加わる。解釈が定める基礎の安全率を満たすために、基礎が耐えるべき限界のモーメントの最小値に最も近いものはどれか。ただし、柱は直径 0.3 m の円柱とみなし、モーメントは地際のまわりで考え、他の荷重は無視する。
-    given: { H: 12, p: 780, h: 11, P: 1.8, D: 0.3 }
+    stem: 地上の高さ 12 m のB種鉄筋コンクリート柱が、図のように、垂直投影面に一様な 780 Pa の風圧を受け、高さ 11 m の点には電線の風圧荷重 1.8 kN が同じ向きに加わる。基礎の安全率を 2 以上とするとき、基礎が耐えるべき限界のモーメントの最小値に最も近いものはどれか。ただし、柱は直径 0.3 m の円柱とみなし、モーメントは地際のまわりで考え、他の荷重は無視する。
+    given: { H: 12, p: 780, h: 11, P: 1.8, D: 0.3, f: 2 }
     steps: |
       calculateMomentDensity(y) = p*D*y/1000
       overturningMoment = integrate(calculateMomentDensity, 0, H) + P*h
     position: 5
     answer:
       text: 73.3 kN·m
-      value: 2*overturningMoment
+      value: f*overturningMoment
       why: |
         円柱の垂直投影面は、直径×高さの長方形である。柱が受ける風圧荷重は
         $$780\times0.3\times12=2808\ \mathrm{N}$$
@@ -152,18 +152,18 @@ questions:
         である。基礎の安全率は 2 以上なので、この2倍の 73.3 kN·m に耐える必要がある。
         柱自身の受ける風が全体の半分近くを占めており、電線だけでは決められないことが分かる。
     wrong:
+      - text: 18.3 kN·m
+        value: overturningMoment/f
+        why: 柱を倒すモーメントを安全率で割っている。必要な強さを求めるときは、安全率を掛ける。
       - text: 36.6 kN·m
         value: overturningMoment
         why: 風が柱を倒そうとするモーメントそのものである。基礎には、これに安全率 2 を掛けた強さが要る。
       - text: 39.6 kN·m
-        value: 2*P*h
+        value: f*P*h
         why: 電線の風圧荷重によるモーメントだけを2倍している。柱自身が受ける風圧も基礎に伝わる。
-      - text: 48.7 kN·m
-        value: 1.33*overturningMoment
-        why: 安全率を 1.33 としている。これは鉄塔で断線などの異常時を想定する場合の値で、柱の基礎には使えない。
-      - text: 55.0 kN·m
-        value: 1.5*overturningMoment
-        why: 安全率を 1.5 としている。これは引留め箇所などに設ける支線の値で、基礎は 2 以上である。
+      - text: 55.3 kN·m
+        value: f*(p*D*H/1000 + P)*H/2
+        why: 電線の 1.8 kN も、柱の風圧荷重と一緒に中央の高さ 6 m に働くとしている。電線の分の腕の長さは 11 m である。
 figures:
   iced-conductor:
     alt: 外径dの電線の周囲に厚さ6 mmの氷雪が付いた断面。横から風を受ける幅はdに12 mmを足した値になる。
