@@ -31,8 +31,33 @@ tags:
   - 系統運用
   - 電力取引と経済性
 trial:
-  items: []
-  questions: []
+  items:
+    - lw-facility-classes
+    - lw-small-scale-facilities
+    - lw-safety-principles
+    - lw-class-b-grounding
+    - lw-combined-demand
+  questions:
+    - lw-facility-classes.definition-and-exclusions
+    - lw-facility-classes.site-with-two-generators
+    - lw-chief-engineer.licence-after-violation
+    - lw-small-scale-facilities.basic-information-filing
+    - lw-small-scale-facilities.two-arrays-and-fuel-cell
+    - lw-accident-reports.outage-size-and-recipient
+    - lw-definitions.classify-stations
+    - lw-safety-principles.exceptions-to-insulation
+    - lw-safety-principles.parts-exempt-from-insulation
+    - lw-class-b-grounding.resistance-from-line-lengths
+    - lw-class-b-grounding.extra-high-to-high-voltage-coupling
+    - lw-cybersecurity.statutory-definition
+    - lw-wind-standards.shutdown-and-tower-loads
+    - lw-field-limits.electric-field-rule
+    - lw-underground-lines.find-insufficient-separations
+    - lw-main-feeders.omitting-downstream-breakers
+    - lw-withstand-test.supply-current-from-trial
+    - lw-combined-demand.diversity-after-schedule-shift
+    - lw-combined-demand.overall-load-factor-for-equal-energy
+    - lw-reserve-margin.maintenance-allowance
 fields:
   - id: business-act
     name: 電気事業法・関係法令
@@ -57,7 +82,6 @@ fields:
       - lw-electricians-act
       - lw-appliance-safety
       - lw-environmental-assessment
-      - lw-energy-policy
   - id: technical-standards
     name: 電気設備技術基準
     basics:
@@ -154,3 +178,4 @@ fields:
       - lw-generation-cost
       - lw-metering
       - lw-nuclear-management
+      - lw-energy-policy

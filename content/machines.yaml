@@ -33,8 +33,33 @@ tags:
   - コンピュータと通信
   - メカトロニクス
 trial:
-  items: []
-  questions: []
+  items:
+    - mc-slip
+    - mc-maximum-torque
+    - mc-salient-pole
+    - mc-chopper
+    - mc-light-sources
+  questions:
+    - mc-dc-torque.shunt-motor-torque
+    - mc-short-circuit-ratio.ratio-from-test-data
+    - mc-salient-pole.slip-test
+    - mc-salient-pole.direct-axis-current
+    - mc-slip.reverse-driven-rotor-voltage
+    - mc-slip.rotor-field-speed
+    - mc-maximum-torque.equilibrium-stability
+    - mc-maximum-torque.peak-with-stator-resistance
+    - mc-maximum-torque.slip-at-reduced-voltage
+    - mc-inrush.first-peak-current
+    - mc-parallel-transformers.impedance-angle-and-connection
+    - mc-chopper.boost-peak-current
+    - mc-chopper.discontinuous-mean-current
+    - mc-pwm.three-level-leg
+    - mc-routh.integral-gain-limit
+    - mc-light-sources.illuminance-under-linear-source
+    - mc-light-sources.luminous-ceiling-illuminance
+    - mc-heat-pump.input-from-enthalpy
+    - mc-lithium-ion.active-material-energy-density
+    - mc-acceleration.starting-time-with-gear
 fields:
   - id: dc-machines
     name: 直流機

@@ -30,8 +30,33 @@ tags:
   - 絶縁材料
   - 磁性・導電材料
 trial:
-  items: []
-  questions: []
+  items:
+    - pw-percent-impedance
+    - pw-line-to-ground-fault
+    - pw-combined-cycle
+    - pw-power-circle
+    - pw-insulation-coordination
+  questions:
+    - pw-hydro-output.required-discharge
+    - pw-governor.hydraulic-governor-parts
+    - pw-boilers.draft-system
+    - pw-combined-cycle.recovery-boiler-temperatures
+    - pw-combined-cycle.plant-configurations
+    - pw-light-water-reactors.boiling-core-response
+    - pw-wind.rotor-torque
+    - pw-power-circle.capacitor-for-constant-voltage
+    - pw-power-circle.equal-terminal-voltages
+    - pw-neutral-grounding.compensated-fault-current
+    - pw-cable-rating.ampacity-from-thermal-circuit
+    - pw-insulation-coordination.arrester-separation-limit
+    - pw-insulation-coordination.crossing-voltage-time-curves
+    - pw-spot-network.protector-during-feeder-outage
+    - pw-distributed-load.tie-current
+    - pw-percent-impedance.secondary-bus-fault-current
+    - pw-percent-impedance.meaning-and-scaling
+    - pw-line-to-ground-fault.fault-current-behind-delta
+    - pw-line-to-ground-fault.boundary-conditions
+    - pw-solid-insulation.void-discharge-inception
 fields:
   - id: generation
     name: 発電

@@ -36,8 +36,33 @@ tags:
   - ブリッジと抵抗測定
   - 電子計測
 trial:
-  items: []
-  questions: []
+  items:
+    - th-time-constant
+    - th-switching-networks
+    - th-gauss-sphere
+    - th-unbalanced-wye
+    - th-opamp
+  questions:
+    - th-kirchhoff.signed-branch-current
+    - th-thevenin.unbalanced-bridge-current
+    - th-coupled-circuits.parallel-coupled-inductance
+    - th-unbalanced-wye.neutral-current-with-reactive-loads
+    - th-unbalanced-wye.current-in-resistive-neutral
+    - th-gauss-sphere.field-in-graded-charge
+    - th-gauss-sphere.conductor-versus-uniform-sphere
+    - th-image-plane.induced-surface-density
+    - th-biot-savart.field-at-triangle-center
+    - th-magnetic-circuit.center-leg-flux-with-two-coils
+    - th-time-constant.source-current-at-closing
+    - th-time-constant.inductance-from-waveform
+    - th-switching-networks.current-source-time-constant
+    - th-switching-networks.voltage-after-opening
+    - th-electron-magnetic-field.cutoff-flux-density
+    - th-hall-effect.carrier-type-from-polarity
+    - th-opamp.two-input-output-voltage
+    - th-opamp.tee-network-gain
+    - th-power-measurement.power-factor-with-reversed-reading
+    - th-ac-bridges.schering-loss-tangent
 fields:
   - id: dc
     name: 直流回路

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import type { Tone } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
+import { CARD_PADDING, RADII } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -53,7 +53,7 @@ export function SectionTitle({ children }: { children: string }) {
 }
 
 const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
-  card: { gap: 12, padding: 16, borderRadius: RADII.card },
+  card: { gap: 12, padding: CARD_PADDING, borderRadius: RADII.card },
   raised: { backgroundColor: colors.surface, boxShadow: cardShadow },
   title: { flex: 1 },
   divider: { height: 1, backgroundColor: colors.hairline },

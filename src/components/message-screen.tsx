@@ -4,7 +4,8 @@ import { SHELL_TEXT } from '@/constants/strings/shell';
 import type { Scope } from '@/rules/products';
 import { Button } from './button';
 import { EmptyState, type EmptyStateProps } from './empty-state';
-import { Screen, ScrollBody, StackHeader, TabHeader } from './screen';
+import { Screen, StackHeader, TabHeader } from './screen';
+import { ScrollBody } from './scroll-body';
 
 interface MessageScreenProps extends EmptyStateProps {
   canGoBack?: boolean;

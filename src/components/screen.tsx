@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, GUTTER, MIN_TARGET_SIZE } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
@@ -72,23 +72,11 @@ export function StackHeader({
   );
 }
 
-export function ScrollBody(props: ComponentProps<typeof ScrollView> & { ref?: Ref<ScrollView> }) {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().body}
-      {...props}
-    />
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   header: { ...CONTENT_COLUMN, minHeight: 60, paddingHorizontal: GUTTER, paddingVertical: 8 },
   title: { flex: 1 },
   trailing: { minWidth: MIN_TARGET_SIZE },
-  body: { ...CONTENT_COLUMN, gap: 16, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 24 },
   footer: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   footerContent: { ...CONTENT_COLUMN, gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
 }));

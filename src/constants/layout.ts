@@ -1,5 +1,6 @@
 export const RADII = { cell: 8, icon: 12, control: 16, card: 20, sheet: 24, pill: 999 };
 export const GUTTER = 16;
+export const CARD_PADDING = 16;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 800;
 

@@ -1,12 +1,13 @@
-// Each `require` is inside a function, so that startup does not evaluate the bank's text.
+// Everything here loads on first use, so that startup does not evaluate the bank's text.
 import { getTopicId, type Licence, type Question, type QuestionBody, type TopicBody } from '@/rules/content';
 import type { Figure } from '@/rules/figure';
 import type { GlyphTable } from '@/rules/rich-text';
+import { topicLoaders } from './generated/topics';
 
 const parsedTopics: Record<string, TopicBody> = {};
 
 export function getTopicBody(topicId: string): TopicBody {
-  return (parsedTopics[topicId] ??= JSON.parse(require('./generated/topics.json')[topicId]));
+  return (parsedTopics[topicId] ??= topicLoaders[topicId]() as TopicBody);
 }
 
 export function getQuestionBody({ id, topicId }: Question): QuestionBody {
@@ -28,4 +29,9 @@ export function getGlyphs(): GlyphTable {
 
 export function getLicences(): Licence[] {
   return require('./generated/licences.json');
+}
+
+/** Returns the width in em of each character that is not full width. */
+export function getCharacterWidths(): Partial<Record<string, number>> {
+  return require('./generated/character-widths.json');
 }

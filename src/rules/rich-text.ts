@@ -5,16 +5,13 @@ export interface Formula {
 }
 
 /** `blank` marks the name of a blank, such as ア. */
-export type Span = string | { text: string; style: 'bold' | 'blank' } | Formula;
-
-/** A run that never breaks across lines. */
-export type Piece = Span | Span[];
+export type Span = { text: string; style?: 'bold' | 'blank' } | Formula;
 
 export type Block =
-  | { kind: 'paragraph'; pieces: Piece[] }
-  | { kind: 'equations' | 'blankAnswers'; parts: Piece[][] }
-  | { kind: 'item'; marker: string; pieces: Piece[] }
-  | { kind: 'table'; rows: Piece[][][] };
+  | { kind: 'paragraph'; spans: Span[] }
+  | { kind: 'equations' | 'blankAnswers'; parts: Span[][] }
+  | { kind: 'item'; marker: string; spans: Span[] }
+  | { kind: 'table'; rows: Span[][][] };
 
 export type RichText = Block[];
 
@@ -24,7 +21,7 @@ export type GlyphTable = Record<string, string>;
 export const UNITS_PER_EM = 1000;
 
 export function isFormula(span: Span): span is Formula {
-  return typeof span === 'object' && 'math' in span;
+  return 'math' in span;
 }
 
 export function measureFormula(math: string) {
@@ -45,19 +42,18 @@ export function buildFormulaPath(math: string, glyphs: GlyphTable): string {
 }
 
 function speakSpan(span: Span): string {
-  if (typeof span === 'string') return span;
   return isFormula(span) ? ` ${span.spoken} ` : span.text;
 }
 
-export function speakPieces(pieces: Piece[]): string {
-  return pieces.flat().map(speakSpan).join('').trim();
+export function speakSpans(spans: Span[]): string {
+  return spans.map(speakSpan).join('').trim();
 }
 
-function listParagraphs(block: Block): Piece[][] {
+function listParagraphs(block: Block): Span[][] {
   if (block.kind === 'table') return block.rows.flat();
-  return 'parts' in block ? block.parts : [block.pieces];
+  return 'parts' in block ? block.parts : [block.spans];
 }
 
 export function speakRichText(text: RichText): string {
-  return text.flatMap(listParagraphs).map(speakPieces).join(' ');
+  return text.flatMap(listParagraphs).map(speakSpans).join(' ');
 }

@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { AppText } from '../app-text';
 
-/** Takes the width of its content, and scrolls where the parent is narrower. */
+/** Wraps content that is wider than its column, and says so, because scroll indicators hide at rest. */
 export function HorizontalScroll({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      alwaysBounceHorizontal={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <AppText variant="caption" color="inkMuted" style={styles.hint}>
+        {COMMON_TEXT.scrollHint}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, maxWidth: '100%' },
-  content: { flexGrow: 1, alignItems: 'center' },
+  container: { maxWidth: '100%' },
+  content: { alignItems: 'center' },
+  hint: { textAlign: 'right' },
 });

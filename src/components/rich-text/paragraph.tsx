@@ -1,71 +1,59 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
-import { isFormula, speakPieces, type Piece, type Span } from '@/rules/rich-text';
+import { breakLines } from '@/rules/line-breaking';
+import { isFormula, speakSpans, type Span } from '@/rules/rich-text';
 import { useTextStyle } from '../app-text';
-import { FormulaView, getFormulaWidth } from './formula-view';
+import { FormulaView } from './formula-view';
 import { HorizontalScroll } from './horizontal-scroll';
-
-/** A piece narrower than this fits every text column of a 320 px screen. */
-const SCROLLABLE_WIDTH_PX = 180;
-
-/** An upper bound: it counts every character as full width. */
-export function estimatePieceWidth(piece: Piece, fontSize: number): number {
-  if (Array.isArray(piece))
-    return piece.reduce((width: number, span) => width + estimatePieceWidth(span, fontSize), 0);
-  if (isFormula(piece)) return getFormulaWidth(piece.math, fontSize);
-  return (typeof piece === 'string' ? piece : piece.text).length * fontSize;
-}
-
-export function hasFormula(pieces: Piece[]): boolean {
-  return pieces.flat().some(isFormula);
-}
+import { measureSpans } from './text-metrics';
 
 interface ParagraphProps {
-  pieces: Piece[];
+  spans: Span[];
   variant: TextVariant;
+  /** The available width in pixels. */
+  width: number;
   bold?: boolean;
-  centered?: boolean;
+  isEquation?: boolean;
 }
 
-/** Text with formulas is a wrapping row of pieces, because a line of native `Text` does not grow for a tall view. */
-export function Paragraph({ pieces, variant, bold, centered }: ParagraphProps) {
+/** Text with formulas is broken into one row per line, because a line of native `Text` does not grow for a tall view. */
+export function Paragraph({ spans, variant, width, bold, isEquation }: ParagraphProps) {
   const { colors, getTextMetrics } = useTheme();
   const { fontSize } = getTextMetrics(variant);
-  const textStyle = useTextStyle({ variant, bold });
   const spanStyles = {
+    plain: useTextStyle({ variant, bold }),
     bold: useTextStyle({ variant, bold: true }),
     blank: [useTextStyle({ variant, bold: true, color: 'accent' }), { backgroundColor: colors.accentTint }],
   };
 
-  const renderSpan = (span: Span, key: number) => {
-    if (isFormula(span))
-      return <FormulaView key={key} math={span.math} fontSize={fontSize} color={colors.ink} />;
-    const isPlain = typeof span === 'string';
-    return (
-      <Text key={key} allowFontScaling={false} style={isPlain ? textStyle : spanStyles[span.style]}>
-        {isPlain ? span : span.text}
+  const renderSpan = (span: Span, key: number) =>
+    isFormula(span) ? (
+      <FormulaView key={key} math={span.math} fontSize={fontSize} color={colors.ink} />
+    ) : (
+      <Text key={key} allowFontScaling={false} style={spanStyles[span.style ?? 'plain']}>
+        {span.text}
       </Text>
     );
-  };
 
-  const renderPiece = (piece: Piece, key: number) => {
-    if (estimatePieceWidth(piece, fontSize) > SCROLLABLE_WIDTH_PX) {
-      return <HorizontalScroll key={key}>{[piece].flat().map(renderSpan)}</HorizontalScroll>;
-    }
-    return Array.isArray(piece) ? (
-      <View key={key} style={styles.piece}>
-        {piece.map(renderSpan)}
-      </View>
+  const renderLine = (line: Span[], key: number) => {
+    if (measureSpans(line, fontSize) > width)
+      return <HorizontalScroll key={key}>{line.map(renderSpan)}</HorizontalScroll>;
+    return line.length === 1 ? (
+      renderSpan(line[0], key)
     ) : (
-      renderSpan(piece, key)
+      <View key={key} style={styles.line}>
+        {line.map(renderSpan)}
+      </View>
     );
   };
 
-  if (!hasFormula(pieces)) {
-    return (
-      <Text allowFontScaling={false} style={textStyle}>
-        {pieces.flat().map((span, key) => (typeof span === 'string' ? span : renderSpan(span, key)))}
+  if (!spans.some(isFormula)) {
+    return spans.length === 1 ? (
+      renderSpan(spans[0], 0)
+    ) : (
+      <Text allowFontScaling={false} style={spanStyles.plain}>
+        {spans.map(renderSpan)}
       </Text>
     );
   }
@@ -73,16 +61,16 @@ export function Paragraph({ pieces, variant, bold, centered }: ParagraphProps) {
     <View
       accessible
       role="math"
-      aria-label={speakPieces(pieces)}
-      style={[styles.piece, styles.wrapping, centered && styles.centered]}
+      aria-label={speakSpans(spans)}
+      style={[styles.paragraph, isEquation && styles.equation]}
     >
-      {pieces.map(renderPiece)}
+      {breakLines(spans, width, (piece) => measureSpans(piece, fontSize)).map(renderLine)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  piece: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
-  centered: { justifyContent: 'center', rowGap: 4 },
+  paragraph: { maxWidth: '100%' },
+  equation: { alignItems: 'center', gap: 4 },
+  line: { flexDirection: 'row', alignItems: 'center' },
 });

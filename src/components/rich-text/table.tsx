@@ -1,60 +1,76 @@
 import { View } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import type { Piece } from '@/rules/rich-text';
+import { splitAtBreaks } from '@/rules/line-breaking';
+import type { Span } from '@/rules/rich-text';
 import { HorizontalScroll } from './horizontal-scroll';
-import { estimatePieceWidth, hasFormula, Paragraph } from './paragraph';
+import { Paragraph } from './paragraph';
+import { measureSpans } from './text-metrics';
 
 const CELL_PADDING = 6;
-const MAX_UNWRAPPED_CHARACTERS = 4;
+const BORDER_WIDTH = 1;
+const MIN_WRAPPED_WIDTH_EM = 4.2;
 
-/** A column is at least as wide as its widest unbreakable piece, and grows with the amount of its text. */
-function measureColumn(cells: Piece[][], fontSize: number) {
-  const fullWidth = Math.max(...cells.map((cell) => estimatePieceWidth(cell.flat(), fontSize)));
-  const pieceWidths = cells
-    .filter(hasFormula)
-    .flatMap((cell) => cell.map((piece) => estimatePieceWidth(piece, fontSize)));
-  const minimumWidth = Math.max(Math.min(fullWidth, MAX_UNWRAPPED_CHARACTERS * fontSize), ...pieceWidths);
-  return { width: minimumWidth + 2 * CELL_PADDING + 1, flexGrow: 1 + Math.sqrt(fullWidth - minimumWidth) };
+/** A column is at least as wide as its widest unbreakable piece, and takes spare width by the length of its text. */
+function measureColumn(cells: Span[][], fontSize: number) {
+  const fullWidth = Math.max(...cells.map((cell) => measureSpans(cell, fontSize)));
+  const pieceWidths = cells.flatMap(splitAtBreaks).map((piece) => measureSpans(piece, fontSize));
+  const minimumWidth = Math.max(Math.min(fullWidth, MIN_WRAPPED_WIDTH_EM * fontSize), ...pieceWidths);
+  return { minimumWidth: Math.ceil(minimumWidth), weight: 1 + Math.sqrt(fullWidth - minimumWidth) };
 }
 
-export function Table({ rows }: { rows: Piece[][][] }) {
+export function Table({ rows, width }: { rows: Span[][][]; width: number }) {
   const styles = useStyles();
   const { fontSize } = useTheme().getTextMetrics('detail');
-  const columnStyles = rows[0].map((_, columnIndex) =>
+  const columns = rows[0].map((_, columnIndex) =>
     measureColumn(
       rows.map((row) => row[columnIndex]),
       fontSize,
     ),
   );
-  return (
-    <HorizontalScroll>
-      <View style={styles.table}>
-        {rows.map((row, rowIndex) => (
-          <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.headerRow : styles.bodyRow]}>
-            {row.map((cell, columnIndex) => (
-              <View key={columnIndex} style={[styles.cell, columnStyles[columnIndex]]}>
-                <Paragraph pieces={cell} variant="detail" bold={rowIndex === 0} />
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </HorizontalScroll>
+  const spareWidth = columns.reduce(
+    (spare, { minimumWidth }) => spare - minimumWidth - 2 * CELL_PADDING,
+    width - 2 * BORDER_WIDTH,
   );
+  const totalWeight = columns.reduce((sum, { weight }) => sum + weight, 0);
+  const textWidths = columns.map(
+    ({ minimumWidth, weight }) => minimumWidth + (Math.max(0, spareWidth) * weight) / totalWeight,
+  );
+
+  const table = (
+    <View style={styles.table}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.headerRow : styles.bodyRow]}>
+          {row.map((cell, columnIndex) => (
+            <View
+              key={columnIndex}
+              style={[styles.cell, { width: textWidths[columnIndex] + 2 * CELL_PADDING }]}
+            >
+              <Paragraph
+                spans={cell}
+                variant="detail"
+                width={textWidths[columnIndex]}
+                bold={rowIndex === 0}
+              />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+  return spareWidth < 0 ? <HorizontalScroll>{table}</HorizontalScroll> : table;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   table: {
-    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADII.cell,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: colors.inset },
-  bodyRow: { borderTopWidth: 1, borderColor: colors.hairline },
+  bodyRow: { borderTopWidth: BORDER_WIDTH, borderColor: colors.hairline },
   cell: { justifyContent: 'center', padding: CELL_PADDING },
 }));

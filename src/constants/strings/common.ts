@@ -40,7 +40,7 @@ export const COMMON_TEXT = {
   mnemonic: '語呂合わせ',
   citations: '根拠となる条文',
   enlarge: '拡大',
-  scrollHint: '横にスクロールできます',
+  scrollHint: '横にスクロール →',
   formatEdition: (edition: string) => `照合した版：${edition}`,
   formatEnlargeFigure: (alt: string) => `図を拡大：${alt}`,
   formatShowResults: (count: number) => `${count}件を表示`,

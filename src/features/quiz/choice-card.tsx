@@ -10,6 +10,7 @@ import { speakRichText, type RichText } from '@/rules/rich-text';
 
 export type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
 
+const NUMBER_GAP = 10;
 const NUMBER_COLORS = { idle: 'inset', selected: 'accent', right: 'right', wrong: 'wrong' } as const;
 
 interface ChoiceLineProps {
@@ -19,17 +20,23 @@ interface ChoiceLineProps {
 }
 
 export function ChoiceLine({ position, text, state }: ChoiceLineProps) {
-  const { colors } = useTheme();
+  const { colors, getTextMetrics } = useTheme();
   const styles = useStyles();
+  const numberSize = getTextMetrics('label').lineHeight + 8;
   return (
-    <Row gap={10}>
-      <View style={[styles.number, { backgroundColor: colors[NUMBER_COLORS[state]] }]}>
+    <Row gap={NUMBER_GAP}>
+      <View
+        style={[
+          styles.number,
+          { width: numberSize, height: numberSize, backgroundColor: colors[NUMBER_COLORS[state]] },
+        ]}
+      >
         <AppText variant="label" color={state === 'idle' ? 'inkSoft' : 'surface'}>
           {position}
         </AppText>
       </View>
       <Column fill>
-        <RichTextView text={text} />
+        <RichTextView text={text} inset={numberSize + NUMBER_GAP} />
       </Column>
     </Row>
   );
@@ -67,21 +74,16 @@ export function ChoiceCard({ index, position, text, state, isLocked, onSelect }:
   );
 }
 
-const useStyles = createThemedStyles(({ colors, getTextMetrics }) => {
-  const numberSize = getTextMetrics('label').lineHeight + 8;
-  return {
-    card: { paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.control, borderWidth: 2 },
-    idle: { borderColor: colors.hairline, backgroundColor: colors.surface },
-    selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-    right: { borderColor: colors.right, backgroundColor: colors.rightTint },
-    wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
-    number: {
-      width: numberSize,
-      height: numberSize,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADII.pill,
-    },
-    verdict: { position: 'absolute', top: -10, right: 12, paddingHorizontal: 8, borderRadius: RADII.pill },
-  };
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.control, borderWidth: 2 },
+  idle: { borderColor: colors.hairline, backgroundColor: colors.surface },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  right: { borderColor: colors.right, backgroundColor: colors.rightTint },
+  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
+  number: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  verdict: { position: 'absolute', top: -10, right: 12, paddingHorizontal: 8, borderRadius: RADII.pill },
+}));

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { InlineFigure } from '@/components/figure-view';
 import { RichTextView } from '@/components/rich-text/rich-text-view';
-import { ScrollBody } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
 import { Column, Row } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';

@@ -5,13 +5,17 @@ import type { SearchDocument } from '@/rules/search/search-documents';
 import { readTree, writeFileAtomically } from '../cache';
 import { buildCatalog } from '../catalog';
 import type { CompiledTopic } from '../compile-topic';
-import { FONT_FILES } from '../text/font';
+import { FONT_FILES, measureCharacters } from '../text/font';
 import { buildLexicon } from './lexicon';
 import { listLicences } from './licences';
 import { bundleTopics } from './topics';
 
 export const OUTPUT_DIRECTORY = 'src/content/generated';
 export const SCREEN_TEXT_DIRECTORY = 'src/constants/strings';
+
+function writeOutput(name: string, data: string | Buffer): void {
+  writeFileAtomically(`${OUTPUT_DIRECTORY}/${name}`, data);
+}
 
 /** Writes the files that the app bundles. The fonts cover the content and the screen text. */
 export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void> {
@@ -24,26 +28,27 @@ export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void
     foldedTitle: foldText(title),
   }));
   const jsonFiles = {
-    'catalog.json': JSON.stringify(buildCatalog(compiledTopics.map(({ topic }) => topic))),
-    'topics.json': JSON.stringify(topics),
-    'licences.json': JSON.stringify(listLicences()),
-    'glyphs.json': JSON.stringify(glyphs),
-    'openings.json': JSON.stringify(Object.fromEntries(plainTexts.map(({ id, opening }) => [id, opening]))),
-    'search-documents.json': JSON.stringify(documents),
-    'lexicon.json': JSON.stringify(
-      await buildLexicon(plainTexts.flatMap(({ title, text }) => [title, text])),
-    ),
+    catalog: buildCatalog(compiledTopics.map(({ topic }) => topic)),
+    glyphs,
+    licences: listLicences(),
+    openings: Object.fromEntries(plainTexts.map(({ id, opening }) => [id, opening])),
+    'search-documents': documents,
+    lexicon: await buildLexicon(plainTexts.flatMap(({ title, text }) => [title, text])),
   };
-  for (const [name, json] of Object.entries(jsonFiles))
-    writeFileAtomically(`${OUTPUT_DIRECTORY}/${name}`, json);
+  for (const [name, value] of Object.entries(jsonFiles)) writeOutput(`${name}.json`, JSON.stringify(value));
 
-  const characters = [
-    ...new Set([...Object.values(jsonFiles), ...readTree(SCREEN_TEXT_DIRECTORY)].join('')),
-  ].join('');
+  const loaders = Object.entries(topics).map(
+    ([id, json]) => `'${id}': () => JSON.parse(${JSON.stringify(json)}),`,
+  );
+  writeOutput(
+    'topics.ts',
+    `export const topicLoaders: Record<string, () => unknown> = {\n${loaders.join('\n')}\n};\n`,
+  );
+
+  const allText = JSON.stringify([jsonFiles, topics, readTree(SCREEN_TEXT_DIRECTORY)]);
+  const characters = [...new Set(allText)].join('');
+  writeOutput('character-widths.json', JSON.stringify(measureCharacters(characters)));
   for (const [weight, file] of Object.entries(FONT_FILES)) {
-    writeFileAtomically(
-      `${OUTPUT_DIRECTORY}/${weight}.ttf`,
-      await subsetFont(readFileSync(file), characters, { targetFormat: 'sfnt' }),
-    );
+    writeOutput(`${weight}.ttf`, await subsetFont(readFileSync(file), characters, { targetFormat: 'sfnt' }));
   }
 }

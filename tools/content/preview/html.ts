@@ -7,7 +7,6 @@ import {
   UNITS_PER_EM,
   type Block,
   type GlyphTable,
-  type Piece,
   type RichText,
   type Span,
 } from '@/rules/rich-text';
@@ -18,24 +17,20 @@ function escapeHtml(text: string): string {
 }
 
 function renderSpan(span: Span, glyphs: GlyphTable): string {
-  if (typeof span === 'string') return escapeHtml(span);
-  if (!isFormula(span)) return `<b>${escapeHtml(span.text)}</b>`;
+  if (!isFormula(span)) return span.style ? `<b>${escapeHtml(span.text)}</b>` : escapeHtml(span.text);
   const { width, ascent, depth } = measureFormula(span.math);
   const style = `width:${width / UNITS_PER_EM}em;vertical-align:${-depth / UNITS_PER_EM}em;overflow:visible`;
   return `<svg style="${style}" viewBox="0 ${-ascent} ${width} ${ascent + depth}"><path fill="currentColor" d="${buildFormulaPath(span.math, glyphs)}"/></svg>`;
 }
 
 function renderText(text: RichText, glyphs: GlyphTable): string {
-  const renderPieces = (pieces: Piece[]) =>
-    pieces
-      .flat()
-      .map((span) => renderSpan(span, glyphs))
-      .join('');
-  const renderRow = (row: Piece[][]) => `<tr>${row.map((cell) => `<td>${renderPieces(cell)}`).join('')}`;
+  const renderSpans = (spans: Span[]) =>
+    spans.map((span) => renderSpan(span, glyphs)).join('');
+  const renderRow = (row: Span[][]) => `<tr>${row.map((cell) => `<td>${renderSpans(cell)}`).join('')}`;
   const renderBlock = (block: Block) => {
     if (block.kind === 'table') return `<table border="1">${block.rows.map(renderRow).join('')}</table>`;
-    const lines = 'parts' in block ? block.parts : [block.pieces];
-    return `<p class="${block.kind}">${block.kind === 'item' ? block.marker : ''}${lines.map(renderPieces).join('<br>')}</p>`;
+    const lines = 'parts' in block ? block.parts : [block.spans];
+    return `<p class="${block.kind}">${block.kind === 'item' ? block.marker : ''}${lines.map(renderSpans).join('<br>')}</p>`;
   };
   return text.map(renderBlock).join('');
 }

@@ -1,11 +1,4 @@
-import {
-  isFormula,
-  type Block,
-  type GlyphTable,
-  type Piece,
-  type RichText,
-  type Span,
-} from '@/rules/rich-text';
+import { type Block, type GlyphTable, type RichText, type Span } from '@/rules/rich-text';
 import { mapCollectingErrors } from '../content-error';
 import { encodeRun } from '../math/glyph-run';
 import { flattenTex, speakTex } from '../math/linearize';
@@ -13,7 +6,6 @@ import { splitTex } from '../math/split-tex';
 import { typesetTex } from '../math/typeset';
 import { assertGlyphs } from './font';
 import { parseInlineMarkup, type InlineToken } from './inline-markup';
-import { splitIntoPieces } from './line-breaking';
 
 const MAX_TABLE_COLUMNS = 3;
 const BLANK_MARK = /\(([アイウ])\)/;
@@ -33,13 +25,14 @@ function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[]
   if (kind === 'bold') return [{ text, style: 'bold' }];
   return text
     .split(BLANK_MARK)
-    .map((part, index): Span => (index % 2 === 0 ? part : { text: `\u00a0${part}\u00a0`, style: 'blank' }))
-    .filter(Boolean);
+    .map((part, index) =>
+      index % 2 === 0 ? { text: part } : { text: `\u00a0${part}\u00a0`, style: 'blank' as const },
+    )
+    .filter((span) => span.text !== '');
 }
 
-function compileLine(line: string, glyphs: GlyphTable): Piece[] {
-  const spans = parseInlineMarkup(line).flatMap((token) => compileToken(token, glyphs));
-  return spans.some(isFormula) ? splitIntoPieces(spans) : spans;
+function compileLine(line: string, glyphs: GlyphTable): Span[] {
+  return parseInlineMarkup(line).flatMap((token) => compileToken(token, glyphs));
 }
 
 function compileTable(lines: string[], glyphs: GlyphTable): Block {
@@ -66,8 +59,8 @@ function compileBlock(source: string, glyphs: GlyphTable): Block {
   }
   const item = /^(-|\d\.) (.+)$/.exec(source);
   if (item)
-    return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], pieces: compileLine(item[2], glyphs) };
-  return { kind: 'paragraph', pieces: compileLine(source, glyphs) };
+    return { kind: 'item', marker: item[1] === '-' ? '・' : item[1], spans: compileLine(item[2], glyphs) };
+  return { kind: 'paragraph', spans: compileLine(source, glyphs) };
 }
 
 /** Compiles authored text. Each line is one block, except that adjacent table rows or equations share one. */

@@ -33,3 +33,13 @@ export function outlineText(text: string, scale = 1): GlyphRun {
     })),
   );
 }
+
+/** Returns the width in em of each character that is not full width, in the bold weight, which is the wider. */
+export function measureCharacters(characters: string): Record<string, number> {
+  const boldFont = create(readFileSync(FONT_FILES.bold)) as Font;
+  const widths = [...characters].map(
+    (character) =>
+      [character, boldFont.glyphsForString(character)[0].advanceWidth / boldFont.unitsPerEm] as const,
+  );
+  return Object.fromEntries(widths.filter(([, width]) => width !== 1));
+}
