@@ -29,7 +29,7 @@ example:
     - (a*b/(b - a) + b)/100/9e9*1e12
 mnemonic:
   phrase: 同心さん、失敗したらサブの席
-  meaning: 同心球の静電容量は、「しっぱい」の $4\pi$ と誘電率に、半径の「差分の積」$ab/(b-a)$ を掛ける。
+  meaning: 同心球の静電容量は、「しっぱい」の $4\pi$ と誘電率に、「サブの席」すなわち半径の「差ぶんの積」$ab/(b-a)$ を掛ける。
 questions:
   - id: potential-inside-charged-shell
     form: symbolic
@@ -129,7 +129,7 @@ figures:
   induced-charges:
     alt: 外球を接地した同心球の断面。内球の正電荷から出た電気力線が、外球の内面に誘導された負電荷で終わる。
     draw:
-      - { circle: [120, 100, 92], fill: tint, color: muted }
+      - { circle: [120, 100, 102], fill: tint, color: muted }
       - { circle: [120, 100, 72], fill: background }
       - { circle: [120, 100, 28], fill: tint, color: muted }
       - { note: [120, 100], text: '$+Q$' }
@@ -139,16 +139,16 @@ figures:
       - { arrow: [106, 75.8, 84.5, 38.5], color: accent }
       - { arrow: [134, 124.2, 155.5, 161.5], color: accent }
       - { arrow: [106, 124.2, 84.5, 161.5], color: accent }
-      - { negative: [202, 100], color: blue }
-      - { negative: [38, 100], color: blue }
-      - { negative: [161, 29], color: blue }
-      - { negative: [79, 29], color: blue }
-      - { negative: [161, 171], color: blue }
-      - { negative: [79, 171], color: blue }
+      - { negative: [200, 100], color: blue }
+      - { negative: [40, 100], color: blue }
+      - { negative: [160, 30.7], color: blue }
+      - { negative: [80, 30.7], color: blue }
+      - { negative: [160, 169.3], color: blue }
+      - { negative: [80, 169.3], color: blue }
       - { note: [165, 76], text: '$E$', color: accent }
-      - { line: [206.5, 131.5, 245, 131.5, 245, 160] }
+      - { line: [217, 131.5, 245, 131.5, 245, 160] }
       - { ground: [245, 160] }
-      - { note: [198, 28], text: '内面に $-Q$', align: left, color: blue }
+      - { note: [204, 24], text: '内面に $-Q$', align: left, color: blue }
   thick-shell:
     alt: 半径aの導体球Aを、内半径b、外半径cの導体球殻Bが同心に囲む断面図。
     draw:
