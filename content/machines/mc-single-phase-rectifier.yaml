@@ -3,7 +3,7 @@ basics: [mc-diode-rectifier, mc-power-conversion]
 figure: output-waveforms
 overview: |
   ブリッジのダイオードをサイリスタに替え、電源電圧の零点から**制御遅れ角** $\alpha$ だけ遅らせて点弧すると、直流電圧を連続的に調整できる。電源電圧を $\sqrt{2}V\sin\theta$ とする。二種では、負荷に応じた積分区間を自分で決める。
-  **平滑リアクトル**が十分に大きいと電流は途切れない。電源が負になっても、次の組が点弧する $\pi+\alpha$ まで同じ組が導通する。
+  **平滑リアクトル**が十分に大きいと、$\alpha<\pi/2$ の範囲で電流は途切れない。電源が負になっても、次の組が点弧する $\pi+\alpha$ まで同じ組が導通する。
   $$E_d=\frac{1}{\pi}\int_\alpha^{\pi+\alpha}\sqrt{2}V\sin\theta\,d\theta$$
   $$E_d=\frac{2\sqrt{2}}{\pi}V\cos\alpha\fallingdotseq0.90V\cos\alpha$$
   リアクトルの平均電圧は零なので、抵抗 $R$ の電流は $I_d=E_d/R$ である。電源の電流は高さ $\pm I_d$ の方形波になり、電圧より $\alpha$ だけ遅れる。

@@ -70,39 +70,44 @@ questions:
       - text: $16.5\%$
         value: branches[1, 1]
         why: 二次・三次間の値を引く $X_1$ の式を、そのまま使っている。
-  - id: primary-current-with-capacitor
+  - id: maximum-load-with-capacitor
     form: numeric
     difficulty: 2
     tags: [変圧器の並行運転・多巻線]
     needsPaper: true
     figure: substation
-    stem: 一次の線間電圧が 154 kV の三相三巻線変圧器で、図のように二次から 80 MV·A、遅れ力率 0.8 の負荷に供給し、三次では電力用コンデンサが 20 Mvar の進相無効電力をとっている。一次の線電流に最も近いものはどれか。変圧器のインピーダンスと励磁電流は無視する。
-    given: { V: 154, S: 80, powerFactor: 0.8, Q_c: 20 }
+    stem: 一次の線間電圧が 154 kV の三相三巻線変圧器で、図のように二次から遅れ力率 0.8 の負荷に供給し、三次では電力用コンデンサが 20 Mvar の進相無効電力をとっている。力率を変えずに負荷を増やすとき、一次の線電流が 375 A を超えない範囲で供給できる最大の有効電力に最も近いものはどれか。二次巻線の容量には余裕があり、変圧器のインピーダンスと励磁電流は無視する。
+    given: { V: 154, I_1: 375, powerFactor: 0.8, Q_c: 20 }
     steps: |
-      loadPower = S*(powerFactor + j*sqrt(1 - powerFactor^2))
-      getLineCurrent(power) = abs(power)*1000/(sqrt(3)*V)
+      S_1 = sqrt(3)*V*I_1/1000
+      getLoadPower(P) = P*(1 + j*tan(acos(powerFactor)))
+      getOverloadWithCapacitor(P) = abs(getLoadPower(P) - j*Q_c) - S_1
+      getOverloadWithReactor(P) = abs(getLoadPower(P) + j*Q_c) - S_1
     position: 4
     answer:
-      text: 262 A
-      value: getLineCurrent(loadPower - j*Q_c)
+      text: 88.6 MW
+      value: findRoot(getOverloadWithCapacitor, 0, S_1)
       why: |
-        一次が受け持つ電力は、二次と三次の電力を有効分と無効分に分けて足したものである。負荷は有効電力 64 MW と遅れ無効電力 48 Mvar をとり、後者のうち 20 Mvar をコンデンサが賄う。
-        $$S_1=\sqrt{64^2+(48-20)^2}\fallingdotseq69.9\ \mathrm{MV\cdot A}$$
-        $$I_1=\frac{69.9\times10^6}{\sqrt{3}\times154\times10^3}\fallingdotseq262\ \mathrm{A}$$
-        コンデンサがなければ 300 A である。軽くなるのは一次巻線であり、二次巻線には 80 MV·A が通ったままである。
+        一次が受け持てる皮相電力は
+        $$\sqrt{3}\times154\times0.375\fallingdotseq100\ \mathrm{MV\cdot A}$$
+        である。負荷の皮相電力を $S$ [MV·A] とすると、一次の有効電力は $0.8S$、遅れ無効電力はコンデンサが賄う分を引いた $0.6S-20$ になる。
+        $$(0.8S)^2+(0.6S-20)^2=100^2$$
+        $$S^2-24S-9600=0$$
+        $$S=12+\sqrt{12^2+9600}\fallingdotseq110.7$$
+        有効電力はその 0.8 倍の 88.6 MW である。コンデンサで軽くなるのは一次巻線だけで、二次巻線には一次より大きい 110.7 MV·A が通る。
     wrong:
-      - text: 151 A
-        value: getLineCurrent(loadPower - j*Q_c)/sqrt(3)
-        why: 一相分の皮相電力を線間電圧で割っている。一相分で計算するなら相電圧で割る。
-      - text: 225 A
-        value: getLineCurrent(S - Q_c)
-        why: 皮相電力 80 MV·A から 20 Mvar を直接引いている。コンデンサが打ち消すのは無効分である。
-      - text: 240 A
-        value: getLineCurrent(S*powerFactor)
-        why: 有効電力 64 MW だけで求めている。補償しきれない 28 Mvar も一次から供給される。
-      - text: 350 A
-        value: getLineCurrent(loadPower + j*Q_c)
-        why: 無効電力を 48 Mvar と 20 Mvar の和にしている。これは三次に分路リアクトルをつないだ場合である。
+      - text: 64.0 MW
+        value: (S_1 - Q_c)*powerFactor
+        why: 二次と三次の皮相電力を大きさのまま足して 100 MV·A とおいている。有効分と無効分に分けて合成する。
+      - text: 69.4 MW
+        value: findRoot(getOverloadWithReactor, 0, S_1)
+        why: 負荷の遅れ無効電力に 20 Mvar を足している。これは三次に分路リアクトルをつないだ場合である。
+      - text: 80.0 MW
+        value: S_1*powerFactor
+        why: 一次の力率も 0.8 としている。コンデンサが無効電力の一部を賄うので、一次の力率は負荷より高い。
+      - text: 96.0 MW
+        value: (S_1 + Q_c)*powerFactor
+        why: 負荷の皮相電力から 20 Mvar を直接引いて 100 MV·A とおいている。コンデンサが打ち消すのは無効分である。
   - id: secondary-voltage-rise
     form: numeric
     difficulty: 3

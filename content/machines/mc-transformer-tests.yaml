@@ -30,7 +30,7 @@ example:
     - P_r*resistanceRatio + (P - P_r)/resistanceRatio
 mnemonic:
   phrase: 開放されて徹夜、ショートでどう？
-  meaning: 片側を「開放」する無負荷試験では「鉄」損を、短絡（「ショート」）する試験では「銅」損を主とする負荷損を測る。
+  meaning: 片側を「開放」する無負荷試験では鉄損（「徹」夜）を、短絡（「ショート」）する試験では銅損（「どう」）を主とする負荷損を測る。
 questions:
   - id: exciting-susceptance
     form: numeric
