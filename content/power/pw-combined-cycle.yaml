@@ -71,7 +71,7 @@ questions:
     needsPaper: false
     figure: temperature-profile
     stem: |
-      排熱回収ボイラの中の排ガスと水・蒸気の温度を図に示す。区間Bは (ア) に当たる。排ガスの流量と入口温度、及び温度差 $\Delta T$ を変えずに蒸気の圧力を高く設計すると、区間AとBで回収できる熱の合計は (イ) 。煙突へ出る排ガスの温度をさらに下げるには、 (ウ) のが有効である。
+      排熱回収ボイラの中の排ガスと水・蒸気の温度を図に示す。区間Bは (ア) に当たる。排ガスの流量と入口温度、及び温度差 $\Delta T$ を変えずに蒸気の圧力を高く設計すると、区間AとBで回収できる熱の合計は (イ) 。煙突へ出る排ガスの温度を下げるには、 (ウ) のが有効である。
       空欄に当てはまる組合せはどれか。
     position: 2
     answer:
@@ -81,8 +81,8 @@ questions:
         Bを出る排ガスの温度は、飽和温度に $\Delta T$（ピンチポイント温度差）を足した値になる。圧力を上げると飽和温度が上がるので、排ガスは高温のままBを出てしまい、AとBでの回収量は減る。
         残った低温の熱でも、飽和温度の低い低圧の水なら沸かせる。大形機が高圧・中圧・低圧の系統を並べた複圧式とするのは、蒸気の質と回収量を両立させるためである。
     wrong:
-      - text: (ア) 蒸発器　(イ) 増える　(ウ) 抽気で給水を加熱する
-        why: 圧力を上げると、排ガスを冷やせる幅は狭まる。また、抽気で給水を温めると排ガスから奪える熱が減り、出口温度は上がる。
+      - text: (ア) 蒸発器　(イ) 増える　(ウ) 低圧の蒸気系統を加える
+        why: 高圧の蒸気ほど多くの熱を受け取ると考えている。飽和温度とともにBの出口の排ガス温度も上がるので、排ガスを冷やせる幅は狭まる。
       - text: (ア) 節炭器　(イ) 増える　(ウ) 低圧の蒸気系統を加える
         why: 節炭器は給水の温度が上がっていく区間Cである。高圧ほど飽和温度が高く、AとBでの排ガスの温度降下は小さくなる。
       - text: (ア) 節炭器　(イ) 減る　(ウ) 抽気で給水を加熱する
@@ -120,11 +120,11 @@ questions:
     steps: |
       plantFuel = electricity/eta_P
       boilerFuel = heat/eta_B
-      savingPercent(referenceFuel) = 100*(referenceFuel - 1)/referenceFuel
+      computeSavingPercent(referenceFuel) = 100*(referenceFuel - 1)/referenceFuel
     position: 4
     answer:
       text: 21.7%
-      value: savingPercent(plantFuel + boilerFuel)
+      value: computeSavingPercent(plantFuel + boilerFuel)
       why: |
         同じ電気と熱を得るのに要する燃料どうしを比べる。コージェネレーションの燃料を 100 とすれば、電気は 35、蒸気は 40 である。これらを別々に作ると、燃料は
         $$\frac{35}{0.42}+\frac{40}{0.90}\fallingdotseq127.8$$
@@ -133,13 +133,13 @@ questions:
         となる。蒸気を使わずに捨てると基準は 83.3 になり、かえって燃料が増える。熱の需要があって初めて省エネルギーになる。
     wrong:
       - text: 12.0%
-        value: savingPercent((electricity + heat)/((eta_P + eta_B)/2))
+        value: computeSavingPercent((electricity + heat)/((eta_P + eta_B)/2))
         why: 火力発電とボイラの効率を単純に平均した 66% を基準にしている。電気と蒸気は、それぞれの効率で燃料に直す。
       - text: 16.2%
-        value: savingPercent(plantFuel + heat*eta_B/1e4)
+        value: computeSavingPercent(plantFuel + heat*eta_B/1e4)
         why: 蒸気の熱にボイラ効率を掛けている。必要な燃料は、得たい熱を効率で割って求める。
       - text: 18.9%
-        value: savingPercent(plantFuel + heat/100)
+        value: computeSavingPercent(plantFuel + heat/100)
         why: 蒸気の熱をそのままボイラの燃料としており、ボイラの損失が抜けている。
       - text: 27.8%
         value: 100*(plantFuel + boilerFuel - 1)

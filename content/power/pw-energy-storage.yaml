@@ -40,11 +40,11 @@ questions:
       shaftPower = P*1e3/(eta/100)
       initialSpeed = 2*pi*N/60
       minimumSpeed = shaftPower/T_max
-      secondsPerSpeed(omega) = J*omega/shaftPower
+      computeSecondsPerSpeed(omega) = J*omega/shaftPower
     position: 4
     answer:
       text: 133 s
-      value: integrate(secondsPerSpeed, minimumSpeed, initialSpeed)
+      value: integrate(computeSecondsPerSpeed, minimumSpeed, initialSpeed)
       why: |
         軸から取り出す動力は $450/0.9=500$ kW である。動力はトルクと角速度の積なので、減速するほど大きなトルクが要り、上限に達したところで電力を保てなくなる。
         $$\omega_2=\frac{500\times10^3}{2000}=250\ \mathrm{rad/s}$$
@@ -55,7 +55,7 @@ questions:
         となる。速度が4割に落ちるまでに、蓄えの 84% を取り出せている。
     wrong:
       - text: 25.0 s
-        value: integrate(secondsPerSpeed, 0, minimumSpeed)
+        value: integrate(computeSecondsPerSpeed, 0, minimumSpeed)
         why: 下限の速度で残っている 12.5 MJ を動力で割っている。これは使えずに残る側のエネルギーである。
       - text: 57.2 s
         value: J*(initialSpeed - minimumSpeed)^2/2/shaftPower
@@ -64,7 +64,7 @@ questions:
         value: J*(initialSpeed - minimumSpeed)/T_max
         why: 初めから上限のトルクで減速するとしている。電力が一定なら、高速の間のトルクはもっと小さい。
       - text: 158 s
-        value: integrate(secondsPerSpeed, 0, initialSpeed)
+        value: integrate(computeSecondsPerSpeed, 0, initialSpeed)
         why: 停止するまで同じ電力を出せるとしている。250 rad/s を下回ると、必要なトルクが上限を超える。
   - id: large-battery-structure
     form: blanks

@@ -36,11 +36,11 @@ questions:
     stem: ガスタービンの理想サイクルを図に示す。1→2は断熱圧縮、2→3は等圧受熱、3→4は断熱膨張で、各点の絶対温度には $T_2/T_1=T_3/T_4$ の関係がある。吸気温度 $T_1$ とタービン入口温度 $T_3$ を固定して圧力比を変えるとき、作動ガス 1 kg 当たりの正味の仕事の最大値を表す式はどれか。作動ガスは定圧比熱 $c_p$ が一定の理想気体とする。
     given: { c_p: 1.1, T_1: 1.3, T_3: 6.7 }
     steps: |
-      netWork(ratio) = c_p*(T_3 - T_1*ratio) - c_p*(T_3/ratio - T_1)
+      computeNetWork(ratio) = c_p*(T_3 - T_1*ratio) - c_p*(T_3/ratio - T_1)
     position: 3
     answer:
       text: $c_p\bigl(T_1+T_3-2\sqrt{T_1T_3}\bigr)$
-      value: netWork(findPeak(netWork, 1, T_3/T_1))
+      value: computeNetWork(findPeak(computeNetWork, 1, T_3/T_1))
       why: |
         正味の仕事 $w$ は、タービンの仕事から圧縮機の仕事を引いたものである。
         $$w=c_p(T_3-T_4)-c_p(T_2-T_1)$$

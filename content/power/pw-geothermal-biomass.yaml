@@ -34,13 +34,13 @@ questions:
     stem: 地熱発電所の生産井から、比エンタルピー 1200 kJ/kg の流体が 360 t/h で気水分離器に入る。分離器の圧力での比エンタルピーは、飽和水が 640 kJ/kg、乾き飽和蒸気が 2750 kJ/kg である。分離した蒸気だけをタービンに送り、排気の比エンタルピーが 2290 kJ/kg になるとき、タービンの出力に最も近いものはどれか。放熱、機械損及び不凝縮ガスは無視する。
     given: { h_0: 1200, G: 360, h_w: 640, h_s: 2750, h_e: 2290 }
     steps: |
-      enthalpyError(x) = x*h_s + (1 - x)*h_w - h_0
-      steamFraction = findRoot(enthalpyError, 0, 1)
-      turbinePower(x) = x*G/3.6*(h_s - h_e)/1e3
+      computeEnthalpyError(x) = x*h_s + (1 - x)*h_w - h_0
+      steamFraction = findRoot(computeEnthalpyError, 0, 1)
+      computeTurbinePower(x) = x*G/3.6*(h_s - h_e)/1e3
     position: 2
     answer:
       text: 12.2 MW
-      value: turbinePower(steamFraction)
+      value: computeTurbinePower(steamFraction)
       why: |
         まず、流体のうち蒸気になる割合 $x$ を求める。分離の前後でエンタルピーの合計は変わらない。
         $$1200=2750x+640(1-x)$$
@@ -50,16 +50,16 @@ questions:
         流体の7割以上は熱水のまま残る。その熱も使おうとするのが、ダブルフラッシュやバイナリー方式の併設である。
     wrong:
       - text: 9.37 MW
-        value: turbinePower((h_0 - h_w)/h_s)
+        value: computeTurbinePower((h_0 - h_w)/h_s)
         why: 蒸気の割合の分母を 2750 kJ/kg としている。飽和水を蒸気にするのに要る熱は、差の 2110 kJ/kg である。
       - text: 20.1 MW
-        value: turbinePower(h_0/h_s)
+        value: computeTurbinePower(h_0/h_s)
         why: 流体のエンタルピーが全部蒸気に移るとしている。分離された熱水も 640 kJ/kg を持ち去る。
       - text: 33.8 MW
-        value: turbinePower(1 - steamFraction)
+        value: computeTurbinePower(1 - steamFraction)
         why: 熱水の割合 0.735 を蒸気の割合と取り違えている。
       - text: 46.0 MW
-        value: turbinePower(1)
+        value: computeTurbinePower(1)
         why: 生産井の流量 100 kg/s がそのままタービンを通るとしている。熱水は分離器で除かれる。
   - id: low-temperature-plant
     form: blanks

@@ -37,12 +37,12 @@ questions:
     stem: 鉄塔の頂部に流れ込んだ 80 kA の雷電流 $I$ が、図のように塔脚接地抵抗 $R$ と、両側へ延びる架空地線（サージインピーダンス $Z_g$ は片側 400 Ω）に分かれる。電力線には鉄塔の電位の 0.25 倍が同極性で誘導され、さらに雷と逆極性で瞬時値 120 kV の交流電圧が重なっている。がいし連の電圧を 1200 kV 以下に収める $R$ の上限に最も近いものはどれか。鉄塔自身のインピーダンスと、隣の鉄塔からの反射は無視する。
     given: { I: 80, Z_g: 400, K: 0.25, V_ac: 120, V_f: 1200 }
     steps: |
-      voltageMargin(R) = V_f - (I*parallel(R, Z_g, Z_g) - (K*I*parallel(R, Z_g, Z_g) - V_ac))
+      computeVoltageMargin(R) = V_f - (I*parallel(R, Z_g, Z_g) - (K*I*parallel(R, Z_g, Z_g) - V_ac))
       computeResistance(towerVoltage) = towerVoltage/(I - 2*towerVoltage/Z_g)
     position: 3
     answer:
       text: 19.8 Ω
-      value: findRoot(voltageMargin, 1, 100)
+      value: findRoot(computeVoltageMargin, 1, 100)
       why: |
         鉄塔の電位を $V_t$ [kV] とすると、電力線の電位は $0.25V_t-120$ である。がいし連には両者の差が加わる。
         $$0.75V_t+120\leqq1200$$
@@ -69,7 +69,7 @@ questions:
     tags: [雷とサージ, 架空線の設計]
     needsPaper: false
     stem: |
-      架空地線の遮へい角は、架空地線と電力線を結ぶ直線が (ア) となす角である。高さを変えずに架空地線を2条にして左右へ張り出すと、この角は (イ) なり、電力線への直撃が減る。雷の先端から一定の距離（雷撃距離）に最初に入った物体へ落雷すると考えると、架空地線をすり抜けて電力線に達しやすいのは、電流の (ウ) 雷である。
+      架空地線の遮へい角は、架空地線と電力線を結ぶ直線が (ア) となす角である。高さを変えずに架空地線を2条にして左右へ張り出すと、この角は (イ) なり、電力線への直撃が減る。雷の先端から、雷電流で決まる距離（雷撃距離）の範囲に最初に入った物体へ落雷すると考えると、架空地線をすり抜けて電力線に達しやすいのは、電流の (ウ) 雷である。
       空欄に当てはまる組合せはどれか。
     position: 4
     answer:

@@ -63,8 +63,8 @@ questions:
     stem: 無負荷の三相送電線の1相分が図のπ形回路で表され、直列リアクタンス $X$ は 100 Ω、全並列サセプタンス $Y$ は 1.2 mS である。送電端の線間電圧が 275 kV のとき、受電端に分路リアクトル $X_L$ をつないで線間電圧を 280 kV に抑えたい。このときリアクトルが消費する三相無効電力に最も近いものはどれか。損失は無視する。
     given: { X: 100, Y: 1.2, V_s: 275, V_r: 280 }
     steps: |
-      voltageError(susceptance) = abs(V_s/(1 + j*X*(j*Y*1e-3/2 - j*susceptance*1e-3))) - V_r
-      Q = V_r^2*findRoot(voltageError, 0, 2)*1e-3
+      computeVoltageError(susceptance) = abs(V_s/(1 + j*X*(j*Y*1e-3/2 - j*susceptance*1e-3))) - V_r
+      Q = V_r^2*findRoot(computeVoltageError, 0, 2)*1e-3
       chargingPower = V_r^2*Y*1e-3
       linePower = V_r*(V_r - V_s)/X
     position: 1

@@ -34,36 +34,36 @@ questions:
     difficulty: 3
     tags: [線路定数と送電特性, 直流送電と調相]
     needsPaper: true
-    stem: 1線のリアクタンスが 77 Ω の三相送電線で、280 MW、遅れ力率 0.96 の負荷に供給する。線間電圧を送電端で 280 kV、受電端で 275 kV に保つために、受電端の電力用コンデンサが供給すべき無効電力に最も近いものはどれか。線路の抵抗と静電容量は無視し、相差角は 90° 未満とする。
-    given: { X: 77, P: 280, powerFactor: 0.96, V_s: 280, V_r: 275 }
+    stem: 1線のリアクタンスが 77 Ω の三相送電線で、280 MW、遅れ力率 0.95 の負荷に供給する。線間電圧を送電端で 280 kV、受電端で 275 kV に保つために、受電端の電力用コンデンサが供給すべき無効電力に最も近いものはどれか。線路の抵抗と静電容量は無視し、相差角は 90° 未満とする。
+    given: { X: 77, P: 280, powerFactor: 0.95, V_s: 280, V_r: 275 }
     steps: |
       computePower(angle) = V_r*conj((polar(V_s, angle) - V_r)/(j*X))
-      powerError(angle) = re(computePower(angle)) - P
-      Q_r = im(computePower(findRoot(powerError, 0, 90)))
+      computePowerError(angle) = re(computePower(angle)) - P
+      Q_r = im(computePower(findRoot(computePowerError, 0, 90)))
       Q_L = P*tan(acos(powerFactor))
     position: 5
     answer:
-      text: 104 Mvar
+      text: 114 Mvar
       value: Q_L - Q_r
       why: |
         有効電力から相差角を決め、そのとき線路から受け取れる遅れ無効電力 $Q_r$ を求める。受電円の半径は $280\times275/77=1000$ MV·A だから、$\sin\delta=0.28$、$\cos\delta=0.96$ である。
         $$Q_r=1000\times0.96-\frac{275^2}{77}\fallingdotseq-22.1\ \mathrm{Mvar}$$
         一方、負荷が必要とする遅れ無効電力は
-        $$Q_L=280\times\frac{\sqrt{1-0.96^2}}{0.96}\fallingdotseq81.7\ \mathrm{Mvar}$$
+        $$Q_L=280\times\frac{\sqrt{1-0.95^2}}{0.95}\fallingdotseq92.0\ \mathrm{Mvar}$$
         で、その差をコンデンサが受け持つ。
-        $$Q_C=81.7-(-22.1)\fallingdotseq104\ \mathrm{Mvar}$$
+        $$Q_C=92.0-(-22.1)\fallingdotseq114\ \mathrm{Mvar}$$
         負荷の力率を1に直すだけでは足りず、線路が消費する無効電力の一部まで受電端から送り込むことになる。
     wrong:
       - text: 22 Mvar
         value: -Q_r
-        why: 受電端から線路へ送り込む分だけである。負荷が消費する約 82 Mvar もコンデンサが供給する。
-      - text: 60 Mvar
+        why: 受電端から線路へ送り込む分だけである。負荷が消費する約 92 Mvar もコンデンサが供給する。
+      - text: 70 Mvar
         value: Q_L + Q_r
         why: $Q_r$ の負号を落とし、線路から 22 Mvar を受け取れるとしている。実際には線路へ送り込む向きである。
-      - text: 64 Mvar
+      - text: 74 Mvar
         value: Q_L - V_r*(V_s - V_r)/X
         why: $\cos\delta=1$ と近似し、電圧差から $Q_r$ を約 18 Mvar としている。相差角が開くと、この近似では符号まで変わる。
-      - text: 82 Mvar
+      - text: 92 Mvar
         value: Q_L
         why: 負荷の力率を1にする容量である。$Q_r=0$ の点は受電円の外にあり、275 kV を保てない。
   - id: circle-under-changed-conditions

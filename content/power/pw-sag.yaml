@@ -72,11 +72,11 @@ questions:
     stem: 高さの等しい支持点A、Bの間に、図のように径間 $S$、中央のたるみ $D$ で電線が張られている。Aから水平距離 $x$ の点Pで、電線が直線ABから下がっている距離 $d$ を表す式はどれか。電線の形は放物線とする。
     given: { S: 3.1, D: 0.4, x: 0.7 }
     steps: |
-      verticalForce(u) = S/2 - u
+      computeVerticalForce(u) = S/2 - u
     position: 1
     answer:
       text: $\frac{4Dx(S-x)}{S^2}$
-      value: D*integrate(verticalForce, 0, x)/integrate(verticalForce, 0, S/2)
+      value: D*integrate(computeVerticalForce, 0, x)/integrate(computeVerticalForce, 0, S/2)
       why: |
         放物線では、最低点からの高さが、最低点からの水平距離の2乗に比例する。距離 $S/2$ の支持点で高さが $D$ だから、距離 $S/2-x$ の点Pの高さ $h$ は
         $$h=D\left(\frac{S/2-x}{S/2}\right)^2=\frac{D(S-2x)^2}{S^2}$$

@@ -65,11 +65,11 @@ questions:
     steps: |
       loadRatio = load/100
       volumeFlow = G*1e3/3600*loadRatio/rho
-      shaftPower(steamPressure, pressureLoss) = volumeFlow*(steamPressure + pressureLoss - p_in)/(eta/100)
+      computeShaftPower(steamPressure, pressureLoss) = volumeFlow*(steamPressure + pressureLoss - p_in)/(eta/100)
     position: 3
     answer:
       text: 6.33 MW
-      value: shaftPower(p_0*loadRatio, p_loss*loadRatio^2)
+      value: computeShaftPower(p_0*loadRatio, p_loss*loadRatio^2)
       why: |
         ポンプが水に与える動力は、体積流量 $Q$ と昇圧分 $\Delta p$ の積である。給水は 1080 t/h、つまり 300 kg/s なので
         $$Q=\frac{300}{900}=\frac{1}{3}\ \mathrm{m^3/s}$$
@@ -79,16 +79,16 @@ questions:
         揚水ポンプの式の $\rho gH$ を $\Delta p$ に置き換えた形である。定圧運転なら 10.3 MW を要するので、約4割の節減になる。
     wrong:
       - text: 4.05 MW
-        value: shaftPower(p_0*loadRatio, p_loss*loadRatio^2)*(eta/100)^2
+        value: computeShaftPower(p_0*loadRatio, p_loss*loadRatio^2)*(eta/100)^2
         why: ポンプの効率を掛けている。軸動力は水が受け取る動力より大きいので、効率で割る。
       - text: 5.58 MW
-        value: shaftPower(p_0*loadRatio, 0)
+        value: computeShaftPower(p_0*loadRatio, 0)
         why: 吐出圧力を主蒸気圧力と同じ 14.4 MPa としている。途中の圧力損失 1.8 MPa もポンプが受け持つ。
       - text: 6.83 MW
-        value: shaftPower(p_0*loadRatio, p_loss*loadRatio)
+        value: computeShaftPower(p_0*loadRatio, p_loss*loadRatio)
         why: 圧力損失を流量に比例させて 3 MPa としている。2乗に比例するので 1.8 MPa である。
       - text: 10.3 MW
-        value: shaftPower(p_0, p_loss*loadRatio^2)
+        value: computeShaftPower(p_0, p_loss*loadRatio^2)
         why: 主蒸気圧力を 24 MPa のままとした、定圧運転の場合の軸動力である。
   - id: load-control-modes
     form: blanks

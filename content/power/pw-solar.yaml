@@ -31,11 +31,11 @@ questions:
     stem: 太陽電池モジュールの開放電圧は 48 V、最大出力動作電圧は 40 V（ともにセル温度 25 ℃ の値）で、どちらも温度が 1 ℃ 変わるごとにこの値の 0.3% ずつ変化する。セル温度が氷点下 15 ℃ から 70 ℃ まで変わる場所で、停止中も含めて入力電圧を 1000 V 以下とすべきパワーコンディショナにつなぐ。直列にできる最大の枚数はどれか。モジュールは結晶シリコン形で、日射強度による電圧の変化は無視する。
     given: { V_oc: 48, V_mp: 40, T_0: 25, alpha: 0.3, belowZero: 15, T_max: 70, V_max: 1000 }
     steps: |
-      moduleCount(voltage, temperature) = V_max/(voltage*(1 - alpha/100*(temperature - T_0)))
+      computeModuleCount(voltage, temperature) = V_max/(voltage*(1 - alpha/100*(temperature - T_0)))
     position: 1
     answer:
       text: 18 枚
-      value: floor(moduleCount(V_oc, -belowZero))
+      value: floor(computeModuleCount(V_oc, -belowZero))
       why: |
         太陽電池の電圧は温度が低いほど高く、電流を取り出さないときに最大になる。したがって、最低温度での開放電圧が条件を決める。基準より 40 ℃ 低いので
         $$V=48\times(1+0.003\times40)=53.76\ \mathrm{V}$$
@@ -43,16 +43,16 @@ questions:
         上限を超えないよう端数を切り捨てて 18 枚とする。このときストリングの電圧は約 968 V である。冷え込んだ晴天の朝、運転を始める前がこの状態に近い。
     wrong:
       - text: 19 枚
-        value: ceil(moduleCount(V_oc, -belowZero))
+        value: ceil(computeModuleCount(V_oc, -belowZero))
         why: 18.6 の端数を切り上げている。低温時の開放電圧が約 1021 V となり、上限を超える。
       - text: 20 枚
-        value: floor(moduleCount(V_oc, T_0))
+        value: floor(computeModuleCount(V_oc, T_0))
         why: 25 ℃ の開放電圧のまま計算している。最低温度では電圧が 12% 高くなる。
       - text: 22 枚
-        value: floor(moduleCount(V_mp, -belowZero))
+        value: floor(computeModuleCount(V_mp, -belowZero))
         why: 最大出力動作電圧で計算している。パワーコンディショナの停止中には開放電圧が加わる。
       - text: 24 枚
-        value: floor(moduleCount(V_oc, T_max))
+        value: floor(computeModuleCount(V_oc, T_max))
         why: 70 ℃ での開放電圧 41.5 V で計算している。高温側は電圧が最も低くなる条件である。
   - id: daily-energy-with-clipping
     form: numeric
@@ -63,14 +63,14 @@ questions:
     stem: 太陽電池アレイから取り出せる電力が、ある日、正午からの時間を $t$ [h] として $p=P_m\{1-(t/6)^2\}$（$-6\leqq t\leqq6$）で表され、$P_m$ は 1000 kW であった。パワーコンディショナの出力は、図のように上限 $P_c$ の 750 kW で頭打ちになる。この日の発電電力量に最も近いものはどれか。変換の損失は無視する。
     given: { P_m: 1000, P_c: 750, T: 6 }
     steps: |
-      arrayPower(t) = P_m*(1 - (t/T)^2)
-      excessPower(t) = arrayPower(t) - P_c
-      clipTime = findRoot(excessPower, 0, T)
-      availableEnergy = integrate(arrayPower, -T, T)
+      computeArrayPower(t) = P_m*(1 - (t/T)^2)
+      computeExcessPower(t) = computeArrayPower(t) - P_c
+      clipTime = findRoot(computeExcessPower, 0, T)
+      availableEnergy = integrate(computeArrayPower, -T, T)
     position: 3
     answer:
       text: 7000 kW·h
-      value: availableEnergy - integrate(excessPower, -clipTime, clipTime)
+      value: availableEnergy - integrate(computeExcessPower, -clipTime, clipTime)
       why: |
         電力量は出力の曲線の下の面積である。$p=750$ とおくと $(t/6)^2=1/4$ なので、$t=-3$ から $3$ までの6時間が頭打ちになる。
         午後の残りの部分は、$t^2$ の積分が $t^3/3$ であることを使って
@@ -99,7 +99,7 @@ questions:
     needsPaper: true
     figure: shaded-string
     stem: |
-      太陽電池モジュール3枚を図のように直列にし、それぞれに理想的なダイオードを並列につなぐ。各モジュールは、電流が上限に達するまで 30 V を保ち、上限を超える電流は流せないものとする。上限は日なたの2枚が 8 A、日陰の1枚が 2 A である。端子から取り出せる最大の電力は (ア) で、そのときダイオードDには (イ) が流れる。ダイオードを三つとも外すと、最大の電力は (ウ) になる。
+      太陽電池モジュール3枚を図のように直列にし、それぞれに理想的なダイオードを並列につなぐ。各モジュールは、電流が上限に達するまでは 30 V を保ち、上限に達すると電流は一定のまま電圧が下がるものとする。上限は日なたの2枚が 8 A、日陰の1枚が 2 A である。端子から取り出せる最大の電力は (ア) で、そのときダイオードDには (イ) が流れる。ダイオードを三つとも外すと、最大の電力は (ウ) になる。
       空欄に当てはまる組合せはどれか。
     position: 3
     answer:

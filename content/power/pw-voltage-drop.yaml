@@ -36,11 +36,11 @@ questions:
     steps: |
       sine = sqrt(1 - pf^2)
       equivalentResistance = re((R + j*X)*(pf - j*sine))
-      loadPower(dropPerAmpere) = sqrt(3)*V*(v/dropPerAmpere)*pf
+      computeLoadPower(dropPerAmpere) = sqrt(3)*V*(v/dropPerAmpere)*pf
     position: 5
     answer:
       text: 20.3 MW
-      value: loadPower(sqrt(3)*equivalentResistance)
+      value: computeLoadPower(sqrt(3)*equivalentResistance)
       why: |
         電圧降下の式 $v=\sqrt{3}I(R\cos\theta+X\sin\theta)$ を逆に使い、流せる電流を先に求める。
         $$R\cos\theta+X\sin\theta=3.2+5.4=8.6\ \Omega$$
@@ -49,16 +49,16 @@ questions:
         このとき無効電力は 15.2 Mvar である。電力で表した式 $(PR+QX)/V$ に入れると 3.3 kV に戻ることが確かめられる。
     wrong:
       - text: 11.7 MW
-        value: loadPower(3*equivalentResistance)
+        value: computeLoadPower(3*equivalentResistance)
         why: 電圧降下の係数を 3 としている。3 は損失の式の係数で、線間電圧の降下は1相分の $\sqrt{3}$ 倍である。
       - text: 13.4 MW
-        value: loadPower(sqrt(3)*(R + X))
+        value: computeLoadPower(sqrt(3)*(R + X))
         why: 抵抗とリアクタンスをそのまま足して 13 Ω としている。それぞれに $\cos\theta$ と $\sin\theta$ を掛けて足す。
       - text: 15.2 MW
-        value: loadPower(sqrt(3)*equivalentResistance)*sine/pf
+        value: computeLoadPower(sqrt(3)*equivalentResistance)*sine/pf
         why: 皮相電力に $\sin\theta$ の 0.6 を掛けている。これは無効電力の大きさである。
       - text: 17.5 MW
-        value: loadPower(2*equivalentResistance)
+        value: computeLoadPower(2*equivalentResistance)
         why: 電圧降下に、往復2線分を表す単相2線式の係数 2 を使っている。
   - id: loss-after-upgrade
     form: blanks

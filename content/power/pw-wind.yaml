@@ -26,8 +26,8 @@ example:
     - C_p*rho*A*v^3/2e3
     - C_p*rho*A*(v_1^3 + v_2^3)/4e3
 mnemonic:
-  phrase: 別に取れない、ご苦労さん
-  meaning: ベッツ（別）の限界は 0.593（ご・くろう・さん）。どんな翼でも、風のパワーの 59.3% を超えては取り出せない。
+  phrase: 別格の国産風車も、六割に届かず
+  meaning: ベッツ（別）の限界は 0.593（こ・く・さん）。どんな翼でも、風のパワーの 59.3% を超えては取り出せない。
 questions:
   - id: power-coefficient-from-wake
     form: symbolic
