@@ -16,6 +16,7 @@ example:
     この回路の基準は 0.2 MΩ 以上なので、今年の値も技術基準には適合している。
     しかし2年で 50 分の1以下になっており、同じ傾向が続けば次の年次点検までに基準を割るおそれがある。配線と機器を切り分けて測り、低下した箇所を特定して補修する。それまでは月次点検で漏れ電流を見守る。
 basis:
+  - { law: denki-jigyo-ho, article: 第42条, terms: [保安規程] }
   - { law: dengi-shorei, article: 第58条, terms: [絶縁抵抗] }
 questions:
   - id: instrument-principles

@@ -117,8 +117,8 @@ questions:
     figure: three-wire
     basis:
       - { law: dengi-kaishaku-2018, article: 第226条, terms: [中性線に最大電流, 3極に過電流引き外し素子] }
-    stem: 単相3線式 100/200 V で受電する構内に、図のように分散型電源Gを連系し、引込口の遮断器の中性極にも過電流引き外し素子が要るかを調べる。Gの出力が 3.0 kW、負荷1が 0.8 kW、負荷2が 2.6 kW、負荷3が 1.2 kW のとき、中性線の電流 $I_N$ の大きさはどれか。ただし、力率はいずれも 1 とし、電圧降下は無視する。
-    given: { V: 100, P_G: 3.0, P_1: 0.8, P_2: 2.6, P_3: 1.2 }
+    stem: 単相3線式 100/200 V で受電する構内に、図のように分散型電源Gを連系し、引込口の遮断器の中性極にも過電流引き外し素子が要るかを調べる。Gの出力が 3.0 kW、負荷1が 0.8 kW、負荷2が 2.6 kW、負荷3が 1.4 kW のとき、系統側で、中性線の電流 $I_N$ の大きさは、2本の電圧線の電流のうち大きい方の約何倍か。ただし、力率はいずれも 1 とし、電圧降下は無視する。
+    given: { V: 100, P_G: 3.0, P_1: 0.8, P_2: 2.6, P_3: 1.4 }
     steps: |
       I_G = P_G*1000/V
       I_1 = P_1*1000/V
@@ -126,39 +126,41 @@ questions:
       I_3 = P_3*1000/(2*V)
       upperInflow = I_1 + I_3 - I_G
       lowerInflow = -(I_2 + I_3)
+      I_max = max(abs(upperInflow), abs(lowerInflow))
     position: 4
     answer:
-      text: 48 A
-      value: abs(upperInflow + lowerInflow)
+      text: 1.45 倍
+      value: abs(upperInflow + lowerInflow)/I_max
       why: |
         中性線には、上下の 100 V 回路の電流の差が流れる。Gは負の負荷として扱う。
         $$I_a=\frac{800-3000}{100}=-22\ \mathrm{A}$$
         $$I_b=\frac{2600}{100}=26\ \mathrm{A}$$
         $$I_N=|I_a-I_b|=48\ \mathrm{A}$$
-        負荷3の 6 A は電圧線だけを通るので、電圧線の電流は上が $|-22+6|=16$ A、下が $26+6=32$ A である。
+        負荷3の $1400/200=7$ A は電圧線だけを通るので、電圧線の電流は上が $|-22+7|=15$ A、下が $26+7=33$ A である。
+        $$48/33\fallingdotseq1.45$$
         負荷だけなら打ち消し合う電流が、片側が発電になると足し合わされ、中性線が最大になる。電圧線の2極だけではこの過電流を検出できないので、3極に引き外し素子が要る。
     wrong:
-      - text: 4 A
-        value: I_2 - abs(I_1 - I_G)
-        why: 26 A と 22 A の大きさの差をとっている。上側は発電が勝って電流の向きが逆なので、中性線では和になる。
-      - text: 12 A
-        value: I_1 + I_G - I_2
-        why: Gの 30 A を負荷1と同じ向きに加えている。電源の電流は負荷の電流と逆向きである。
-      - text: 18 A
-        value: I_2 - I_1
-        why: 負荷1と負荷2の差だけを求めている。Gは電圧線と中性線の間にあるので、その電流も中性線を通る。
-      - text: 54 A
-        value: I_2 + I_3 - (I_1 - I_G)
-        why: 負荷3の 6 A まで加えている。200 V の負荷は両側の電圧線の間にあり、その電流は中性線を通らない。
+      - text: 0.12 倍
+        value: (I_2 - abs(I_1 - I_G))/I_max
+        why: 中性線の電流を、26 A と 22 A の差の 4 A としている。上側は発電が勝って電流の向きが逆なので、中性線では和になる。
+      - text: 0.27 倍
+        value: (I_1 + I_G - I_2)/(I_1 + I_G + I_3)
+        why: Gの 30 A を負荷1と同じ向きに加え、中性線を 12 A、上の電圧線を 45 A としている。電源の電流は負荷の電流と逆向きである。
+      - text: 0.55 倍
+        value: (I_2 - I_1)/I_max
+        why: 中性線の電流を、負荷1と負荷2の差の 18 A としている。Gは電圧線と中性線の間にあるので、その電流も中性線を通る。
+      - text: 1.85 倍
+        value: abs(upperInflow + lowerInflow)/I_2
+        why: 下の電圧線の電流を、負荷2の 26 A だけとしている。負荷3の 7 A は、中性線は通らないが電圧線には流れる。
 figures:
   operating-ranges:
     alt: 上は単独運転で、系統側の遮断器が開いたまま分散型電源が線路負荷にも供給する。下は自立運転で、連系用の遮断器を開いて構内負荷にだけ供給する。
     draw:
       - { note: [0, 0], text: 単独運転, align: left, color: accent }
       - { box: [0, 22, 40, 26], text: 系統 }
-      - { switch: [40, 35, 100, 35] }
+      - { switch: [40, 35, 100, 35], label: 開, side: bottom, small: true }
       - { line: [83, 35, 150, 35], color: accent }
-      - { closed-switch: [150, 35, 210, 35], color: accent }
+      - { closed-switch: [150, 35, 210, 35], color: accent, label: 閉, side: bottom, small: true }
       - { line: [210, 35, 280, 35], color: accent }
       - { circle: [294, 35, 14], text: G }
       - { arrow: [122, 35, 122, 65], color: accent }
@@ -169,7 +171,7 @@ figures:
       - { dot: [240, 35], color: accent }
       - { note: [0, 108], text: 自立運転, align: left, color: accent }
       - { box: [0, 130, 40, 26], text: 系統 }
-      - { switch: [40, 143, 100, 143] }
+      - { switch: [40, 143, 100, 143], label: 開, side: bottom, small: true }
       - { line: [100, 143, 150, 143] }
       - { switch: [150, 143, 210, 143], label: 解列, side: top, small: true }
       - { line: [193, 143, 280, 143], color: accent }

@@ -27,6 +27,8 @@ example:
     - parallel(R_D, R_H)
     - E*parallel(R_D, R_H)/(R_B + parallel(R_D, R_H))
     - 1000*E*parallel(R_D, R_H)/(R_B + parallel(R_D, R_H))/R_H
+basis:
+  - { law: dengi-kaishaku-2025, article: 第17条, terms: [B種接地工事, D種接地工事, 100Ω] }
 questions:
   - id: grounding-resistance-limit
     form: symbolic
@@ -49,7 +51,7 @@ questions:
         $$I-I_0=\frac{E-I_0(R_B+R_H)}{R_B}$$
         外箱の電圧をこの電流で割れば、上限が出る。
         $$R_D=\frac{I_0R_BR_H}{E-I_0(R_B+R_H)}$$
-        上限はほぼ $R_B$ に比例する。B種接地抵抗が低い電路ほど、外箱の接地抵抗も低くしなければならない。
+        ふつうは $I_0R_B$ が $E-I_0R_H$ よりずっと小さいので、上限はほぼ $R_B$ に比例する。B種接地抵抗が低い電路ほど、外箱の接地抵抗も低くしなければならない。
     wrong:
       - text: $\frac{I_0R_BR_H}{E-I_0R_H}$
         why: 全電流が $R_D$ を流れるとしている。これは $R_D$ と $R_H$ を合わせた並列抵抗の上限である。

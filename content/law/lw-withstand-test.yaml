@@ -65,7 +65,7 @@ questions:
         why: 最大使用電圧 6900 V をそのまま加えている。試験電圧はその 1.5 倍である。
       - text: 24.8 A
         value: findPrimaryCurrent(1.25*V_m, 3)
-        why: 試験電圧を 1.25 倍としている。1.25 倍は、最大使用電圧が 7000 V を超える電路の倍率である。
+        why: 試験電圧を 1.25 倍としている。1.25 倍は、最大使用電圧が 7000 V を超え 60000 V 以下の電路などの倍率である。
   - id: longest-testable-cable
     form: numeric
     difficulty: 3
@@ -110,7 +110,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-kaishaku-2018, article: 第15条, terms: [連続して10分間, 2倍の直流電圧] }
-    stem: 高圧ケーブルの絶縁耐力試験を現地で行うときの考え方として、正しいものはどれか。
+    stem: 高圧ケーブルの絶縁耐力試験を現地で行うときの考え方として、正しいものはどれか。ただし、記述がなければ、試験は交流で行い、補償リアクトルは使わない。
     position: 4
     answer:
       text: 充電電流が大きいと、ケーブルの電圧は、変圧器の一次電圧を巻数比で換算した値より高くなる。
