@@ -79,12 +79,13 @@ questions:
       text: 36.3 kW
       value: findRoot(overload, 0, S_n)
       why: |
-        共用変圧器には、三相負荷の線電流 $\dot I_a$ と単相負荷の電流が重なる。三相負荷の分は $36/\sqrt3\fallingdotseq20.8\ \mathrm{kV\cdot A}$ である。
+        共用変圧器には、三相負荷の線電流 $\dot I_a$ と単相負荷の電流が重なる。三相負荷の分は $36/\sqrt3\fallingdotseq20.78\ \mathrm{kV\cdot A}$ である。
         線間電圧 $\dot V_{ab}$ は a 相の相電圧より 30° 進み、$\dot I_a$ は相電圧より 30° 遅れるので、位相差は 60° になる。
-        $$P_3=20.8\cos60^\circ\fallingdotseq10.4\ \mathrm{kW}$$
-        $$Q_3=20.8\sin60^\circ\fallingdotseq18.0\ \mathrm{kvar}$$
+        $$P_3=20.78\cos60^\circ=10.39\ \mathrm{kW}$$
+        $$Q_3=20.78\sin60^\circ\fallingdotseq18.0\ \mathrm{kvar}$$
         単相負荷 $P$ は有効分だけに加わる。
         $$(P+P_3)^2+Q_3^2=50^2$$
+        $$P+P_3=\sqrt{50^2-18^2}\fallingdotseq46.65\ \mathrm{kW}$$
         $$P=46.65-10.39\fallingdotseq36.3\ \mathrm{kW}$$
         共用変圧器を b–c 間に置くと二つの電流が同相になり、29.2 kW までしかつなげない。
     wrong:
