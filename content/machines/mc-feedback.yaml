@@ -74,8 +74,9 @@ figures:
     alt: 目標値と検出した制御量の差である偏差が制御装置に入り、操作量が制御対象に加わる。制御対象には外乱も加わり、制御量は検出部を通って戻る。
     draw:
       - { arrow: [0, 60, 28, 60] }
-      - { note: [10, 42], text: 目標値, small: true }
+      - { note: [4, 76], text: 目標値, small: true }
       - { junction: [35, 60], label: '$-$', side: bottom-right }
+      - { note: [23, 48], text: '$+$', small: true }
       - { arrow: [42, 60, 82, 60], label: 偏差, side: top, small: true }
       - { box: [82, 39, 44, 42], text: '制御<br>装置', fill: tint, color: accent }
       - { arrow: [126, 60, 184, 60], label: 操作量, side: top, small: true }

@@ -83,7 +83,7 @@ questions:
         $$V_m=\frac{2E}{\pi}\bigl[-\cos\theta\bigr]_{\pi/6}^{5\pi/6}=\frac{2\sqrt{3}}{\pi}E$$
         $\sqrt{2}$ で割って実効値に直す。
         $$V_1=\frac{\sqrt{6}}{\pi}\times600\fallingdotseq468\ \mathrm{V}$$
-        各レグの $\pm300\ \mathrm{V}$ の方形波がもつ基本波 270 V を $\sqrt{3}$ 倍しても、同じ値になる。
+        各レグの $\pm300\ \mathrm{V}$ の方形波がもつ基本波 270 V を $\sqrt{3}$ 倍しても、同じ値になる。波形全体の実効値 $600\sqrt{2/3}\fallingdotseq490\ \mathrm{V}$ は、高調波を含む分だけこれより大きい。
     wrong:
       - text: 270 V
         value: amplitude/sqrt(6)

@@ -87,7 +87,7 @@ questions:
         why: 安定限界までの倍率である4倍を、対数をとらずにデシベルの値としている。
       - text: 6 dB
         value: -10*log10(magnitude)
-        why: 倍率の4倍を $10\log_{10}$ で換算している。ゲインは振幅の比なので $20\log_{10}$ を使う。
+        why: 4倍という倍率を $10\log_{10}$ で換算している。ゲインは振幅の比なので $20\log_{10}$ を使う。
   - id: gain-for-phase-margin
     form: numeric
     difficulty: 3
