@@ -44,7 +44,7 @@ questions:
         $$Q_1=\sqrt{800^2-600^2}\fallingdotseq529\ \mathrm{kvar}$$
         $$Q_2=\sqrt{631.6^2-600^2}\fallingdotseq197\ \mathrm{kvar}$$
         $$Q_C=529-197=332\ \mathrm{kvar}$$
-        力率 0.95 でも、有効電力の約3分の1の無効電力が残る。1 に近づくほど、同じだけ力率を上げるのに大きな容量が要る。
+        力率 0.95 でも、有効電力の約3分の1の無効電力が残る。力率をあと 0.05 上げて 1 にするには、さらに 197 kvar も要る。
     wrong:
       - text: 120 kvar
         value: P*(pf_2 - pf_1)
