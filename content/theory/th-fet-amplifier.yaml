@@ -17,15 +17,15 @@ pitfalls:
   - $g_m$ は変化分どうしの比である。動作点の直流値の比 $I_D/V_{GS}$ とは一致しない。
   - $v_{gs}$ が入力電圧に等しいのは、ソースが信号に対して接地されているときだけである。ソースフォロワでは入力と出力の差になる。
 example:
-  problem: 伝達特性が $I_D=I_{DSS}(1-V_{GS}/V_P)^2$ で、$I_{DSS}$ が 9 mA、$V_P$ が負で大きさ 3 V の接合形FETがある。自己バイアスで $I_D$ を 1 mA にするソース抵抗 $R_S$ を求める。
+  problem: 伝達特性が $I_D=I_{DSS}(1-V_{GS}/V_P)^2$ で、$I_{DSS}$ が 9 mA、ピンチオフ電圧 $V_P$ が −3 V の接合形FETがある。自己バイアスで $I_D$ を 1 mA にするソース抵抗 $R_S$ を求める。
   solution: |
     必要な $V_{GS}$ を伝達特性から逆算する。$V_P<V_{GS}\leqq0$ の範囲で使うので、平方根は正のほうをとる。
     $$1-\frac{V_{GS}}{V_P}=\sqrt{\frac{1}{9}}=\frac{1}{3}$$
     $$V_{GS}=-3\times\frac{2}{3}=-2\ \mathrm{V}$$
     ゲートの電位は零なので、ソースの電位を 2 V に持ち上げればよい。1 mA でこの電圧降下を生じる $R_S$ は 2000 Ω である。
-  given: { I_DSS: 9, V_P: 3, I_D: 1 }
+  given: { I_DSS: 9, V_P: -3, I_D: 1 }
   results:
-    - V_P*(1 - sqrt(I_D/I_DSS))/(I_D*1e-3)
+    - -V_P*(1 - sqrt(I_D/I_DSS))/(I_D*1e-3)
 questions:
   - id: gain-at-operating-point
     form: numeric
@@ -92,8 +92,8 @@ questions:
         why: 二つの抵抗を直列とみなしたときの $v_{gs}/v_i$ である。抵抗は並列に合成し、出力は入力から $v_{gs}$ を引いて求める。
       - text: $\frac{g_m(r_d+R_S)}{1+g_m(r_d+R_S)}$
         why: $r_d$ と $R_S$ を直列にしている。ドレーンは信号に対して接地されており、二つは並列である。
-      - text: $g_m(r_d+R_S)$
-        why: $v_{gs}=v_i$ とし、電流源の電流が $r_d$ と $R_S$ を順に流れるとしている。$v_{gs}$ は入出力の差で、二つの抵抗は並列である。
+      - text: $\frac{g_mR_S}{1+g_mR_S}$
+        why: $r_d$ を無限大とした近似式である。図の回路では、電流源の電流の一部が $r_d$ にも流れる。
   - id: high-frequency-cutoff
     form: symbolic
     difficulty: 3

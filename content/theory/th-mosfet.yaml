@@ -74,14 +74,14 @@ questions:
         $$\frac{V_{DS}}{I_D}=\frac{Ld}{\mu\varepsilon WV}$$
         長さに比例し幅に反比例する点は導線と同じで、ゲート電圧で値を変えられる点が違う。
     wrong:
-      - text: $\frac{\mu\varepsilon LV}{Wd}$
-        why: 長さと幅を入れ替えて電流を求め、それを電圧で割っている。これでは移動度が高いほど抵抗が増えることになってしまう。
-      - text: $\frac{Wd}{\mu\varepsilon LV}$
-        why: 長さと幅の役割が逆である。電界は $L$ の方向に加わり、$W$ は電流の通路の広さを決める。
-      - text: $\frac{\mu\varepsilon WV}{Ld}$
-        why: 電流を電圧で割ったコンダクタンスである。抵抗はその逆数で、ゲート電圧を上げるほど小さくなる。
       - text: $\frac{2Wd}{\mu\varepsilon LV}$
         why: 飽和電流の式の係数 $1/2$ を持ち込み、長さと幅も取り違えている。抵抗はチャネルが長いほど大きく、広いほど小さい。
+      - text: $\frac{Wd}{\mu\varepsilon LV}$
+        why: 長さと幅の役割が逆である。電界は $L$ の方向に加わり、$W$ は電流の通路の広さを決める。
+      - text: $\frac{d}{\mu\varepsilon WV}$
+        why: 電子の速さを、移動度とドレーン・ソース間電圧の積としている。移動度に掛けるのは、その電圧を長さ $L$ で割った電界である。
+      - text: $\frac{2Ld}{\mu\varepsilon WV}$
+        why: 飽和電流の式の係数 $1/2$ を電流に掛けている。この係数は電荷がドレーン端で零まで減るときのもので、電荷が一様なら付かない。
   - id: current-from-measurements
     form: numeric
     difficulty: 3

@@ -111,10 +111,10 @@ questions:
         $$C=\frac{\varepsilon}{w}=\sqrt{\frac{q\varepsilon N_D}{2(V_D+V)}}$$
         逆電圧を上げるほど容量は減る。可変容量ダイオードはこの性質を使う。
     wrong:
-      - text: $\sqrt{\frac{2\varepsilon(V_D-V)}{qN_D}}$
-        why: 順電圧を加えたときの空乏層の幅である。逆電圧での電位差は $V_D+V$ であり、容量は誘電率を幅で割って得られる。
       - text: $\sqrt{\frac{q\varepsilon N_D}{V_D-V}}$
-        why: 最大電界が空乏層全体に続くとして電位差を $qN_Dw^2/\varepsilon$ とし、逆電圧の符号も誤っている。電位差はその半分で、$V_D+V$ に等しい。
+        why: 電界を一様とみた電位差 $qN_Dw^2/\varepsilon$ を、順電圧のときの $V_D-V$ に等しいとおいている。電位差はその半分で、逆電圧では $V_D+V$ に等しい。
+      - text: $\sqrt{\frac{q\varepsilon N_D}{V_D+V}}$
+        why: 最大電界が空乏層全体に続くとして、電位差を $qN_Dw^2/\varepsilon$ としている。電界は直線的に零まで減るので、電位差はその半分である。
       - text: $\sqrt{\frac{2q\varepsilon N_D}{V_D+V}}$
         why: 全電荷 $qN_Dw$ を全電圧で割っている。電荷は電圧に比例しないので、微小変化に対する容量は $dQ/dV$ で求める。
       - text: $\sqrt{\frac{q\varepsilon N_D}{2(V_D-V)}}$

@@ -52,8 +52,8 @@ questions:
         why: $r$ と $p+q$ の並列抵抗を、まとめて $X$ の側に含めている。この部分の電圧は、$p$ と $q$ の比で両側に分かれる。
       - text: $S+q-p$
         why: $X$ の電流がそのまま $p$ と $q$ を流れるとしている。導線 $r$ が外れている場合の平衡条件である。
-      - text: $S+\frac{(p+q)r}{p+q+r}$
-        why: $X$ の側にある $p$ の電圧降下を、符号を変えずに移項している。これでは $p=q$ でも導線の影響が消えない。
+      - text: $S+\frac{(p-q)r}{p+q+r}$
+        why: $p$ と $q$ の電圧降下を逆の側に加えて、$XI+qi=SI+pi$ としている。$X$ の側にあるのは $p$ である。
   - id: three-electrode-grounding
     form: numeric
     difficulty: 1
