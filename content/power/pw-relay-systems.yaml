@@ -138,9 +138,9 @@ figures:
   single-ct-layout:
     alt: 左の電源から順に、CB1、線路、CT1、CB2、母線、CB3、事故点F、CT2、線路、CT3、CB4を経て、右の電源に至る単線図。
     draw:
-      - { circle: [30, 190, 12], text: G }
-      - { breaker: [30, 178, 30, 122], label: CB1, side: right, small: true }
-      - { line: [30, 122, 30, 50] }
+      - { circle: [30, 230, 12], text: G }
+      - { breaker: [30, 218, 30, 162], label: CB1, side: right, small: true }
+      - { line: [30, 162, 30, 50], label: 線路, side: right, small: true }
       - { ct: [30, 50, 84, 50], label: CT1, side: top, small: true }
       - { breaker: [84, 50, 140, 50], label: CB2, side: bottom, small: true }
       - { line: [140, 26, 140, 74], weight: thick }
@@ -149,7 +149,7 @@ figures:
       - { line: [200, 50, 230, 50] }
       - { fault: [214, 50], label: F, side: bottom, color: orange }
       - { ct: [230, 50, 284, 50], label: CT2, side: top, small: true }
-      - { line: [284, 50, 284, 78] }
-      - { ct: [284, 78, 284, 122], label: CT3, side: left, small: true }
-      - { breaker: [284, 178, 284, 122], label: CB4, side: left, small: true }
-      - { circle: [284, 190, 12], text: G }
+      - { line: [284, 50, 284, 118], label: 線路, side: left, small: true, labelAt: 0.75 }
+      - { ct: [284, 118, 284, 162], label: CT3, side: left, small: true }
+      - { breaker: [284, 218, 284, 162], label: CB4, side: left, small: true }
+      - { circle: [284, 230, 12], text: G }
