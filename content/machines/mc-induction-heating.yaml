@@ -101,9 +101,9 @@ questions:
       text: 50 s
       value: heatDensity/powerDensity
       why: |
-        電極の面積が分からないので、1 m³ 当たりで比べる。電界は $E=2000/0.02=10^5$ V/m、角周波数は $\omega\fallingdotseq8.52\times10^7$ rad/s である。発熱密度は
+        電極の面積が分からないので、1 m³ 当たりで比べる。電界は $E=2000/0.02=10^5$ V/m、角周波数は $\omega\fallingdotseq8.52\times10^7$ rad/s で、$\omega\varepsilon_0\fallingdotseq7.54\times10^{-4}$ S/m となる。発熱密度は
         $$p=\omega\varepsilon_0\varepsilon_rE^2\tan\delta$$
-        $$p=7.54\times10^{-4}\times4.0\times10^{10}\times0.05$$
+        $$p=7.54\times10^{-4}\times4.0\times(10^5)^2\times0.05$$
         から約 1510 kW/m³ となる。昇温に要する熱量は
         $$q=600\times2.1\times60=75\,600\ \mathrm{kJ/m^3}$$
         $$t=\frac{q}{p}=\frac{75\,600}{1510}\fallingdotseq50\ \mathrm{s}$$
