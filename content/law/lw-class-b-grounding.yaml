@@ -2,17 +2,17 @@ title: 混触防止とB種接地・中性点接地
 basics: [lw-grounding-types, lw-voltage-classes]
 figure: contact-fault
 overview: |
-  変圧器の中で高圧と低圧が**混触**すると、高圧側の1線地絡電流 $I_\mathrm{g}$ がB種接地抵抗 $R_\mathrm{B}$ を流れ、低圧電路の電位が $R_\mathrm{B}I_\mathrm{g}$ だけ上がる。これを 150 V に抑えるのが基本で、高圧又は 35 kV 以下の電路を速く自動遮断するなら緩和される。
+  変圧器の中で高圧と低圧が**混触**すると、高圧側の1線地絡電流 $I_g$ がB種接地抵抗 $R_B$ を流れ、低圧電路の電位が $R_BI_g$ だけ上がる。これを 150 V に抑えるのが基本で、高圧又は 35 kV 以下の電路を速く自動遮断するなら緩和される。
   | 遮断時間 | 抵抗値の上限 |
-  | 下記以外 | $150/I_\mathrm{g}$ |
-  | 1秒を超え2秒以下 | $300/I_\mathrm{g}$ |
-  | 1秒以下 | $600/I_\mathrm{g}$ |
-  計算式で求めた $I_\mathrm{g}$ は小数点以下を切り上げ、最小 2 A とする。抵抗値は 5 Ω 未満にする必要はなく、特別高圧と低圧の結合では原則 10 Ω 以下とする。
+  | 下記以外 | $150/I_g$ |
+  | 1秒を超え2秒以下 | $300/I_g$ |
+  | 1秒以下 | $600/I_g$ |
+  計算式で求めた $I_g$ は小数点以下を切り上げ、最小 2 A とする。抵抗値は 5 Ω 未満にする必要はなく、特別高圧と低圧の結合では原則 10 Ω 以下とする。
   接地する箇所は**低圧側の中性点**である。300 V 以下で中性点に施し難ければ1端子、低圧電路を非接地にするなら巻線間の金属製の**混触防止板**とする。変圧器ごとの接地が難しい土地では**共同地線**を使え、直径 1 km 以内の地域ごとの合成抵抗を上の値以下、各接地を単独で 300 Ω 以下にする。
   特別高圧と結合する高圧電路には、使用電圧の**3倍以下**で放電する装置を変圧器の端子に近い1極に設け、**A種**接地工事を施す。同じ条件で放電する避雷器を母線に設けてもよい。
   このほか、**保護装置の確実な動作の確保**、**異常電圧の抑制**、**対地電圧の低下**のために必要なら、電路の中性点を接地できる。
 pitfalls:
-  - 式の $I_\mathrm{g}$ は高圧側の1線地絡電流であり、低圧側の漏電の電流ではない。同じ母線につながる全回線の対地静電容量で決まる。
+  - 式の $I_g$ は高圧側の1線地絡電流であり、低圧側の漏電の電流ではない。同じ母線につながる全回線の対地静電容量で決まる。
   - 1端子の接地で済むのは、低圧側の使用電圧が 300 V 以下の場合である。400 V 級のΔ結線では混触防止板を使う。
 example:
   problem: 1線地絡電流が 5 A の非接地式高圧電路で、直径 1 km 以内の柱上変圧器に架空共同地線を設ける。既設の接地は 90 Ω、120 Ω、180 Ω の3箇所で、混触時に2秒以内に遮断する装置はない。1箇所を追加するとき、その抵抗値の上限を求める。
@@ -41,37 +41,40 @@ questions:
       - { law: dengi-kaishaku-2025, article: 第17条, terms: [1秒を超え2秒以下, 300／Ig, 小数点以下を切り上げ] }
       - { law: dengi-kaishaku-2018, article: 第17条, terms: [電線延長, 線路延長] }
     stem: |
-      公称電圧 6.6 kV の非接地式の母線に、三相3線式の架空線（絶縁電線）がこう長の合計で 45 km、3心ケーブルの地中線が同じく 4.5 km つながっている。混触時には、高圧電路が 1.5 秒で自動遮断される。この系統の柱上変圧器のB種接地抵抗値の上限に最も近いものはどれか。
+      公称電圧 6.6 kV の非接地式の母線に、三相3線式の架空線（絶縁電線）だけが、こう長の合計で 50 km つながっている。柱上変圧器のB種接地抵抗値は 40 Ω で、混触時には高圧電路が 1.5 秒で自動遮断される。この母線に3心ケーブルの地中線を新設するとき、接地を改修せずに済む地中線のこう長の上限に最も近いものはどれか。
       1線地絡電流［A］は次式で求め、端数は解釈の定めに従って処理する。
-      $$I_\mathrm{g}=1+\frac{VL/3-100}{150}+\frac{VL'/3-1}{2}$$
+      $$I_g=1+\frac{VL/3-100}{150}+\frac{VL'/3-1}{2}$$
       $V$ は公称電圧を1.1で除した電圧［kV］、$L$ はケーブル以外の電線延長［km］、$L'$ はケーブルの線路延長［km］で、負になる項は零とする。
-    given: { V_n: 6.6, L_o: 45, L_c: 4.5 }
+    given: { V_n: 6.6, L_o: 50, R_B: 40 }
     steps: |
       V = V_n/1.1
-      calculateCurrent(wireLength, cableLength) = round(1 + max(0, (V*wireLength/3 - 100)/150) + max(0, (V*cableLength/3 - 1)/2), 6)
+      calculateOverheadTerm(wireLength) = max(0, (V*wireLength/3 - 100)/150)
+      calculateCableLength(current, wireLength) = (2*(current - 1 - calculateOverheadTerm(wireLength)) + 1)*3/V
     position: 2
     answer:
-      text: 42.9 Ω
-      value: 300/ceil(calculateCurrent(3*L_o, L_c))
+      text: 5.17 km
+      value: calculateCableLength(floor(300/R_B), 3*L_o)
       why: |
-        電線延長は電線1条ずつの長さの合計なので、$L=3\times45=135\ \mathrm{km}$ である。ケーブルの線路延長はこう長のままで、$L'=4.5\ \mathrm{km}$ とする。$V=6\ \mathrm{kV}$ を代入する。
-        $$I_\mathrm{g}=1+\frac{270-100}{150}+\frac{9-1}{2}\fallingdotseq6.13$$
-        小数点以下を切り上げて 7 A とする。電流を大きめに見るほうが、抵抗値は小さく安全側になる。
-        遮断時間は1秒を超え2秒以下なので、電位の上昇は 300 V まで許される。
-        $$R_\mathrm{B}=\frac{300}{7}\fallingdotseq42.9\ \Omega$$
+        遮断時間は1秒を超え2秒以下なので、接地抵抗値は $300/I_g$ 以下であればよい。40 Ω のままで済む条件は
+        $$I_g\leqq\frac{300}{40}=7.5\ \mathrm{A}$$
+        である。ただし、式の値は小数点以下を切り上げるので、7 を少しでも超えると 8 A になる。したがって式の値の上限は 7 である。
+        電線延長は電線1条ずつの長さの合計なので、$L=3\times50=150\ \mathrm{km}$ である。$V=6\ \mathrm{kV}$ とともに代入する。
+        $$1+\frac{300-100}{150}+\frac{2L'-1}{2}\leqq7$$
+        $$L'\leqq7-1-1.33+0.5=5.17\ \mathrm{km}$$
+        ケーブルの線路延長は、こう長そのものである。ケーブルは対地静電容量が大きく、短くても地絡電流を大きく増やす。
     wrong:
-      - text: 18.8 Ω
-        value: 300/ceil(calculateCurrent(3*L_o, 3*L_c))
-        why: ケーブルの長さまで3倍して、電流を 16 A としている。ケーブルは電線延長ではなく線路延長で数える。
-      - text: 50.0 Ω
-        value: 300/round(calculateCurrent(3*L_o, L_c))
-        why: 6.13 A を四捨五入して 6 A としている。計算結果の小数点以下は切り上げる。
-      - text: 60.0 Ω
-        value: 300/ceil(calculateCurrent(L_o, L_c))
-        why: 架空線のこう長をそのまま $L$ に入れ、電流を 5 A としている。三相3線式の電線延長はこう長の3倍である。
-      - text: 85.7 Ω
-        value: 600/ceil(calculateCurrent(3*L_o, L_c))
-        why: $600/I_\mathrm{g}$ を使っている。これが認められるのは、遮断時間が1秒以下の場合である。
+      - text: 1.72 km
+        value: calculateCableLength(floor(300/R_B), 3*L_o)/3
+        why: $L'$ を3心の長さの合計と考えて3で割っている。ケーブルは電線延長ではなく線路延長で数える。
+      - text: 5.67 km
+        value: calculateCableLength(300/R_B, 3*L_o)
+        why: 式の値を 7.5 まで許している。7.5 は 8 A に切り上げられ、接地抵抗値の上限が 37.5 Ω に下がってしまう。
+      - text: 6.50 km
+        value: calculateCableLength(floor(300/R_B), L_o)
+        why: 架空線のこう長をそのまま $L$ に入れ、第2項を零としている。三相3線式の電線延長はこう長の3倍である。
+      - text: 13.2 km
+        value: calculateCableLength(floor(600/R_B), 3*L_o)
+        why: $600/I_g$ を使い、電流を 15 A まで許している。これが認められるのは、遮断時間が1秒以下の場合である。
   - id: extra-high-to-high-voltage-coupling
     form: blanks
     difficulty: 2
@@ -147,6 +150,6 @@ figures:
       - { capacitor: [75, 120, 75, 180], label: '対地<br>静電容量', side: left, small: true }
       - { ground: [75, 180] }
       - { dot: [255, 110] }
-      - { resistor: [255, 110, 255, 180], label: '$R_\mathrm{B}$', side: right }
+      - { resistor: [255, 110, 255, 180], label: '$R_B$', side: right }
       - { ground: [255, 180] }
-      - { arrow: [235, 130, 235, 188, 95, 188], color: accent, dashed: true, label: '$I_\mathrm{g}$', side: top, labelAt: 0.65 }
+      - { arrow: [235, 130, 235, 188, 95, 188], color: accent, dashed: true, label: '$I_g$', side: top, labelAt: 0.65 }

@@ -13,12 +13,12 @@ pitfalls:
   - 許容張力を求めるときは安全率で割り、必要な引張強さを求めるときは掛ける。引張強さのほうが大きくなっているかで確かめる。
   - 素線の条数は四捨五入せず切り上げる。6.1 条を6条にすると、安全率が所定の値を下回る。
 example:
-  problem: 水平張力 9.8 kN の電線を引き留める電柱に、電線と同じ高さから、電柱と 30° の角度で支線を張る。素線1条の引張強さを 8 kN、安全率を 2.5 として、必要な条数を求める。より合わせによる強さの減少は無視する。
+  problem: 水平張力 9.8 kN の電線を引き留める電柱に、電線と同じ高さから、電柱と 30° の角度で支線を張る。素線1条の引張強さを 4.8 kN、安全率を 1.5 として、必要な条数を求める。より合わせによる強さの減少は無視する。
   solution: |
     支線の張力の水平成分が、電線の水平張力と釣り合う。
     $$T=\frac{9.8}{\sin30^\circ}=19.6\ \mathrm{kN}$$
-    必要な引張強さは、これに安全率を掛けた 49 kN である。$49/8=6.125$ を切り上げて、7 条とする。
-  given: { P: 9.8, theta: 30, T_1: 8, f: 2.5 }
+    必要な引張強さは、これに安全率を掛けた 29.4 kN である。$29.4/4.8=6.125$ を切り上げて、7 条とする。
+  given: { P: 9.8, theta: 30, T_1: 4.8, f: 1.5 }
   results:
     - P/sin(theta*pi/180)
     - f*P/sin(theta*pi/180)
@@ -26,43 +26,42 @@ example:
 basis:
   - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 弛度, 合成荷重, 被氷荷重] }
 questions:
-  - id: minimum-sag-with-ice
+  - id: safety-factor-with-ice-and-wind
     form: numeric
     difficulty: 2
     tags: [荷重と支持物]
     needsPaper: true
     basis:
       - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 合成荷重, 被氷荷重] }
-    stem: 引張強さ 22 kN の電線を、高低差のない径間 80 m に張る。電線には自重 6 N/m、被氷荷重 3 N/m と、電線路に直角で水平な風圧荷重 12 N/m が同時に加わる。この状態で安全率を 2.2 以上とする最小の弛度に最も近いものはどれか。ただし、張力は水平張力に等しいとし、弛度は合成荷重の向きに測る。
-    given: { T_b: 22, S: 80, w: 6, w_i: 3, w_w: 12, f: 2.2 }
+    stem: 高低差のない径間に張った自重 6 N/m の電線があり、無風で氷雪のないときの弛度は 4.0 m、引張強さに対する安全率は 4.8 である。これに被氷荷重 3 N/m と、電線路に直角で水平な風圧荷重 12 N/m が加わると、電線が伸びて弛度は 5.0 m になった。このときの安全率に最も近いものはどれか。ただし、張力は水平張力に等しいとし、弛度は合成荷重の向きに測る。
+    given: { w: 6, D_0: 4.0, f_0: 4.8, w_i: 3, w_w: 12, D: 5.0 }
     steps: |
       W = sqrt((w + w_i)^2 + w_w^2)
-      calculateSag(load, tension) = load*S^2/(8*tension*1e3)
+      calculateSafetyFactor(load, sag) = f_0*(w/D_0)/(load/sag)
     position: 5
     answer:
-      text: 1.20 m
-      value: calculateSag(W, T_b/f)
+      text: '2.40'
+      value: calculateSafetyFactor(W, D)
       why: |
         自重と被氷荷重はどちらも鉛直なので先に足し、水平の風圧荷重と直角に合成する。
         $$W=\sqrt{(6+3)^2+12^2}=15\ \mathrm{N/m}$$
-        許容張力は、引張強さを安全率で割った値である。
-        $$T=\frac{22}{2.2}=10\ \mathrm{kN}$$
-        張力がちょうどこの値になる弛度を求める。
-        $$D=\frac{WS^2}{8T}=\frac{15\times80^2}{8\times10000}=1.20\ \mathrm{m}$$
-        張力は弛度に反比例するから、これより浅く張ると安全率が 2.2 を下回る。
+        径間 $S$ は変わらないから、張力 $T=WS^2/(8D)$ は荷重 $W$ に比例し、弛度 $D$ に反比例する。初めの張力 $T_0$ との比は
+        $$\frac{T}{T_0}=\frac{15}{6}\times\frac{4.0}{5.0}=2$$
+        である。安全率は引張強さを張力で割った値なので、$4.8/2=2.40$ に下がる。
+        穏やかな日に余裕があっても足りるとは限らないため、安全率は風や氷雪を見込んだ状態で確かめる。
     wrong:
-      - text: 0.25 m
-        value: calculateSag(W, T_b*f)
-        why: 引張強さに安全率を掛けた 48.4 kN を張力にしている。これでは引張強さを超え、電線が切れる。
-      - text: 0.55 m
-        value: calculateSag(W, T_b)
-        why: 引張強さ 22 kN をそのまま張力にしている。安全率が 1 で、余裕のない張り方である。
-      - text: 0.72 m
-        value: calculateSag(w + w_i, T_b/f)
-        why: 鉛直の 9 N/m だけで計算している。水平の風圧荷重も電線の張力を増やす。
-      - text: 1.07 m
-        value: calculateSag(sqrt(w^2 + w_w^2), T_b/f)
-        why: 被氷荷重を落とし、自重と風圧荷重だけを合成した 13.4 N/m を使っている。
+      - text: '1.37'
+        value: calculateSafetyFactor(w + w_i + w_w, D_0)
+        why: 三つの荷重をそのまま足して 21 N/m とし、弛度の変化も見落としている。
+      - text: '1.54'
+        value: f_0*(w/W)*(D_0/D)
+        why: 張力が弛度に比例するとして、弛度の比を逆に掛けている。同じ荷重なら、たるむほど張力は下がる。
+      - text: '1.71'
+        value: calculateSafetyFactor(w + w_i + w_w, D)
+        why: 三つの荷重をそのまま足して 21 N/m としている。鉛直と水平の荷重は、三平方の定理で合成する。
+      - text: '1.92'
+        value: calculateSafetyFactor(W, D_0)
+        why: 張力が荷重と同じ2.5倍になるとしている。弛度が増えた分だけ、張力の増加は抑えられる。
   - id: stay-attached-below-wire
     form: blanks
     difficulty: 1
