@@ -71,14 +71,15 @@ questions:
       text: 337 Mvar
       value: min(S*findRoot(emfExcess, 0, 1), armatureLimit)
       why: |
-        界磁電流の上限は、内部誘導起電力 $E$ の上限に置き換えられる。端子電圧を 1 p.u. とすると電流は $P-jQ$ だから
+        界磁電流の上限は、内部誘導起電力 $E$ の上限に置き換えられる。端子電圧を 1 p.u. とすると電流は $P-jQ$ で、同期リアクタンス $x_s$ の電圧降下を足せば起電力になる。
+        $$\dot{E}=1+jx_s(P-jQ)$$
         $$E^2=(1+x_sQ)^2+(x_sP)^2$$
-        定格運転では $P=0.9$、$Q\fallingdotseq0.4359$ なので
+        定格運転では $P=0.9$、$Q=\sqrt{1-0.9^2}\fallingdotseq0.4359$ なので
         $$E^2=1.6974^2+1.44^2\fallingdotseq4.955$$
-        同じ $E$ で $P=0.5$ とすると
+        同じ $E$ で $P=250/500=0.5$ とすると
         $$1+1.6Q=\sqrt{4.955-0.8^2}\fallingdotseq2.077$$
         $$Q\fallingdotseq0.673\ \mathrm{p.u.}$$
-        これは 337 Mvar に当たる。このときの皮相電力は 0.84 p.u. で、電機子電流には余裕がある。
+        定格容量 500 MV·A を掛けて 337 Mvar となる。このときの皮相電力は 0.84 p.u. で、電機子電流には余裕がある。
     wrong:
       - text: 121 Mvar
         value: P*ratedQ/powerFactor

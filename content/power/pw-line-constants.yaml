@@ -36,36 +36,40 @@ questions:
     tags: [線路定数と送電特性]
     needsPaper: true
     figure: partial-capacitances
-    stem: 対地静電容量 $C_s$ と線間静電容量 $C_m$ が図のように各相で等しい三相線路がある。3線を一括して大地との間の静電容量を測ると 1.50 μF、b線とc線を接地してa線と大地との間で測ると 0.78 μF であった。1線当たりの作用静電容量に最も近いものはどれか。
-    given: { C_1: 1.50, C_2: 0.78 }
+    related: [pw-neutral-grounding]
+    stem: 対地静電容量 $C_s$ と線間静電容量 $C_m$ が図のように各相で等しい無負荷の三相線路を、中性点が非接地で線間電圧 66 kV、50 Hz の対称三相電源で充電している。平常時の充電電流は1線当たり 11 A で、1線が完全地絡したときの地絡電流は 18 A であった。$C_m$ に最も近いものはどれか。図の静電容量以外の線路定数と、電源のインピーダンスは無視する。
+    given: { V: 66, f: 50, I_c: 11, I_g: 18 }
     steps: |
-      C_s = C_1/3
-      C_m = (C_2 - C_s)/2
+      currentPerMicrofarad = 2*pi*f*1e-6*V*1e3/sqrt(3)
+      C = I_c/currentPerMicrofarad
+      C_s = I_g/(currentPerMicrofarad*abs(polar(1, -120) + polar(1, 120) - 2))
+      C_m = (C - C_s)/abs(2 - polar(1, -120) - polar(1, 120))
     position: 2
     answer:
-      text: 0.92 μF
-      value: abs(C_s + C_m*(1 - polar(1, -120)) + C_m*(1 - polar(1, 120)))
+      text: 0.14 μF
+      value: C_m
       why: |
-        3線を一括すると線間に電位差がなく、$C_m$ は働かない。三つの $C_s$ の並列だから、μF を単位として
-        $$C_s=1.50/3=0.50$$
-        b線とc線を接地すると、a線から見て $C_s$ と二つの $C_m$ が並列になる。
-        $$C_m=(0.78-0.50)/2=0.14$$
-        平衡三相の電圧を加えたときは、Δ形の $C_m$ がY形の $3C_m$ と等価になる。その中性点は大地と同電位なので、$C_s$ と並列に足せる。
-        $$C=0.50+3\times0.14=0.92$$
-        運転中は他の2線の電位の和がa線と逆向きになる分、接地して測った値より $C_m$ 一つ分だけ大きい。
+        相電圧 $E$ は 38.1 kV で、1 μF 当たりの電流は
+        $$2\pi\times50\times10^{-6}\times38100\fallingdotseq11.97\ \mathrm{A}$$
+        である。平常時は、Δ形の $C_m$ をY形に直した $3C_m$ が $C_s$ と並列になり、この作用静電容量が充電電流を決める。
+        $$C_s+3C_m=\frac{11}{11.97}\fallingdotseq0.919\ \mu\mathrm{F}$$
+        一方、$C_m$ の電流は大地を通らないので、地絡電流は3線分の $C_s$ だけで決まり、$3\omega C_sE$ となる。
+        $$C_s=\frac{18}{3\times11.97}\fallingdotseq0.501\ \mu\mathrm{F}$$
+        二つの差が $3C_m$ である。
+        $$C_m=\frac{0.919-0.501}{3}\fallingdotseq0.14\ \mu\mathrm{F}$$
     wrong:
-      - text: 0.64 μF
-        value: C_s + C_m
-        why: $C_s+C_m$ としている。線間の $C_m$ は、Y形に換算して3倍にしてから足す。
-      - text: 1.34 μF
-        value: C_s + 3*(C_2 - C_s)
-        why: 2回目の測定値を $C_s+C_m$ とみて、$C_m$ を 0.28 μF としている。a線にはb線側とc線側の二つの $C_m$ がつながる。
-      - text: 1.64 μF
-        value: 3*C_s + C_m
-        why: 3倍する相手を取り違え、$3C_s+C_m$ としている。Δ形からの換算が要るのは線間静電容量である。
-      - text: 1.92 μF
-        value: C_1 + 3*C_m
-        why: 一括して測った 1.50 μF に $3C_m$ を足している。1線当たりの対地静電容量はその3分の1である。
+      - text: 0.08 μF
+        value: C_m/sqrt(3)
+        why: 線間電圧 66 kV で電流を静電容量に直している。充電電流の式も地絡電流の式も、相電圧を使う。
+      - text: 0.31 μF
+        value: C/3
+        why: 作用静電容量 0.92 μF の全部を $3C_m$ としている。平常時の充電電流には、$C_s$ を流れる分も含まれる。
+      - text: 0.42 μF
+        value: C - C_s
+        why: 作用静電容量を $C_s+C_m$ としている。線間の $C_m$ は、Y形に換算すると3倍になる。
+      - text: 0.50 μF
+        value: C_s
+        why: 地絡電流から求まる対地静電容量 $C_s$ である。$C_m$ は、作用静電容量との差から求める。
   - id: bundled-line-inductance
     form: symbolic
     difficulty: 3
@@ -85,6 +89,7 @@ questions:
       why: |
         ねん架で平均されるのは距離の対数なので、線間距離は幾何平均になる。
         $$D_e=\sqrt[3]{D\cdot D\cdot2D}=\sqrt[3]{2}\,D$$
+        電流 $i$ から距離 $x$ の磁束密度は $\mu_0i/(2\pi x)$ である。$1/x$ の積分は $\ln x$ なので、距離 $x_1$ から $x_2$ までの磁束は $\mu_0i/(2\pi)$ の $\ln(x_2/x_1)$ 倍になる。
         1本の素導体から見ると、自身（半径 $r$）と隣の素導体（距離 $s$）に $I/2$ ずつ流れ、距離 $D_e$ の他の2相を合計 $I$ が戻る。鎖交磁束は
         $$\psi=\frac{\mu_0}{2\pi}\cdot\frac{I}{2}\left(\ln\frac{D_e}{r}+\ln\frac{D_e}{s}\right)$$
         である。対数の和は積の対数、その半分は平方根の対数だから

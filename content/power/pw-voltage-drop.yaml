@@ -17,7 +17,7 @@ pitfalls:
 example:
   problem: 1線の抵抗が 0.9 Ω、リアクタンスが 1.3 Ω の三相線路に、遅れ力率 0.8 の電流 120 A が流れている。線間電圧の降下と線路の損失を求める。
   solution: |
-    力率が 0.8 なので $\sin\theta=0.6$ である。
+    力率が 0.8 なので $\sin\theta=0.6$ であり、$R\cos\theta$ は 0.72 Ω、$X\sin\theta$ は 0.78 Ω になる。
     $$v=\sqrt{3}\times120\times(0.72+0.78)\fallingdotseq312\ \mathrm{V}$$
     $$p=3\times120^2\times0.9=38880\ \mathrm{W}$$
     リアクタンスは電圧降下の半分以上を占めるが、電力は消費しないので損失の式には現れない。
