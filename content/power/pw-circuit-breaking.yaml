@@ -40,7 +40,7 @@ questions:
       text: $\frac{2E_m}{\pi\sqrt{LC}}$
       value: solveOde(slope, [0, 0], peakTime)[2]/peakTime
       why: |
-        遮断後は、電源が $L$ を通して $C$ を充電する。電流は $C\,dv/dt$ なので
+        遮断後は、電源が $L$ を通して $C$ を充電する。電流は $i=C\,dv/dt$ で、$L$ の電圧 $L\,di/dt$ と $v$ の和が電源電圧になるから
         $$LC\frac{d^2v}{dt^2}+v=E_m$$
         解は $E_m$ を中心とする角周波数 $1/\sqrt{LC}$ の振動である。遮断の瞬間は電圧も電流も零だから
         $$v=E_m\left(1-\cos\frac{t}{\sqrt{LC}}\right)$$
@@ -72,7 +72,8 @@ questions:
       why: |
         遮断は、流れ続けるはずの電流と逆向きの電流を線路へ注入することと同じである。反射波が戻るまで、線路は抵抗 $Z$ に見える。零点の近くでは $\sin\omega t\fallingdotseq\omega t$ だから、電圧の変化は
         $$\Delta v=Z\times\sqrt2I\omega t$$
-        電流の傾き $\sqrt2I\omega$ は 13.3 A/μs で、450 Ω を掛けると 6.0 kV/μs になる。反射波が戻るのは
+        $$\sqrt2I\omega=\sqrt2\times30000\times314\fallingdotseq13.3\times10^6\ \mathrm{A/s}$$
+        つまり電流の傾きは 13.3 A/μs で、450 Ω を掛けると 6.0 kV/μs になる。反射波が戻るのは
         $$t=\frac{2\times1500}{300}=10\ \mathrm{\mu s}$$
         の後なので、変化は 60 kV である。電圧は高くないが、アークの熱が残るうちに急に立ち上がる点が厳しい。
     wrong:

@@ -17,7 +17,7 @@ example:
   solution: |
     $$S_V=\sqrt3\times30\fallingdotseq52\ \mathrm{kV\cdot A}$$
     $$S_\Delta=3\times30=90\ \mathrm{kV\cdot A}$$
-    増加は 38 kV·A で、足した1台の容量より大きい。もとの2台も容量いっぱいまで使えるようになるからである。
+    増加は 38 kV·A で、足した1台の容量より大きい。元の2台も容量いっぱいまで使えるようになるからである。
   given: { P: 30 }
   results:
     - sqrt(3)*P
@@ -30,7 +30,7 @@ questions:
     form: numeric
     difficulty: 1
     tags: [配電方式, 変圧器と変成器]
-    needsPaper: false
+    needsPaper: true
     stem: 同じ定格の柱上変圧器2台をV結線し、消費電力 60 kW、遅れ力率 0.8 の平衡三相負荷に供給する。過負荷にならないために必要な、変圧器1台当たりの最小の容量に最も近いものはどれか。
     given: { P: 60, pf: 0.8 }
     position: 4
