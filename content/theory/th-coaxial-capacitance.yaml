@@ -42,7 +42,7 @@ questions:
       text: $\frac{2\pi\varepsilon_1\varepsilon_2}{\varepsilon_2\ln(b/a)+\varepsilon_1\ln(c/b)}$
       value: 1/voltage
       why: |
-        内導体に単位長さ当たり $\lambda$ の電荷を与えると、半径 $r$ の電束密度はどちらの層でも $\lambda/(2\pi r)$ である。これを各層の誘電率で割って電界とし、境界で区切って積分する。
+        内導体に単位長さ当たり $\lambda$ の電荷を与えると、半径 $r$ の電束密度はどちらの層でも $\lambda/(2\pi r)$ である。これを各層の誘電率で割って電界とし、境界で区切って積分する。$1/r$ の積分は $\ln r$ で、$\ln b-\ln a=\ln(b/a)$ である。
         $$V=\int_a^b\frac{\lambda\,dr}{2\pi\varepsilon_1r}+\int_b^c\frac{\lambda\,dr}{2\pi\varepsilon_2r}$$
         $$V=\frac{\lambda}{2\pi}\left(\frac{\ln(b/a)}{\varepsilon_1}+\frac{\ln(c/b)}{\varepsilon_2}\right)$$
         $C=\lambda/V$ の分母と分子に $\varepsilon_1\varepsilon_2$ を掛ければ答えの形になる。二つの同軸コンデンサの直列接続と同じで、$\varepsilon_1=\varepsilon_2$ なら1層の式に戻る。
@@ -73,7 +73,7 @@ questions:
       why: |
         単位長さ当たりAに $+\lambda$、Bに $-\lambda$ を与える。Aの中心から距離 $x$ の線間の点で、二つの電界はともにBへ向く。
         $$E=\frac{\lambda}{2\pi\varepsilon_0}\left(\frac1x+\frac{1}{d-x}\right)$$
-        $x=a$ から $d-b$ まで積分すると
+        $1/x$ の積分は $\ln x$、$1/(d-x)$ の積分は $-\ln(d-x)$ である。$x=a$ から $d-b$ まで積分すると
         $$V=\frac{\lambda}{2\pi\varepsilon_0}\left(\ln\frac{d-b}{a}+\ln\frac{d-a}{b}\right)$$
         となる。$d-a$ と $d-b$ を $d$ で近似し、対数の和を積の対数にまとめる。
         $$V\fallingdotseq\frac{\lambda}{2\pi\varepsilon_0}\ln\frac{d^2}{ab}$$
@@ -104,8 +104,8 @@ questions:
       why: |
         内導体の半径を $a$、外導体の内半径を $b$ とする。電界は半径 $r$ に反比例するので、内導体の表面が上限 $E_m$ に達したときの電圧は
         $$V=\int_a^bE_m\frac{a}{r}dr=E_ma\ln\frac ba$$
-        である。$a(\ln b-\ln a)$ に積の微分を使う。
-        $$\frac{dV}{da}=E_m\left(\ln\frac ba-1\right)$$
+        である。$a(\ln b-\ln a)$ に積の微分を使う。$\ln a$ の微分は $1/a$ である。
+        $$\frac{dV}{da}=E_m\left(\ln\frac ba-a\cdot\frac1a\right)=E_m\left(\ln\frac ba-1\right)$$
         これは $\ln(b/a)=1$ で正から負に変わるので、$V$ は $a=b/e\fallingdotseq11.04\ \mathrm{mm}$ で最大になる。
         $$V=8\times11.04\times1\fallingdotseq88\ \mathrm{kV}$$
         内導体を細くして絶縁を厚くするほど有利、とはならない点が平行平板と違う。

@@ -62,38 +62,44 @@ questions:
         why: 根号の部分は、両側の電束密度の大きさの比である。電界の比に直すには、さらに $k$ で割る。
       - text: $\frac{E_1}{k}$
         why: 電束密度の大きさ全体が連続であるとしている。それが成り立つのは、電界が境界面に垂直な場合である。
-  - id: air-gap-discharge-voltage
+  - id: slab-thickness-at-discharge
     form: numeric
     difficulty: 2
     tags: [誘電体]
     needsPaper: true
     figure: air-layer
-    stem: 平行平板電極の間に、厚さ 6 mm、比誘電率 4 の絶縁板と、厚さ 0.5 mm の空気層が図のように重なっている。交流電圧を上げていくとき、空気層で放電が始まる電極間電圧の波高値に最も近いものはどれか。空気は比誘電率が 1 で、電界の瞬時値が 3 kV/mm に達すると放電するものとし、端効果と漏れ電流は無視する。
-    given: { d_s: 6, epsilon_r: 4, d_a: 0.5, E_a: 3 }
+    stem: 間隔 10 mm の平行平板電極に実効値 15 kV の正弦波電圧を加え、図のように比誘電率 4 の絶縁板を入れる。板の厚さ $t$ がある値に達すると、残った空気層で放電が始まる。この厚さに最も近いものはどれか。空気は比誘電率が 1 で、電界の瞬時値が 3 kV/mm に達すると放電するものとし、端効果と漏れ電流は無視する。
+    given: { d: 10, V: 15, epsilon_r: 4, E_a: 3 }
+    steps: |
+      computeAirField(voltage, t) = voltage*parallel(1/(d - t), epsilon_r/t)
+      computePeakResidual(t) = computeAirField(sqrt(2)*V, t) - E_a
+      computeRmsResidual(t) = computeAirField(V, t) - E_a
+      thickness = findRoot(computePeakResidual, 0.01*d, 0.99*d)
     position: 3
     answer:
-      text: 6.0 kV
-      value: E_a/parallel(1/d_a, epsilon_r/d_s)
+      text: 3.9 mm
+      value: thickness
       why: |
         電界は境界面に垂直なので、電束密度が二つの層で等しい。空気層が 3 kV/mm に達したとき、絶縁板の電界 $E_s$ は
         $$4\varepsilon_0E_s=\varepsilon_0\times3$$
         $$E_s=0.75\ \mathrm{kV/mm}$$
-        である。電極間の電圧は、各層の電界と厚さの積の和になる。
-        $$V=3\times0.5+0.75\times6=6.0\ \mathrm{kV}$$
-        同じ間隔が空気だけなら 19.5 kV まで耐える。隙間を残して絶縁板を入れると電界が空気層に集中し、かえって低い電圧で放電が始まる。
+        である。各層の電界と厚さの積の和を、電圧の波高値に等しいとおく。
+        $$3(10-t)+0.75t=15\sqrt{2}\fallingdotseq21.2$$
+        $$t=\frac{30-21.2}{3-0.75}\fallingdotseq3.9\ \mathrm{mm}$$
+        空気だけなら電界は最大でも 2.12 kV/mm で、放電しない。隙間を残して絶縁板を入れると電界が空気層に集中し、かえって放電しやすくなる。
     wrong:
-      - text: 1.5 kV
-        value: E_a*d_a
-        why: 空気層が分担する電圧である。電極間の電圧には絶縁板の分も加わる。
-      - text: 4.5 kV
-        value: E_a/epsilon_r*d_s
-        why: 絶縁板が分担する電圧だけを求めている。空気層は薄くても電界が強いので、その電圧を無視できない。
-      - text: 19.5 kV
-        value: E_a*(d_a + d_s)
-        why: 二つの層の電界が等しいとしている。層を重ねた配置で等しくなるのは電束密度である。
-      - text: 73.5 kV
-        value: E_a*(d_a + epsilon_r*d_s)
-        why: 絶縁板の電界を空気層の4倍としている。電界は誘電率に反比例するので、4分の1である。
+      - text: 2.3 mm
+        value: (E_a*d - sqrt(2)*V)/(E_a + E_a/epsilon_r)
+        why: $t$ の項をまとめるときに符号を誤り、$30-21.2$ を $3+0.75$ で割っている。空気を板に置き換えて減る電圧は、二つの電界の差で決まる。
+      - text: 2.9 mm
+        value: d - sqrt(2)*V/E_a
+        why: 電圧の全部が空気層に加わるとしている。これは導体の板を入れた場合の厚さで、絶縁板は電圧の一部を分担する。
+      - text: 6.1 mm
+        value: d - thickness
+        why: 放電が始まるときに残っている空気層の厚さである。絶縁板の厚さは、これを電極の間隔から引いた値になる。
+      - text: 6.7 mm
+        value: findRoot(computeRmsResidual, 0.01*d, 0.99*d)
+        why: 実効値の 15 kV をそのまま使っている。放電は電界の瞬時値で決まるので、波高値で計算する。
   - id: half-filled-capacitor
     form: blanks
     difficulty: 1
@@ -109,7 +115,7 @@ questions:
       why: |
         どちらの側も同じ2枚の極板に挟まれているので、電界は電圧を間隔で割った同じ値になる。境界面に平行な電界は連続する、という境界条件そのものである。
         極板の真電荷の面密度は電束密度 $D=\varepsilon E$ に等しいので、誘電体の側が3倍になる。
-        もとの静電容量を $C_0$ とすると、面積が半分の二つのコンデンサの並列だから
+        元の静電容量を $C_0$ とすると、面積が半分の二つのコンデンサの並列だから
         $$C=\frac{3C_0}{2}+\frac{C_0}{2}=2C_0$$
         である。
     wrong:
@@ -147,19 +153,19 @@ figures:
       - { note: [192, 76], text: '誘電体1　$\varepsilon$', align: left }
       - { note: [192, 125], text: '誘電体2　$k\varepsilon$', align: left }
   air-layer:
-    alt: 上下の平板電極の間に、厚さ0.5 mmの空気層と厚さ6 mmの絶縁板が重なる断面図。
+    alt: 間隔10 mmの上下の平板電極の間に、空気層と厚さtの絶縁板が重なる断面図。
     draw:
-      - { box: [40, 62, 190, 68], fill: tint, color: blue, weight: thin }
+      - { box: [40, 84, 190, 46], fill: tint, color: blue, weight: thin }
       - { line: [40, 38, 230, 38], weight: thick }
       - { line: [40, 130, 230, 130], weight: thick }
       - { line: [135, 38, 135, 16] }
       - { terminal: [135, 16] }
       - { line: [135, 130, 135, 152] }
       - { terminal: [135, 152] }
-      - { note: [135, 51], text: 空気層, small: true }
-      - { note: [135, 96], text: 絶縁板 }
-      - { dimension: [244, 38, 244, 62], label: 0.5 mm, side: right }
-      - { dimension: [244, 62, 244, 130], label: 6 mm, side: right }
+      - { note: [135, 61], text: 空気層 }
+      - { note: [135, 107], text: 絶縁板 }
+      - { dimension: [26, 38, 26, 130], label: 10 mm, side: left }
+      - { dimension: [244, 84, 244, 130], label: '$t$', side: right }
   half-filled:
     alt: 上下の極板の間の左半分が比誘電率3の誘電体、右半分が真空であるコンデンサ。
     draw:

@@ -106,7 +106,7 @@ questions:
       text: $\frac{3Q^2}{20\pi\varepsilon_0a}$
       value: integrate(assemblyWork, 0, a)
       why: |
-        エネルギー密度 $\varepsilon_0E^2/2$ に薄い球殻の体積 $4\pi r^2dr$ を掛け、球の内外に分けて積分する。
+        エネルギー密度 $\varepsilon_0E^2/2$ に薄い球殻の体積 $4\pi r^2dr$ を掛け、球の内外に分けて積分する。$r^4$ の積分は $r^5/5$、$1/r^2$ の積分は $-1/r$ である。
         内部の電界は、ガウスの法則から $Qr/(4\pi\varepsilon_0a^3)$ である。
         $$W_1=\frac{Q^2}{8\pi\varepsilon_0a^6}\int_0^ar^4dr=\frac{Q^2}{40\pi\varepsilon_0a}$$
         外部の電界は $Q/(4\pi\varepsilon_0r^2)$ である。

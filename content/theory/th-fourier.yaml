@@ -76,7 +76,7 @@ questions:
     tags: [ひずみ波]
     needsPaper: true
     stem: |
-      最大値 $V_m$ が 100 V で正負対称の方形波電圧は、次の無限級数で表される。
+      最大値 $V_m$ が 100 V で正負対称の方形波電圧は、奇数次の項が限りなく続く次の級数で表される。
       $$v=\frac{4V_m}{\pi}\Bigl(\sin\omega t+\frac{\sin3\omega t}{3}+\cdots\Bigr)$$
       すべての次数の高調波を含めたとき、この電圧のひずみ率に最も近いものはどれか。
     given: { V_m: 100 }

@@ -75,7 +75,7 @@ questions:
       text: $\frac{(2\varepsilon_r+1)Q}{8\pi\varepsilon_0\varepsilon_ra}$
       value: integrate(innerField, 0, a) + integrate(outerField, a, Infinity)
       why: |
-        電界の式が球の内外で違うので、積分を表面で区切る。外部は真空中の点電荷と同じで、表面の電位は
+        電界の式が球の内外で違うので、積分を表面で区切る。外部の電界は真空中の点電荷と同じである。$1/r^2$ の積分は $-1/r$ なので、表面の電位は
         $$V_a=\int_a^\infty\frac{Q}{4\pi\varepsilon_0r^2}dr=\frac{Q}{4\pi\varepsilon_0a}$$
         である。内部では半径 $r$ の球面が電荷 $Qr^3/a^3$ を囲むので、ガウスの法則から
         $$E=\frac{Qr}{4\pi\varepsilon_0\varepsilon_ra^3}$$

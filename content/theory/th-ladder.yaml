@@ -7,7 +7,7 @@ overview: |
   $$R_0=R_1+\frac{R_2R_0}{R_2+R_0}$$
   $$R_0^2-R_1R_0-R_1R_2=0$$
   この二次方程式の正の解が入力抵抗である。どの段から先を見ても同じ抵抗なので、電圧と電流は1段ごとに同じ比で小さくなる。有限の段数でも、終端に $R_0$ をつなげば同じ状態になる。$R_1=R$、$R_2=2R$ とした **R-2R回路**は比がちょうど $1/2$ で、D-A変換器に使われる。
-  **抵抗減衰器**も同じ考え方で設計する。負荷 $R_0$ をつないだときの入力抵抗が $R_0$ になる**整合**の条件と、電圧が $1/n$ になる条件から、左右対称な回路の二つの抵抗値が決まる。
+  **抵抗減衰器**も同じ考え方で設計する。負荷 $R_0$ をつないだときの入力抵抗が $R_0$ になる**整合**の条件と、電圧が $1/n$ になる条件から、左右対称な回路の二つの抵抗値が決まる。T形は直列の抵抗を2個、π形は並列の抵抗を2個使い、表はどれも1個当たりの値である。
   | 形 | 直列の抵抗 | 並列の抵抗 |
   | T形 | $\frac{n-1}{n+1}R_0$ | $\frac{2n}{n^2-1}R_0$ |
   | π形 | $\frac{n^2-1}{2n}R_0$ | $\frac{n+1}{n-1}R_0$ |
@@ -60,37 +60,40 @@ questions:
   - id: r-2r-termination-current
     form: numeric
     difficulty: 2
-    tags: [抵抗網の変換]
-    needsPaper: false
+    tags: [抵抗網の変換, 回路の定理]
+    needsPaper: true
     figure: r-2r
-    stem: 抵抗 $R$ と $2R$ を組み合わせた図のはしご形回路で、$E$ は 24 V、$R$ は 1.5 kΩ である。右端の抵抗を流れる電流 $I$ に最も近いものはどれか。
+    related: [th-thevenin]
+    stem: 抵抗 $R$ と $2R$ を組み合わせたはしご形回路の二つの枝に、図のように電圧 $E$ の理想直流電源を入れた。$E$ は 24 V、$R$ は 1.5 kΩ である。右端の負荷 $3R$ を流れる電流 $I$ に最も近いものはどれか。
     given: { E: 24, R: 1.5 }
     steps: |
-      potentials = lusolve([[2.5, -1, 0], [-1, 2.5, -1], [0, -1, 2]]/R, [E/R, 0, 0])
-      sourceCurrent = (E - potentials[1, 1])/R
+      computeOutputVoltage(sources, loadConductance) = lusolve([[2/R, -1/R, 0], [-1/R, 2.5/R, -1/R], [0, -1/R, 1.5/R + loadConductance]], sources/(2*R))[3, 1]
+      computeLoadCurrent(sources) = computeOutputVoltage(sources, 1/(3*R))/(3*R)
     position: 2
     answer:
-      text: 1.0 mA
-      value: potentials[3, 1]/(2*R)
+      text: 2.5 mA
+      value: computeLoadCurrent([E, 0, E])
       why: |
-        右端から合成する。節点cでは $2R$ が2個並列で $R$ になり、手前の $R$ を足すと再び $2R$ になる。節点b、aでも同じことが繰り返されるので、電源から見た抵抗は $2R$、すなわち 3 kΩ である。
-        $$I_0=\frac{24}{3}=8\ \mathrm{mA}$$
-        どの節点でも、下へ向かう枝と右へ向かう枝がともに $2R$ なので、電源の電流 $I_0$ はa、b、cで3回半分になる。
-        $$I=8\times\left(\frac{1}{2}\right)^3=1\ \mathrm{mA}$$
-        節点の電圧も 12 V、6 V、3 V と半分ずつになり、2進数の各桁の重みが得られる。
+        左端から順にテブナンの等価回路にまとめる。抵抗 $2R$ の枝を二つ並列にすると、起電力は両者の平均、内部抵抗は $R$ になる。次の直列の $R$ を足すと再び $2R$ になるので、同じ計算を繰り返せる。
+        - 節点aまで：0 V と 24 V の平均で 12 V
+        - 節点bまで：12 V と 0 V の平均で 6 V
+        - 節点cまで：6 V と 24 V の平均で 15 V
+        負荷から見た開放電圧は 15 V、内部抵抗は 1.5 kΩ で、負荷は 4.5 kΩ である。
+        $$I=\frac{15}{1.5+4.5}=2.5\ \mathrm{mA}$$
+        c、b、aの枝の電源は、開放電圧に $1/2$、$1/4$、$1/8$ の重みで効く。2進数の101を $5E/8$ に変えるD-A変換器になっている。
     wrong:
-      - text: 0.3 mA
-        value: sourceCurrent/3^3
-        why: 各節点で電流が $R:2R$ の比に分かれ、3分の1が右へ進むとしている。右側の抵抗は後ろの段を含めて $2R$ である。
       - text: 2.0 mA
-        value: sourceCurrent/2^2
-        why: 半分にする回数が1回足りない。これは節点cに流れ込む電流で、さらに2個の $2R$ に分かれる。
+        value: computeLoadCurrent([0, 0, E])
+        why: 節点cの枝の電源による開放電圧 12 V だけを使っている。節点aの枝の電源による 3 V も加わる。
+      - text: 3.0 mA
+        value: computeLoadCurrent([0, E, E])
+        why: 電源のない節点bでは電圧が下がらないとして、開放電圧を 18 V としている。bの $2R$ でも電圧は半分になる。
+      - text: 3.3 mA
+        value: computeOutputVoltage([E, 0, E], 0)/(3*R)
+        why: 開放電圧 15 V がそのまま負荷に加わるとしている。回路の内部抵抗 $R$ が負荷と直列に入る。
       - text: 4.0 mA
-        value: sourceCurrent/2
-        why: 電源の電流がそのまま節点cに届いて2等分されるとしている。節点aとbでも半分ずつ分流する。
-      - text: 8.0 mA
-        value: E/(2*R)
-        why: $E/(2R)$ は電源から流れ出る全電流である。右端の $2R$ に電源電圧がそのまま加わるのではない。
+        value: 2*computeLoadCurrent([0, 0, E])
+        why: 二つの電源がどちらも $E/2$ ずつ効くとして、開放電圧を 24 V としている。負荷から1段遠ざかるごとに、寄与は半分になる。
   - id: shunt-for-stage-ratio
     form: symbolic
     difficulty: 2
@@ -197,25 +200,27 @@ figures:
       - { terminal: [20, 30], label: a, side: left }
       - { terminal: [20, 115], label: b, side: left }
   r-2r:
-    alt: 電源Eから抵抗Rを1個ずつ経て節点a、b、cが並び、各節点と下の線の間に抵抗2Rがつながる。節点cにはもう1個の2Rが右端につながり、電流Iが流れる。
+    alt: 節点a、b、cが抵抗Rを挟んで左から並ぶ。下の線との間に、aには抵抗2Rの枝と、2Rと電源Eの直列枝、bには2Rの枝、cには2Rと電源Eの直列枝と、電流Iが流れる負荷3Rがつながる。電源はどちらも上が正極。
     draw:
-      - { battery: [22, 120, 22, 30], label: '$E$', side: left }
-      - { resistor: [22, 30, 94, 30], label: '$R$', side: top }
-      - { resistor: [94, 30, 94, 120], label: '$2R$', side: left }
-      - { resistor: [94, 30, 158, 30], label: '$R$', side: top }
-      - { resistor: [158, 30, 158, 120], label: '$2R$', side: left }
-      - { resistor: [158, 30, 222, 30], label: '$R$', side: top }
-      - { resistor: [222, 30, 222, 120], label: '$2R$', side: left }
+      - { resistor: [30, 30, 30, 150], label: '$2R$', side: left }
+      - { line: [30, 30, 86, 30] }
+      - { resistor: [86, 30, 86, 100], label: '$2R$', side: left }
+      - { battery: [86, 150, 86, 100], label: '$E$', side: left }
+      - { resistor: [86, 30, 154, 30], label: '$R$', side: top }
+      - { resistor: [154, 30, 154, 150], label: '$2R$', side: left }
+      - { resistor: [154, 30, 222, 30], label: '$R$', side: top }
+      - { resistor: [222, 30, 222, 100], label: '$2R$', side: left }
+      - { battery: [222, 150, 222, 100], label: '$E$', side: left }
       - { line: [222, 30, 284, 30] }
-      - { resistor: [284, 30, 284, 120], label: '$2R$', side: left }
-      - { line: [22, 120, 284, 120] }
-      - { arrow: [300, 57, 300, 93], label: '$I$', side: right, color: accent }
-      - { dot: [94, 30], label: a, side: top }
-      - { dot: [158, 30], label: b, side: top }
+      - { resistor: [284, 30, 284, 150], label: '$3R$', side: left }
+      - { line: [30, 150, 284, 150] }
+      - { arrow: [300, 72, 300, 108], label: '$I$', side: right, color: accent }
+      - { dot: [86, 30], label: a, side: top }
+      - { dot: [154, 30], label: b, side: top }
       - { dot: [222, 30], label: c, side: top }
-      - { dot: [94, 120] }
-      - { dot: [158, 120] }
-      - { dot: [222, 120] }
+      - { dot: [86, 150] }
+      - { dot: [154, 150] }
+      - { dot: [222, 150] }
   stage-voltages:
     alt: はしご形回路の途中の三つの節点。隣り合う節点の間に抵抗R1、各節点と下の線の間に抵抗R2があり、電圧は左から順にVk−1、Vk、Vk+1である。
     draw:

@@ -87,7 +87,7 @@ questions:
       text: $\frac{d}{2}+\frac{\varepsilon V_0}{\rho d}$
       value: findRoot(gradient, 0.01, d)
       why: |
-        ポアソンの方程式 $d^2V/dx^2=-\rho/\varepsilon$ を、積分定数を $A$、$B$ として2回積分する。
+        ポアソンの方程式 $d^2V/dx^2=-\rho/\varepsilon$ を、積分定数を $A$、$B$ として2回積分する。定数の積分はその $x$ 倍、$x$ の積分は $x^2/2$ である。
         $$\frac{dV}{dx}=-\frac{\rho}{\varepsilon}x+A$$
         $$V=-\frac{\rho}{2\varepsilon}x^2+Ax+B$$
         $V(0)=0$ から $B=0$、$V(d)=V_0$ から $A$ が決まる。
