@@ -62,7 +62,7 @@ questions:
         why: 変圧器に流してよい無効電力である。コンデンサが受け持つのは、負荷の 880 kvar との差である。
       - text: 400 kvar
         value: P_2*tan(acos(pf_2))
-        why: 増設負荷の無効電力だけを打ち消している。有効電力が増えた分により、なお約 1055 kV·A の過負荷になる。
+        why: 増設負荷の無効電力だけを打ち消している。有効電力が増えた分により、皮相電力は約 1055 kV·A となり、まだ定格を超える。
   - id: daily-line-loss-reduction
     form: numeric
     difficulty: 3

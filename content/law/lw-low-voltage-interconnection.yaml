@@ -132,7 +132,7 @@ questions:
       text: 1.45 倍
       value: abs(upperInflow + lowerInflow)/I_max
       why: |
-        中性線には、上下の 100 V 回路の電流の差が流れる。Gは負の負荷として扱う。
+        中性線には、上側の 100 V 回路の電流 $I_a$ と下側の電流 $I_b$ の差が流れる。Gは負の負荷として扱う。
         $$I_a=\frac{800-3000}{100}=-22\ \mathrm{A}$$
         $$I_b=\frac{2600}{100}=26\ \mathrm{A}$$
         $$I_N=|I_a-I_b|=48\ \mathrm{A}$$

@@ -34,41 +34,47 @@ questions:
     tags: [発電・蓄電の運用計算]
     needsPaper: true
     figure: solar-and-demand
-    stem: 太陽電池発電設備をもつ工場の、ある日の発電と需要は図のとおりである。発電は 12 時に最大の 600 kW となり、需要は 13 時から 20 時までが 400 kW、そのほかは 200 kW である。余剰は系統へ送電し、不足は系統から受電するとき、この日の受電電力量に最も近いものはどれか。送電した分は差し引かないものとする。
-    given: { P_G: 600, P_high: 400, P_low: 200 }
+    stem: 太陽電池発電設備を逆潮流なしで連系した工場があり、受電電力が 150 kW を下回らないよう、必要な分だけ発電を絞る。ある日の発電できる電力は図のように 12 時に最大の 900 kW となり、需要は 13 時から 20 時までが 600 kW、そのほかは 300 kW である。この日の受電電力量に最も近いものはどれか。
+    given: { P_min: 150, P_G: 900, P_high: 600, P_low: 300 }
     steps: |
       solar(t) = max(0, P_G*(1 - abs(t - 12)/6))
-      lowShortage(t) = max(0, P_low - solar(t))
-      highShortage(t) = max(0, P_high - solar(t))
-      purchased = P_low*10 + integrate(lowShortage, 6, 8) + integrate(highShortage, 14, 18) + P_high*2
+      lowPurchase(t) = max(P_min, P_low - solar(t))
+      highPurchase(t) = max(P_min, P_high - solar(t))
+      morning = integrate(lowPurchase, 6, 7) + integrate(lowPurchase, 7, 13)
+      afternoon = integrate(highPurchase, 13, 15) + integrate(highPurchase, 15, 18)
+      purchased = P_low*10 + morning + afternoon + P_high*2
+      lowShortage(t) = P_low - solar(t)
+      highShortage(t) = P_high - solar(t)
+      shortage = P_low*10 + integrate(lowShortage, 6, 8) + integrate(highShortage, 14, 18) + P_high*2
       demand = P_low*17 + P_high*7
-      generated = P_G*12/2
+      available = P_G*12/2
     position: 4
     answer:
-      text: 3800 kW·h
+      text: 6750 kW·h
       value: purchased
       why: |
-        発電は1時間に 100 kW ずつ増減するので、朝は 8 時に需要の 200 kW に追いつき、午後は 14 時に需要の 400 kW を下回る。受電するのは 8 時までと 14 時からで、その不足の面積を足す。
-        | 時間帯 | 不足の形 | kW·h |
-        | 0〜6 時 | 長方形 | 1200 |
-        | 6〜8 時 | 三角形 | 200 |
-        | 14〜18 時 | 三角形 | 800 |
-        | 18〜20 時 | 長方形 | 800 |
-        | 20〜24 時 | 長方形 | 800 |
-        合計は 3800 kW·h である。需要 6200 kW·h から発電 3600 kW·h を引き、送電した余剰 1200 kW·h を足しても同じ値になる。
+        使える発電は需要から 150 kW を引いた値までで、13 時より前は 150 kW、後は 450 kW である。発電できる電力は1時間に 150 kW ずつ増減するので、絞るのは 7 時から 15 時までとなる。受電電力を時間帯ごとに求め、長方形と台形の面積を足す。
+        | 時間帯 | 受電 [kW] | kW·h |
+        | 0〜6 時 | 300 | 1800 |
+        | 6〜7 時 | 300から150 | 225 |
+        | 7〜15 時 | 150 | 1200 |
+        | 15〜18 時 | 150から600 | 1125 |
+        | 18〜20 時 | 600 | 1200 |
+        | 20〜24 時 | 300 | 1200 |
+        合計は 6750 kW·h である。需要は 9300 kW·h なので、発電できる 5400 kW·h のうち、使えたのは 2550 kW·h にとどまる。
     wrong:
-      - text: 1200 kW·h
-        value: purchased + generated - demand
-        why: 8 時から 14 時に発電が需要を上回る部分の面積で、系統へ送電した電力量である。
-      - text: 2400 kW·h
-        value: demand - purchased
-        why: 二つの曲線の下で重なる部分の面積で、発電のうち工場で使った電力量である。
-      - text: 2600 kW·h
-        value: demand - generated
-        why: 需要電力量から発電電力量を全部引いている。昼の余剰は送電されるので、夜の不足には充てられない。
-      - text: 4200 kW·h
-        value: demand - generated + (P_G - P_low)*8/2
-        why: 余剰を 8 時から 16 時の三角形の 1600 kW·h として収支をとっている。13 時に需要が増えるので、余剰は 14 時でなくなる。
+      - text: 2850 kW·h
+        value: purchased + available - demand
+        why: 発電できる 5400 kW·h から、使えた 2550 kW·h を引いた値で、絞った電力量である。
+      - text: 3900 kW·h
+        value: demand - available
+        why: 需要電力量から、発電できる電力量を全部引いている。昼に絞った分は、夜の不足には充てられない。
+      - text: 5700 kW·h
+        value: shortage
+        why: 図の二つの曲線の交点で区切り、8 時から 14 時の受電を零としている。受電は 150 kW より下げられない。
+      - text: 7500 kW·h
+        value: shortage + P_min*12
+        why: 不足の面積 5700 kW·h に、6 時から 18 時まで一律に 150 kW を上乗せしている。不足がもともと 150 kW 以上の時間には、上乗せは要らない。
   - id: achievable-peak-reduction
     form: numeric
     difficulty: 3
@@ -162,24 +168,24 @@ figures:
           - { note: [2.1, 510], text: 送電, small: true }
           - { note: [21.9, 510], text: 送電, small: true }
   solar-and-demand:
-    alt: 発電は6時の零から12時の600 kWまで直線的に増え、18時の零まで直線的に減る。需要は13時から20時が400 kW、そのほかは200 kWである。
+    alt: 発電できる電力は6時の零から12時の900 kWまで直線的に増え、18時の零まで直線的に減る。需要は13時から20時が600 kW、そのほかは300 kWである。
     draw:
       - plot: [32, 22, 250, 140]
         x: [0, 25]
-        y: [0, 690]
+        y: [0, 1035]
         xLabel: 時刻
         yLabel: 電力 [kW]
         xTicks: [0, 6, 13, 18, 20, 24]
-        yTicks: [200, 400, 600]
+        yTicks: [300, 600, 900]
         draw:
-          - { line: [0, 600, 12, 600], dashed: true, weight: thin, color: muted }
-          - { guide: [13, 400] }
-          - { line: [20, 0, 20, 200], dashed: true, weight: thin, color: muted }
-          - { line: [6, 0, 12, 600, 18, 0], color: orange }
-          - { line: [0, 200, 13, 200, 13, 400, 20, 400, 20, 200, 24, 200], color: blue }
-          - { note: [12, 655], text: 12時, small: true }
-          - { note: [8.4, 500], text: 発電, color: orange }
-          - { note: [18, 460], text: 需要, color: blue }
+          - { line: [0, 900, 12, 900], dashed: true, weight: thin, color: muted }
+          - { guide: [13, 600] }
+          - { line: [20, 0, 20, 300], dashed: true, weight: thin, color: muted }
+          - { line: [6, 0, 12, 900, 18, 0], color: orange }
+          - { line: [0, 300, 13, 300, 13, 600, 20, 600, 20, 300, 24, 300], color: blue }
+          - { note: [12, 982], text: 12時, small: true }
+          - { note: [5.4, 760], text: 発電できる電力, small: true, color: orange }
+          - { note: [18, 690], text: 需要, color: blue }
   afternoon-peak:
     alt: 日負荷曲線。10時までは600 kWで、直線的に増えて14時に1200 kWとなり、直線的に減って16時に600 kWへ戻り、その後は一定である。
     draw:

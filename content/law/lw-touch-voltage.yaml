@@ -5,7 +5,7 @@ overview: |
   対地電圧 $E$ の電線が機器の外箱に完全地絡すると、電流は外箱の接地抵抗 $R_D$、大地、変圧器のB種接地抵抗 $R_B$ を直列に通って戻る。外箱の対地電圧 $V$ は、その分圧で決まる。
   $$V=\frac{R_D}{R_B+R_D}E$$
   抵抗 $R_H$ の人が触れると、$R_H$ は $R_D$ と**並列**に入り、人体には $V/R_H$ が流れる。このときの $V$ は、上の式の $R_D$ を並列抵抗に置き換えて求める。二種では、許される人体電流から必要な接地抵抗を逆算できるようにしておく。
-  絶縁が健全でも、電線の**対地静電容量**を通る電流は常に流れ、B種接地線へ戻る。これは各線の $j\omega C\dot{V}$ のフェーザ和で、対地電圧が対称なら打ち消し合うが、一端を接地した三相回路では残る。
+  絶縁が健全でも、電線の**対地静電容量**を通る電流は常に流れ、B種接地線へ戻る。これは各線の $j\omega C\dot{V}$ のフェーザ和で、対地電圧が対称なら打ち消し合うが、一端や一つの巻線の中点を接地した三相回路では残る。各線の対地電圧は、線間電圧の正三角形を描き、接地点から各頂点へ引いた矢印として読む。
   接地の方式は2文字で表す。1文字目が電源側、2文字目が外箱側である。
   | 方式 | 電源 | 外箱 |
   | TT | 直接接地 | 別の接地極へ |
@@ -67,36 +67,37 @@ questions:
     tags: [接地工事, 点検と保全]
     needsPaper: true
     figure: line-capacitances
-    stem: 線間電圧 210 V、周波数 50 Hz の対称三相3線式電路で、図のようにS相にB種接地工事を施してある。各線の対地静電容量 $C$ は 0.8 μF である。地絡のない状態でB種接地線に流れる電流 $I_B$ に最も近いものはどれか。ただし、絶縁抵抗は十分に大きく、接地抵抗と電線による電圧降下は無視する。
+    stem: V結線の変圧器から、線間電圧 210 V、周波数 50 Hz の対称三相電圧を供給している。電灯と共用するため、図のようにR・S間の巻線の中点にB種接地工事を施してある。各線の対地静電容量 $C$ は 0.8 μF である。地絡のない状態でB種接地線に流れる電流 $I_B$ に最も近いものはどれか。ただし、絶縁抵抗は十分に大きく、接地抵抗と電線による電圧降下は無視する。
     given: { V: 210, f: 50, C: 0.8 }
     steps: |
       milliampsPerVolt = 2*pi*f*C*1e-3
       E_R = polar(V/sqrt(3), 0)
       E_S = polar(V/sqrt(3), -120)
       E_T = polar(V/sqrt(3), 120)
+      E_ground = (E_R + E_S)/2
     position: 3
     answer:
-      text: 91 mA
-      value: milliampsPerVolt*abs((E_R - E_S) + (E_T - E_S))
+      text: 46 mA
+      value: milliampsPerVolt*abs((E_R - E_ground) + (E_S - E_ground) + (E_T - E_ground))
       why: |
-        S相は大地と同じ電位なので、その静電容量には電流が流れない。R相とT相の対地電圧は、どちらも線間電圧の 210 V になる。1線当たりの電流は
-        $$\omega CV=2\pi\times50\times0.8\times10^{-6}\times210$$
-        から 52.8 mA である。電圧の正三角形を頂点Sから見ると、RとTへ向かう2辺のなす角は 60° なので、二つの電流の位相差も 60° になる。
-        $$I_B=2\times52.8\times\cos30^\circ\fallingdotseq91\ \mathrm{mA}$$
-        絶縁が健全でもこれだけ流れる。配線が長い設備では、漏電遮断器の不必要動作や、絶縁不良との見誤りの原因になる。
+        B種接地線には、3線の静電容量を流れる電流のフェーザ和が戻る。線間電圧の正三角形RSTを描くと、大地の電位は辺RSの中点にある。
+        R相とS相の対地電圧はどちらも 105 V で逆位相なので、この2線の電流は打ち消し合う。残るT相の対地電圧は、正三角形の高さに当たる。
+        $$V_T=210\times\frac{\sqrt{3}}{2}\fallingdotseq182\ \mathrm{V}$$
+        $$I_B=2\pi\times50\times0.8\times10^{-6}\times182$$
+        これは約 46 mA である。絶縁が健全でもこれだけ流れるので、配線が長い設備では、漏電遮断器の不必要動作や、絶縁不良との見誤りの原因になる。
     wrong:
+      - text: 26 mA
+        value: milliampsPerVolt*V/2
+        why: T相の対地電圧も 105 V としている。線間電圧の半分になるのは、中点を接地した巻線の両端のR相とS相である。
       - text: 30 mA
         value: milliampsPerVolt*V/sqrt(3)
-        why: 相電圧 121 V で1線分を求めている。一端接地では、接地していない2線に線間電圧が加わる。
-      - text: 53 mA
-        value: milliampsPerVolt*abs(polar(V, 0) + polar(V, 120))
-        why: 2線の電流の位相差を 120° として合成している。どちらもS相を基準にした電圧なので、位相差は 60° である。
-      - text: 106 mA
-        value: 2*milliampsPerVolt*V
-        why: R相とT相の電流の大きさをそのまま足している。位相が 60° 違うので、和は $\sqrt{3}$ 倍にとどまる。
-      - text: 158 mA
-        value: 3*milliampsPerVolt*V
-        why: 3線に同じ位相の 210 V が加わるとしている。接地したS相の対地電圧は零で、残る2線も位相が違う。
+        why: T相の対地電圧を、星形の相電圧 121 V としている。接地点は正三角形の重心ではなく、辺の中点にある。
+      - text: 91 mA
+        value: milliampsPerVolt*abs((E_R - E_S) + (E_T - E_S))
+        why: S相の端子を接地し、残る2線に位相差 60° の 210 V が加わる場合の値である。図の接地点は巻線の中点である。
+      - text: 98 mA
+        value: milliampsPerVolt*(abs(E_R - E_ground) + abs(E_S - E_ground) + abs(E_T - E_ground))
+        why: 105 V、105 V、182 V による電流の大きさをそのまま足している。R相とS相の電流は逆位相である。
   - id: earthing-systems
     form: blanks
     difficulty: 2
@@ -137,28 +138,31 @@ figures:
       - { dot: [160, 20] }
       - { dot: [160, 140] }
   line-capacitances:
-    alt: 三角結線の変圧器の二次側からR、T、Sの3線が出て、S相が接地されている。各線と大地の間に静電容量Cがある。
+    alt: V結線の二次巻線がR・S間とS・T間にあり、R・S間の巻線の中点が接地されている。R、S、Tの各線と大地の間に静電容量Cがある。
     draw:
-      - { box: [0, 6, 54, 88], text: 変圧器<br>Δ結線, small: true }
-      - { line: [54, 20, 280, 20] }
-      - { line: [54, 50, 280, 50] }
-      - { line: [54, 80, 280, 80] }
-      - { note: [292, 20], text: R }
-      - { note: [292, 50], text: T }
-      - { note: [292, 80], text: S }
-      - { line: [84, 80, 84, 146] }
-      - { ground: [84, 146] }
-      - { arrow: [72, 142, 72, 106], label: '$I_B$', side: left, color: accent }
-      - { line: [144, 80, 144, 92] }
-      - { capacitor: [144, 92, 144, 146], label: '$C$', side: left }
-      - { line: [200, 50, 200, 92] }
-      - { capacitor: [200, 92, 200, 146], label: '$C$', side: left }
-      - { line: [256, 20, 256, 92] }
-      - { capacitor: [256, 92, 256, 146], label: '$C$', side: left }
-      - { ground: [144, 146] }
-      - { ground: [200, 146] }
-      - { ground: [256, 146] }
-      - { dot: [84, 80] }
-      - { dot: [144, 80] }
-      - { dot: [200, 50] }
-      - { dot: [256, 20] }
+      - { inductor: [70, 10, 70, 60] }
+      - { inductor: [70, 60, 70, 110] }
+      - { inductor: [70, 110, 70, 170] }
+      - { note: [82, 60], text: 中点, align: left, small: true }
+      - { line: [70, 10, 280, 10] }
+      - { line: [70, 110, 280, 110] }
+      - { line: [70, 170, 280, 170] }
+      - { note: [292, 10], text: R }
+      - { note: [292, 110], text: S }
+      - { note: [292, 170], text: T }
+      - { line: [70, 60, 36, 60, 36, 230] }
+      - { ground: [36, 230] }
+      - { arrow: [24, 222, 24, 186], label: '$I_B$', side: left, color: accent }
+      - { capacitor: [144, 170, 144, 230], label: '$C$', side: left }
+      - { line: [200, 110, 200, 170] }
+      - { capacitor: [200, 170, 200, 230], label: '$C$', side: left }
+      - { line: [256, 10, 256, 170] }
+      - { capacitor: [256, 170, 256, 230], label: '$C$', side: left }
+      - { ground: [144, 230] }
+      - { ground: [200, 230] }
+      - { ground: [256, 230] }
+      - { dot: [70, 60] }
+      - { dot: [70, 110] }
+      - { dot: [144, 170] }
+      - { dot: [200, 110] }
+      - { dot: [256, 10] }
