@@ -23,39 +23,40 @@ example:
     - 100*(S*V_H/V_s)/(S*V_H/V_s + P)
     - 100*S/(S + P)
 questions:
-  - id: booster-self-capacity
+  - id: booster-maximum-load
     form: numeric
     difficulty: 1
     tags: [変圧器の並行運転・多巻線]
     needsPaper: true
     figure: booster
-    stem: 単相単巻変圧器で図のように 6000 V を 6600 V に昇圧し、消費電力 264 kW、遅れ力率 0.8 の負荷に供給する。必要な自己容量の最小値はどれか。損失、励磁電流及び電圧降下は無視する。
-    given: { V_L: 6000, V_H: 6600, P: 264, powerFactor: 0.8 }
+    stem: 単相単巻変圧器を図のようにつなぎ、200 V の電源から 240 V の機器に給電する。巻線の許容電流は、直列巻線が 60 A、分路巻線が 8 A である。どちらの巻線も許容電流を超えずに供給できる負荷の皮相電力の最大値に最も近いものはどれか。損失、励磁電流及び電圧降下は無視する。
+    given: { V_L: 200, V_H: 240, seriesLimit: 60, commonLimit: 8 }
     steps: |
-      I_H = P*1000/(V_H*powerFactor)
-      I_L = P*1000/(V_L*powerFactor)
+      I_H = min(seriesLimit, commonLimit*V_L/(V_H - V_L))
+      I_L = I_H*V_H/V_L
     position: 1
     answer:
-      text: 30 kV·A
-      value: V_L*(I_L - I_H)/1000
+      text: 9.6 kV·A
+      value: V_H*I_H/1000
       why: |
-        自己容量は、直列巻線の電圧と電流の積である。昇圧の接続では負荷電流がそのまま直列巻線を流れる。
-        $$I_H=\frac{264000}{6600\times0.8}=50\ \mathrm{A}$$
-        $$S_s=(6600-6000)\times50=30000\ \mathrm{V\cdot A}$$
-        分路巻線の側でも確かめられる。電源の電流は 55 A なので分路巻線には差の 5 A が流れ、6000 V との積は同じ 30 kV·A になる。負荷容量 330 kV·A の11分の1の大きさで済む。
+        昇圧の接続では、負荷電流 $I_H$ がそのまま直列巻線を流れる。入力と出力の皮相電力は等しいので、電源の電流はその $240/200=1.2$ 倍であり、分路巻線には差の $0.2I_H$ が流れる。これが 8 A になるのは
+        $$I_H=\frac{8}{0.2}=40\ \mathrm{A}$$
+        のときで、直列巻線の 60 A より先に限度に達する。
+        $$S=240\times40=9600\ \mathrm{V\cdot A}$$
+        このとき巻線が電磁誘導で伝えるのは、200 V と 8 A の積の 1.6 kV·A だけである。その6倍の負荷に供給できることになる。
     wrong:
-      - text: 33 kV·A
-        value: (V_H - V_L)*I_L/1000
-        why: 直列巻線の 600 V に電源側の電流 55 A を掛けている。直列巻線を流れるのは高圧側の電流である。
-      - text: 60 kV·A
-        value: ((V_H - V_L)*I_H + V_L*(I_L - I_H))/1000
-        why: 直列巻線と分路巻線の容量を足している。両者は二巻線変圧器の二次と一次に当たり、片方だけを数える。
-      - text: 300 kV·A
-        value: V_L*I_H/1000
-        why: 負荷容量に $6000/6600$ を掛けた値で、電磁誘導によらず直接伝わる分である。
-      - text: 330 kV·A
-        value: V_H*I_H/1000
-        why: 負荷の皮相電力、つまり負荷容量である。巻線が受け持つのは昇圧する 600 V の分に限られる。
+      - text: 11.5 kV·A
+        value: V_H*I_L/1000
+        why: 電源側の電流 48 A に負荷側の電圧 240 V を掛けている。電圧と電流は同じ側の値を組み合わせる。
+      - text: 12.0 kV·A
+        value: V_L*seriesLimit/1000
+        why: 直列巻線に電源の電流が流れるとして、200 V に 60 A を掛けている。直列巻線を流れるのは高圧側の電流であり、分路巻線の限度も確かめていない。
+      - text: 13.6 kV·A
+        value: V_L*(seriesLimit + commonLimit)/1000
+        why: 両方の巻線に同時に許容電流を流せるとして、電源の電流を 68 A としている。二つの巻線の電流の比は、巻数の逆比の5対1に決まっている。
+      - text: 14.4 kV·A
+        value: V_H*seriesLimit/1000
+        why: 直列巻線の限度だけで決めている。負荷電流が 60 A のとき、分路巻線には許容電流を超える 12 A が流れる。
   - id: short-circuit-source-current
     form: symbolic
     difficulty: 3
@@ -133,16 +134,16 @@ figures:
       - { arrow: [215, 69, 255, 69], label: '$I_L$', side: top }
       - { arrow: [180, 136, 180, 100], label: '$I_L-I_H$', side: right, color: blue }
   booster:
-    alt: 単巻変圧器の中間端子と下端の間に6000 Vの電源をつなぎ、巻線全体の6600 Vを負荷に加える回路。
+    alt: 単巻変圧器の中間端子と下端の間に200 Vの電源をつなぎ、巻線全体の240 Vを負荷に加える回路。
     draw:
-      - { ac-source: [70, 150, 70, 75], label: 6000 V, side: left }
+      - { ac-source: [70, 150, 70, 75], label: 200 V, side: left }
       - { line: [70, 75, 135, 75] }
       - { inductor: [135, 20, 135, 75] }
       - { inductor: [135, 75, 135, 150] }
       - { line: [135, 20, 265, 20] }
       - { line: [70, 150, 265, 150] }
       - { resistor: [265, 20, 265, 150], label: 負荷, side: right }
-      - { arrow: [235, 140, 235, 30], label: 6600 V, side: left }
+      - { arrow: [235, 140, 235, 30], label: 240 V, side: left }
       - { dot: [135, 75] }
       - { dot: [135, 150] }
   short-circuit:

@@ -74,7 +74,9 @@ questions:
       text: 0.84 p.u.
       value: sin(delta + theta)
       why: |
-        $\dot{E}=\dot{V}+jX_q\dot{I}+j(X_d-X_q)\dot{I}_d$ の最後の項は $\dot{E}$ と同じ向きなので、初めの2項だけで負荷角 $\delta$ が決まる。
+        電圧の式 $\dot{E}=\dot{V}+jX_d\dot{I}_d+jX_q\dot{I}_q$ に $\dot{I}_q=\dot{I}-\dot{I}_d$ を代入する。
+        $$\dot{E}=\dot{V}+jX_q\dot{I}+j(X_d-X_q)\dot{I}_d$$
+        直軸分 $\dot{I}_d$ は $\dot{E}$ より 90° 遅れているので、$j$ を掛けた最後の項は $\dot{E}$ と同じ向きになる。したがって、初めの2項だけで負荷角 $\delta$ が決まる。
         $$1+j0.65(0.8-j0.6)=1.39+j0.52$$
         大きさは 1.484 で、$\cos\delta=0.937$、$\sin\delta=0.350$ である。
         電流は $\dot{E}$ より $\delta+\theta$ 遅れており、$\dot{E}$ と直角な成分が直軸分になる。加法定理を使うと

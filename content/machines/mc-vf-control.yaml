@@ -64,30 +64,30 @@ questions:
     tags: [誘導機の速度制御, 誘導機の等価回路]
     needsPaper: true
     figure: low-frequency-circuit
-    stem: 低い周波数で運転する誘導電動機の一相分を、漏れインダクタンスと鉄損を無視して図の回路で表す。$r_1$ は一次抵抗、$r_2$ は二次抵抗（一次換算）、$L$ は励磁インダクタンスである。一次角周波数が $\omega$、滑り角周波数が $\omega_s=s\omega$ のとき、励磁電流の大きさを $I_0$ に保つのに必要な相電圧の大きさ $V_1$ を表す式はどれか。
-    given: { I_0: 1.3, r_1: 0.7, r_2: 0.5, L: 1.1, omega: 2.3, omega_s: 0.6 }
+    stem: 低い周波数で運転する誘導電動機の1相分を、漏れインダクタンスと鉄損を無視して図の回路で表す。$r_1$ は一次抵抗、$r_2$ は二次抵抗（一次換算）、$L$ は励磁インダクタンスである。一次角周波数が $\omega$、滑り角周波数が $\omega_{sl}=s\omega$ のとき、励磁電流の大きさを $I_0$ に保つのに必要な相電圧の大きさ $V_1$ を表す式はどれか。
+    given: { I_0: 1.3, r_1: 0.7, r_2: 0.5, L: 1.1, omega: 2.3, omega_sl: 0.6 }
     steps: |
-      gapImpedance = parallel(j*omega*L, r_2*omega/omega_s)
+      gapImpedance = parallel(j*omega*L, r_2*omega/omega_sl)
       excitingCurrentPerVolt = gapImpedance/(r_1 + gapImpedance)/(j*omega*L)
     position: 5
     answer:
-      text: $I_0\sqrt{\bigl(\omega+\frac{r_1\omega_s}{r_2}\bigr)^2L^2+r_1^2}$
+      text: $I_0\sqrt{\bigl(\omega+\frac{r_1\omega_{sl}}{r_2}\bigr)^2L^2+r_1^2}$
       value: I_0/abs(excitingCurrentPerVolt)
       why: |
         $L$ の両端の起電力 $E=\omega LI_0$ を位相の基準にとる。励磁電流は 90° 遅れて $-jI_0$、二次電流は $E$ と同相である。
-        $$I_2=\frac{sE}{r_2}=\frac{\omega_sLI_0}{r_2}$$
+        $$I_2=\frac{sE}{r_2}=\frac{\omega_{sl}LI_0}{r_2}$$
         両方の和が $r_1$ を流れるので
         $$\dot{V}_1=\omega LI_0+r_1(I_2-jI_0)$$
-        となる。実部は $(\omega+r_1\omega_s/r_2)LI_0$、虚部は $-r_1I_0$ であり、2乗和の平方根が $V_1$ である。
+        となる。実部は $(\omega+r_1\omega_{sl}/r_2)LI_0$、虚部は $-r_1I_0$ であり、2乗和の平方根が $V_1$ である。
         $r_1=0$ なら $V_1=\omega LI_0$ で、$V/f$ 一定に戻る。$r_1$ を含む項は $\omega$ を下げても減らず、これがトルクブーストの必要な理由である。
     wrong:
       - text: $I_0\sqrt{\omega^2L^2+r_1^2}$
-        why: 二次電流による $r_1$ の電圧降下を落としている。無負荷（$\omega_s=0$）でだけ成り立つ。
+        why: 二次電流による $r_1$ の電圧降下を落としている。無負荷（$\omega_{sl}=0$）でだけ成り立つ。
       - text: $I_0\sqrt{\omega^2L^2\bigl(1+\frac{r_1}{r_2}\bigr)^2+r_1^2}$
         why: 二次電流を $E/r_2$ としている。二次の枝の抵抗は $r_2/s$ であり、この式は停止時の電圧である。
-      - text: $I_0\sqrt{\omega^2L^2+r_1^2\bigl(1+\frac{\omega_sL}{r_2}\bigr)^2}$
+      - text: $I_0\sqrt{\omega^2L^2+r_1^2\bigl(1+\frac{\omega_{sl}L}{r_2}\bigr)^2}$
         why: 二次電流を励磁電流と同相として足している。抵抗の枝を流れる二次電流は起電力と同相である。
-      - text: $I_0\bigl\{\omega L+r_1\bigl(1+\frac{\omega_sL}{r_2}\bigr)\bigr\}$
+      - text: $I_0\bigl\{\omega L+r_1\bigl(1+\frac{\omega_{sl}L}{r_2}\bigr)\bigr\}$
         why: 起電力と二つの電圧降下を大きさのまま足している。$r_1I_0$ は残りの項と位相が 90° 違う。
   - id: constant-power-limit
     form: blanks
