@@ -19,7 +19,7 @@ example:
   problem: 抵抗 3 Ω、誘導性リアクタンス 4 Ω の直列回路に、最大値 100 V、50 Hz の正弦波電圧を、電圧が正の最大となる瞬間に加えた。直流分の初期値と時定数を求める。
   solution: |
     インピーダンスは 5 Ω なので $I_m=20\ \mathrm{A}$、$\cos\varphi=0.6$ である。$\theta=\pi/2$ での定常解の値は
-    $$i_s(0)=I_m\cos\varphi=20\times0.6=12\ \mathrm{A}$$
+    $$i_s(0)=I_m\sin(\pi/2-\varphi)=I_m\cos\varphi=20\times0.6=12\ \mathrm{A}$$
     であり、直流分はこれを打ち消す $-12\ \mathrm{A}$ から始まる。時定数は
     $$\tau=\frac{X}{\omega R}=\frac{4}{2\pi\times50\times3}\ \mathrm{s}$$
     すなわち 4.24 ms である。

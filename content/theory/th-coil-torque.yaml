@@ -8,7 +8,7 @@ overview: |
   一様な磁界中のコイルでは、向かい合う辺の力が逆向きで合力は零になるが、作用線がずれていれば**偶力**が残る。巻数 $N$、幅 $w$、軸方向の長さ $h$ の長方形コイルで、面の法線と磁界のなす角を $\theta$ とすると、力は $NIBh$、作用線の間隔は $w\sin\theta$ である。面積を $S=wh$ として
   $$T=NISB\sin\theta$$
   を得る。$m=NIS$ を**磁気モーメント** [A·m²] といい、向きは電流に対して右ねじの進む向きにとる。この式は円形など任意の形の平面コイルに使える。
-  トルクは $m$ を磁界の向きにそろえるように働く。$\theta=0$ が安定、$\theta=\pi$ が不安定なつり合いの位置である。二種では、トルクを角度で積分して仕事を求めるところまで扱う。
+  トルクは $m$ を磁界の向きにそろえるように働く。$\theta=0$ が安定、$\theta=\pi$ が不安定な釣合いの位置である。安定な位置から角 $\theta$ まで回す仕事は、トルクを角度で積分して $NISB(1-\cos\theta)$ となる。二種では、この仕事や、重力・ばねによるトルクとの釣合いまで扱う。
 pitfalls:
   - $\sin\theta$ の $\theta$ は法線と磁界の角である。コイルの面と磁界の角が与えられたら余弦を使う。
   - 同符号の電荷は反発するが、同じ向きの電流は引き合う。
@@ -90,34 +90,37 @@ questions:
       - text: 0.060 N·m
         value: 2*sideForce*radius
         why: 面が磁界と平行なときの最大トルクである。傾いても辺の力は変わらないが、腕が短くなる。
-  - id: work-to-rotate-coil
+  - id: tilt-of-hinged-coil
     form: symbolic
     difficulty: 2
-    tags: [エネルギーと力]
+    tags: [エネルギーと力, 電流と磁界]
     needsPaper: true
-    stem: 面積 $S$、巻数 $N$ の平面コイルに一定の電流 $I$ が流れている。コイルは磁束密度 $B$ の一様な磁界中にあり、コイルの面内にあって磁界に垂直な軸のまわりに回転できる。安定なつり合いの位置から角 $\alpha$ [rad]（$0<\alpha<\pi$）だけゆっくり回すとき、外力がする仕事を表す式はどれか。重力と摩擦は無視する。
-    given: { N: 3, I: 1.2, S: 0.8, B: 1.7, alpha: 1.1 }
+    figure: hinged-coil
+    stem: 二辺の長さが $a$ と $b$、巻数 $N$、質量 $m$ の長方形コイルを、長さ $a$ の上辺を水平な回転軸としてつるす。鉛直で一様な磁束密度 $B$ の磁界中で直流電流 $I$ を流すと、コイルの面は図のように鉛直から角 $\alpha$ だけ傾いて静止した。$\tan\alpha$ を表す式はどれか。重心は長方形の中心にあり、重力加速度を $g$ とし、軸の摩擦とリード線から受ける力は無視する。
+    given: { N: 3, I: 1.2, a: 0.8, b: 1.9, B: 1.7, m: 2.9, g: 2.3 }
     steps: |
-      torque(theta) = norm(cross(N*I*S*[cos(theta), sin(theta), 0], [B, 0, 0]))
+      computeDirection(angle) = [sin(angle), -cos(angle), 0]
+      sideForce = N*I*cross([0, 0, -a], [0, B, 0])
+      computeTorque(angle) = dot(cross(b*computeDirection(angle), sideForce) + cross(b/2*computeDirection(angle), [0, -m*g, 0]), [0, 0, 1])
     position: 1
     answer:
-      text: $NISB(1-\cos\alpha)$
-      value: integrate(torque, 0, alpha)
+      text: $\frac{2NIBa}{mg}$
+      value: tan(findRoot(computeTorque, 0, pi/2))
       why: |
-        安定な位置では、磁気モーメント $NIS$ が磁界と同じ向きである。そこから $\theta$ 回すと、戻そうとするトルク $NISB\sin\theta$ が働く。
-        トルクは角度とともに変わるので、微小な仕事 $T\,d\theta$ を足し合わせる。$\sin\theta$ の積分は $-\cos\theta$ である。
-        $$W=\int_0^\alpha NISB\sin\theta\,d\theta$$
-        $$W=NISB\bigl[-\cos\theta\bigr]_0^\alpha=NISB(1-\cos\alpha)$$
-        $\alpha=0$ で零となり、裏返しになる $\alpha=\pi$ の $2NISB$ まで増え続ける。
+        回転軸のまわりのトルクの釣合いを考える。上辺は軸上にあり、傾いた2辺が受ける力は軸に平行なので、どちらもコイルを回さない。
+        下辺には水平な力 $NIBa$ が働き、軸からその作用線までの距離は $b\cos\alpha$ である。重力 $mg$ は中心に働き、作用線までの距離は $(b/2)\sin\alpha$ である。
+        $$NIBab\cos\alpha=mg\frac{b}{2}\sin\alpha$$
+        $$\tan\alpha=\frac{\sin\alpha}{\cos\alpha}=\frac{2NIBa}{mg}$$
+        釣合いの式の左辺は、公式 $NISB\sin\theta$ に面積 $S=ab$ と、法線と磁界の角 $\theta=90^\circ-\alpha$ を入れたものと一致する。
     wrong:
-      - text: $NISB(1+\cos\alpha)$
-        why: 積分した $-\cos\theta$ に上限を代入するとき、負号を落としている。これでは $\alpha=0$ でも仕事が零にならない。
-      - text: $NISB\sin\alpha$
-        why: 角 $\alpha$ の位置でコイルを支えるトルクである。仕事にするには角度で積分する。
-      - text: $NISB\alpha\sin\alpha$
-        why: 最後の位置のトルクに回転角を掛けている。トルクは零から変化していくので、一定とはみなせない。
-      - text: $\frac{1}{2}NISB\alpha\sin\alpha$
-        why: ばねのようにトルクが角度に比例するとして、三角形の面積を求めている。$\alpha$ が小さいときの近似である。
+      - text: $\frac{NIBa}{mg}$
+        why: 電磁力と重力の比をそのまま $\tan\alpha$ としている。重力は下辺ではなく中心に働くので、腕の長さは半分になる。
+      - text: $\frac{4NIBa}{mg}$
+        why: 下辺のトルクを2辺分として2倍している。上辺も力を受けるが、軸上にあるので腕の長さは零である。
+      - text: $\frac{NIBb}{mg}$
+        why: 傾いた辺の長さ $b$ で電磁力を求め、重力も下辺に働くとしている。コイルを回す力を受けるのは、軸に平行な長さ $a$ の下辺である。
+      - text: $\frac{mg}{2NIBa}$
+        why: 二つの腕の長さで正弦と余弦を取り違えている。これでは、電流を増やすほど傾きが小さくなってしまう。
 figures:
   force-couple:
     alt: 右向きの磁界中のコイルを軸方向から見た図。磁気モーメントmは磁界と角θをなし、両側の辺に働く上向きと下向きの力Fがmを磁界の向きへ回す。
@@ -161,3 +164,15 @@ figures:
       - { dot: [150, 85], label: 回転軸, side: top-left }
       - { arc: [150, 85, 44, 0, 30], label: '$30^\circ$' }
       - { note: [142, 120], text: コイル }
+  hinged-coil:
+    alt: 上辺を回転軸としてつるしたコイルを、軸の方向から見た図。磁界Bは鉛直上向きで、長さbの辺が鉛直から右へ角αだけ傾いている。電流Iは、下辺で紙面の表から裏へ流れる。
+    draw:
+      - { line: [110, 38, 110, 160], dashed: true, weight: thin, color: muted }
+      - { line: [114, 35.7, 186, 138.9], weight: thick }
+      - { out-of-page: [110, 30], label: 回転軸（上辺）, side: top }
+      - { into-page: [190, 144.6], label: '$I$', side: bottom, color: accent }
+      - { arc: [110, 30, 52, -90, -55], label: '$\alpha$' }
+      - { dimension: [126, 18.8, 206, 133.4], label: '$b$', side: top-right }
+      - { arrow: [45, 150, 45, 40], color: blue }
+      - { arrow: [255, 150, 255, 40], color: blue, label: '$B$', side: right }
+      - { note: [150, 190], text: 軸の方向から見た図, small: true, color: muted }

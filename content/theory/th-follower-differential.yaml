@@ -1,20 +1,20 @@
-title: エミッタフォロワと差動増幅
+title: エミッタホロワと差動増幅
 basics: [th-transistor-gain, th-kirchhoff]
 figure: follower
 overview: |
-  **エミッタフォロワ**（コレクタ接地増幅回路）は、出力をエミッタ抵抗 $R_E$ から取り出す。$R_E$ にはベース電流の $1+h_{fe}$ 倍が流れるので、ベースから見た入力抵抗と電圧増幅度は
+  **エミッタホロワ**（エミッタフォロワとも書く）はコレクタ接地の増幅回路で、出力をエミッタ抵抗 $R_E$ から取り出す。$R_E$ にはベース電流の $1+h_{fe}$ 倍が流れるので、ベースから見た入力抵抗と電圧増幅度は
   $$R_i=h_{ie}+(1+h_{fe})R_E$$
   $$A_v=\frac{(1+h_{fe})R_E}{R_i}\fallingdotseq1$$
-  となる。逆にエミッタから見ると、ベース側の抵抗は $1+h_{fe}$ 分の1に縮む。電圧は増えないが、入力抵抗が高く出力抵抗が低いので緩衝増幅器に使われる。1段目のエミッタ電流を2段目のベースに流す**ダーリントン接続**にすれば、電流増幅率はほぼ二つの積になる。
+  となる。逆にエミッタから見ると、ベース側の抵抗は $1+h_{fe}$ 分の1に縮む。信号源の抵抗を $R_s$ とすると、出力抵抗は $(R_s+h_{ie})/(1+h_{fe})$ と $R_E$ の並列である。電圧は増えないが、入力抵抗が高く出力抵抗が低いので緩衝増幅器に使われる。1段目のエミッタ電流を2段目のベースに流す**ダーリントン接続**にすれば、電流増幅率はほぼ二つの積になる。
   **差動増幅回路**は、特性のそろった2個のトランジスタが1本の $R_E$ を共有する。二つの入力を次の成分に分けると、片側だけの回路で計算できる。
   - **差動成分**：両側の電流の変化が打ち消し合い、エミッタの電位は動かない。$R_E$ のないエミッタ接地として大きく増幅される。
   - **同相成分**：$R_E$ に両側の電流が重なる。片側から見て $2R_E$ の負帰還がかかり、ほとんど増幅されない。
   差動利得 $A_d$ と同相利得 $A_c$ の比 $A_d/A_c$ が**同相信号除去比**（CMRR）である。$R_E$ を定電流源に替えると大きくなり、温度変化や両入力に共通の雑音に強くなる。三種で覚えた各回路の特徴を、二種では等価回路から導く。
 pitfalls:
-  - エミッタフォロワの出力抵抗は $R_E$ そのものではない。トランジスタ側の低い抵抗が並列に入り、その値は信号源の抵抗にも左右される。
+  - エミッタホロワの出力抵抗は $R_E$ そのものではない。トランジスタ側の低い抵抗が並列に入り、その値は信号源の抵抗にも左右される。
   - 差動利得は、出力を片側のコレクタからとるか、両コレクタの間からとるかで2倍違う。問題の定義を先に確かめる。
 example:
-  problem: $h_{ie}$ が 3 kΩ、$h_{fe}$ が 99、$R_E$ が 1.5 kΩ のエミッタフォロワについて、ベースから見た入力抵抗と電圧増幅度を求める。
+  problem: $h_{ie}$ が 3 kΩ、$h_{fe}$ が 99、$R_E$ が 1.5 kΩ のエミッタホロワについて、ベースから見た入力抵抗と電圧増幅度を求める。
   solution: |
     $R_E$ はベース側から100倍の 150 kΩ に見え、これが $h_{ie}$ と直列になる。したがって入力抵抗は 153 kΩ である。出力電圧はこの二つの分圧で決まる。
     $$A_v=\frac{150}{3+150}\fallingdotseq0.98$$
@@ -24,38 +24,37 @@ example:
     - h_ie + (1 + h_fe)*R_E
     - (1 + h_fe)*R_E/(h_ie + (1 + h_fe)*R_E)
 questions:
-  - id: follower-output-resistance
+  - id: bootstrap-input-resistance
     form: symbolic
     difficulty: 3
-    tags: [トランジスタ増幅, 回路の定理]
+    tags: [トランジスタ増幅, 回路方程式]
     needsPaper: true
     figure: follower-equivalent
-    stem: 内部抵抗 $R_s$ の信号源で駆動したエミッタフォロワの小信号等価回路を図に示す。端子a・bから回路側を見た出力抵抗を表す式はどれか。
-    given: { R_s: 1.4, h_ie: 2.1, h_fe: 3.7, R_E: 0.9 }
+    stem: エミッタホロワのバイアス抵抗 $R_B$ を、信号に対してベースBとエミッタEの間に入るようにつないだ。図はその小信号等価回路で、$R_E$ はエミッタと接地の間の合成抵抗である。入力抵抗 $v_i/i_i$ を表す式はどれか。
+    given: { R_B: 3.4, h_ie: 2.1, h_fe: 3.7, R_E: 0.9 }
     steps: |
-      currentResidual(voltage) = (1 + h_fe)*(1 - voltage)/(R_s + h_ie) - voltage/R_E
-      openCircuitVoltage = findRoot(currentResidual, 0, 1)
-      shortCircuitCurrent = (1 + h_fe)/(R_s + h_ie)
+      computeInputCurrent(voltage) = (1 - voltage)/R_B + (1 - voltage)/h_ie
+      computeCurrentResidual(voltage) = computeInputCurrent(voltage) + h_fe*(1 - voltage)/h_ie - voltage/R_E
     position: 1
     answer:
-      text: $\frac{(R_s+h_{ie})R_E}{R_s+h_{ie}+(1+h_{fe})R_E}$
-      value: openCircuitVoltage/shortCircuitCurrent
+      text: $R_E+\frac{R_B(h_{ie}+h_{fe}R_E)}{R_B+h_{ie}}$
+      value: 1/computeInputCurrent(findRoot(computeCurrentResidual, 0, 1))
       why: |
-        起電力 $v_s$ を零にして端子aに電圧 $v$ を加え、流れ込む電流 $i$ を求める。$v$ は $R_s$ と $h_{ie}$ の直列に逆向きに加わるので
-        $$i_b=-\frac{v}{R_s+h_{ie}}$$
-        である。電流源はこの $i_b$ に従って働き続ける。端子aの節点で電流の和をとると
-        $$i=\frac{v}{R_E}-(1+h_{fe})i_b$$
-        $$\frac{i}{v}=\frac{1}{R_E}+\frac{1+h_{fe}}{R_s+h_{ie}}$$
-        となり、通分して逆数をとれば出力抵抗になる。$R_E$ と、ベース側の抵抗を $1+h_{fe}$ で割った低い抵抗との並列である。
+        $R_B$ と $h_{ie}$ は並列なので、入力電流のうち増幅されるのは、$h_{ie}$ へ分流する分である。
+        $$i_b=\frac{R_B}{R_B+h_{ie}}i_i$$
+        分かれた電流はEで再び合流し、電流源の電流とともに $R_E$ を流れる。
+        $$v_i=h_{ie}i_b+R_E(i_i+h_{fe}i_b)$$
+        $$v_i=R_Ei_i+(h_{ie}+h_{fe}R_E)i_b$$
+        $i_b$ を代入して $i_i$ で割れば答えになる。$R_B\gg h_{ie}$ なら、$R_B$ がないときの $h_{ie}+(1+h_{fe})R_E$ とほぼ等しい。$R_B$ の両端の電位が一緒に動くので入力抵抗がほとんど下がらず、この接続をブートストラップという。
     wrong:
-      - text: $\frac{(R_s+h_{ie})R_E}{R_s+h_{ie}+R_E}$
-        why: 電流源 $h_{fe}i_b$ を開放して取り除いている。零にしてよいのは独立な電源だけで、$i_b$ に従う電流源は残す。
-      - text: $\frac{h_{ie}R_E}{h_{ie}+(1+h_{fe})R_E}$
-        why: 信号源を内部抵抗ごと短絡している。起電力を零にしても、$R_s$ は $h_{ie}$ と直列に残る。
-      - text: $\frac{(1+h_{fe})(R_s+h_{ie})R_E}{R_s+h_{ie}+(1+h_{fe})R_E}$
-        why: 開放電圧を短絡電流で割る際に、短絡電流を $i_b$ だけとしている。短絡した端子には $h_{fe}i_b$ も流れる。
-      - text: $R_E+\frac{R_s+h_{ie}}{1+h_{fe}}$
-        why: $R_E$ とトランジスタ側の抵抗を直列にしている。どちらも端子aとbの間にあるので並列である。
+      - text: $(1+h_{fe})R_E+\frac{R_Bh_{ie}}{R_B+h_{ie}}$
+        why: 入力電流 $i_i$ の全体が $h_{fe}$ 倍されるとしている。$R_B$ を通る分は増幅されない。
+      - text: $\frac{R_B\{h_{ie}+(1+h_{fe})R_E\}}{R_B+h_{ie}+(1+h_{fe})R_E}$
+        why: $R_B$ がベースと接地の間にある普通の接続の式である。図の $R_B$ に加わるのは $v_i$ ではなく、B・E間の小さな電圧である。
+      - text: $R_E+\frac{R_Bh_{ie}}{R_B+h_{ie}}$
+        why: 電流源 $h_{fe}i_b$ を開放して、抵抗だけを合成している。$i_b$ に従う電流源は取り除けず、その電流も $R_E$ に電圧をつくる。
+      - text: $R_E+\frac{h_{ie}(R_B+h_{fe}R_E)}{R_B+h_{ie}}$
+        why: 電流源の値を求めるとき、$i_b$ の分流比を逆の $h_{ie}/(R_B+h_{ie})$ としている。分子に来るのは、相手の枝の抵抗 $R_B$ である。
   - id: darlington-properties
     form: blanks
     difficulty: 2
@@ -121,7 +120,7 @@ questions:
         why: 差動利得を $h_{fe}R_C/h_{ie}=240$ としている。これは両コレクタの間から出力をとる場合の値で、片側では半分になる。
 figures:
   follower:
-    alt: コレクタを電源に直接つなぎ、ベースに入力vi、エミッタ抵抗REの両端から出力voをとるエミッタフォロワ。バイアス回路は省略している。
+    alt: コレクタを電源に直接つなぎ、ベースに入力vi、エミッタ抵抗REの両端から出力voをとるエミッタホロワ。バイアス回路は省略している。
     draw:
       - { npn: [150, 60] }
       - { line: [30, 60, 130, 60] }
@@ -142,22 +141,24 @@ figures:
       - { arrow: [30, 160, 30, 70], label: '$v_i$', side: left }
       - { arrow: [240, 160, 240, 105], label: '$v_o$', side: right }
   follower-equivalent:
-    alt: 信号源vsから抵抗Rsとhieを通って電流ibが端子aの節点へ流れる。同じ節点へ電流源hfe・ibが流れ込み、節点と共通線の端子bの間に抵抗REがある。
+    alt: 入力電流iiがベースBに入り、BとエミッタEの間に抵抗RBとhieが並列につながる等価回路。hieの電流がibである。Eと接地の間に、Eへ向かう電流源hfe・ibと抵抗REがあり、入力電圧viはBと接地の間に加わる。
     draw:
-      - { ac-source: [30, 125, 30, 35], label: '$v_s$', side: right }
-      - { resistor: [30, 35, 100, 35], label: '$R_s$', side: top }
-      - { resistor: [100, 35, 175, 35], label: '$h_{ie}$', side: top }
-      - { current-source: [175, 125, 175, 35], label: '$h_{fe}i_b$', side: left }
-      - { line: [175, 35, 290, 35] }
-      - { resistor: [235, 35, 235, 125], label: '$R_E$', side: right }
-      - { line: [30, 125, 290, 125] }
-      - { arrow: [88, 24, 114, 24], label: '$i_b$', side: top, color: accent }
-      - { dot: [175, 35] }
-      - { dot: [175, 125] }
-      - { dot: [235, 35] }
-      - { dot: [235, 125] }
-      - { terminal: [290, 35], label: a, side: right }
-      - { terminal: [290, 125], label: b, side: right }
+      - { line: [25, 80, 80, 80, 80, 35] }
+      - { resistor: [80, 35, 200, 35], label: '$R_B$', side: top }
+      - { resistor: [80, 80, 200, 80], label: '$h_{ie}$', side: top }
+      - { line: [200, 35, 200, 80, 265, 80] }
+      - { current-source: [200, 170, 200, 80], label: '$h_{fe}i_b$', side: left }
+      - { resistor: [265, 80, 265, 170], label: '$R_E$', side: right }
+      - { line: [25, 170, 265, 170] }
+      - { arrow: [36, 70, 66, 70], label: '$i_i$', side: top, color: accent }
+      - { arrow: [90, 70, 118, 70], label: '$i_b$', side: top }
+      - { arrow: [25, 160, 25, 90], label: '$v_i$', side: left, color: accent }
+      - { dot: [80, 80], label: B, side: bottom }
+      - { dot: [200, 80], label: E, side: top-right }
+      - { dot: [200, 170] }
+      - { ground: [200, 170] }
+      - { terminal: [25, 80] }
+      - { terminal: [25, 170] }
   darlington:
     alt: 二つのnpnトランジスタのコレクタを端子Cにまとめ、Tr1のエミッタをTr2のベースにつないだ回路。Tr1のベースが端子B、Tr2のエミッタが端子Eである。
     draw:

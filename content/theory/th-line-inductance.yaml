@@ -7,7 +7,9 @@ overview: |
   $$L_e=\int_a^b\frac{\mu_0}{2\pi r}dr=\frac{\mu_0}{2\pi}\ln\frac{b}{a}$$
   である。半径 $a$、中心間隔 $d$（$d\gg a$）の往復導線では、2線の磁束が線間で同じ向きに重なるので係数が2倍になる。
   $$L_e=\frac{\mu_0}{\pi}\ln\frac{d}{a}$$
-  導体の中の磁束は電流の一部としか鎖交しないので、エネルギーから求めるとよい。電流が一様なら内部の磁界は $H=Ir/(2\pi a^2)$ である。エネルギー密度 $\mu H^2/2$ を断面で積分して $L_iI^2/2$ と等しくおくと、1線の単位長さ当たり
+  導体の中の磁束は電流の一部としか鎖交しないので、エネルギーから求めるとよい。電流が一様なら内部の磁界は $H=Ir/(2\pi a^2)$ である。エネルギー密度 $\mu H^2/2$ に細い輪の面積 $2\pi r\,dr$ を掛けて積分する。
+  $$W=\frac{\mu I^2}{4\pi a^4}\int_0^a r^3dr=\frac{\mu I^2}{16\pi}$$
+  これを $L_iI^2/2$ と等しくおくと、1線の単位長さ当たり
   $$L_i=\frac{\mu}{8\pi}$$
   となり、半径によらない。銅やアルミニウムでは 0.05 mH/km で、送電線の1線当たりの式 $0.05+0.2\ln(d/a)$ [mH/km] の第1項がこれに当たる。
 pitfalls:
@@ -33,31 +35,33 @@ questions:
     difficulty: 3
     tags: [インダクタンス, エネルギーと力]
     needsPaper: true
-    stem: 半径 $a$、透磁率 $\mu$ の十分に長い円柱導体に、直流電流 $I$ が軸方向に一様な密度で流れている。導体の内部に蓄えられる単位長さ当たりの磁気エネルギーを表す式はどれか。帰路の電流がつくる磁界は無視する。
+    stem: 半径 $a$、透磁率 $\mu$ の十分に長い円柱導体に、電流 $I$ が軸方向に流れている。電流は表面寄りに偏っており、その密度は中心軸からの距離に比例する。導体の内部に蓄えられる単位長さ当たりの磁気エネルギーを表す式はどれか。帰路の電流がつくる磁界は無視する。
     given: { mu: 1.7, I: 2.3, a: 0.8 }
     steps: |
-      field(r) = I*(r/a)^2/(2*pi*r)
-      shellEnergy(r) = mu*field(r)^2/2*2*pi*r
+      computeRingWeight(r) = r*2*pi*r
+      totalWeight = integrate(computeRingWeight, 0, a)
+      computeField(r) = I*integrate(computeRingWeight, 0, r)/totalWeight/(2*pi*r)
+      computeShellEnergy(r) = mu*computeField(r)^2/2*2*pi*r
     position: 2
     answer:
-      text: $\frac{\mu I^2}{16\pi}$
-      value: integrate(shellEnergy, 1e-9, a)
+      text: $\frac{\mu I^2}{24\pi}$
+      value: integrate(computeShellEnergy, 1e-9, a)
       why: |
-        半径 $r$ の円の内側を流れる電流は $Ir^2/a^2$ である。これを円周 $2\pi r$ で割ると磁界になる。
-        $$H=\frac{Ir}{2\pi a^2}$$
-        エネルギー密度 $\mu H^2/2$ に、薄い円筒の単位長さ当たりの体積 $2\pi r\,dr$ を掛けて足し合わせる。
-        $$W=\frac{\mu I^2}{4\pi a^4}\int_0^a r^3dr$$
-        $$W=\frac{\mu I^2}{4\pi a^4}\times\frac{a^4}{4}=\frac{\mu I^2}{16\pi}$$
-        半径 $a$ は消える。これを $L_iI^2/2$ とおけば、内部インダクタンス $L_i=\mu/(8\pi)$ が得られる。
+        半径 $r$ での電流密度を $kr$ とおき、細い輪の面積 $2\pi r\,dr$ を掛けて積分すると、半径 $r$ の内側の電流は $2\pi kr^3/3$ になる。$r=a$ で $I$ になるから、これは $Ir^3/a^3$ と書ける。円周 $2\pi r$ で割れば磁界である。
+        $$H=\frac{Ir^2}{2\pi a^3}$$
+        エネルギー密度 $\mu H^2/2$ にも $2\pi r\,dr$ を掛けて足し合わせる。
+        $$W=\frac{\mu I^2}{4\pi a^6}\int_0^a r^5dr$$
+        $$W=\frac{\mu I^2}{4\pi a^6}\times\frac{a^6}{6}=\frac{\mu I^2}{24\pi}$$
+        これを $L_iI^2/2$ とおくと $L_i=\mu/(12\pi)$ で、一様な場合の $\mu/(8\pi)$ より小さい。表皮効果で内部インダクタンスが減るのも同じ理由による。
     wrong:
-      - text: $\frac{\mu I^2}{32\pi}$
-        why: 中心と表面の磁界の平均 $I/(4\pi a)$ が断面全体にあるとしている。磁界は2乗してから積分しなければならない。
+      - text: $\frac{\mu I^2}{16\pi}$
+        why: 内部インダクタンス $\mu/(8\pi)$ をそのまま使っている。この値は、電流密度が一様な場合のものである。
+      - text: $\frac{\mu I^2}{12\pi}$
+        why: 磁界は正しいが、エネルギー密度を $\mu H^2$ として、係数 $1/2$ を落としている。
       - text: $\frac{\mu I^2}{8\pi}$
-        why: 表面の磁界 $I/(2\pi a)$ が内部でも一様とした値である。$L_iI^2/2$ の $1/2$ を落としても同じ式になる。
-      - text: $\frac{\mu I^2}{8\pi^2a^2}$
-        why: 導体表面でのエネルギー密度である。単位体積当たりの値であり、断面にわたる積分をしていない。
-      - text: $\frac{\mu I^2}{24\pi^2a}$
-        why: エネルギー密度をそのまま $r$ で積分している。円筒の体積にするには、円周 $2\pi r$ を掛ける必要がある。
+        why: 半径 $r$ の内側の電流を $Ir/a$ とし、磁界を一様な $I/(2\pi a)$ にしている。$r$ に比例するのは電流密度で、内側の電流は $r^3$ に比例する。
+      - text: $\frac{\mu I^2}{40\pi^2a}$
+        why: エネルギー密度をそのまま $r$ で積分している。薄い円筒の体積にするには、円周 $2\pi r$ を掛ける必要がある。
   - id: coaxial-with-magnetic-sleeve
     form: symbolic
     difficulty: 2

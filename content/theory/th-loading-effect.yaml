@@ -56,44 +56,45 @@ questions:
         why: 電源から見た全抵抗を測定値としている。電圧計が指すのは電源の電圧ではなく、$R$ の両端の電圧である。
       - text: $\frac{r_V}{R+r_V}$
         why: 測定値と真の値の比 $R_M/R$ である。誤差率にするには、ここから1を引く。
-  - id: open-voltage-from-two-ranges
+  - id: required-voltmeter-sensitivity
     form: numeric
     difficulty: 3
     tags: [指示計器と誤差, 回路の定理]
     needsPaper: true
     related: [th-thevenin]
-    stem: 直流電源と抵抗からなる回路の2端子間の電圧を、内部抵抗が最大目盛 1 V 当たり 10 kΩ の多重レンジ電圧計で測った。指示は 10 V レンジで 7.0 V、25 V レンジで 10.0 V であった。電圧計をつながないときの端子間の電圧に最も近いものはどれか。計器の目盛は正確である。
-    given: { sensitivity: 10, lowRange: 10, highRange: 25, V_1: 7.0, V_2: 10.0 }
+    stem: 内部抵抗のない 60 V の直流電源に 300 kΩ と 200 kΩ の抵抗を直列につなぎ、200 kΩ の両端の電圧を最大目盛 30 V の電圧計で測る。指示の低下を、電圧計をつなぐ前の電圧の 20% 以内に収めたい。電圧計に最低限必要な、最大目盛 1 V 当たりの内部抵抗に最も近いものはどれか。計器の目盛は正確である。
+    given: { E: 60, R_1: 300, R_2: 200, fullScale: 30, errorLimit: 20 }
     steps: |
-      r_1 = sensitivity*lowRange
-      r_2 = sensitivity*highRange
-      source = lusolve([[1, -V_1/r_1], [1, -V_2/r_2]], [V_1, V_2])
+      errorRatio = errorLimit/100
+      R_0 = parallel(R_1, R_2)
+      computeDividerVoltage(resistance) = E*resistance/(R_1 + resistance)
+      computeReadingMargin(resistance) = computeDividerVoltage(parallel(R_2, resistance)) - (1 - errorRatio)*computeDividerVoltage(R_2)
+      meterResistance = findRoot(computeReadingMargin, 1, 1e4)
     position: 4
     answer:
-      text: 14.0 V
-      value: source[1, 1]
+      text: 16 kΩ/V
+      value: meterResistance/fullScale
       why: |
-        回路を開放電圧 $E$ と抵抗 $R_0$ の直列に置き換える。電圧計の内部抵抗は 100 kΩ と 250 kΩ なので、それぞれの測定で流れた電流は
-        $$I_1=\frac{7.0}{100}=0.07\ \mathrm{mA}$$
-        $$I_2=\frac{10.0}{250}=0.04\ \mathrm{mA}$$
-        である。指示に $R_0$ の電圧降下を足せば、どちらも $E$ になる。
-        $$7.0+0.07R_0=10.0+0.04R_0$$
-        これから $R_0=100\ \mathrm{k\Omega}$ が得られる。
-        $$E=7.0+0.07\times100=14.0\ \mathrm{V}$$
-        レンジを替えて指示が変わるのは、負荷効果が無視できないしるしである。
+        電圧計から見た回路を、テブナンの定理で置き換える。開放電圧は分圧で決まる 24 V、抵抗は電源を短絡して見た並列抵抗である。
+        $$R_0=\frac{300\times200}{300+200}=120\ \mathrm{k\Omega}$$
+        指示は開放電圧を $R_0$ と電圧計の内部抵抗 $r_V$ [kΩ] で分けた値なので、条件は
+        $$\frac{r_V}{120+r_V}\geqq0.8$$
+        である。分母を払うと $0.2r_V\geqq96$ で、$r_V$ は 480 kΩ 以上となる。これを最大目盛で割る。
+        $$\frac{480}{30}=16\ \mathrm{k\Omega/V}$$
+        $R_0$ の4倍の内部抵抗でも指示は2割下がる。低下を 1% に抑えるには99倍が要る。
     wrong:
-      - text: 8.5 V
-        value: (V_1 + V_2)/2
-        why: 二つの指示を平均している。負荷効果はどちらの指示も下げる系統誤差なので、平均しても消えない。
-      - text: 10.0 V
-        value: V_2
-        why: 内部抵抗の高いレンジの指示を真の値としている。250 kΩ でも電流は流れ、回路の内部で電圧が下がる。
-      - text: 12.0 V
-        value: (V_2*r_2 - V_1*r_1)/(r_2 - r_1)
-        why: 電圧の低下分が電圧計の内部抵抗に反比例するとしている。低下分は電流に比例し、その比は 2.5 ではなく 1.75 である。
-      - text: 20.0 V
-        value: V_2*(1 + source[2, 1]/r_1)
-        why: 回路の抵抗 100 kΩ を求めた後、25 V レンジの指示を 10 V レンジの内部抵抗で補正している。
+      - text: 1 kΩ/V
+        value: R_0*errorRatio/(1 - errorRatio)/fullScale
+        why: 分圧比を逆にして $R_0/(R_0+r_V)=0.8$ としている。これでは指示が元の 20% まで下がる。
+      - text: 4 kΩ/V
+        value: R_0/fullScale
+        why: 最大電力の条件のように、内部抵抗を回路の抵抗 120 kΩ に合わせている。このとき指示は半分に下がる。
+      - text: 8 kΩ/V
+        value: meterResistance/E
+        why: 必要な内部抵抗 480 kΩ を、電源電圧の 60 V で割っている。割るのは電圧計の最大目盛である。
+      - text: 20 kΩ/V
+        value: meterResistance/computeDividerVoltage(R_2)
+        why: 480 kΩ を、最大目盛ではなく測る電圧の 24 V で割っている。低下の割合を $R_0/r_V$ と近似しても、この値になる。
   - id: slide-wire-balance
     form: blanks
     difficulty: 1

@@ -11,7 +11,7 @@ overview: |
   $I_s$ は逆方向飽和電流、$q$ は電気素量、$k$ はボルツマン定数、$T$ は絶対温度である。$V=0$ の電流が**短絡電流** $I_{sc}$、$I=0$ の電圧が**開放電圧** $V_{oc}$ であり、最大出力 $P_m$ と積 $V_{oc}I_{sc}$ の比を**曲線因子**という。二種では素子の用途に加えて、光子の数や等価回路から電流と電圧を求める。
 pitfalls:
   - 禁制帯幅が大きいほど波長は短い。限界より長い波長の光は、強くしても帯間の吸収による光電流を生じない。
-  - 光の強さに比例するのは短絡電流である。開放電圧は対数的にしか変わらない。
+  - 光の強さに比例するのは短絡電流である。開放電圧は、光を $m$ 倍にしても約 $(kT/q)\ln m$ しか増えない。
   - 開放電圧と短絡電流は同時には得られない。その積に曲線因子を掛けたものが最大出力である。
 example:
   problem: 禁制帯幅 1.12 eV のシリコン太陽電池に光を当てたところ、開放電圧は 0.65 V、短絡電流は 8.0 A で、出力は 0.54 V、7.5 A のとき最大になった。利用できる光の最長の波長と曲線因子を求める。
@@ -89,38 +89,37 @@ questions:
       - text: 54.7 μA
         value: 2*idealCurrent
         why: 割合 0.70 を掛け忘れたうえ、1組の電子・正孔対が外部回路に $2q$ を流すと数えている。
-  - id: open-circuit-voltage-change
+  - id: current-at-maximum-power
     form: symbolic
-    difficulty: 2
+    difficulty: 3
     tags: [半導体素子]
     needsPaper: true
     figure: solar-equivalent
-    stem: 太陽電池を、光の強さに比例する電流源 $I_L$ とダイオードからなる図の等価回路で表す。ダイオードの電流は、$I_s$ と $V_T$ を定数として $I_d=I_se^{V/V_T}$ で近似できる。ある強さの光で開放電圧が $V_0$ であった。温度を変えずに光の強さを $m$ 倍（$m>1$）にしたときの開放電圧を表す式はどれか。
-    given: { V_0: 1.9, V_T: 0.3, m: 3.4 }
+    stem: 一定の光を受ける太陽電池を、電流源 $I_L$ とダイオードからなる図の等価回路で表す。ダイオードの電流は、$I_s$ と $V_T$ を定数として $I_d=I_se^{V/V_T}$ で近似できる。負荷の抵抗を調整して出力を最大にしたところ、端子電圧 $V$ は $V_m$ であった。このときの負荷電流 $I$ を表す式はどれか。
+    given: { V_m: 1.9, V_T: 0.3, I_L: 3.4 }
     steps: |
-      diodeCurrent(voltage) = 0.002*exp(voltage/V_T)
-      outputCurrent(voltage) = m*diodeCurrent(V_0) - diodeCurrent(voltage)
+      computeUnitDiodePower(voltage) = voltage*exp(voltage/V_T)
+      I_s = I_L/differentiate(computeUnitDiodePower, V_m)
     position: 3
     answer:
-      text: $V_0+V_T\ln m$
-      value: findRoot(outputCurrent, 0, 5)
+      text: $\frac{V_m}{V_m+V_T}I_L$
+      value: I_L - I_s*exp(V_m/V_T)
       why: |
-        端子を開放すると、光電流は残らずダイオードを流れる。求める電圧を $V$ とすると、光を強める前と後で
-        $$I_L=I_se^{V_0/V_T}$$
-        $$mI_L=I_se^{V/V_T}$$
-        が成り立つ。辺々を割って $I_L$ と $I_s$ を消し、自然対数をとる。
-        $$m=e^{(V-V_0)/V_T}$$
-        $$V=V_0+V_T\ln m$$
-        $V_T$ が 26 mV なら、光を10倍にしても開放電圧は 60 mV しか上がらない。短絡電流が10倍になるのと対照的である。
+        負荷電流は $I=I_L-I_d$ である。指数関数 $I_d$ を $V$ で微分すると $1/V_T$ 倍になるので
+        $$\frac{dI}{dV}=-\frac{I_d}{V_T}=-\frac{I_L-I}{V_T}$$
+        となる。出力 $P=VI$ が最大の点では、積の微分 $I+V\,dI/dV$ が零になる。
+        $$I-V_m\frac{I_L-I}{V_T}=0$$
+        $$(V_m+V_T)I=V_mI_L$$
+        これを $I$ について解けばよい。$V_m$ が 0.52 V、$V_T$ が 26 mV なら $I$ は $I_L$ の約 95% で、最大出力点の電流は短絡電流に近い。
     wrong:
-      - text: $mV_0$
-        why: 開放電圧が光の強さに比例するとしている。比例するのは短絡電流で、ダイオードの電圧は電流の対数で決まる。
-      - text: $V_0\ln m$
-        why: $\ln(mI_L/I_s)$ を $\ln m$ と $\ln(I_L/I_s)$ の積に分けている。積の対数は、対数の和になる。
-      - text: $V_0+(m-1)V_T$
-        why: 元の動作点での微分抵抗 $V_T/I_L$ に電流の増加分を掛けている。この直線近似は $m$ が 1 に近いときしか使えない。
-      - text: $V_0(1+\ln m)$
-        why: 増加分を $V_0\ln m$ としている。指数の中で電圧を割っているのは $V_T$ なので、対数の係数も $V_T$ になる。
+      - text: $\frac{1}{2}I_L$
+        why: 内部抵抗が一定の電源にならって、短絡電流の半分としている。ダイオードの特性は直線でないので、この条件は使えない。
+      - text: $\frac{V_T}{V_m+V_T}I_L$
+        why: 最大出力点でダイオードを流れる電流 $I_d$ である。負荷電流は、これを $I_L$ から引いた残りになる。
+      - text: $\frac{V_m-V_T}{V_m}I_L$
+        why: $P=VI_L-VI_d$ の第2項で $I_d$ だけを微分し、$I_L=V_mI_d/V_T$ としている。積の微分では、$V$ を微分した項 $I_d$ も残る。
+      - text: $\frac{V_m}{V_m-V_T}I_L$
+        why: $dI/dV$ の負号を落としている。電圧が上がると負荷電流は減り、$I_L$ を超えることはない。
 figures:
   solar-curve:
     alt: 光を当てた太陽電池の電流と電圧の曲線。電流は短絡電流からほぼ一定のまま続き、開放電圧の手前で急に下がる。曲線に内接する最大の長方形の面積が最大出力である。
@@ -139,15 +138,17 @@ figures:
           - { dot: [0.782, 0.887] }
           - { note: [0.39, 0.44], text: '最大出力 $P_m$' }
   solar-equivalent:
-    alt: 上向きの電流源ILと下向きのダイオードが並列につながり、その両端が電圧Vの開放端子になっている回路。
+    alt: 上向きの電流源ILと下向きのダイオードが並列につながり、その両端の端子に可変抵抗の負荷がつながる回路。端子電圧がV、負荷電流がIである。
     draw:
       - { current-source: [40, 110, 40, 20], label: '$I_L$', side: left }
-      - { line: [40, 20, 230, 20] }
-      - { line: [40, 110, 230, 110] }
-      - { diode: [130, 20, 130, 110] }
-      - { arrow: [152, 48, 152, 82], label: '$I_d$', side: right, color: accent }
-      - { dot: [130, 20] }
-      - { dot: [130, 110] }
-      - { terminal: [230, 20] }
-      - { terminal: [230, 110] }
-      - { arrow: [230, 100, 230, 30], label: '$V$', side: right, color: accent }
+      - { line: [40, 20, 255, 20] }
+      - { line: [40, 110, 255, 110] }
+      - { diode: [110, 20, 110, 110] }
+      - { arrow: [132, 48, 132, 82], label: '$I_d$', side: right }
+      - { resistor: [255, 20, 255, 110], variable: true, label: 負荷, side: right }
+      - { dot: [110, 20] }
+      - { dot: [110, 110] }
+      - { terminal: [190, 20] }
+      - { terminal: [190, 110] }
+      - { arrow: [190, 100, 190, 30], label: '$V$', side: right }
+      - { arrow: [207, 10, 241, 10], label: '$I$', side: top, color: accent }

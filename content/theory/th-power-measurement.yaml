@@ -10,7 +10,8 @@ overview: |
   となる。差は $VI\sin\varphi$ で、無効電力は $Q=\sqrt{3}(W_2-W_1)$ である。力率が 0.5 を下回ると $W_1$ は負になる。
   単相電力は電力計がなくても測れる。**三電圧計法**は負荷と直列に抵抗 $R$ を入れ、全体の電圧 $V_1$、抵抗の電圧 $V_2$、負荷の電圧 $V_3$ に余弦定理を使う。
   $$P=\frac{V_1^2-V_2^2-V_3^2}{2R}$$
-  抵抗を並列に入れ、電流で同じことを行うのが**三電流計法**である。
+  抵抗を並列に入れ、全体の電流 $I_1$、抵抗の電流 $I_2$、負荷の電流 $I_3$ で同じことを行うのが**三電流計法**である。
+  $$P=\frac{R}{2}(I_1^2-I_2^2-I_3^2)$$
   電力量計の**計器定数**は、1 kW·h 当たりの円板の回転数又はパルス数を表す。
 pitfalls:
   - 逆に振れた電力計は、電圧コイルの極性を切り替えて読み、その値を負として和と差を計算する。
@@ -33,31 +34,31 @@ questions:
     tags: [電力・電流の測定, 交流電力]
     needsPaper: true
     figure: three-ammeters
-    stem: 誘導性の単相負荷と並列に抵抗 $R$ をつなぎ、図の3台の電流計で正弦波電流の実効値 $I_1$、$I_2$、$I_3$ を測った。負荷の消費電力を表す式はどれか。電流計の内部インピーダンスは無視する。
-    given: { R: 1.7, I_1: 3.4, I_2: 1.5, I_3: 2.3 }
+    stem: 誘導性の単相負荷と並列に、リアクタンスの大きさが $X$ の損失のないコンデンサをつなぎ、図の3台の電流計で正弦波電流の実効値 $I_1$、$I_2$、$I_3$ を測った。負荷の無効電力（遅れを正とする）を表す式はどれか。電流計の内部インピーダンスは無視する。
+    given: { X: 1.7, I_1: 1.9, I_2: 1.5, I_3: 2.3 }
     steps: |
-      currentMismatch(angle) = abs(I_2 + polar(I_3, -angle)) - I_1
-      loadCurrent = polar(I_3, -findRoot(currentMismatch, 0, 90))
+      computeCurrentMismatch(angle) = abs(j*I_2 + polar(I_3, -angle)) - I_1
+      loadCurrent = polar(I_3, -findRoot(computeCurrentMismatch, 0, 90))
     position: 4
     answer:
-      text: $\frac{R}{2}(I_1^2-I_2^2-I_3^2)$
-      value: re(R*I_2*conj(loadCurrent))
+      text: $\frac{X}{2}(I_2^2+I_3^2-I_1^2)$
+      value: im(X*I_2*conj(loadCurrent))
       why: |
-        抵抗の電流 $I_2$ は電圧と同相で、負荷の電流 $I_3$ はそれより力率角 $\varphi$ だけ遅れる。$I_1$ は両者のフェーザの和の大きさである。
-        $$I_1^2=(I_2+I_3\cos\varphi)^2+(I_3\sin\varphi)^2$$
-        $$I_1^2=I_2^2+I_3^2+2I_2I_3\cos\varphi$$
-        負荷の電圧は $RI_2$ なので、上の式の $I_2I_3\cos\varphi$ を使って
-        $$P=RI_2I_3\cos\varphi=\frac{R}{2}(I_1^2-I_2^2-I_3^2)$$
-        を得る。負荷が純リアクタンスなら $I_1^2=I_2^2+I_3^2$ となり、確かに $P=0$ である。
+        電圧を基準にすると、コンデンサの電流 $I_2$ は $90^\circ$ 進み、負荷の電流 $I_3$ は力率角 $\varphi$ だけ遅れる。$I_1$ の有効分は $I_3\cos\varphi$ で、無効分は $I_2$ と $I_3\sin\varphi$ の差になる。
+        $$I_1^2=(I_3\cos\varphi)^2+(I_2-I_3\sin\varphi)^2$$
+        $$I_1^2=I_2^2+I_3^2-2I_2I_3\sin\varphi$$
+        負荷の電圧は $XI_2$ なので、上の式の $I_2I_3\sin\varphi$ を使って
+        $$Q=XI_2I_3\sin\varphi=\frac{X}{2}(I_2^2+I_3^2-I_1^2)$$
+        を得る。三電流計法の抵抗をコンデンサに替えると、有効電力の代わりに無効電力が求まる。
     wrong:
-      - text: $RI_2I_3$
-        why: 負荷の電圧 $RI_2$ と電流 $I_3$ の積で、皮相電力である。力率が掛かっていない。
-      - text: $\frac{R}{2}(I_1^2+I_2^2-I_3^2)$
-        why: $I_1$ と電圧の位相差を使って求めた、回路全体の電力である。抵抗 $R$ の消費電力 $RI_2^2$ を含んでいる。
-      - text: $RI_2(I_1-I_2)$
-        why: 大きさの差 $I_1-I_2$ を負荷電流の有効分としている。$I_1$ は電圧と同相ではないので、そのままでは引けない。
-      - text: $\frac{R}{2}(I_2^2+I_3^2-I_1^2)$
-        why: 電流の三角形で $I_2$ と $I_3$ に挟まれた内角を力率角としている。この内角は力率角の補角なので、符号が逆になる。
+      - text: $XI_2I_3$
+        why: 負荷の電圧 $XI_2$ と電流 $I_3$ の積で、皮相電力である。$\sin\varphi$ が掛かっていない。
+      - text: $\frac{X}{2}(I_3^2-I_1^2-I_2^2)$
+        why: 電源から見た回路全体の無効電力である。負荷の値から、コンデンサの進み分 $XI_2^2$ が引かれている。
+      - text: $XI_2(I_3-I_1)$
+        why: 大きさの差 $I_3-I_1$ を負荷電流の無効分としている。位相の異なる電流は、大きさのままでは引けない。
+      - text: $\frac{X}{2}(I_1^2-I_2^2-I_3^2)$
+        why: 抵抗を使う三電流計法の式で、抵抗を $X$ に置き換えている。コンデンサの電流は負荷の無効分を打ち消す向きなので、符号が逆になる。
   - id: power-factor-with-reversed-reading
     form: numeric
     difficulty: 3
@@ -165,25 +166,25 @@ figures:
     alt: 二電力計法のフェーザ図。線間電圧Vabは相電圧Eaより30度進み、Vcbは相電圧Ecより30度遅れる。線電流IaとIcは、それぞれの相電圧よりφ遅れる。
     draw:
       - { phasor: [130, 170, 105, 0], label: '$\dot{E}_a$', color: muted }
-      - { phasor: [130, 170, 105, 120], label: '$\dot{E}_c$', color: muted }
+      - { phasor: [130, 170, 105, 120], label: '$\dot{E}_c$', side: left, color: muted }
       - { phasor: [130, 170, 105, 240], label: '$\dot{E}_b$', side: left, color: muted }
       - { phasor: [130, 170, 182, 30], label: '$\dot{V}_{ab}$', side: top }
       - { phasor: [130, 170, 182, 90], label: '$\dot{V}_{cb}$', side: right }
-      - { phasor: [130, 170, 90, -55], label: '$\dot{I}_a$', color: accent }
-      - { phasor: [130, 170, 90, 65], label: '$\dot{I}_c$', color: accent }
+      - { phasor: [130, 170, 74, -20], label: '$\dot{I}_a$', color: accent }
+      - { phasor: [130, 170, 74, 100], label: '$\dot{I}_c$', side: top, color: accent }
       - { arc: [130, 170, 70, 0, 30], label: '$30^\circ$', small: true }
-      - { arc: [130, 170, 75, 90, 120], label: '$30^\circ$', small: true }
-      - { arc: [130, 170, 45, -55, 0], label: '$\varphi$', color: accent }
-      - { arc: [130, 170, 45, 65, 120], color: accent }
-      - { note: [143, 112], text: '$\varphi$', color: accent }
+      - { arc: [130, 170, 104, 90, 120], label: '$30^\circ$', small: true }
+      - { arc: [130, 170, 48, -20, 0], label: '$\varphi$', color: accent }
+      - { arc: [130, 170, 48, 100, 120], color: accent }
+      - { note: [109, 111], text: '$\varphi$', color: accent }
   three-ammeters:
-    alt: 交流電源から電流I1を測る電流計を通った後、電流I2を測る電流計と抵抗Rの枝、電流I3を測る電流計と負荷の枝に分かれる回路。
+    alt: 交流電源から電流I1を測る電流計を通った後、電流I2を測る電流計とリアクタンスXのコンデンサの枝、電流I3を測る電流計と負荷の枝に分かれる回路。
     draw:
       - { ac-source: [30, 150, 30, 30] }
       - { meter: [30, 30, 145, 30], text: A, label: '$I_1$', side: top }
       - { meter: [145, 30, 260, 30], text: A, label: '$I_3$', side: top }
       - { meter: [145, 30, 145, 95], text: A, label: '$I_2$', side: left }
-      - { resistor: [145, 90, 145, 150], label: '$R$', side: left }
+      - { capacitor: [145, 90, 145, 150], label: '$X$', side: left }
       - { line: [260, 30, 260, 70] }
       - { box: [238, 70, 44, 40], text: 負荷 }
       - { line: [260, 110, 260, 150, 30, 150] }

@@ -47,7 +47,7 @@ questions:
       text: $\sqrt{ab}$
       value: findRoot(imbalance, a, b)
       why: |
-        電圧を $V$、電流を $I$ とする。半径方向の電界と円周方向の磁界は直交するので、その積が電力密度になる。
+        電圧を $V$、電流を $I$ とする。半径方向の電界は $1/r$ に比例し、$a$ から $b$ まで積分すると $V$ になるので $V/\{r\ln(b/a)\}$ である。これと円周方向の磁界 $I/(2\pi r)$ は直交するので、その積が電力密度になる。
         $$S=\frac{V}{r\ln(b/a)}\times\frac{I}{2\pi r}$$
         細い輪の面積 $2\pi r\,dr$ を掛けて積分する。
         $$P=\frac{VI}{\ln(b/a)}\int_a^c\frac{dr}{r}=VI\frac{\ln(c/a)}{\ln(b/a)}$$

@@ -58,35 +58,38 @@ questions:
         why: $K$ を「定常値−初期値」としている。これでは $t=0$ の電流が $2E/R-I_0$ になってしまう。
       - text: (ア) $-L/R$　(イ) $-E/R$
         why: $p$ に時定数そのものを使っている。この $K$ は電流が零から始まる場合の値で、初期電流 $I_0$ が反映されていない。
-  - id: zero-crossing-after-reversal
+  - id: charge-during-decay
     form: symbolic
     difficulty: 2
     tags: [一次回路の過渡現象]
     needsPaper: true
-    figure: reversing-source
-    stem: RL直列回路に直流電圧 $E_1$ を加えて十分に時間が経った後、図のように時刻 $t=0$ で電源電圧 $v$ を $-E_2$ に切り替えた。電流 $i$ が零になる時刻を表す式はどれか。$E_1$、$E_2$ は正とし、切替えの際に回路は開かないものとする。
-    given: { E_1: 5.3, E_2: 1.9, R: 1.4, L: 2.3 }
+    figure: falling-source
+    stem: RL直列回路に直流電圧 $E$ を加えて十分に時間が経った後、図のように時刻 $t=0$ で電源電圧 $v$ を零にした。その後、電流 $i$ が消えるまでに抵抗を通過する電気量を表す式はどれか。電源の内部抵抗は零で、電圧を零にしても回路は開かないものとする。
+    given: { E: 5.3, R: 1.4, L: 2.3 }
     steps: |
-      secondsPerAmpere(current) = L/(-E_2 - R*current)
+      computeSlopes(time, state) = [-R*state[1]/L, state[1]]
+      finalState = solveOde(computeSlopes, [E/R, 0], 14*L/R)
     position: 1
     answer:
-      text: $\frac{L}{R}\ln\frac{E_1+E_2}{E_2}$
-      value: integrate(secondsPerAmpere, E_1/R, 0)
+      text: $\frac{LE}{R^2}$
+      value: finalState[2]
       why: |
-        切替え後の式は $L\,di/dt+Ri=-E_2$ で、定常解は $-E_2/R$ である。電流は直前の値 $E_1/R$ から連続して始まるので、過渡解の係数は両者の差 $(E_1+E_2)/R$ になる。
-        $$i=-\frac{E_2}{R}+\frac{E_1+E_2}{R}e^{-Rt/L}$$
-        $i=0$ とおいて整理する。
-        $$e^{Rt/L}=\frac{E_1+E_2}{E_2}$$
-        両辺の自然対数をとり、$L/R$ を掛ければ答えになる。逆電圧 $E_2$ が大きいほど電流は早く零になり、$E_2$ が零に近づくと時間は限りなく長くなる。
+        $t>0$ の式は $L\,di/dt+Ri=0$ で、定常解は零である。電流は直前の値 $E/R$ から連続して始まる。
+        $$i=\frac{E}{R}e^{-Rt/L}$$
+        電気量は電流の時間積分である。$e^{-Rt/L}$ を積分すると、指数の係数の逆数 $-L/R$ が前に出る。
+        $$Q=\frac{E}{R}\Bigl[-\frac{L}{R}e^{-Rt/L}\Bigr]_0^\infty$$
+        指数関数は $t\to\infty$ で零、$t=0$ で1なので
+        $$Q=\frac{E}{R}\times\frac{L}{R}=\frac{LE}{R^2}$$
+        となる。初めの電流が時定数の間だけ続いた場合と同じ量であり、消えた鎖交磁束 $LE/R$ を抵抗で割った値でもある。
     wrong:
-      - text: $\frac{L}{R}\ln\frac{E_1}{E_2}$
-        why: 過渡解の係数を初期電流 $E_1/R$ そのものとしている。係数は初期値から定常解を引いた値である。
-      - text: $\frac{R}{L}\ln\frac{E_1}{E_2}$
-        why: 過渡解の係数を $E_1/R$ としたうえ、時定数を逆数の $R/L$ にしている。単位も時間にならない。
-      - text: $\frac{L}{R}\cdot\frac{E_1}{E_2}$
-        why: 電流が一定の傾き $-E_2/L$ で減るとしている。抵抗の電圧降下も電流を減らすので、実際はこれより早い。
-      - text: $\frac{L}{R}\cdot\frac{E_1}{E_1+E_2}$
-        why: 切替え直後の傾き $-(E_1+E_2)/L$ が続くとしている。傾きはしだいに緩むので、実際はこれより遅い。
+      - text: $\frac{LE}{2R^2}$
+        why: 電流が最初の傾きのまま減り、時定数の後に零になるとして三角形の面積を求めている。傾きは次第に緩むので、実際の面積はその2倍ある。
+      - text: $\frac{E}{L}$
+        why: 指数関数を積分するとき、係数 $R/L$ で割らずに掛けている。これは直後の電流の傾きの大きさである。
+      - text: $\frac{LE}{R}$
+        why: 初めの鎖交磁束で、抵抗の電圧を時間で積分した値に当たる。電気量にするには、さらに $R$ で割る。
+      - text: $\frac{LE^2}{2R^2}$
+        why: 電力 $Ri^2$ を積分した熱量で、コイルが蓄えていたエネルギーに等しい。電気量は電流そのものの積分である。
   - id: switch-voltage-at-opening
     form: numeric
     difficulty: 2
@@ -136,9 +139,9 @@ questions:
       text: $\frac{k}{R}\bigl(t-\tau+\tau e^{-t/\tau}\bigr)$
       value: solveOde(slope, 0, t)
       why: |
-        回路の式は $L\,di/dt+Ri=kt$ である。右辺が $t$ の1次式なので、定常解（特解）も $i_s=At+B$ とおいて代入する。
+        回路の式は $L\,di/dt+Ri=kt$ である。右辺が $t$ の1次式なので、定常解（特解）も $i_s=At+B$ とおく。その微分は $A$ であり、代入すると次のようになる。
         $$RAt+(LA+RB)=kt$$
-        係数を比べると $A=k/R$、$B=-k\tau/R$ である。これに過渡解を加える。
+        両辺の係数を比べると $RA=k$、$LA+RB=0$ なので、$A=k/R$、$B=-k\tau/R$ である。これに過渡解を加える。
         $$i=\frac{k}{R}(t-\tau)+Ke^{-t/\tau}$$
         $i(0)=0$ から $K=k\tau/R$ と決まる。十分に時間が経つと、電流は抵抗だけの場合の直線 $kt/R$ を、時間 $\tau$ だけ遅れて追いかける。
     wrong:
@@ -167,8 +170,8 @@ figures:
           - { note: [1.3, 1.2], text: '定常解 $i_s$', color: blue }
           - { note: [1.9, -0.55], text: '過渡解 $i_t$', color: orange }
           - { note: [2.3, 0.55], text: '$i=i_s+i_t$', color: accent }
-  reversing-source:
-    alt: 電圧源vに抵抗RとコイルLを直列につないだ回路と、vが時刻0でE1からマイナスE2へ変わる波形。
+  falling-source:
+    alt: 電圧源vに抵抗RとコイルLを直列につないだ回路と、vが時刻0でEから零へ変わる波形。
     draw:
       - { voltage-source: [60, 110, 60, 20], label: '$v$', side: left }
       - { resistor: [60, 20, 240, 20], label: '$R$', side: top }
@@ -176,13 +179,12 @@ figures:
       - { line: [240, 110, 60, 110] }
       - { arrow: [224, 47, 224, 83], label: '$i$', side: left, color: accent }
       - { arrow: [50, 195, 255, 195], weight: thin }
-      - { arrow: [140, 232, 140, 135], weight: thin }
-      - { line: [55, 158, 140, 158, 140, 218, 240, 218], weight: thick, color: blue }
+      - { arrow: [140, 195, 140, 135], weight: thin }
+      - { line: [55, 158, 140, 158, 140, 195, 240, 195], weight: thick, color: blue }
       - { note: [264, 195], text: '$t$' }
       - { note: [128, 137], text: '$v$' }
-      - { note: [156, 158], text: '$E_1$' }
-      - { note: [118, 220], text: '$-E_2$' }
-      - { note: [150, 185], text: '$0$' }
+      - { note: [153, 158], text: '$E$' }
+      - { note: [140, 207], text: '$0$' }
   discharge-resistor:
     alt: 直流電源Eから閉じたスイッチSを経て、放電抵抗Rと、抵抗rとインダクタンスLからなる巻線が並列につながる回路。
     draw:
