@@ -46,7 +46,7 @@ questions:
       text: $\frac{E(1-a)}{R(1+a)}$
       value: findRoot(symmetryError, 0, E/R)
       why: |
-        波形は正負対称なので、$+E$ が加わる半周期に電流は $-I_p$ から $I_p$ まで変わる。初期値 $-I_p$、最終値 $E/R$、時定数 $L/R$ の過渡現象として
+        波形は正負対称なので、$+E$ が加わる半周期に電流は $-I_p$ から $I_p$ まで変わる。電流は最終値 $E/R$ へ向かい、それとの差は初めの $I_p+E/R$ から時定数 $L/R$ で減衰するので
         $$i=\frac{E}{R}-\Bigl(I_p+\frac{E}{R}\Bigr)e^{-Rt/L}$$
         と書ける。$t=T/2$ で $i=I_p$ とおく。
         $$I_p=\frac{E}{R}-\Bigl(I_p+\frac{E}{R}\Bigr)a$$

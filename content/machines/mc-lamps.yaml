@@ -3,7 +3,7 @@ basics: [mc-photometry, mc-heat-quantity]
 figure: white-led
 overview: |
   LEDも放電ランプも、温度放射以外の発光（**ルミネセンス**）を利用する。消費電力 1 W 当たりの全光束を**発光効率**といい、lm/W で表す。二種では、発光の過程と点灯回路の役割まで説明できるようにする。
-  **LED**は、pn接合に順電流を流し、電子と正孔の再結合で光を出す。光子のエネルギーは禁制帯幅 $E_g$ にほぼ等しく、プランク定数を $h$、光速を $c$ とすると、波長は $hc/E_g$ になる。照明用の白色は、InGaN系の青色LEDと黄色の蛍光体で作るのが一般的である。光にならなかった電力は熱になり、接合部の温度が上がると効率も寿命も落ちるので、放熱が欠かせない。
+  **LED**は、pn接合に順電流を流し、電子と正孔の再結合で光を出す。光子のエネルギーは禁制帯幅（バンドギャップ）$E_g$ にほぼ等しく、プランク定数を $h$、光速を $c$ とすると、波長は $hc/E_g$ になる。照明用の白色は、InGaN系の青色LEDと黄色の蛍光体で作るのが一般的である。光にならなかった電力は熱になり、接合部の温度が上がると効率も寿命も落ちるので、放熱が欠かせない。
   **蛍光ランプ**は、低圧の水銀蒸気の放電で生じる 253.7 nm の紫外放射を、蛍光体で可視光に変える。蒸気圧を高めて小さな発光管から大きな光束を得るのが**HIDランプ**である。
   | HIDランプ | 主な発光物質 | 特徴 |
   | 高圧水銀 | 水銀 | 赤みが乏しい |
@@ -53,43 +53,45 @@ questions:
         why: 波長は禁制帯幅に比例するのではなく反比例する。青と赤の混色は赤紫で、白にするには緑も要る。
       - text: (ア) 順方向　(イ) 短く　(ウ) 緑色
         why: 青と緑の混色は青緑である。2色で白を作るには、青の補色を組み合わせる。
-  - id: heat-sink-thermal-resistance
+  - id: white-led-radiant-efficiency
     form: numeric
     difficulty: 3
-    tags: [光源と色, 伝熱とヒートポンプ]
+    tags: [光源と色]
     needsPaper: true
-    figure: led-heat-path
-    related: [mc-heat-transfer]
-    stem: LEDモジュールを直流 36 V、0.7 A で点灯すると、3000 lm の光束が出る。この光は、放射束 1 W 当たり 300 lm である。光として出る以外の電力は接合部で熱になり、図の経路で 35 ℃ の周囲へ流れるものとする。熱抵抗 $R_1$ が 1.2 K/W、$R_2$ が 0.3 K/W のとき、接合部を 100 ℃ 以下に保てる放熱器の熱抵抗 $R_3$ の上限に最も近いものはどれか。
-    given: { V: 36, I: 0.7, F: 3000, K: 300, theta_a: 35, R_1: 1.2, R_2: 0.3, theta_j: 100 }
+    stem: 白色LEDの青色チップを順電圧 3.1 V で点灯すると、流れた電子の 80% が、波長 450 nm の光子を1個ずつ生む。この光子の 70% は蛍光体に吸収され、同じ個数の波長 570 nm の光子となって外へ出る。残りの光子はそのまま外へ出る。入力電力のうち、光の放射束として外へ出る割合に最も近いものはどれか。プランク定数と光速の積は 1240 eV·nm とする。
+    given: { V: 3.1, quantumEfficiency: 80, lambda_1: 450, convertedPercent: 70, lambda_2: 570, hc: 1240 }
     steps: |
-      heatFlow = V*I - F/K
-      allowedRise = theta_j - theta_a
+      blueEnergy = hc/lambda_1
+      yellowEnergy = hc/lambda_2
+      convertedFraction = convertedPercent/100
+      meanPhotonEnergy = (1 - convertedFraction)*blueEnergy + convertedFraction*yellowEnergy
     position: 3
     answer:
-      text: 2.78 K/W
-      value: allowedRise/heatFlow - R_1 - R_2
+      text: 61%
+      value: quantumEfficiency*meanPhotonEnergy/V
       why: |
-        入力から、光として出ていく放射束を引いた残りが熱流 $\Phi$ になる。
-        $$\Phi=36\times0.7-\frac{3000}{300}=15.2\ \mathrm{W}$$
-        接合部と周囲の温度差は 65 K まで許されるので、直列の熱抵抗の合計の上限は
-        $$R=\frac{100-35}{15.2}\fallingdotseq4.28\ \mathrm{K/W}$$
-        である。ここから放熱器までの分を引く。
-        $$R_3=4.28-1.2-0.3=2.78\ \mathrm{K/W}$$
-        発光効率が約 119 lm/W のこのモジュールでも、入力の6割は熱になる。放熱器は、熱抵抗がこの値以下のものを選ぶ。
+        電流が分からないので、電子1個当たりのエネルギーで比べる。1 eV は電子が 1 V の電位差で得るエネルギーだから、入力は 3.1 eV である。
+        青色と黄色の光子1個のエネルギーは、プランク定数と光速の積を波長で割って求める。
+        $$W_1=\frac{1240}{450}\fallingdotseq2.756\ \mathrm{eV}$$
+        $$W_2=\frac{1240}{570}\fallingdotseq2.175\ \mathrm{eV}$$
+        外へ出る光子は 30% が青色、70% が黄色なので、1個の平均は
+        $$W=0.3W_1+0.7W_2\fallingdotseq2.35\ \mathrm{eV}$$
+        となる。これが電子1個につき 0.8 個出る。
+        $$\frac{0.8\times2.35}{3.1}\fallingdotseq0.61$$
+        残りの約4割はチップと蛍光体で熱になるので、LEDにも放熱が要る。
     wrong:
-      - text: 1.08 K/W
-        value: allowedRise/(V*I) - R_1 - R_2
-        why: 入力 25.2 W の全部を熱としている。安全側の見積りだが、10 W は光として出ていくので上限ではない。
-      - text: 2.58 K/W
-        value: allowedRise/(V*I)
-        why: 温度差を入力電力で割っただけの値である。光として出る分も、$R_1$ と $R_2$ も引いていない。
-      - text: 4.28 K/W
-        value: allowedRise/heatFlow
-        why: 接合部から周囲までの熱抵抗の合計である。放熱器に許されるのは、$R_1$ と $R_2$ を引いた残りである。
-      - text: 5.08 K/W
-        value: theta_j/heatFlow - R_1 - R_2
-        why: 接合部の温度 100 ℃ をそのまま温度差としている。熱を流すのは、周囲との差の 65 K である。
+      - text: 39%
+        value: quantumEfficiency*convertedFraction*yellowEnergy/V
+        why: 蛍光体が出す黄色光だけを数えている。変換されずに通り抜ける 30% の青色光も、外へ出る放射束に含まれる。
+      - text: 56%
+        value: quantumEfficiency*yellowEnergy/V
+        why: 外へ出る光子を全部 570 nm としている。30% は、エネルギーの大きい 450 nm のままである。
+      - text: 71%
+        value: quantumEfficiency*blueEnergy/V
+        why: チップが出す青色光の、入力に対する割合である。蛍光体で波長が長くなると、光子の個数が同じでもエネルギーは減る。
+      - text: 76%
+        value: 100*meanPhotonEnergy/V
+        why: 電子1個につき光子が1個出るとしている。光子の個数は、電子の個数の 80% である。
   - id: fluorescent-lamp-discharge
     form: blanks
     difficulty: 2
@@ -157,18 +159,3 @@ figures:
       - { line: [151, 123, 226, 113], weight: thin }
       - { note: [230, 113], text: LEDチップ, align: left, small: true }
       - { arrow: [130, 155, 130, 183], label: 熱, side: right }
-  led-heat-path:
-    alt: 接合部からケース、放熱器を経て周囲まで、熱抵抗R1、R2、R3が直列につながる熱回路。
-    draw:
-      - { resistor: [30, 50, 115, 50], label: '$R_1$', side: top }
-      - { resistor: [115, 50, 200, 50], label: '$R_2$', side: top }
-      - { resistor: [200, 50, 285, 50], label: '$R_3$', side: top }
-      - { dot: [30, 50] }
-      - { dot: [115, 50] }
-      - { dot: [200, 50] }
-      - { dot: [285, 50] }
-      - { note: [30, 70], text: 接合部, small: true }
-      - { note: [115, 70], text: ケース, small: true }
-      - { note: [200, 70], text: 放熱器, small: true }
-      - { note: [285, 70], text: 周囲, small: true }
-      - { arrow: [110, 94, 205, 94], label: 熱流, side: bottom, color: accent }

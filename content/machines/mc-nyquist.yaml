@@ -68,12 +68,12 @@ questions:
       text: 12 dB
       value: -20*log10(magnitude)
       why: |
-        $s=j\omega$ を代入し、分母を実部と虚部に分ける。
+        分母を $s^3+10s^2+16s$ と展開して $s=j\omega$ を代入し、$j^2=-1$ を使って実部と虚部に分ける。
         $$G(j\omega)=\frac{40}{-10\omega^2+j\omega(16-\omega^2)}$$
         位相が −180° になるのは虚部が消えるときで、$\omega=4\ \mathrm{rad/s}$ である。
         $$G(j4)=\frac{40}{-160}=-0.25$$
         ゲインをあと4倍にすると軌跡が $-1$ を通る。これをデシベルで表す。
-        $$20\log_{10}4=40\times0.301\fallingdotseq12\ \mathrm{dB}$$
+        $$20\log_{10}2^2=20\times2\times0.301\fallingdotseq12\ \mathrm{dB}$$
         ラウスの方法で求めた分子の限界 $10\times16=160$ も、40 の4倍である。
     wrong:
       - text: −12 dB

@@ -76,6 +76,8 @@ questions:
         $$G(s)=\frac{R_2}{R_1+R_2}\times\frac{1+T_1s}{1+T_2s}$$
         $$T_1=CR_1,\quad T_2=\frac{CR_1R_2}{R_1+R_2}$$
         位相 $\phi$ は分子の偏角 $\tan^{-1}\omega T_1$ から分母の偏角 $\tan^{-1}\omega T_2$ を引いたもので、正接の加法定理から
+        $$\tan\phi=\frac{\omega T_1-\omega T_2}{1+\omega^2T_1T_2}$$
+        である。分母と分子を $\omega$ で割ると
         $$\tan\phi=\frac{T_1-T_2}{1/\omega+\omega T_1T_2}$$
         となる。分母の2項は積が一定なので、両者が等しいときに和が最小、$\phi$ が最大になる。
         $$\omega=\frac{1}{\sqrt{T_1T_2}}=\frac{1}{CR_1}\sqrt{\frac{R_1+R_2}{R_2}}$$

@@ -27,46 +27,48 @@ mnemonic:
   phrase: 一流の、荷揚げに賛同
   meaning: 回転速度の1乗が流量（一流）、2乗が揚程（荷揚げ＝二・揚）、3乗が動力（賛同＝三・動）である。
 questions:
-  - id: saving-with-static-head
+  - id: power-at-reduced-speed
     form: numeric
     difficulty: 3
     tags: [電動機応用]
     needsPaper: true
-    stem: |
-      ポンプの揚程曲線と、弁を全開にした管路の抵抗曲線が、定格値を1とする揚程 $h$、流量 $q$、回転速度 $n$ で次のように表される。
-      - ポンプ：$h=1.25n^2-0.25q^2$
-      - 管路：$h=0.5+0.5q^2$
-      定格点の軸動力は 50 kW である。流量を定格の 60% にするとき、定格速度のまま弁で絞る方法をやめ、弁を全開にして回転速度を下げると、軸動力はどれだけ減るか。最も近いものを選べ。ただし、ポンプの効率は運転点によらず一定とする。
-    given: { P: 50, flow: 60, shutoffHead: 1.25, droop: 0.25, staticHead: 0.5, friction: 0.5 }
+    stem: 受水槽より水面が 20 m 高い高置水槽へ、ポンプで水を送る。流量を $Q$ [m³/min] とすると、定格回転速度でのポンプの全揚程は $40-0.4Q^2$ [m]、管路の損失水頭は $0.4Q^2$ [m] である。夜間に、弁の開度は変えずに回転速度を定格の 80% に下げる。このときの軸動力に最も近いものはどれか。ただし、ポンプには相似則が成り立ち、効率は運転点によらず 70%、重力加速度は 9.8 m/s² とする。
+    given: { staticHead: 20, shutoffHead: 40, droop: 0.4, friction: 0.4, speedPercent: 80, eta: 70, g: 9.8 }
     steps: |
-      q = flow/100
-      throttledPower = P*q*(shutoffHead - droop*q^2)
-      variableSpeedPower = P*q*(staticHead + friction*q^2)
+      speedRatio = speedPercent/100
+      getRatedHead(flow) = shutoffHead - droop*flow^2
+      getSystemHead(flow) = staticHead + friction*flow^2
+      getShaftPower(flow) = g*flow/60*getSystemHead(flow)/(eta/100)
+      getRatedHeadError(flow) = getRatedHead(flow) - getSystemHead(flow)
+      getReducedHeadError(flow) = speedRatio^2*getRatedHead(flow/speedRatio) - getSystemHead(flow)
+      getUnscaledFlowHeadError(flow) = speedRatio^2*getRatedHead(flow) - getSystemHead(flow)
+      ratedFlow = findRoot(getRatedHeadError, 0, 10)
     position: 1
     answer:
-      text: 14.4 kW
-      value: throttledPower - variableSpeedPower
+      text: 14.1 kW
+      value: getShaftPower(findRoot(getReducedHeadError, 0, 10))
       why: |
-        効率が一定なら、軸動力は流量とポンプの揚程の積 $qh$ に比例する。弁で絞るときの運転点は、$n=1$ の揚程曲線の上にある。
-        $$h_1=1.25-0.25\times0.6^2=1.16$$
-        回転速度を下げるときの運転点は、弁全開の抵抗曲線の上にある。
-        $$h_2=0.5+0.5\times0.6^2=0.68$$
-        二つの揚程の差が、弁で捨てていた分である。
-        $$\Delta P=50\times0.6\times(1.16-0.68)=14.4\ \mathrm{kW}$$
-        $h_2$ をポンプの式に入れると $n\fallingdotseq0.78$ になる。実揚程があるため、回転速度は流量と同じ 60% までは下げられない。
+        相似則により、揚程曲線の各点は流量が 0.8 倍、揚程が $0.8^2$ 倍の位置へ移る。減速後の流量 $Q$ は、定格速度での流量 $Q/0.8$ に対応する。
+        $$H=0.8^2\times\{40-0.4(Q/0.8)^2\}$$
+        $$H=25.6-0.4Q^2$$
+        運転点では、これが実揚程と損失水頭の和に等しい。
+        $$25.6-0.4Q^2=20+0.4Q^2$$
+        $Q^2=7$ より、流量は 2.646 m³/min、全揚程は 22.8 m である。流量を毎秒の値に直して軸動力を求める。
+        $$P=\frac{9.8\times2.646\times22.8}{60\times0.7}\fallingdotseq14.1\ \mathrm{kW}$$
+        定格速度での運転点は 5 m³/min、30 m で、軸動力は 35 kW である。実揚程があるため、回転速度を2割下げただけで流量は半分近くまで減る。
     wrong:
-      - text: 20.4 kW
-        value: variableSpeedPower
-        why: 回転速度を下げたときの軸動力そのものである。問われているのは、弁で絞ったときの 34.8 kW との差である。
-      - text: 24.0 kW
-        value: throttledPower - P*q^3
-        why: 速度制御の軸動力を、流量の3乗から 10.8 kW としている。実揚程のある管路では、運転点は定格点と相似にならない。
-      - text: 29.6 kW
-        value: P - variableSpeedPower
-        why: 弁で絞っても軸動力は 50 kW のままとしている。流量が減るので、弁で絞るだけでも 34.8 kW に下がる。
-      - text: 39.2 kW
-        value: P - P*q^3
-        why: 定格の 50 kW から、3乗則で求めた 10.8 kW を引いている。比べる相手は弁で絞った状態であり、3乗則もこの管路では成り立たない。
+      - text: 16.0 kW
+        value: getShaftPower(findRoot(getUnscaledFlowHeadError, 0, 10))
+        why: 揚程曲線の式の全体を $0.8^2$ 倍しただけで交点を求めている。相似な点では、揚程だけでなく流量も 0.8 倍になる。
+      - text: 17.9 kW
+        value: getShaftPower(ratedFlow)*speedRatio^3
+        why: 定格速度での 35 kW に $0.8^3$ を掛けている。実揚程のある管路では、減速後の運転点は元の運転点と相似にならない。
+      - text: 22.4 kW
+        value: getShaftPower(ratedFlow)*speedRatio^2
+        why: 定格速度での 35 kW に、揚程の相似則の倍率 $0.8^2$ を掛けている。軸動力は、新しい運転点の流量と全揚程の積から求める。
+      - text: 24.6 kW
+        value: getShaftPower(ratedFlow*speedRatio)
+        why: 流量が回転速度に比例して 4 m³/min になるとしている。それには 26.4 m の全揚程が要るが、減速したポンプは流量が零でも 25.6 m しか出せない。
   - id: sheave-torque-while-accelerating
     form: numeric
     difficulty: 2

@@ -25,39 +25,43 @@ example:
     - ratedRise*lossRatio
     - ratedRise*lossRatio*(1 - exp(-t/timeConstant))
 questions:
-  - id: equivalent-continuous-output
+  - id: final-rise-from-two-readings
     form: numeric
     difficulty: 2
     tags: [電動機応用]
     needsPaper: true
-    figure: duty-cycle
-    stem: 反復負荷を駆動する電動機が、図のように出力 50 kW で 2 分間、20 kW で 5 分間、無負荷で 3 分間の運転を繰り返す。これと温度上昇が等しくなる一定の連続出力に最も近いものはどれか。損失は出力の2乗に比例し、冷却の条件は無負荷の間も変わらず、熱時定数は周期より十分長いものとする。
-    given: { P_1: 50, t_1: 2, P_2: 20, t_2: 5, t_3: 3 }
+    figure: heat-run
+    stem: 周囲と同じ温度の電動機を一定の負荷で運転し始めると、温度上昇 $\theta$ は図のように、20 分後に 30 K、40 分後に 50 K となった。このまま運転を続けたときの最終温度上昇に最も近いものはどれか。損失と周囲温度は一定で、温度上昇は一つの熱時定数の指数関数に従うものとする。
+    given: { t_1: 20, theta_1: 30, t_2: 40, theta_2: 50 }
     steps: |
-      period = t_1 + t_2 + t_3
-      squaredIntegral = P_1^2*t_1 + P_2^2*t_2
+      getRiseFraction(t, timeConstant) = 1 - exp(-t/timeConstant)
+      getRatioError(timeConstant) = getRiseFraction(t_2, timeConstant)/getRiseFraction(t_1, timeConstant) - theta_2/theta_1
+      thermalTimeConstant = findRoot(getRatioError, 1, 1000)
+      finalRise = theta_1/getRiseFraction(t_1, thermalTimeConstant)
     position: 4
     answer:
-      text: 26.5 kW
-      value: sqrt(squaredIntegral/period)
+      text: 90 K
+      value: finalRise
       why: |
-        熱時定数が長いので温度は負荷の変動に追従せず、1周期の発熱量で決まる。発熱量は「出力の2乗×時間」に比例するから、一定の出力 $P$ で 10 分間運転した場合と等しいとおく。
-        $$P^2\times10=50^2\times2+20^2\times5$$
-        $$P=\sqrt{\frac{7000}{10}}\fallingdotseq26.5\ \mathrm{kW}$$
-        無負荷の 3 分間も放熱は続くので、周期に含める。交流の実効値を求めるのと同じ計算で、結果は平均出力の 20 kW より大きくなる。
+        最終値を $\theta_\infty$、熱時定数を $\tau$ とすると $\theta=\theta_\infty(1-e^{-t/\tau})$ である。20 分後の $e^{-t/\tau}$ を $a$ とおけば、時間が2倍の 40 分後には $a^2$ になる。
+        $$30=\theta_\infty(1-a)$$
+        $$50=\theta_\infty(1-a^2)$$
+        $1-a^2=(1-a)(1+a)$ なので、下の式を上の式で割ると $1+a=5/3$、すなわち $a=2/3$ を得る。
+        $$\theta_\infty=\frac{30}{1-2/3}=90\ \mathrm{K}$$
+        最終値までの残りは 90 K、60 K、40 K と、確かに 20 分ごとに $2/3$ 倍になっている。温度が落ち着くまで待たなくても、最終値は推定できる。
     wrong:
-      - text: 8.4 kW
-        value: sqrt(squaredIntegral)/period
-        why: 平方根をとってから周期で割っている。2乗の時間平均を先に求め、最後に平方根をとる。
-      - text: 20.0 kW
-        value: (P_1*t_1 + P_2*t_2)/period
-        why: 出力そのものの時間平均である。仕事の量は等しくなるが、2乗に比例する発熱は等しくならない。
-      - text: 23.3 kW
-        value: (P_1 + P_2)/3
-        why: 三つの区間の出力を足して 3 で割っている。継続時間の違いも、損失が2乗に比例することも反映されない。
-      - text: 31.6 kW
-        value: sqrt(squaredIntegral/(t_1 + t_2))
-        why: 負荷のある 7 分間で2乗平均をとっている。無負荷の間にも冷えるので、10 分間で平均する。
+      - text: 63 K
+        value: finalRise*getRiseFraction(t_1 + t_2, thermalTimeConstant)
+        why: 30 K、20 K に続く 20 分間の増加 13 K だけを足した、60 分後の値である。温度はその後も上がり続ける。
+      - text: 75 K
+        value: theta_1/(1 - theta_1/theta_2)
+        why: 20 分ごとの減衰の比を、温度上昇どうしの比 $30/50$ としている。一定の比で減るのは 20 分間の増加分で、その比は $20/30$ である。
+      - text: 79 K
+        value: theta_2/getRiseFraction(t_2, t_2)
+        why: 40 分を熱時定数とみなし、50 K を 0.632 で割っている。熱時定数は未知であり、二つの測定値から求めると約 49 分になる。
+      - text: 150 K
+        value: theta_2/getRiseFraction(t_1, thermalTimeConstant)
+        why: 40 分後の 50 K を、20 分後の到達の割合 $1/3$ で割っている。40 分後には最終値の $5/9$ に達している。
   - id: rating-and-loss-statements
     form: concept
     difficulty: 1
@@ -78,7 +82,7 @@ questions:
       - text: 電圧と周波数が一定のとき、鉄損は負荷電流の2乗に比例する。
         why: 負荷電流の2乗に比例するのは銅損である。鉄損は磁束密度と周波数で決まり、負荷が変わってもほぼ一定である。
       - text: 損失と放熱の条件が同じなら、熱容量が大きいほど最終温度上昇が小さくなる。
-        why: 熱容量が大きいと温度の上がり方が遅くなるだけである。最終値は発熱と放熱のつり合いで決まる。
+        why: 熱容量が大きいと温度の上がり方が遅くなるだけである。最終値は発熱と放熱の釣合いで決まる。
 figures:
   temperature-rise:
     alt: 連続定格の温度上昇は限度に漸近する。過負荷ではより速く上昇して限度に達するが、そこで停止すれば温度は下がる。
@@ -100,16 +104,19 @@ figures:
           - { note: [1.65, 1.42], text: 過負荷を続けた場合, align: left, small: true, color: orange }
           - { note: [3.2, 0.78], text: 連続定格, small: true, color: accent }
           - { note: [3.1, 0.3], text: 短時間定格, small: true, color: orange }
-  duty-cycle:
-    alt: 出力が0分から2分まで50kW、7分まで20kW、10分まで零となり、これを繰り返す階段状のグラフ。
+  heat-run:
+    alt: 温度上昇が零から次第に緩やかに増え、20分で30 K、40分で50 Kを通る曲線。
     draw:
-      - plot: [45, 20, 225, 110]
-        x: [0, 15]
-        y: [0, 60]
+      - plot: [45, 20, 225, 120]
+        x: [0, 50]
+        y: [0, 62]
         xLabel: '$t$ [分]'
-        yLabel: '出力 [kW]'
-        xTicks: [0, 2, 7, 10, 12]
-        yTicks: [20, 50]
+        yLabel: '$\theta$ [K]'
+        xTicks: [0, 20, 40]
+        yTicks: [30, 50]
         draw:
-          - { line: [0, 20, 2, 20], dashed: true, weight: thin, color: muted }
-          - { line: [0, 50, 2, 50, 2, 20, 7, 20, 7, 0, 10, 0, 10, 50, 12, 50, 12, 20, 14.5, 20], color: accent, weight: thick }
+          - { guide: [20, 30] }
+          - { guide: [40, 50] }
+          - { curve: '90*(1 - (2/3)^(x/20))', domain: [0, 47] }
+          - { dot: [20, 30], color: accent }
+          - { dot: [40, 50], color: accent }

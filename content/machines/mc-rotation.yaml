@@ -48,7 +48,7 @@ questions:
         ドラムの角速度を $\omega$ とすると電動機の角速度は $20\omega$ で、電動機の出力の 80% がドラムに届く。
         $$0.8\times20\omega T_1=\omega T_2$$
         $$T_1=\frac{1200}{0.8\times20}=75\ \mathrm{N\cdot m}$$
-        損失がなければ 60 N·m で足りるが、減速機の損失を補う分だけ大きくなる。$\omega$ は両辺から消えるので、ベルトの速度は答に影響しない。
+        損失がなければ 60 N·m で足りるが、減速機の損失を補う分だけ大きくなる。$\omega$ は両辺から消えるので、ベルトの速度は答えに影響しない。
     wrong:
       - text: 48 N·m
         value: drumTorque*efficiency/a

@@ -158,8 +158,9 @@ figures:
   position-loop:
     alt: 位置指令と位置の偏差eにゲインKpを掛け、一次遅れの速度ループと積分要素を通して位置を得る、直結フィードバックのブロック線図。
     draw:
-      - { arrow: [4, 40, 35, 40], label: 指令, side: top, labelAt: 0.3, small: true }
+      - { arrow: [0, 40, 35, 40], label: 指令, side: top, labelAt: 0.2, small: true }
       - { junction: [42, 40], label: '$-$', side: bottom-right }
+      - { note: [31, 28], text: '$+$', small: true }
       - { arrow: [49, 40, 80, 40], label: '$e$', side: top }
       - { box: [80, 22, 36, 36], text: '$K_p$' }
       - { arrow: [116, 40, 136, 40] }
