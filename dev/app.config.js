@@ -8,5 +8,6 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  extra: { router: { sitemap: false } },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };

@@ -1,7 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
+
+const DRAW_DISTANCE_PX = 150;
+const ROWS_PER_SCREEN = 6;
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top whenever this value changes. */
@@ -17,18 +21,24 @@ export function VirtualList<Item>({ resetKey, ...listProps }: VirtualListProps<I
   useEffect(() => {
     if (listRef.current?.getAbsoluteLastScrollOffset()) listRef.current.scrollToTop();
   }, [resetKey]);
+  // A browser gives a covered screen no size. Measuring rows of zero height would mount the whole list.
+  const isCollapsed = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={styles.column}>
-      <FlashList
-        ref={listRef}
-        contentContainerStyle={styles.content}
-        ItemSeparatorComponent={Separator}
-        ListHeaderComponentStyle={styles.header}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...listProps}
-      />
+      <Activity mode={isCollapsed ? 'hidden' : 'visible'}>
+        <FlashList
+          ref={listRef}
+          contentContainerStyle={styles.content}
+          ItemSeparatorComponent={Separator}
+          ListHeaderComponentStyle={styles.header}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          drawDistance={DRAW_DISTANCE_PX}
+          overrideProps={{ initialDrawBatchSize: ROWS_PER_SCREEN }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...listProps}
+        />
+      </Activity>
     </View>
   );
 }

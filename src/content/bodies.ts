@@ -2,12 +2,10 @@
 import { getTopicId, type Licence, type Question, type QuestionBody, type TopicBody } from '@/rules/content';
 import type { Figure } from '@/rules/figure';
 import type { GlyphTable } from '@/rules/rich-text';
-import { topicLoaders } from './generated/topics';
-
-const parsedTopics: Record<string, TopicBody> = {};
+import { topicLoaders } from './generated/topic-loaders';
 
 export function getTopicBody(topicId: string): TopicBody {
-  return (parsedTopics[topicId] ??= topicLoaders[topicId]() as TopicBody);
+  return topicLoaders[topicId]() as TopicBody;
 }
 
 export function getQuestionBody({ id, topicId }: Question): QuestionBody {

@@ -31,7 +31,7 @@ export function useKnowledgeRows() {
       caption: `${getFieldName(item.fieldId)}・${COMMON_TEXT.knowledgeKinds[item.kind]}`,
       state: knowledgeStates[item.id]?.mastery ?? 'new',
       isLocked,
-      onPress: () => (isLocked ? openStore(getScope(item)) : router.push(`/knowledge/${item.id}`)),
+      onPress: () => (isLocked ? openStore(getScope(item)) : router.navigate(`/knowledge/${item.id}`)),
     };
   };
 }

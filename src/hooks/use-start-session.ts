@@ -21,7 +21,8 @@ export function useStartSession() {
   return (request: SessionRequest) => {
     const activeSession = selectActiveSession(store.getState());
     if (activeSession && isPartlyDone(activeSession)) {
-      store.dispatch(requestDeferred(request));
+      // iOS cannot present the dialog in the frame that dismisses a sheet.
+      requestAnimationFrame(() => store.dispatch(requestDeferred(request)));
       return;
     }
     store.dispatch(startSession(request));

@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { tryParseJson } from './json';
+import * as v from 'valibot';
+import { tryParse, tryParseJson } from './parsing';
 import { appendSession } from './session';
 import { progressSchema, sessionSchema, settingsSchema, type UserData } from './user-data';
 
@@ -7,19 +7,20 @@ export const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
 const BACKUP_FORMAT = 'shoatsu-backup';
 const BACKUP_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
+const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.optional(v.unknown()) });
 
 /** Notification permission and the restore code belong to one install, so a backup leaves them out. */
-const portableSettingsSchema = settingsSchema.omit({ reminderOn: true, restoreCode: true });
+const portableSettingsSchema = v.omit(settingsSchema, ['reminderOn', 'restoreCode']);
 
-const backupSchema = headerSchema.extend({
-  version: z.literal(BACKUP_VERSION),
-  exportedAt: sessionSchema.shape.endedAt,
+const backupSchema = v.object({
+  ...headerSchema.entries,
+  version: v.literal(BACKUP_VERSION),
+  exportedAt: sessionSchema.entries.endedAt,
   settings: portableSettingsSchema,
   progress: progressSchema,
 });
 
-export type Backup = z.infer<typeof backupSchema>;
+export type Backup = v.InferOutput<typeof backupSchema>;
 export type BackupRejection = 'tooLarge' | 'notJson' | 'foreign' | 'newer' | 'damaged';
 
 export function createBackup(data: UserData, now: number): Backup {
@@ -28,7 +29,7 @@ export function createBackup(data: UserData, now: number): Backup {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: now,
-    settings: portableSettingsSchema.parse(data.settings),
+    settings: v.parse(portableSettingsSchema, data.settings),
     progress: { sessions: appendSession(sessions, activeSession, now), bookmarkedIds, knowledgeStates },
   };
 }
@@ -45,9 +46,9 @@ export async function readBackup(
   // `trim` also removes a byte order mark.
   const json = tryParseJson((await file.readText()).trim());
   if (json === undefined) return { rejection: 'notJson' };
-  const header = headerSchema.safeParse(json).data;
+  const header = tryParse(headerSchema, json);
   if (!header) return { rejection: 'foreign' };
   if (typeof header.version === 'number' && header.version > BACKUP_VERSION) return { rejection: 'newer' };
-  const backup = backupSchema.safeParse(json).data;
+  const backup = tryParse(backupSchema, json);
   return backup ? { backup } : { rejection: 'damaged' };
 }

@@ -1,4 +1,5 @@
 import { toDate, type Day } from './day';
+import { tryParse } from './parsing';
 import { SUBJECT_IDS, type SubjectId } from './subjects';
 import { settingsSchema, type Settings } from './user-data';
 
@@ -19,7 +20,7 @@ export const DEFAULT_SETTINGS: Settings = {
 /** Returns the goal, or null unless `input` is a whole number in range. */
 export function parseDailyGoal(input: string): number | null {
   const digits = /^(\d+)\s*問?$/.exec(input.normalize('NFKC').trim())?.[1];
-  return settingsSchema.shape.dailyGoal.safeParse(Number(digits)).data ?? null;
+  return tryParse(settingsSchema.entries.dailyGoal, Number(digits)) ?? null;
 }
 
 function formatRestoreCode(characters: string): string {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { CHOICE_COUNT } from './content';
 import { SUBJECT_IDS } from './subjects';
 
@@ -11,28 +11,29 @@ export const MAX_DAILY_GOAL = 200;
 const LAST_DAY_OF_9999 = 2_932_896;
 export const MS_PER_DAY = 86_400_000;
 
-const day = z.int().min(0).max(LAST_DAY_OF_9999);
-const epochMs = z
-  .int()
-  .min(0)
-  .max(LAST_DAY_OF_9999 * MS_PER_DAY);
-const contentId = z.string().regex(/^[a-z]+-[a-z0-9.-]+$/);
-const choiceIndex = z.int().min(0).lt(CHOICE_COUNT);
+function defineInteger(minimum: number, maximum = Number.MAX_SAFE_INTEGER) {
+  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+}
+
+const day = defineInteger(0, LAST_DAY_OF_9999);
+const epochMs = defineInteger(0, LAST_DAY_OF_9999 * MS_PER_DAY);
+const contentId = v.pipe(v.string(), v.regex(/^[a-z]+-[a-z0-9.-]+$/));
+const choiceIndex = defineInteger(0, CHOICE_COUNT - 1);
 
 /** An attempt's id is its session's id with its index in that session. */
-const attemptSchema = z.object({
+const attemptSchema = v.object({
   questionId: contentId,
   /** The index in stored order, or null for わからない and for a blank in a mock exam. */
-  chosenIndex: choiceIndex.nullable(),
-  correct: z.boolean(),
+  chosenIndex: v.nullable(choiceIndex),
+  correct: v.boolean(),
   answeredAt: epochMs,
   day,
 });
 
-export const sessionSchema = z.object({
-  id: z.string(),
-  mode: z.enum(['practice', 'mock', 'retry']),
-  source: z.enum([
+export const sessionSchema = v.object({
+  id: v.string(),
+  mode: v.picklist(['practice', 'mock', 'retry']),
+  source: v.picklist([
     'today',
     'due',
     'wrong',
@@ -45,60 +46,62 @@ export const sessionSchema = z.object({
   ]),
   startedAt: epochMs,
   endedAt: epochMs,
-  elapsedMs: z.int().min(0),
-  attempts: z.array(attemptSchema).min(1),
+  elapsedMs: defineInteger(0),
+  attempts: v.pipe(v.array(attemptSchema), v.nonEmpty()),
 });
 
-const activeSessionSchema = sessionSchema.omit({ endedAt: true }).extend({
-  attempts: z.array(attemptSchema),
-  questionIds: z.array(contentId),
-  currentIndex: z.int().min(0),
+const activeSessionSchema = v.object({
+  ...v.omit(sessionSchema, ['endedAt']).entries,
+  attempts: v.array(attemptSchema),
+  questionIds: v.array(contentId),
+  currentIndex: defineInteger(0),
   /** Stored indexes in display order, for the questions whose choices are reshuffled. */
-  choiceOrders: z.record(contentId, z.array(choiceIndex)),
+  choiceOrders: v.record(contentId, v.array(choiceIndex)),
   /** Mock exam answers, which become attempts only when the exam is marked. */
-  draftChoices: z.record(contentId, choiceIndex),
-  flaggedIds: z.array(contentId),
+  draftChoices: v.record(contentId, choiceIndex),
+  flaggedIds: v.array(contentId),
 });
 
-export const settingsSchema = z.object({
-  examDay: day.nullable(),
-  reminderOn: z.boolean(),
-  reminderTime: z.iso.time({ precision: -1 }),
-  dailyGoal: z.int().min(MIN_DAILY_GOAL).max(MAX_DAILY_GOAL),
-  theme: z.enum(THEME_PREFERENCES),
-  textSize: z.enum(TEXT_SIZES),
-  passYears: z.partialRecord(z.enum(SUBJECT_IDS), z.int().optional()),
-  restoreCode: z.string(),
+export const settingsSchema = v.object({
+  examDay: v.nullable(day),
+  reminderOn: v.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+  dailyGoal: defineInteger(MIN_DAILY_GOAL, MAX_DAILY_GOAL),
+  theme: v.picklist(THEME_PREFERENCES),
+  textSize: v.picklist(TEXT_SIZES),
+  passYears: v.record(v.picklist(SUBJECT_IDS), v.optional(defineInteger(0))),
+  restoreCode: v.string(),
 });
 
-export const progressSchema = z.object({
-  sessions: z.array(sessionSchema),
-  bookmarkedIds: z.array(contentId),
-  knowledgeStates: z.record(contentId, z.object({ mastery: z.enum(MASTERY_LEVELS), updatedAt: epochMs })),
+export const progressSchema = v.object({
+  sessions: v.array(sessionSchema),
+  bookmarkedIds: v.array(contentId),
+  knowledgeStates: v.record(contentId, v.object({ mastery: v.picklist(MASTERY_LEVELS), updatedAt: epochMs })),
 });
 
-const entitlementSchema = z.object({
-  productId: z.string(),
-  purchasedAt: z.number(),
-  verified: z.boolean(),
-  paymentRef: z.string(),
+const entitlementSchema = v.object({
+  productId: v.string(),
+  purchasedAt: v.number(),
+  verified: v.boolean(),
+  paymentRef: v.string(),
 });
 
-export const userDataSchema = progressSchema.extend({
-  activeSession: activeSessionSchema.nullable(),
+export const userDataSchema = v.object({
+  ...progressSchema.entries,
+  activeSession: v.nullable(activeSessionSchema),
   settings: settingsSchema,
-  entitlements: z.array(entitlementSchema),
-  recentSearches: z.array(z.string()),
+  entitlements: v.array(entitlementSchema),
+  recentSearches: v.array(v.string()),
 });
 
-export type Attempt = z.infer<typeof attemptSchema>;
-export type Session = z.infer<typeof sessionSchema>;
-export type ActiveSession = z.infer<typeof activeSessionSchema>;
+export type Attempt = v.InferOutput<typeof attemptSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
+export type ActiveSession = v.InferOutput<typeof activeSessionSchema>;
 export type SessionSource = Session['source'];
-export type Settings = z.infer<typeof settingsSchema>;
-export type Progress = z.infer<typeof progressSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
+export type Progress = v.InferOutput<typeof progressSchema>;
 export type Mastery = (typeof MASTERY_LEVELS)[number];
-export type Entitlement = z.infer<typeof entitlementSchema>;
-export type UserData = z.infer<typeof userDataSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type UserData = v.InferOutput<typeof userDataSchema>;
 
 export const EMPTY_PROGRESS: Progress = { sessions: [], bookmarkedIds: [], knowledgeStates: {} };

@@ -35,6 +35,14 @@ test('practising from a knowledge link replaces the session beneath it', async (
   await expect(app.getText('解ける問題 300問')).toBeVisible();
 });
 
+test('a link between knowledge items can be followed back', async ({ app }) => {
+  await app.open('/knowledge/th-switching-networks', COMPLETE_PACK);
+  await app.getById('entry-row').first().click();
+  await expect(app.getById('item:th-time-constant')).toBeVisible();
+  await app.select('button', '戻る');
+  await expect(app.getById('item:th-switching-networks')).toBeVisible();
+});
+
 test('system Back from a mock exam loses no answer', async ({ app, page }) => {
   await app.open('/mock');
   await app.press('開始');
@@ -56,6 +64,7 @@ test('system Back from a result skips the finished quiz', async ({ app, page }) 
 
 for (const path of [
   '/missing',
+  '/_sitemap',
   '/knowledge/missing',
   '/subject/missing',
   '/result?sessionId=stale',
@@ -93,7 +102,7 @@ test('a crash on a screen offers a way home', async ({ page }) => {
   const app = new App(page);
   await app.open('/knowledge');
   await expect(app.getById('entry-row').first()).toBeVisible();
-  await page.evaluate(() => (JSON.parse = () => null));
+  await page.evaluate(() => (document.createElementNS = null));
   await app.getById('entry-row').first().click();
   await expect(app.getText('画面を表示できませんでした')).toBeVisible();
   await app.press('ホームへ戻る');

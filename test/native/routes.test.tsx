@@ -1,3 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { addDays } from 'date-fns/addDays';
+import { Platform } from 'react-native';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { AppProviders } from '@/features/shell/app-providers';
@@ -13,6 +16,11 @@ jest.mock('@shopify/flash-list', () => {
   const { FlatList } = jest.requireActual('react-native');
   return { FlashList: ({ ref: _ref, ...props }) => <FlatList {...props} /> };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 
 const sessions = createHistory(200);
@@ -28,9 +36,8 @@ async function renderApp(initialUrl) {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-/** Presses the first match, because the test renderer also lists the hidden next question. */
 async function pressText(text) {
-  fireEvent.press((await screen.findAllByText(text))[0]);
+  fireEvent.press(await screen.findByText(text));
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
@@ -80,6 +87,12 @@ test('system Back in a practice session shows its result', async () => {
 test("the exam date dialog saves the date of the platform's picker", async () => {
   await renderApp('/');
   await pressText('試験日を設定');
+  if (Platform.OS === 'android') fireEvent.press(screen.getByHintText('試験日'));
+  const pickerProps =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.getByLabelText('試験日').props;
+  act(() => pickerProps.onValueChange({}, addDays(Date.now(), 30)));
   await pressText('保存');
-  expect(await screen.findByText('今日が試験日です')).toBeOnTheScreen();
+  expect(await screen.findByTestId('countdown')).toHaveTextContent('30日');
 });

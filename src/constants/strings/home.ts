@@ -1,6 +1,6 @@
 export const HOME_TEXT = {
-  welcomeTitle: '三種から、二種へ。',
-  welcomeMessage: '一問ずつ、導出から身につける',
+  welcomeTitle: '三種から二種へ',
+  welcomeMessage: '導出から、一問ずつ。',
   untilExam: '一次試験まで',
   examToday: '今日が試験日です',
   examPassed: '試験日を過ぎました。次の試験日を設定',

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { Card, Divider, SectionTitle } from '@/components/card';
 import { EntryRow } from '@/components/entry-row';
 import { IconLine } from '@/components/notice';
@@ -15,6 +15,7 @@ import type { Question } from '@/rules/content';
 import { toDate } from '@/rules/day';
 import { selectQuestionStates } from '@/store/selectors';
 import { ChoiceLine, type ChoiceState } from './choice-card';
+import { Prerendered } from './prerendered';
 
 const TEXT = QUIZ_TEXT.explanation;
 
@@ -59,16 +60,44 @@ function NextReview({ questionId }: { questionId: string }) {
   );
 }
 
-export function Explanation({
-  question,
-  choiceOrder,
-  chosenIndex,
-}: Pick<ReasonProps, 'question' | 'choiceOrder'> & { chosenIndex: number | null }) {
+interface ExplanationProps extends Pick<ReasonProps, 'question' | 'choiceOrder'> {
+  /** Undefined while the explanation is prerendered. */
+  chosenIndex: number | null | undefined;
+}
+
+function LaterSections({ question, choiceOrder, chosenIndex }: ExplanationProps) {
+  const otherIndexes = choiceOrder.filter(
+    (index) => index !== question.correctIndex && index !== chosenIndex,
+  );
+  return (
+    <Prerendered isVisible={chosenIndex !== undefined}>
+      <Column gap={16}>
+        <Card title={TEXT.others} icon="git-branch">
+          {otherIndexes.map((index) => (
+            <Fragment key={index}>
+              <Divider />
+              <Reason question={question} choiceOrder={choiceOrder} index={index} state="idle" />
+            </Fragment>
+          ))}
+        </Card>
+        <StudyAids
+          mnemonic={getTopicBody(question.topicId).mnemonic}
+          citations={getQuestionBody(question).citations}
+        />
+        <KnowledgeLinks itemIds={question.relatedKnowledgeIds} />
+        <NextReview questionId={question.id} />
+      </Column>
+    </Prerendered>
+  );
+}
+
+export function Explanation({ question, choiceOrder, chosenIndex }: ExplanationProps) {
   const { correctIndex } = question;
-  const otherIndexes = choiceOrder.filter((index) => index !== correctIndex && index !== chosenIndex);
+  // The sections after the working start below the screen, so they appear a frame later.
+  const settledIndex = useDeferredValue(chosenIndex);
   return (
     <>
-      {chosenIndex !== null && chosenIndex !== correctIndex && (
+      {typeof chosenIndex === 'number' && chosenIndex !== correctIndex && (
         <Card title={TEXT.chosen} icon="close-circle" tone="wrong">
           <Reason question={question} choiceOrder={choiceOrder} index={chosenIndex} state="wrong" />
         </Card>
@@ -76,20 +105,7 @@ export function Explanation({
       <Card title={TEXT.working} icon="bulb">
         <Reason question={question} choiceOrder={choiceOrder} index={correctIndex} state="right" />
       </Card>
-      <Card title={TEXT.others} icon="git-branch">
-        {otherIndexes.map((index) => (
-          <Fragment key={index}>
-            <Divider />
-            <Reason question={question} choiceOrder={choiceOrder} index={index} state="idle" />
-          </Fragment>
-        ))}
-      </Card>
-      <StudyAids
-        mnemonic={getTopicBody(question.topicId).mnemonic}
-        citations={getQuestionBody(question).citations}
-      />
-      <KnowledgeLinks itemIds={question.relatedKnowledgeIds} />
-      <NextReview questionId={question.id} />
+      <LaterSections question={question} choiceOrder={choiceOrder} chosenIndex={settledIndex} />
     </>
   );
 }

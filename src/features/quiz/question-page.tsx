@@ -1,4 +1,4 @@
-import { Activity, memo, useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -15,6 +15,7 @@ import type { Question } from '@/rules/content';
 import { STORED_CHOICE_ORDER } from '@/rules/session';
 import { ChoiceCard, type ChoiceState } from './choice-card';
 import { Explanation } from './explanation';
+import { Prerendered } from './prerendered';
 
 /** After an answer, the explanation starts this far down the window, below the last choices. */
 const EXPLANATION_OFFSET_FRACTION = 0.35;
@@ -99,14 +100,21 @@ export const QuestionPage = memo(function QuestionPage({
         )}
       </Column>
       {mode !== 'mock' && (
-        <Activity mode={isRevealed ? 'visible' : 'hidden'}>
-          <Column testID="explanation" gap={16} onLayout={scrollToExplanation}>
-            <Explanation question={question} choiceOrder={choiceOrder} chosenIndex={chosenIndex ?? null} />
+        <Prerendered
+          isVisible={isRevealed}
+          style={!isRevealed && styles.collapsed}
+          onLayout={scrollToExplanation}
+        >
+          <Column testID="explanation" gap={16}>
+            <Explanation question={question} choiceOrder={choiceOrder} chosenIndex={chosenIndex} />
           </Column>
-        </Activity>
+        </Prerendered>
       )}
     </ScrollBody>
   );
 });
 
-const styles = StyleSheet.create({ badges: { marginTop: 8, marginBottom: -4 } });
+const styles = StyleSheet.create({
+  collapsed: { height: 0, overflow: 'hidden' },
+  badges: { marginTop: 8, marginBottom: -4 },
+});

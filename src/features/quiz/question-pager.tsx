@@ -1,6 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
-import { Activity, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/chip';
+import { Column } from '@/components/stack';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { listQuestions } from '@/content/catalog';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -8,9 +10,10 @@ import { findAttempt } from '@/rules/session';
 import type { ActiveSession } from '@/rules/user-data';
 import { choiceSelected, flagToggled } from '@/store/progress-slice';
 import { BookmarkButton } from './bookmark-button';
+import { Prerendered } from './prerendered';
 import { QuestionPage } from './question-page';
 
-/** Shows the current question. The next one renders hidden, at low priority, so that moving on only reveals it. */
+/** Shows the current question. The next one is prerendered, and the previous one unmounts after the move. */
 export function QuestionPager({ session, onAnswer }: { session: ActiveSession; onAnswer: () => void }) {
   const dispatch = useAppDispatch();
   const { questionIds, currentIndex } = session;
@@ -18,6 +21,7 @@ export function QuestionPager({ session, onAnswer }: { session: ActiveSession; o
   const mountedIds = questionIds.filter((_, index) =>
     [currentIndex, settledIndex, settledIndex + 1].includes(index),
   );
+  const outgoingId = settledIndex === currentIndex ? null : questionIds[settledIndex];
   const isMock = session.mode === 'mock';
 
   const selectChoice = (questionId: string, chosenIndex: number | null) => {
@@ -26,8 +30,12 @@ export function QuestionPager({ session, onAnswer }: { session: ActiveSession; o
     void selectionAsync();
   };
 
-  return listQuestions(mountedIds).map((question) => (
-    <Activity key={question.id} mode={question.id === questionIds[currentIndex] ? 'visible' : 'hidden'}>
+  const pages = listQuestions(mountedIds).map((question) => (
+    <Prerendered
+      key={question.id}
+      isVisible={question.id === questionIds[currentIndex]}
+      style={question.id === outgoingId ? styles.outgoing : StyleSheet.absoluteFill}
+    >
       <QuestionPage
         question={question}
         mode={isMock ? 'mock' : 'practice'}
@@ -49,6 +57,9 @@ export function QuestionPager({ session, onAnswer }: { session: ActiveSession; o
           </>
         )}
       </QuestionPage>
-    </Activity>
+    </Prerendered>
   ));
+  return <Column fill>{pages}</Column>;
 }
+
+const styles = StyleSheet.create({ outgoing: { display: 'none' } });

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -7,19 +6,13 @@ import { Provider } from 'react-redux';
 import { MessageScreen } from '@/components/message-screen';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHELL_TEXT } from '@/constants/strings/shell';
-import { FONT_FAMILIES } from '@/constants/typography';
 import { ServicesContext } from '@/hooks/use-services';
 import { DEFAULT_SETTINGS } from '@/rules/settings';
 import type { Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/create-store';
 import { NewerVersionError } from '@/store/persistence/head';
+import { FONTS } from './fonts';
 import { StoredThemeProvider, ThemeProvider } from './theme-provider';
-
-const FONTS = {
-  ...Ionicons.font,
-  [FONT_FAMILIES.regular]: require('@/content/generated/regular.ttf'),
-  [FONT_FAMILIES.bold]: require('@/content/generated/bold.ttf'),
-};
 
 function LoadFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { title, message, newerVersion } = SHELL_TEXT.loadFailed;

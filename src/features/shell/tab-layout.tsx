@@ -1,4 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
@@ -45,8 +46,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabLayout() {
+  // The other tabs mount at low priority once the first one is on screen.
+  const lazy = useDeferredValue(false, true);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs screenOptions={{ headerShown: false, lazy }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -35,8 +35,17 @@ function listSpellings(
   return spellings;
 }
 
-function escapeCharacter(character: string): string {
-  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+function groupByFirstCode(spellings: Spelling[]): Map<number, Spelling[]> {
+  const groups = new Map<number, Spelling[]>();
+  for (const spelling of spellings) {
+    const code = spelling.text.charCodeAt(0);
+    groups.set(code, [...(groups.get(code) ?? []), spelling]);
+  }
+  return groups;
+}
+
+function escapeCodeUnit(code: number): string {
+  return `\\u${code.toString(16).padStart(4, '0')}`;
 }
 
 /**
@@ -45,17 +54,16 @@ function escapeCharacter(character: string): string {
  */
 export function createTermMatcher(term: string, lexicon: Lexicon, allowPartialReading = false): TermMatcher {
   const spellingsByIndex = Array.from({ length: term.length }, (_, index) =>
-    listSpellings(term, index, lexicon, allowPartialReading),
+    groupByFirstCode(listSpellings(term, index, lexicon, allowPartialReading)),
   );
-  const firstCharacter = new RegExp(
-    `[${spellingsByIndex[0].map(({ text }) => escapeCharacter(text)).join('')}]`,
-    'g',
-  );
+  const firstCharacter = new RegExp(`[${[...spellingsByIndex[0].keys()].map(escapeCodeUnit).join('')}]`, 'g');
 
   function findMatchEnd(foldedText: string, textIndex: number, termIndex: number): number | null {
     if (termIndex === term.length) return textIndex;
-    for (const { text, nextIndex } of spellingsByIndex[termIndex]) {
-      if (text[0] !== foldedText[textIndex] || !foldedText.startsWith(text, textIndex)) continue;
+    const spellings = spellingsByIndex[termIndex].get(foldedText.charCodeAt(textIndex));
+    if (!spellings) return null;
+    for (const { text, nextIndex } of spellings) {
+      if (!foldedText.startsWith(text, textIndex)) continue;
       const end = findMatchEnd(foldedText, textIndex + text.length, nextIndex);
       if (end !== null) return end;
     }

@@ -1,33 +1,33 @@
-import { z } from 'zod';
-import { tryParseJson } from '@/rules/json';
+import * as v from 'valibot';
+import { tryParse, tryParseJson } from '@/rules/parsing';
 import { userDataSchema } from '@/rules/user-data';
 import { encodedSessionsSchema } from './session-codec';
 
 export const STORAGE_VERSION = 1;
 
 /** The one record that every save rewrites. Older sessions are sealed in the chunks that it counts. */
-const headSchema = z.object({
-  version: z.literal(STORAGE_VERSION),
-  revision: z.int(),
-  installId: z.string(),
-  historyId: z.string(),
-  chunkCount: z.int(),
-  questionIds: z.array(z.string()),
+const headSchema = v.object({
+  version: v.literal(STORAGE_VERSION),
+  revision: v.number(),
+  installId: v.string(),
+  historyId: v.string(),
+  chunkCount: v.number(),
+  questionIds: v.array(v.string()),
   recentSessions: encodedSessionsSchema,
-  data: userDataSchema.omit({ sessions: true }),
+  data: v.omit(userDataSchema, ['sessions']),
 });
 
-export type Head = z.infer<typeof headSchema>;
+export type Head = v.InferOutput<typeof headSchema>;
 
 export class NewerVersionError extends Error {}
 
-const newerHeadSchema = z.object({ version: z.number().gt(STORAGE_VERSION) });
+const newerHeadSchema = v.object({ version: v.pipe(v.number(), v.gtValue(STORAGE_VERSION)) });
 
 /** Returns null for a damaged head, and throws for one that a later release wrote. */
 export function parseHead(text: string): Head | null {
   const json = tryParseJson(text);
-  const newerHead = newerHeadSchema.safeParse(json).data;
+  const newerHead = tryParse(newerHeadSchema, json);
   if (newerHead)
     throw new NewerVersionError(`Storage version ${newerHead.version} is newer than ${STORAGE_VERSION}`);
-  return headSchema.safeParse(json).data ?? null;
+  return tryParse(headSchema, json) ?? null;
 }

@@ -90,3 +90,12 @@ test('a reset frees the chunks', async () => {
   await repository.saveData({ ...data, sessions: [] });
   expect((await storage.getAllKeys()).sort()).toEqual(['shoatsu/head/0', 'shoatsu/head/1']);
 });
+
+test('a value that Android could not read back is refused, leaving the old data', async () => {
+  const { storage, repository, data } = await saveHistory(1000);
+  const attempts = createHistory(120_000).flatMap((session) => session.attempts);
+  await expect(
+    repository.saveData({ ...data, sessions: [{ ...data.sessions[0], attempts }] }),
+  ).rejects.toThrow('the limit is');
+  expect((await openRepository(storage).loadData()).data).toEqual(data);
+});

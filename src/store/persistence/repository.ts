@@ -1,5 +1,5 @@
 import { sortBy } from '@/rules/collections';
-import { tryParseJson } from '@/rules/json';
+import { tryParse, tryParseJson } from '@/rules/parsing';
 import type { Session, UserData } from '@/rules/user-data';
 import type { Services } from '@/services/services';
 import { parseHead, STORAGE_VERSION, type Head } from './head';
@@ -7,6 +7,8 @@ import { decodeSession, encodedSessionsSchema, encodeSession, type EncodedSessio
 
 const HEAD_KEYS = ['shoatsu/head/0', 'shoatsu/head/1'];
 const ATTEMPTS_PER_CHUNK = 500;
+/** Android stores a value of over 2 MB but cannot read it back. */
+const MAX_VALUE_LENGTH = 1_500_000;
 
 /** The sealed part of the history. A reset or an import starts a new one under a new `historyId`. */
 interface Archive {
@@ -106,7 +108,7 @@ export class Repository {
 
   private async readChunk(historyId: string, index: number): Promise<EncodedSession[] | undefined> {
     const text = await this.services.storage.getItem(this.getChunkKey(historyId, index));
-    return encodedSessionsSchema.safeParse(tryParseJson(text ?? '')).data;
+    return tryParse(encodedSessionsSchema, tryParseJson(text ?? ''));
   }
 
   private async writeData(data: UserData): Promise<void> {
@@ -114,10 +116,27 @@ export class Repository {
     try {
       await this.commitData(data, extendsArchive ? this.archive : this.createArchive());
     } catch (error) {
-      await this.removeUnreferencedChunks().catch(logCleanupFailure);
+      await this.rollBackSave().catch(logCleanupFailure);
       throw error;
     }
     if (!extendsArchive) await this.discardOldHistory(data).catch(logCleanupFailure);
+  }
+
+  private getNextHeadKey(): string {
+    return HEAD_KEYS[(this.revision + 1) % HEAD_KEYS.length];
+  }
+
+  /** The head goes first, because a write that reported failure may still have stored it. */
+  private async rollBackSave(): Promise<void> {
+    await this.services.storage.removeItem(this.getNextHeadKey());
+    await this.removeUnreferencedChunks();
+  }
+
+  private async writeValue(key: string, value: unknown): Promise<void> {
+    const text = JSON.stringify(value);
+    if (text.length > MAX_VALUE_LENGTH)
+      throw new Error(`${key} has ${text.length} characters; the limit is ${MAX_VALUE_LENGTH}`);
+    await this.services.storage.setItem(key, text);
   }
 
   /** Overwrites the older head too, so that neither refers to the chunks that are then removed. */
@@ -151,7 +170,7 @@ export class Repository {
       recentSessions,
       data,
     };
-    await this.services.storage.setItem(HEAD_KEYS[revision % HEAD_KEYS.length], JSON.stringify(head));
+    await this.writeValue(this.getNextHeadKey(), head);
     this.revision = revision;
     this.archive = archive;
   }
@@ -164,10 +183,7 @@ export class Repository {
       recentSessions.push(encodeSession(session, this.questionIndexes));
       attemptCount += session.attempts.length;
       if (attemptCount < ATTEMPTS_PER_CHUNK) continue;
-      await this.services.storage.setItem(
-        this.getChunkKey(archive.historyId, archive.chunkCount),
-        JSON.stringify(recentSessions),
-      );
+      await this.writeValue(this.getChunkKey(archive.historyId, archive.chunkCount), recentSessions);
       archive.chunkCount++;
       archive.sessionCount += recentSessions.length;
       archive.lastSession = session;

@@ -1,22 +1,22 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MS_PER_DAY, sessionSchema, type Attempt, type Session } from '@/rules/user-data';
 
 const VALUES_PER_ATTEMPT = 5;
 const NO_CHOICE = -1;
 
-const { id, mode, source, startedAt, endedAt, elapsedMs } = sessionSchema.shape;
+const { id, mode, source, startedAt, endedAt, elapsedMs } = sessionSchema.entries;
 
 /** A per-item schema would dominate startup at 100,000 attempts. */
-const attemptValuesSchema = z.custom<number[]>(
+const attemptValuesSchema = v.custom<number[]>(
   (values) =>
     Array.isArray(values) && values.length % VALUES_PER_ATTEMPT === 0 && values.every(Number.isInteger),
 );
 
-export const encodedSessionsSchema = z.array(
-  z.tuple([id, mode, source, startedAt, endedAt, elapsedMs, attemptValuesSchema]),
+export const encodedSessionsSchema = v.array(
+  v.tuple([id, mode, source, startedAt, endedAt, elapsedMs, attemptValuesSchema]),
 );
 
-export type EncodedSession = z.infer<typeof encodedSessionsSchema>[number];
+export type EncodedSession = v.InferOutput<typeof encodedSessionsSchema>[number];
 
 function getUtcDay(instant: number): number {
   return Math.floor(instant / MS_PER_DAY);

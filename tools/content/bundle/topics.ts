@@ -3,10 +3,7 @@ import type { CompiledTopic } from '../compile-topic';
 
 const GLYPH_HASH = /(?<= )[0-9a-f]+(?=,)/g;
 
-/**
- * Serializes each topic to its own JSON string, which the app parses on demand, and merges the glyph
- * tables under short ids.
- */
+/** Serializes each topic, and merges the glyph tables under short ids. */
 export function bundleTopics(compiledTopics: CompiledTopic[]) {
   const glyphs: GlyphTable = {};
   const shortIds = new Map<string, string>();

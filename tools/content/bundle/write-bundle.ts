@@ -37,12 +37,12 @@ export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void
   };
   for (const [name, value] of Object.entries(jsonFiles)) writeOutput(`${name}.json`, JSON.stringify(value));
 
-  const loaders = Object.entries(topics).map(
-    ([id, json]) => `'${id}': () => JSON.parse(${JSON.stringify(json)}),`,
-  );
+  // One module per topic, so that opening a question evaluates only its own text.
+  for (const [id, json] of Object.entries(topics)) writeOutput(`topics/${id}.json`, json);
+  const loaders = Object.keys(topics).map((id) => `  '${id}': () => require('./topics/${id}.json'),\n`);
   writeOutput(
-    'topics.ts',
-    `export const topicLoaders: Record<string, () => unknown> = {\n${loaders.join('\n')}\n};\n`,
+    'topic-loaders.ts',
+    `export const topicLoaders: Record<string, () => unknown> = {\n${loaders.join('')}};\n`,
   );
 
   const allText = JSON.stringify([jsonFiles, topics, readTree(SCREEN_TEXT_DIRECTORY)]);

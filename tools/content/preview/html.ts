@@ -24,8 +24,7 @@ function renderSpan(span: Span, glyphs: GlyphTable): string {
 }
 
 function renderText(text: RichText, glyphs: GlyphTable): string {
-  const renderSpans = (spans: Span[]) =>
-    spans.map((span) => renderSpan(span, glyphs)).join('');
+  const renderSpans = (spans: Span[]) => spans.map((span) => renderSpan(span, glyphs)).join('');
   const renderRow = (row: Span[][]) => `<tr>${row.map((cell) => `<td>${renderSpans(cell)}`).join('')}`;
   const renderBlock = (block: Block) => {
     if (block.kind === 'table') return `<table border="1">${block.rows.map(renderRow).join('')}</table>`;
