@@ -14,7 +14,11 @@ function createNativeProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getFigurePalette } from '@/constants/colors';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { getFigure, getGlyphs } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
 import { listFigurePaths, type Figure } from '@/rules/figure';
 import { AppText } from './app-text';
@@ -25,7 +25,7 @@ export function FigureView({ figure }: { figure: Figure }) {
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {listFigurePaths(figure, getGlyphs(), getFigurePalette(colors)).map((attributes, index) => (
+      {listFigurePaths(figure, getBankText().glyphs, getFigurePalette(colors)).map((attributes, index) => (
         <Path key={index} {...attributes} />
       ))}
     </Svg>
@@ -35,7 +35,7 @@ export function FigureView({ figure }: { figure: Figure }) {
 /** A figure in running text, which opens full screen when tapped. */
 export function InlineFigure({ figureId }: { figureId: string }) {
   const { fontSize } = useTheme().getTextMetrics('body');
-  const figure = getFigure(figureId);
+  const figure = getBankText().getFigure(figureId);
   const [, , width, height] = figure.viewBox;
   return (
     <Touchable

@@ -4,7 +4,7 @@ import { Activity, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
 
-const DRAW_DISTANCE_PX = 150;
+const DRAW_DISTANCE_PX = 100;
 const ROWS_PER_SCREEN = 6;
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
@@ -34,6 +34,7 @@ export function VirtualList<Item>({ resetKey, ...listProps }: VirtualListProps<I
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           drawDistance={DRAW_DISTANCE_PX}
+          maxItemsInRecyclePool={1}
           overrideProps={{ initialDrawBatchSize: ROWS_PER_SCREEN }}
           maintainVisibleContentPosition={{ disabled: true }}
           {...listProps}

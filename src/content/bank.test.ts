@@ -1,9 +1,8 @@
 import { speakRichText } from '@/rules/rich-text';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { createQuestion, listIds } from '../../test/support/questions';
-import { getQuestionBody } from './bodies';
+import { documents, getQuestionBody } from './bank-text';
 import { catalog, excludeInvalidQuestions } from './catalog';
-import { getSearchIndex } from './search-index';
 
 /** The expected score of always taking one of the choices that `rateChoice` rates highest. */
 function scoreStrategy(questions, rateChoice) {
@@ -54,7 +53,7 @@ test.each([
 });
 
 test('searchable text has no raw TeX', () => {
-  expect(listIds(getSearchIndex().documents.filter(({ text }) => /[$\\]/.test(text)))).toEqual([]);
+  expect(listIds(documents.filter(({ text }) => /[$\\]/.test(text)))).toEqual([]);
 });
 
 test.each([{ choiceCount: 4 }, { correctIndex: 5 }, { correctIndex: -1 }])(

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { getOpening } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { getFieldName } from '@/content/catalog';
 import type { KnowledgeItem, Question } from '@/rules/content';
 import { getScope, isUsable, type Scope } from '@/rules/products';
@@ -46,7 +46,7 @@ export function useQuestionRows(source: SessionSource) {
     const isLocked = !isUsable(question, scopes);
     return {
       subjectId: question.subjectId,
-      title: getOpening(question.id),
+      title: getBankText().openings[question.id],
       caption: `${getFieldName(question.fieldId)}・${COMMON_TEXT.difficulties[question.difficulty]}`,
       state: getStatus(states[question.id]),
       isLocked,

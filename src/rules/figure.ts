@@ -12,10 +12,9 @@ export interface FigureShape {
   fill?: 'tint' | 'solid' | 'background';
 }
 
+/** All the label text of one size and colour, placed from the figure's origin. */
 export interface FigureLabel {
   math: string;
-  x: number;
-  y: number;
   fontSize: number;
   color: FigureColor;
 }
@@ -61,7 +60,7 @@ export function listFigurePaths(
   const labels = figure.labels.map((label) => ({
     d: buildFormulaPath(label.math, glyphs),
     fill: palette[label.color],
-    transform: `translate(${label.x} ${label.y}) scale(${label.fontSize / UNITS_PER_EM})`,
+    transform: `scale(${label.fontSize / UNITS_PER_EM})`,
   }));
   return [...shapes, ...labels];
 }

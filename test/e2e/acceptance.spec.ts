@@ -1,4 +1,4 @@
-import { getOpening } from '@/content/bodies';
+import { openings } from '@/content/bank-text';
 import { catalog } from '@/content/catalog';
 import { parseTokyoTime } from '../support/questions';
 import { createHistory } from '../support/sample-data';
@@ -48,7 +48,7 @@ test('acceptance 4: a second correct answer extends the interval to three days',
   const question = catalog.questions.find(({ form }) => form === 'numeric');
   await app.open(`/knowledge/${question.topicId}`, COMPLETE_PACK);
   for (const expectedDate of ['1月9日', '1月11日']) {
-    await app.press(getOpening(question.id));
+    await app.press(openings[question.id]);
     await app.answer(true);
     await expect(app.getText(`次の復習 ${expectedDate}`)).toBeVisible();
     await app.press('結果を見る');
@@ -68,7 +68,7 @@ test('acceptance 5: a mock exam hides explanations until it is marked', async ({
   }
   await app.press('採点する');
   await expect(app.getById('score')).toHaveText('18/ 20問 正解');
-  await expect(app.getButton(getOpening(questions[0].id))).toContainText('不正解');
+  await expect(app.getButton(openings[questions[0].id])).toContainText('不正解');
   await app.press('間違いを解き直す');
   await expect(app.getById('position')).toHaveText('1 / 2');
   expect(await app.getCurrentQuestion()).toBe(questions[0]);

@@ -1,4 +1,4 @@
-import { getQuestionBody } from '@/content/bodies';
+import { getQuestionBody } from '@/content/bank-text';
 import { catalog } from '@/content/catalog';
 import { createRecordedSession } from '../support/sample-data';
 import { App, COMPLETE_PACK, expect, test } from './app';

@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { getGlyphs } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { buildFormulaPath, measureFormula, UNITS_PER_EM } from '@/rules/rich-text';
 
 /** TeX letters look smaller than kanji of the same size. */
@@ -30,7 +30,7 @@ export function FormulaView({ math, fontSize, color }: { math: string; fontSize:
   );
   return (
     <Svg width={width} height={2 * halfHeight} viewBox={viewBox.join(' ')}>
-      <Path d={buildFormulaPath(math, getGlyphs())} fill={color} />
+      <Path d={buildFormulaPath(math, getBankText().glyphs)} fill={color} />
     </Svg>
   );
 }

@@ -1,4 +1,4 @@
-import { getCharacterWidths } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { isFormula, type Span } from '@/rules/rich-text';
 import { getFormulaWidth } from './formula-view';
 
@@ -7,7 +7,7 @@ const ROUNDING_ALLOWANCE = 1.02;
 
 /** Returns an upper bound on the width of `spans` on one line, in pixels. */
 export function measureSpans(spans: Span[], fontSize: number): number {
-  const characterWidths = getCharacterWidths();
+  const { characterWidths } = getBankText();
   let width = 0;
   for (const span of spans) {
     if (isFormula(span)) width += getFormulaWidth(span.math, fontSize);

@@ -1,4 +1,5 @@
 export const SHELL_TEXT = {
+  loading: '読み込み中',
   loadFailed: {
     title: '学習記録を読み込めませんでした',
     message: '記録は端末に残っています。もう一度お試しください。',

@@ -7,6 +7,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { Column } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { openStore } from '@/hooks/use-entry-rows';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { AccuracyCard } from './accuracy-card';
 import { ForecastCard } from './forecast-card';
 import { PaceCard } from './pace-card';
@@ -15,6 +16,8 @@ import { TodayCard } from './today-card';
 import { WeakTagsCard } from './weak-tags-card';
 
 export function HomeScreen() {
+  // The last cards start below the screen, so they mount after the first frame.
+  const hasSettled = useHasSettled();
   return (
     <Screen isTab>
       <HeaderBar>
@@ -33,9 +36,13 @@ export function HomeScreen() {
         <TodayCard />
         <StreakCard />
         <AccuracyCard />
-        <WeakTagsCard />
-        <ForecastCard />
-        <PaceCard />
+        {hasSettled && (
+          <>
+            <WeakTagsCard />
+            <ForecastCard />
+            <PaceCard />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

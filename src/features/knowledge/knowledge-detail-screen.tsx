@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -15,9 +14,10 @@ import { Column, Row } from '@/components/stack';
 import { StudyAids } from '@/components/study-aids';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
-import { getTopicBody } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { findKnowledgeItem, getFieldName, listKnowledgeItems, listQuestions } from '@/content/catalog';
 import { openStore, useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { KnowledgeItem } from '@/rules/content';
@@ -33,7 +33,7 @@ function LaterSections({ item }: { item: KnowledgeItem }) {
   const dispatch = useAppDispatch();
   const getKnowledgeRow = useKnowledgeRows();
   const getQuestionRow = useQuestionRows('knowledge');
-  const { pitfalls, example, mnemonic, citations } = getTopicBody(item.id);
+  const { pitfalls, example, mnemonic, citations } = getBankText().getTopicBody(item.id);
   return (
     <>
       <Card title={KNOWLEDGE_TEXT.pitfalls} icon="warning" tone="caution">
@@ -77,11 +77,11 @@ export function KnowledgeDetailScreen() {
   const item = findKnowledgeItem(useLocalSearchParams<{ itemId: string }>().itemId);
   const scopes = useAppSelector(selectUnlockedScopes);
   const startSession = useStartSession();
-  const isComplete = useDeferredValue(true, false);
+  const isComplete = useHasSettled();
   if (!item) return <NotFoundScreen />;
   if (!isUsable(item, scopes)) return <LockedScreen scope={getScope(item)} />;
 
-  const { overview, figureId } = getTopicBody(item.id);
+  const { overview, figureId } = getBankText().getTopicBody(item.id);
   const questions = listQuestions(item.relatedQuestionIds).filter((question) => isUsable(question, scopes));
   const footer =
     questions.length > 0 ? (

@@ -7,7 +7,7 @@ import { goBack, HeaderBar, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getFigure, getQuestionBody, getTopicBody } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { findKnowledgeItem, listQuestions } from '@/content/catalog';
 import { useAppSelector } from '@/hooks/use-store';
 import { getTopicId, type KnowledgeItem, type Question } from '@/rules/content';
@@ -21,9 +21,9 @@ function listFigureOwners(figureId: string): (KnowledgeItem | Question)[] {
   const item = findKnowledgeItem(getTopicId(figureId));
   if (!item) return [];
   const questions = listQuestions(item.relatedQuestionIds).filter(
-    (question) => getQuestionBody(question).figureId === figureId,
+    (question) => getBankText().getQuestionBody(question).figureId === figureId,
   );
-  return getTopicBody(item.id).figureId === figureId ? [item, ...questions] : questions;
+  return getBankText().getTopicBody(item.id).figureId === figureId ? [item, ...questions] : questions;
 }
 
 function DiagramViewer({ figureId }: { figureId: string }) {
@@ -54,7 +54,7 @@ function DiagramViewer({ figureId }: { figureId: string }) {
           />
         )}
       </HeaderBar>
-      <ZoomableFigure figure={getFigure(figureId)} zoom={zoom} onZoomChange={setZoom} />
+      <ZoomableFigure figure={getBankText().getFigure(figureId)} zoom={zoom} onZoomChange={setZoom} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Column } from '@/components/stack';
 import { StudyAids } from '@/components/study-aids';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getQuestionBody, getTopicBody } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { listKnowledgeItems } from '@/content/catalog';
 import { useKnowledgeRows } from '@/hooks/use-entry-rows';
 import { useAppSelector } from '@/hooks/use-store';
@@ -27,7 +27,7 @@ interface ReasonProps {
 }
 
 function Reason({ question, choiceOrder, index, state }: ReasonProps) {
-  const { choices, reasons } = getQuestionBody(question);
+  const { choices, reasons } = getBankText().getQuestionBody(question);
   return (
     <Column gap={8}>
       <ChoiceLine position={choiceOrder.indexOf(index) + 1} text={choices[index]} state={state} />
@@ -81,8 +81,8 @@ function LaterSections({ question, choiceOrder, chosenIndex }: ExplanationProps)
           ))}
         </Card>
         <StudyAids
-          mnemonic={getTopicBody(question.topicId).mnemonic}
-          citations={getQuestionBody(question).citations}
+          mnemonic={getBankText().getTopicBody(question.topicId).mnemonic}
+          citations={getBankText().getQuestionBody(question).citations}
         />
         <KnowledgeLinks itemIds={question.relatedKnowledgeIds} />
         <NextReview questionId={question.id} />

@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useHasSettled } from '@/hooks/use-has-settled';
 
 /**
  * While hidden, mounts and lays out its children at low priority, out of reach of touch and screen
@@ -11,7 +11,7 @@ export function Prerendered({
   children,
   ...viewProps
 }: ViewProps & { isVisible: boolean }) {
-  const hasSettled = useDeferredValue(true, false);
+  const hasSettled = useHasSettled();
   return (
     <View aria-hidden={!isVisible} style={[style, !isVisible && styles.hidden]} {...viewProps}>
       {(isVisible || hasSettled) && children}

@@ -9,7 +9,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { Column, Row } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getQuestionBody } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { getFieldName } from '@/content/catalog';
 import type { Question } from '@/rules/content';
 import { STORED_CHOICE_ORDER } from '@/rules/session';
@@ -42,7 +42,7 @@ export const QuestionPage = memo(function QuestionPage({
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const isScrollPending = useRef(false);
-  const { stem, figureId, choices } = getQuestionBody(question);
+  const { stem, figureId, choices } = getBankText().getQuestionBody(question);
   const isRevealed = mode !== 'mock' && chosenIndex !== undefined;
 
   const getChoiceState = (index: number): ChoiceState => {

@@ -12,7 +12,6 @@ import { Touchable } from '@/components/touchable';
 import { VirtualList } from '@/components/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SEARCH_TEXT } from '@/constants/strings/search';
-import { getSearchIndex } from '@/content/search-index';
 import { useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -122,7 +121,6 @@ export function SearchScreen() {
                 </Touchable>
               )
             }
-            onFocus={getSearchIndex}
             onChangeText={setQuery}
             onSubmitEditing={recordQuery}
           />

@@ -1,5 +1,5 @@
 import { catalog, findKnowledgeItem, findQuestion } from '@/content/catalog';
-import { getSearchIndex } from '@/content/search-index';
+import { getBankText } from '@/content/bank-loader';
 import { useScreenSelector } from '@/hooks/use-store';
 import type { KnowledgeItem, Question } from '@/rules/content';
 import { matchesFilters, type SearchFilters } from '@/rules/search/filters';
@@ -16,7 +16,7 @@ export interface SearchResult {
 function findMatches(query: string): SearchResult[] {
   const terms = splitQuery(query);
   if (terms.length === 0) return [...catalog.knowledge, ...catalog.questions].map((entry) => ({ entry }));
-  const index = getSearchIndex();
+  const index = getBankText();
   const { documents, matchers } = searchDocuments(index.documents, terms, index.lexicon);
   return documents.flatMap((document) => {
     const entry = findQuestion(document.id) ?? findKnowledgeItem(document.id);

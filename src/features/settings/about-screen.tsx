@@ -10,7 +10,7 @@ import { CitationText } from '@/components/study-aids';
 import { VirtualList } from '@/components/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
-import { getLicences } from '@/content/bodies';
+import { getBankText } from '@/content/bank-loader';
 import { catalog } from '@/content/catalog';
 import type { Licence } from '@/rules/content';
 
@@ -40,7 +40,7 @@ export function AboutScreen() {
     <Screen>
       <StackHeader title={TEXT.title} />
       <VirtualList
-        data={getLicences()}
+        data={getBankText().licences}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <MenuRow

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { useTheme } from '@/hooks/use-theme';
+import { BankTextBoundary } from './bank-text-boundary';
 import { Notifications } from './notifications';
 import { ReplaceSessionDialog } from './replace-session-dialog';
 import { useClock } from './use-clock';
@@ -11,7 +13,8 @@ function BackgroundTasks() {
   useClock();
   usePurchaseSync();
   useReminderSync();
-  return null;
+  // The bank's text starts loading once the first screen is shown.
+  return useHasSettled() && <BankTextBoundary />;
 }
 
 export function RootLayout() {
@@ -19,6 +22,9 @@ export function RootLayout() {
   return (
     <>
       <Stack
+        screenLayout={({ route, children }) =>
+          route.name === '(tabs)' ? children : <BankTextBoundary>{children}</BankTextBoundary>
+        }
         screenOptions={{
           headerShown: false,
           orientation: 'portrait_up',

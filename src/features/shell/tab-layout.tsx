@@ -1,12 +1,13 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { CONTENT_COLUMN } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { BankTextBoundary } from './bank-text-boundary';
 
 const TABS = [
   { name: 'index', label: COMMON_TEXT.tabs.home, icon: 'home' },
@@ -47,9 +48,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function TabLayout() {
   // The other tabs mount at low priority once the first one is on screen.
-  const lazy = useDeferredValue(false, true);
+  const lazy = !useHasSettled();
   return (
-    <Tabs screenOptions={{ headerShown: false, lazy }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenLayout={({ route, children }) =>
+        route.name === 'search' ? <BankTextBoundary>{children}</BankTextBoundary> : children
+      }
+      screenOptions={{ headerShown: false, lazy }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -17,29 +17,35 @@ export function splitQuery(query: string): string[] {
   return query.split(/\s+/).map(foldText).filter(Boolean);
 }
 
+function rankDocuments(
+  documents: SearchDocument[],
+  terms: string[],
+  matchers: TermMatcher[],
+): SearchDocument[] {
+  const hits = documents
+    .filter(({ foldedTitle, foldedText }) =>
+      matchers.every((matchTerm) => matchTerm(foldedTitle) ?? matchTerm(foldedText)),
+    )
+    .map((document) => ({
+      document,
+      textMatchers: matchers.filter((matchTerm) => !matchTerm(document.foldedTitle)),
+    }));
+  return sortBy(
+    hits,
+    ({ textMatchers }) => textMatchers.length,
+    ({ document }) =>
+      terms.filter((term) => !document.foldedTitle.includes(term) && !document.foldedText.includes(term))
+        .length,
+    ({ document, textMatchers }) => textMatchers[0]?.(document.foldedText)?.start ?? 0,
+  ).map(({ document }) => document);
+}
+
 /** Returns the documents that match every term: title matches first, then exact spellings, then early matches. */
 export function searchDocuments(documents: SearchDocument[], terms: string[], lexicon: Lexicon) {
-  function runSearch(matchers: TermMatcher[]) {
-    const hits = documents.flatMap((document) => {
-      const { foldedTitle, foldedText } = document;
-      const textMatches = matchers
-        .filter((matchTerm) => !matchTerm(foldedTitle))
-        .map((matchTerm) => matchTerm(foldedText));
-      if (textMatches.includes(null)) return [];
-      const isExact = terms.every((term) => foldedTitle.includes(term) || foldedText.includes(term));
-      return [{ document, textMatches, isExact }];
-    });
-    const ranked = sortBy(
-      hits,
-      (hit) => hit.textMatches.length,
-      (hit) => (hit.isExact ? 0 : 1),
-      (hit) => hit.textMatches[0]?.start ?? 0,
-    );
-    return { documents: ranked.map(({ document }) => document), matchers };
-  }
-
-  const result = runSearch(terms.map((term) => createTermMatcher(term, lexicon)));
-  return result.documents.length > 0
-    ? result
-    : runSearch(terms.map((term) => createTermMatcher(term, lexicon, true)));
+  const runSearch = (allowPartialReading: boolean) => {
+    const matchers = terms.map((term) => createTermMatcher(term, lexicon, allowPartialReading));
+    return { documents: rankDocuments(documents, terms, matchers), matchers };
+  };
+  const result = runSearch(false);
+  return result.documents.length > 0 ? result : runSearch(true);
 }

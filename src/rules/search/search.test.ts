@@ -1,10 +1,8 @@
 import * as fc from 'fast-check';
-import { getSearchIndex } from '@/content/search-index';
+import { documents, lexicon } from '@/content/bank-text';
 import { foldText } from './fold';
 import { highlightMatches } from './highlight';
 import { searchDocuments, splitQuery } from './search-documents';
-
-const { documents, lexicon } = getSearchIndex();
 
 function runSearch(query) {
   return searchDocuments(documents, splitQuery(query), lexicon);

@@ -45,16 +45,21 @@ export class Canvas {
     if (path === '') return;
     const d = svgpath(path).abs().round(1).toString();
     const strokeWidth = STROKE_WIDTHS[weight];
-    const last = this.shapes.at(-1);
-    // Adjacent strokes of one style merge, because each shape costs one view at run time.
-    const canMerge =
-      last &&
-      !last.fill &&
-      !fill &&
-      last.color === color &&
-      last.strokeWidth === strokeWidth &&
-      last.dashed === dashed;
-    if (canMerge) last.d += d;
+    // Strokes of one style merge, because each shape costs one view at run time. A stroke stays above
+    // any shape of another colour that was painted before it.
+    const coverIndex = this.shapes.findLastIndex(
+      (shape) => shape.fill === 'background' || shape.color !== color,
+    );
+    const sameStyle = this.shapes
+      .slice(coverIndex + 1)
+      .find(
+        (shape) =>
+          !shape.fill &&
+          shape.color === color &&
+          shape.strokeWidth === strokeWidth &&
+          shape.dashed === dashed,
+      );
+    if (sameStyle && !fill) sameStyle.d += d;
     else this.shapes.push({ d, color, strokeWidth, dashed, fill });
   }
 

@@ -1,7 +1,7 @@
 import type { FigureLabel } from '@/rules/figure';
 import { UNITS_PER_EM, type GlyphTable } from '@/rules/rich-text';
 import { mapCollectingErrors } from '../content-error';
-import { encodeRun, joinRuns, type GlyphRun } from '../math/glyph-run';
+import { EMPTY_RUN, encodeRun, joinRuns, type GlyphRun, type PlacedGlyph } from '../math/glyph-run';
 import { typesetTex } from '../math/typeset';
 import { outlineText } from '../text/font';
 import { parseInlineMarkup } from '../text/inline-markup';
@@ -68,13 +68,28 @@ function listCandidates(
     .map(({ center }) => center);
 }
 
+type PlacedLabel = Omit<FigureLabel, 'math'> & { glyphs: PlacedGlyph[] };
+
+/** Merges the labels of one size and colour, because each costs one view at run time. */
+function mergeLabels(labels: PlacedLabel[], glyphTable: GlyphTable): FigureLabel[] {
+  const groups = new Map<string, PlacedLabel>();
+  for (const label of labels) {
+    const key = `${label.fontSize} ${label.color}`;
+    groups.set(key, { ...label, glyphs: [...(groups.get(key)?.glyphs ?? []), ...label.glyphs] });
+  }
+  return [...groups.values()].map(({ glyphs, ...style }) => ({
+    ...style,
+    math: encodeRun({ ...EMPTY_RUN, glyphs }, glyphTable),
+  }));
+}
+
 /** Positions each label clear of every stroke sample and every other label, or throws. */
 export function placeLabels(requests: LabelRequest[], strokeSamples: Point[], glyphs: GlyphTable) {
   const boxes: Box[] = [];
   const fixedFirst = [...requests].sort(
     (first, second) => (first.sides?.length ?? 0) - (second.sides?.length ?? 0),
   );
-  const labels = mapCollectingErrors(fixedFirst, (request): FigureLabel => {
+  const labels = mapCollectingErrors(fixedFirst, (request): PlacedLabel => {
     const run = typesetLabel(request);
     const fontSize = request.small ? FONT_SIZES.small : FONT_SIZES.normal;
     const [width, height] = [run.width, run.depth].map((units) => (units * fontSize) / UNITS_PER_EM);
@@ -95,8 +110,9 @@ export function placeLabels(requests: LabelRequest[], strokeSamples: Point[], gl
     }
     const box = createBox(center, width, height);
     boxes.push(box);
-    const [x, y] = [box.left, box.top].map((value) => Number(value.toFixed(1)));
-    return { math: encodeRun(run, glyphs), x, y, fontSize, color: request.color ?? 'ink' };
+    const [x, y] = [box.left, box.top].map((pixels) => (pixels * UNITS_PER_EM) / fontSize);
+    const placedGlyphs = run.glyphs.map((glyph) => ({ ...glyph, x: glyph.x + x, y: glyph.y + y }));
+    return { fontSize, color: request.color ?? 'ink', glyphs: placedGlyphs };
   });
-  return { labels, boxes };
+  return { labels: mergeLabels(labels, glyphs), boxes };
 }

@@ -16,6 +16,8 @@ export interface GlyphRun {
   glyphs: PlacedGlyph[];
 }
 
+export const EMPTY_RUN: GlyphRun = { width: 0, ascent: 0, depth: 0, glyphs: [] };
+
 /** Scales a path and rewrites it in relative commands, so that a leading moveto positions it. */
 export function createOutline(d: string, scaleX: number, scaleY: number): string {
   return svgpath(d).scale(scaleX, scaleY).abs().round(0).rel().toString().replace(/^M/, 'm');
@@ -29,7 +31,7 @@ export function joinRuns(runs: GlyphRun[]): GlyphRun {
       depth: Math.max(left.depth, right.depth),
       glyphs: [...left.glyphs, ...right.glyphs.map((glyph) => ({ ...glyph, x: glyph.x + left.width }))],
     }),
-    { width: 0, ascent: 0, depth: 0, glyphs: [] },
+    EMPTY_RUN,
   );
 }
 
