@@ -13,7 +13,7 @@ const ALLOWED_IMPORTS = {
     ]),
   ),
   components: ['hooks/use-theme.ts', 'content', 'rules', 'constants'],
-  hooks: ['store', 'services', 'content', 'rules', 'constants'],
+  hooks: ['components/navigation.ts', 'store', 'services', 'content', 'rules', 'constants'],
   store: ['services/services.ts', 'services/billing.ts', 'content', 'rules'],
   services: ['rules'],
   content: ['rules'],

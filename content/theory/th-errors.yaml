@@ -115,13 +115,13 @@ questions:
         Aの指数が $-1$ のものは、磁束の単位ウェーバである。鎖交磁束が $LI$ であることから、$\mathrm{H}=\mathrm{Wb/A}$ と確かめられる。
     wrong:
       - text: ボルトは $\mathrm{kg\cdot m^2\cdot s^{-3}\cdot A^{-1}}$ である。
-        why: 正しい。$P=VI$ から、ワット $\mathrm{kg\cdot m^2\cdot s^{-3}}$ をアンペアで割ればよい。
+        why: この記述は正しい。$P=VI$ から、ワット $\mathrm{kg\cdot m^2\cdot s^{-3}}$ をアンペアで割ればよい。
       - text: ファラドは $\mathrm{kg^{-1}\cdot m^{-2}\cdot s^4\cdot A^2}$ である。
-        why: 正しい。$Q=CV$ から、電荷の単位 $\mathrm{A\cdot s}$ をボルトで割ればよい。
+        why: この記述は正しい。$Q=CV$ から、電荷の単位 $\mathrm{A\cdot s}$ をボルトで割ればよい。
       - text: テスラは $\mathrm{kg\cdot s^{-2}\cdot A^{-1}}$ である。
-        why: 正しい。$F=BIl$ から $\mathrm{T}=\mathrm{N/(A\cdot m)}$ である。ニュートンに含まれるmが約分される。
+        why: この記述は正しい。$F=BIl$ から $\mathrm{T}=\mathrm{N/(A\cdot m)}$ である。ニュートンに含まれるmが約分される。
       - text: オームは $\mathrm{kg\cdot m^2\cdot s^{-3}\cdot A^{-2}}$ である。
-        why: 正しい。$P=RI^2$ から、ワットをアンペアの2乗で割ればよい。
+        why: この記述は正しい。$P=RI^2$ から、ワットをアンペアの2乗で割ればよい。
   - id: quantum-standards
     form: blanks
     difficulty: 2

@@ -4,6 +4,7 @@ import { SHELL_TEXT } from '@/constants/strings/shell';
 import type { Scope } from '@/rules/products';
 import { Button } from './button';
 import { EmptyState, type EmptyStateProps } from './empty-state';
+import { openStore } from './navigation';
 import { Screen, StackHeader, TabHeader } from './screen';
 import { ScrollBody } from './scroll-body';
 
@@ -43,7 +44,7 @@ export function LockedScreen({ scope }: { scope: Scope }) {
       {...SHELL_TEXT.locked}
       canGoBack
       actionLabel={COMMON_TEXT.viewStore}
-      onAction={() => router.navigate({ pathname: '/store', params: { scope } })}
+      onAction={() => openStore(scope)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +6,8 @@ import { COMMON_TEXT } from '@/constants/strings/common';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { goBack } from './navigation';
 import { Row } from './stack';
-
-/** A screen opened by a link has no history, so it falls back to Home. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface ScreenProps {
   /** The tab bar already clears the bottom inset. */

@@ -4,7 +4,8 @@ let bankText: BankText | undefined;
 let bankTextPromise: Promise<BankText> | undefined;
 
 export function loadBankText(): Promise<BankText> {
-  return (bankTextPromise ??= import('./bank-text').then((loaded) => (bankText = loaded)));
+  // Metro evaluates each export on first access. Copying them does that now, instead of during a tap.
+  return (bankTextPromise ??= import('./bank-text').then((loaded) => (bankText = { ...loaded })));
 }
 
 export function getBankText(): BankText {

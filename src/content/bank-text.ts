@@ -7,8 +7,6 @@ import type { Lexicon } from '@/rules/search/term-matcher';
 import { topicLoaders } from './generated/topic-loaders';
 
 export const glyphs: GlyphTable = require('./generated/glyphs.json');
-export const licences: Licence[] = require('./generated/licences.json');
-export const documents: SearchDocument[] = require('./generated/search-documents.json');
 export const lexicon: Lexicon = new Map(require('./generated/lexicon.json'));
 
 /** The start of each question's stem as plain text, by question id. */
@@ -27,4 +25,12 @@ export function getQuestionBody({ id, topicId }: Question): QuestionBody {
 
 export function getFigure(figureId: string): Figure {
   return getTopicBody(getTopicId(figureId)).figures[figureId];
+}
+
+export function getSearchDocuments(): SearchDocument[] {
+  return require('./generated/search-documents.json');
+}
+
+export function getLicences(): Licence[] {
+  return require('./generated/licences.json');
 }

@@ -1,7 +1,7 @@
 import { speakRichText } from '@/rules/rich-text';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { createQuestion, listIds } from '../../test/support/questions';
-import { documents, getQuestionBody } from './bank-text';
+import { getQuestionBody, getSearchDocuments } from './bank-text';
 import { catalog, excludeInvalidQuestions } from './catalog';
 
 /** The expected score of always taking one of the choices that `rateChoice` rates highest. */
@@ -53,7 +53,7 @@ test.each([
 });
 
 test('searchable text has no raw TeX', () => {
-  expect(listIds(documents.filter(({ text }) => /[$\\]/.test(text)))).toEqual([]);
+  expect(listIds(getSearchDocuments().filter(({ text }) => /[$\\]/.test(text)))).toEqual([]);
 });
 
 test.each([{ choiceCount: 4 }, { correctIndex: 5 }, { correctIndex: -1 }])(

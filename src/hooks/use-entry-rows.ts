@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
+import { openStore } from '@/components/navigation';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { getBankText } from '@/content/bank-loader';
 import { getFieldName } from '@/content/catalog';
 import type { KnowledgeItem, Question } from '@/rules/content';
-import { getScope, isUsable, type Scope } from '@/rules/products';
+import { getScope, isUsable } from '@/rules/products';
 import { getStatus } from '@/rules/review';
 import type { SessionSource } from '@/rules/user-data';
 import {
@@ -15,10 +16,6 @@ import {
 import { useStartSession } from './use-start-session';
 import { useAppSelector, useScreenSelector } from './use-store';
 
-export function openStore(scope?: Scope): void {
-  router.navigate({ pathname: '/store', params: scope && { scope } });
-}
-
 /** Returns a function that gives a knowledge item's `EntryRow` props. A locked row opens the Store. */
 export function useKnowledgeRows() {
   const scopes = useAppSelector(selectUnlockedScopes);
@@ -28,7 +25,7 @@ export function useKnowledgeRows() {
     return {
       subjectId: item.subjectId,
       title: item.title,
-      caption: `${getFieldName(item.fieldId)}・${COMMON_TEXT.knowledgeKinds[item.kind]}`,
+      caption: `${getFieldName(item.fieldId)}｜${COMMON_TEXT.knowledgeKinds[item.kind]}`,
       state: knowledgeStates[item.id]?.mastery ?? 'new',
       isLocked,
       onPress: () => (isLocked ? openStore(getScope(item)) : router.navigate(`/knowledge/${item.id}`)),
@@ -47,7 +44,7 @@ export function useQuestionRows(source: SessionSource) {
     return {
       subjectId: question.subjectId,
       title: getBankText().openings[question.id],
-      caption: `${getFieldName(question.fieldId)}・${COMMON_TEXT.difficulties[question.difficulty]}`,
+      caption: `${getFieldName(question.fieldId)}｜${COMMON_TEXT.difficulties[question.difficulty]}`,
       state: getStatus(states[question.id]),
       isLocked,
       isBookmarked: bookmarkedIds.has(question.id),

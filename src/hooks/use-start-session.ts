@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
+import { openQuiz } from '@/components/navigation';
 import { countAnswered, type SessionRequest } from '@/rules/session';
 import type { ActiveSession } from '@/rules/user-data';
 import { requestDeferred } from '@/store/device-slice';
 import { startSession } from '@/store/progress-thunks';
 import { selectActiveSession } from '@/store/selectors';
 import { useAppStore } from './use-store';
-
-export function openQuiz(): void {
-  router.push('/quiz', { dangerouslySingular: true });
-}
 
 function isPartlyDone(session: ActiveSession): boolean {
   const answeredCount = countAnswered(session);

@@ -3,7 +3,7 @@ import { tryParse, tryParseJson } from './parsing';
 import { appendSession } from './session';
 import { progressSchema, sessionSchema, settingsSchema, type UserData } from './user-data';
 
-export const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
+const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
 const BACKUP_FORMAT = 'shoatsu-backup';
 const BACKUP_VERSION = 1;
 

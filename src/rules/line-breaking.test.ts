@@ -9,7 +9,7 @@ const spans = [
   formula,
   { text: '」は 6.6\u00a0kV の' },
   { text: 'モーター', style: 'bold' },
-  { text: 'で測った。' },
+  { text: 'で［kV］を測った。' },
 ];
 
 const toText = (piece) => piece.map((span) => span.text ?? span.spoken).join('');
@@ -26,7 +26,9 @@ test('no text is lost', () => {
 });
 
 test('no line starts with closing punctuation or ends with an opening bracket', () => {
-  assertAtEveryWidth((lines) => expect(lines.filter((line) => /^[、。」ーっ]|「$/.test(line))).toEqual([]));
+  assertAtEveryWidth((lines) =>
+    expect(lines.filter((line) => /^[、。」］ーっ]|[「［]$/.test(line))).toEqual([]),
+  );
 });
 
 test('a number stays with its unit', () => {

@@ -3,9 +3,9 @@ import { isFormula, type Span } from './rich-text';
 /** Spans that stay together on one line. */
 export type Piece = Span[];
 
-const OPENING = '[（「『【〔[(]';
-const CLOSING = '[、。，．,.・：；:;？！）」』】〕\\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％℃° ]';
-const LATIN_WORD = '(?:[!-~\\u00a0·°²³µμΩ]|万\\u00a0)+';
+const OPENING = '[（「『【〔［[(]';
+const CLOSING = '[、。，．,.・：；:;？！）」』】〕］\\])ー〜…々ぁぃぅぇぉっゃゅょァィゥェォッャュョ%％‰′℃° ]';
+const LATIN_WORD = '(?:[!-~\\u00a0·°²³⁴−±µμΩ]|万\\u00a0)+';
 const WORD = new RegExp(`${OPENING}*(?:${LATIN_WORD}|.)${CLOSING}*`, 'g');
 const CANNOT_START_LINE = new RegExp(`^${CLOSING}`);
 const CANNOT_END_LINE = new RegExp(`${OPENING}$`);

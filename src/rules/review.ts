@@ -1,7 +1,7 @@
 import { listDays, type Day } from './day';
 import type { Attempt } from './user-data';
 
-export const REVIEW_INTERVALS_DAYS = [1, 3, 7, 14, 30];
+const REVIEW_INTERVALS_DAYS = [1, 3, 7, 14, 30];
 const FORECAST_DAY_COUNT = 7;
 
 /** The review state of an answered question. An unanswered question has none. */

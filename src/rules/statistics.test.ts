@@ -1,14 +1,13 @@
 import { createQuestion } from '../../test/support/questions';
-import { addAttempt, createStatistics, getSubjectScores } from './statistics';
+import { addAttempts, EMPTY_STATISTICS, getSubjectScores } from './statistics';
 import { findWeakTags } from './weak-tags';
 
 /** Each outcome string has 1 for a correct answer and 0 for a wrong one, oldest first. */
 function listWeakTags(outcomesByTag) {
-  const statistics = createStatistics();
-  for (const [tag, outcomes] of Object.entries(outcomesByTag)) {
-    for (const outcome of outcomes)
-      addAttempt(statistics, { correct: outcome === '1', day: 1 }, createQuestion(tag, { tags: [tag] }));
-  }
+  const attempts = Object.entries(outcomesByTag).flatMap(([tag, outcomes]) =>
+    [...outcomes].map((outcome) => ({ questionId: tag, correct: outcome === '1', day: 1 })),
+  );
+  const statistics = addAttempts(EMPTY_STATISTICS, attempts, (id) => createQuestion(id, { tags: [id] }));
   return findWeakTags(statistics.tagHistories).map(({ tag }) => tag);
 }
 
@@ -31,13 +30,18 @@ test('the three lowest tags are weak, with ties going to more attempts', () => {
 });
 
 test('subject accuracy covers the last 90 days', () => {
-  const statistics = createStatistics();
-  for (const day of [10, 11, 100]) addAttempt(statistics, { correct: day === 100, day }, createQuestion('a'));
-  expect(getSubjectScores(statistics, 100).theory).toEqual({ correctCount: 1, totalCount: 2 });
+  const attempts = [10, 11, 100].map((day) => ({ questionId: 'a', correct: day === 100, day }));
+  expect(getSubjectScores(addAttempts(EMPTY_STATISTICS, attempts, createQuestion), 100).theory).toEqual({
+    correctCount: 1,
+    totalCount: 2,
+  });
 });
 
 test('an attempt on a dropped question counts for its day only', () => {
-  const statistics = createStatistics();
-  addAttempt(statistics, { correct: true, day: 5 }, undefined);
-  expect(statistics).toEqual({ ...createStatistics(), answerCounts: { 5: 1 } });
+  const statistics = addAttempts(
+    EMPTY_STATISTICS,
+    [{ questionId: 'dropped', correct: true, day: 5 }],
+    () => undefined,
+  );
+  expect(statistics).toEqual({ ...EMPTY_STATISTICS, answerCounts: { 5: 1 } });
 });

@@ -23,28 +23,49 @@ export interface Statistics {
   tagHistories: Record<string, TagHistory>;
 }
 
-export function createStatistics(): Statistics {
-  return { questionStates: {}, answerCounts: {}, dailyScores: mapSubjects(() => ({})), tagHistories: {} };
+export const EMPTY_STATISTICS: Statistics = {
+  questionStates: {},
+  answerCounts: {},
+  dailyScores: mapSubjects(() => ({})),
+  tagHistories: {},
+};
+
+function addToScore(score: Score | undefined, correct: boolean): Score {
+  return {
+    correctCount: (score?.correctCount ?? 0) + Number(correct),
+    totalCount: (score?.totalCount ?? 0) + 1,
+  };
 }
 
-/** Updates `statistics` in place. `question` is undefined for an id that the bank no longer has. */
-export function addAttempt(statistics: Statistics, attempt: Attempt, question: Question | undefined): void {
-  const { questionStates, answerCounts, dailyScores, tagHistories } = statistics;
-  answerCounts[attempt.day] = (answerCounts[attempt.day] ?? 0) + 1;
-  if (!question) return;
+function addToTagHistory(history: TagHistory | undefined, correct: boolean): TagHistory {
+  const recentOutcomes = history?.recentOutcomes.slice(1 - TAG_WINDOW_SIZE) ?? [];
+  recentOutcomes.push(correct);
+  return { attemptCount: (history?.attemptCount ?? 0) + 1, recentOutcomes };
+}
 
-  questionStates[question.id] = scheduleReview(questionStates[question.id], attempt);
+/** An attempt on a question that the bank no longer has counts only toward its day. */
+export function addAttempts(
+  previous: Statistics,
+  attempts: Attempt[],
+  findQuestion: (id: string) => Question | undefined,
+): Statistics {
+  const questionStates = { ...previous.questionStates };
+  const answerCounts = { ...previous.answerCounts };
+  const dailyScores = mapSubjects((subjectId) => ({ ...previous.dailyScores[subjectId] }));
+  const tagHistories = { ...previous.tagHistories };
 
-  const score = (dailyScores[question.subjectId][attempt.day] ??= { correctCount: 0, totalCount: 0 });
-  score.totalCount++;
-  if (attempt.correct) score.correctCount++;
-
-  for (const tag of question.tags) {
-    const history = (tagHistories[tag] ??= { attemptCount: 0, recentOutcomes: [] });
-    history.attemptCount++;
-    history.recentOutcomes.push(attempt.correct);
-    if (history.recentOutcomes.length > TAG_WINDOW_SIZE) history.recentOutcomes.shift();
+  for (const attempt of attempts) {
+    const { questionId, day, correct } = attempt;
+    answerCounts[day] = (answerCounts[day] ?? 0) + 1;
+    const question = findQuestion(questionId);
+    if (!question) continue;
+    questionStates[question.id] = scheduleReview(questionStates[question.id], attempt);
+    const subjectScores = dailyScores[question.subjectId];
+    subjectScores[day] = addToScore(subjectScores[day], correct);
+    for (const tag of question.tags) tagHistories[tag] = addToTagHistory(tagHistories[tag], correct);
   }
+  // Immer skips frozen objects instead of walking them after each answer.
+  return Object.freeze({ questionStates, answerCounts, dailyScores, tagHistories });
 }
 
 /** Returns each subject's score over the last 90 days. */

@@ -32,7 +32,7 @@ export function findWeakTags(tagHistories: Record<string, TagHistory>): WeakTag[
     .map(({ tag, score }) => ({ tag, percent: toPercent(score) }));
 }
 
-/** Returns the topic of the tag's least secure answered question, the latest first. */
+/** Returns the topic of the tag's least secure answered question, preferring one with it as first tag, then the latest. */
 export function findTopicToReread(
   tag: string,
   questions: Question[],
@@ -40,11 +40,12 @@ export function findTopicToReread(
 ): string | undefined {
   const answered = questions.flatMap(({ id, tags, topicId }) => {
     const state = states[id];
-    return state && tags.includes(tag) ? [{ topicId, state }] : [];
+    return state && tags.includes(tag) ? [{ topicId, state, tagIndex: tags.indexOf(tag) }] : [];
   });
   return sortBy(
     answered,
     ({ state }) => state.streakCorrect,
+    ({ tagIndex }) => tagIndex,
     ({ state }) => -state.lastAnsweredAt,
   )[0]?.topicId;
 }

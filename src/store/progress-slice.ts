@@ -1,8 +1,8 @@
-import { createSlice, current, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { findQuestion } from '@/content/catalog';
 import { toggleItem } from '@/rules/collections';
 import { appendSession, createAttempt, findAttempt, getElapsedMs } from '@/rules/session';
-import { addAttempt, createStatistics, type Statistics } from '@/rules/statistics';
+import { addAttempts, EMPTY_STATISTICS, type Statistics } from '@/rules/statistics';
 import {
   EMPTY_PROGRESS,
   type ActiveSession,
@@ -29,10 +29,10 @@ export function createProgressState(
   { sessions, bookmarkedIds, knowledgeStates }: Progress,
   activeSession: ActiveSession | null = null,
 ): ProgressState {
-  const statistics = createStatistics();
-  for (const { attempts } of activeSession ? [...sessions, activeSession] : sessions) {
-    for (const attempt of attempts) addAttempt(statistics, attempt, findQuestion(attempt.questionId));
-  }
+  const attempts = (activeSession ? [...sessions, activeSession] : sessions).flatMap(
+    (session) => session.attempts,
+  );
+  const statistics = addAttempts(EMPTY_STATISTICS, attempts, findQuestion);
   return { sessions, bookmarkedIds, knowledgeStates, activeSession, runningSince: null, statistics };
 }
 
@@ -43,24 +43,26 @@ function checkpointTimer(state: ProgressState, now: number): void {
 }
 
 /** Records at most one attempt per question and session, so that repeated taps count once. */
-function recordAttempt(
-  { activeSession, statistics }: ProgressState,
-  questionId: string,
-  chosenIndex: number | null,
+function recordAttempts(
+  state: ProgressState,
+  choices: [questionId: string, chosenIndex: number | null][],
   now: number,
 ): void {
-  const question = findQuestion(questionId);
-  if (!activeSession || !question || findAttempt(activeSession, questionId)) return;
-  const attempt = createAttempt(question, chosenIndex, now);
-  activeSession.attempts.push(attempt);
-  addAttempt(statistics, attempt, question);
+  const session = state.activeSession;
+  if (!session) return;
+  const attempts = choices.flatMap(([questionId, chosenIndex]) => {
+    const question = findQuestion(questionId);
+    return question && !findAttempt(session, questionId) ? [createAttempt(question, chosenIndex, now)] : [];
+  });
+  session.attempts.push(...attempts);
+  state.statistics = addAttempts(current(state.statistics), attempts, findQuestion);
 }
 
 function closeSession(state: ProgressState, now: number): void {
   if (!state.activeSession) return;
   checkpointTimer(state, now);
   // Reading the history through its draft would create a proxy for every session.
-  state.sessions = appendSession(original(state.sessions) ?? [], current(state.activeSession), now);
+  state.sessions = appendSession(current(state.sessions), current(state.activeSession), now);
   state.activeSession = null;
   state.runningSince = null;
 }
@@ -85,7 +87,7 @@ export const progressSlice = createSlice({
     ) {
       const session = state.activeSession;
       checkpointTimer(state, now);
-      if (session?.mode !== 'mock') recordAttempt(state, questionId, chosenIndex, now);
+      if (session?.mode !== 'mock') recordAttempts(state, [[questionId, chosenIndex]], now);
       else if (chosenIndex === null) delete session.draftChoices[questionId];
       else session.draftChoices[questionId] = chosenIndex;
     },
@@ -101,8 +103,11 @@ export const progressSlice = createSlice({
     mockMarked(state, { payload: { questionIds, now } }: TimedAction<{ questionIds: string[] }>) {
       const session = state.activeSession;
       if (session?.mode !== 'mock') return;
-      for (const questionId of questionIds)
-        recordAttempt(state, questionId, session.draftChoices[questionId] ?? null, now);
+      recordAttempts(
+        state,
+        questionIds.map((id) => [id, session.draftChoices[id] ?? null]),
+        now,
+      );
       closeSession(state, now);
     },
     /** Ends a practice session, or discards a mock exam, which has no attempts yet. */

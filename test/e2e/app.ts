@@ -86,7 +86,10 @@ export const test = base.extend({
   app: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && errors.push(`${message.text()} ${message.location().url}`),
+    );
     await provide(new App(page));
     expect(errors).toEqual([]);
   },

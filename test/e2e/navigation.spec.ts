@@ -102,9 +102,11 @@ test('a crash on a screen offers a way home', async ({ page }) => {
   const app = new App(page);
   await app.open('/knowledge');
   await expect(app.getById('entry-row').first()).toBeVisible();
+  await page.locator('svg').first().waitFor({ state: 'attached' });
   await page.evaluate(() => (document.createElementNS = null));
   await app.getById('entry-row').first().click();
   await expect(app.getText('画面を表示できませんでした')).toBeVisible();
+  await page.evaluate(() => delete document.createElementNS);
   await app.press('ホームへ戻る');
   await expect(app.getById('streak')).toBeVisible();
 });

@@ -93,6 +93,10 @@ for (const [fault, original, replacement, expectedMessage] of [
   });
 }
 
+test('the schema names the path of a misspelt field', () => {
+  assert.throws(() => compileSource(fixture.replace('needsPaper', 'needPaper')), /questions\.0\.needPaper/);
+});
+
 test('the build refuses a bank with a repeated topic id', () => {
   const { topic } = compileSource(fixture);
   assert.ok(lintCatalog(buildCatalog([topic, topic])).includes('th-switching-networks: repeated topic id'));

@@ -1,69 +1,82 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { CHOICE_COUNT, DIFFICULTIES } from '@/rules/content';
 import { figureSchema } from './figure/figure-schema';
 
-const id = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected a kebab-case id');
-const text = z.union([z.string().trim().min(1), z.number().transform(String)]);
-const given = z.record(z.string(), z.number());
+const id = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected a kebab-case id'));
+const nonEmptyString = v.pipe(v.string(), v.trim(), v.nonEmpty());
+const text = v.union([nonEmptyString, v.pipe(v.number(), v.transform(String))]);
+const given = v.optional(v.record(v.string(), v.number()), {});
 
-const basis = z.array(z.strictObject({ law: id, article: text, terms: z.array(text).min(1) })).default([]);
+const basis = v.optional(
+  v.array(v.strictObject({ law: id, article: text, terms: v.pipe(v.array(text), v.nonEmpty()) })),
+  [],
+);
 
-const choice = z.strictObject({
-  text: z.string().trim().min(1),
-  value: z.union([text.transform((expression) => [expression]), z.array(text)]).optional(),
+const choice = v.strictObject({
+  text: nonEmptyString,
+  value: v.optional(
+    v.union([
+      v.array(text),
+      v.pipe(
+        text,
+        v.transform((expression) => [expression]),
+      ),
+    ]),
+  ),
   why: text,
 });
 
-const question = z.strictObject({
+const question = v.strictObject({
   id,
-  form: z.enum(['numeric', 'symbolic', 'blanks', 'concept']),
-  difficulty: z.literal([1, 2, 3]),
-  tags: z.array(text).min(1).max(3),
-  needsPaper: z.boolean(),
-  figure: id.optional(),
-  related: z.array(id).default([]),
+  form: v.picklist(['numeric', 'symbolic', 'blanks', 'concept']),
+  difficulty: v.picklist(DIFFICULTIES),
+  tags: v.pipe(v.array(text), v.nonEmpty(), v.maxLength(3)),
+  needsPaper: v.boolean(),
+  figure: v.optional(id),
+  related: v.optional(v.array(id), []),
   basis,
   stem: text,
-  given: given.default({}),
-  steps: text.optional(),
-  position: z.int().min(1).max(5),
+  given,
+  steps: v.optional(text),
+  position: v.picklist([1, 2, 3, 4, 5]),
   answer: choice,
-  wrong: z.array(choice).length(4),
+  wrong: v.pipe(v.array(choice), v.length(CHOICE_COUNT - 1)),
 });
 
-const example = z.strictObject({
+const example = v.strictObject({
   problem: text,
   solution: text,
-  given: given.default({}),
-  steps: text.optional(),
-  results: z.array(text).default([]),
+  given,
+  steps: v.optional(text),
+  results: v.optional(v.array(text), []),
 });
 
-export const topicSchema = z.strictObject({
+export const topicSchema = v.strictObject({
   title: text,
-  basics: z.array(id).default([]),
-  figure: id.optional(),
+  basics: v.optional(v.array(id), []),
+  figure: v.optional(id),
   basis,
   overview: text,
-  pitfalls: z.array(text).min(2),
+  pitfalls: v.pipe(v.array(text), v.minLength(2)),
   example,
-  mnemonic: z.strictObject({ phrase: text, meaning: text }).optional(),
-  questions: z.array(question).min(1),
-  figures: z.record(id, figureSchema).default({}),
+  mnemonic: v.optional(v.strictObject({ phrase: text, meaning: text })),
+  questions: v.pipe(v.array(question), v.nonEmpty()),
+  figures: v.optional(v.record(id, figureSchema), {}),
 });
 
-export const syllabusSchema = z.strictObject({
-  tags: z.array(text),
-  trial: z.strictObject({ items: z.array(id), questions: z.array(text) }),
-  fields: z.array(z.strictObject({ id, name: text, basics: z.array(id), keypoints: z.array(id) })),
+export const syllabusSchema = v.strictObject({
+  tags: v.array(text),
+  trial: v.strictObject({ items: v.array(id), questions: v.array(text) }),
+  fields: v.array(v.strictObject({ id, name: text, basics: v.array(id), keypoints: v.array(id) })),
 });
 
-export const lawsSchema = z.record(id, z.strictObject({ name: text, edition: text, law: id.optional() }));
+export const lawsSchema = v.record(id, v.strictObject({ name: text, edition: text, law: v.optional(id) }));
 
-export type TopicSource = z.infer<typeof topicSchema>;
-export type QuestionSource = z.infer<typeof question>;
-export type ChoiceSource = z.infer<typeof choice>;
-export type ExampleSource = z.infer<typeof example>;
-export type BasisSource = z.infer<typeof basis>;
+export type TopicSource = v.InferOutput<typeof topicSchema>;
+export type QuestionSource = v.InferOutput<typeof question>;
+export type ChoiceSource = v.InferOutput<typeof choice>;
+export type ExampleSource = v.InferOutput<typeof example>;
+export type BasisSource = v.InferOutput<typeof basis>;
 
 /** Returns the five choices in stored order, with the key at `position`. */
 export function listChoices({ answer, wrong, position }: QuestionSource): ChoiceSource[] {

@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseYaml } from 'yaml';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { mapSubjects, SUBJECT_IDS, type SubjectId } from '@/rules/subjects';
 import { withLocation } from './content-error';
 import { lawsSchema, syllabusSchema, topicSchema, type TopicSource } from './source-schema';
@@ -16,13 +16,19 @@ export interface TopicEntry {
 
 export type Topic = TopicEntry & TopicSource;
 
-export function parseSource<Schema extends z.ZodType>(yamlText: string, schema: Schema): z.infer<Schema> {
-  const result = schema.safeParse(parseYaml(yamlText));
-  if (result.success) return result.data;
-  throw new Error(result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+export function parseSource<Schema extends v.GenericSchema>(
+  yamlText: string,
+  schema: Schema,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, parseYaml(yamlText));
+  if (result.success) return result.output;
+  throw new Error(result.issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`).join('\n'));
 }
 
-export function readSource<Schema extends z.ZodType>(file: string, schema: Schema): z.infer<Schema> {
+export function readSource<Schema extends v.GenericSchema>(
+  file: string,
+  schema: Schema,
+): v.InferOutput<Schema> {
   return withLocation(file, () => parseSource(readFileSync(file, 'utf8'), schema));
 }
 
@@ -56,12 +62,11 @@ export function readTopic(entry: TopicEntry): Topic {
 
 /** Resolves topic ids, topic file paths, field ids and subject ids. No selector means every topic. */
 export function selectTopicEntries(selectors: string[]): TopicEntry[] {
-  const written = topicEntries.filter((entry) => existsSync(entry.file));
-  if (selectors.length === 0) return written;
+  if (selectors.length === 0) return topicEntries;
   return selectors.flatMap((selector) => {
     const name = path.basename(selector, '.yaml');
-    const matches = written.filter((entry) => [entry.id, entry.fieldId, entry.subjectId].includes(name));
-    if (matches.length === 0) throw new Error(`"${selector}" matches no topic file listed in a syllabus`);
+    const matches = topicEntries.filter((entry) => [entry.id, entry.fieldId, entry.subjectId].includes(name));
+    if (matches.length === 0) throw new Error(`"${selector}" matches no topic, field or subject`);
     return matches;
   });
 }

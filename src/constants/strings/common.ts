@@ -41,6 +41,7 @@ export const COMMON_TEXT = {
   citations: '根拠となる条文',
   enlarge: '拡大',
   scrollHint: '横にスクロール →',
+  formatField: (subject: string, field: string) => `${subject}｜${field}`,
   formatEdition: (edition: string) => `照合した版：${edition}`,
   formatEnlargeFigure: (alt: string) => `図を拡大：${alt}`,
   formatShowResults: (count: number) => `${count}件を表示`,

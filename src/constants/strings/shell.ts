@@ -10,7 +10,7 @@ export const SHELL_TEXT = {
   damaged:
     '学習記録の一部が壊れていて読み込めませんでした。読めた記録で続けます。壊れたデータも消さずに残しています。',
   crashed: { title: '画面を表示できませんでした', message: '保存済みの学習記録には影響ありません。' },
-  notFound: { title: 'ページが見つかりません', message: 'リンクが古いか、項目が移動した可能性があります。' },
+  notFound: { title: 'ページが見つかりません', message: 'リンクが古くなっている可能性があります。' },
   locked: { title: 'この内容は未購入です', message: '一度の購入で、期限なく使えます。' },
   replaceSession: {
     title: '途中の学習を終了しますか',

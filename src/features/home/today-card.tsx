@@ -1,12 +1,14 @@
+import { router } from 'expo-router';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { GradientCard } from '@/components/gradient-card';
+import { openQuiz } from '@/components/navigation';
 import { ProgressBar } from '@/components/progress-bar';
 import { getSessionTitle } from '@/components/session-title';
 import { Column, Row } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
-import { openQuiz, useStartSession } from '@/hooks/use-start-session';
+import { useStartSession } from '@/hooks/use-start-session';
 import { useScreenSelector } from '@/hooks/use-store';
 import { countAnswered } from '@/rules/session';
 import {
@@ -34,12 +36,17 @@ function StudyButton({ isGoalMet }: { isGoalMet: boolean }) {
       <Button variant="onGradient" icon="play" label={HOME_TEXT.resume} detail={detail} onPress={openQuiz} />
     );
   }
-  if (questions.length === 0)
+  if (questions.length === 0) {
     return (
-      <AppText variant="detail" color="onAction">
-        {HOME_TEXT.allDone}
-      </AppText>
+      <Button
+        variant="onGradient"
+        icon="book"
+        label={HOME_TEXT.readKnowledge}
+        detail={HOME_TEXT.allDone}
+        onPress={() => router.navigate('/knowledge')}
+      />
     );
+  }
   return (
     <Button
       variant="onGradient"

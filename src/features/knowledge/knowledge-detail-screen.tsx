@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { AppText } from '@/components/app-text';
-import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card, Divider, SectionTitle } from '@/components/card';
 import { EntryRow } from '@/components/entry-row';
+import { FieldBadge } from '@/components/field-badge';
 import { InlineFigure } from '@/components/figure-view';
 import { LockedScreen, NotFoundScreen } from '@/components/message-screen';
+import { openStore } from '@/components/navigation';
 import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { Screen, StackHeader } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
@@ -15,8 +16,8 @@ import { StudyAids } from '@/components/study-aids';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
 import { getBankText } from '@/content/bank-loader';
-import { findKnowledgeItem, getFieldName, listKnowledgeItems, listQuestions } from '@/content/catalog';
-import { openStore, useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
+import { findKnowledgeItem, listKnowledgeItems, listQuestions } from '@/content/catalog';
+import { useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
 import { useHasSettled } from '@/hooks/use-has-settled';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -105,10 +106,7 @@ export function KnowledgeDetailScreen() {
       <ScrollBody testID={`item:${item.id}`}>
         <Column gap={8}>
           <Row>
-            <Badge
-              tone={item.subjectId}
-              label={`${COMMON_TEXT.subjects[item.subjectId]}・${getFieldName(item.fieldId)}`}
-            />
+            <FieldBadge entry={item} />
           </Row>
           <AppText role="heading" variant="title">
             {item.title}

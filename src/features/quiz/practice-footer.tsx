@@ -37,9 +37,6 @@ export function PracticeFooter({ session }: { session: ActiveSession }) {
   const attempt = findAttempt(session, question.id);
   const choiceOrder = session.choiceOrders[question.id] ?? STORED_CHOICE_ORDER;
 
-  const openNextQuestion = () => dispatch(questionOpened({ questionId: nextQuestion.id, now: Date.now() }));
-  const showResult = () => dispatch(sessionClosed({ now: Date.now() }));
-
   return (
     <Row>
       <Column fill>
@@ -55,11 +52,19 @@ export function PracticeFooter({ session }: { session: ActiveSession }) {
         )}
       </Column>
       <Column fill>
-        <Button
-          label={nextQuestion ? QUIZ_TEXT.next : QUIZ_TEXT.showResult}
-          disabled={!attempt}
-          onPress={nextQuestion ? openNextQuestion : showResult}
-        />
+        {nextQuestion ? (
+          <Button
+            label={QUIZ_TEXT.next}
+            disabled={!attempt}
+            onPress={() => dispatch(questionOpened({ questionId: nextQuestion.id, now: Date.now() }))}
+          />
+        ) : (
+          <Button
+            label={QUIZ_TEXT.showResult}
+            disabled={!attempt}
+            onPress={() => dispatch(sessionClosed({ now: Date.now() }))}
+          />
+        )}
       </Column>
     </Row>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ScrollVie
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { FieldBadge } from '@/components/field-badge';
 import { InlineFigure } from '@/components/figure-view';
 import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { ScrollBody } from '@/components/scroll-body';
@@ -10,7 +11,6 @@ import { Column, Row } from '@/components/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { getBankText } from '@/content/bank-loader';
-import { getFieldName } from '@/content/catalog';
 import type { Question } from '@/rules/content';
 import { STORED_CHOICE_ORDER } from '@/rules/session';
 import { ChoiceCard, type ChoiceState } from './choice-card';
@@ -66,10 +66,7 @@ export const QuestionPage = memo(function QuestionPage({
     <ScrollBody ref={scrollRef} testID={`question:${question.id}`}>
       <Row style={styles.badges}>
         <Row gap={6} wrap fill>
-          <Badge
-            tone={question.subjectId}
-            label={`${COMMON_TEXT.subjects[question.subjectId]}・${getFieldName(question.fieldId)}`}
-          />
+          <FieldBadge entry={question} />
           {mode !== 'mock' && <Badge tone="accent" label={COMMON_TEXT.difficulties[question.difficulty]} />}
         </Row>
         {children}

@@ -3,12 +3,14 @@ import { Button } from '@/components/button';
 import { SectionTitle } from '@/components/card';
 import { EntryRow } from '@/components/entry-row';
 import { NotFoundScreen } from '@/components/message-screen';
-import { goBack, Screen, StackHeader } from '@/components/screen';
+import { goBack } from '@/components/navigation';
+import { Screen, StackHeader } from '@/components/screen';
 import { Row } from '@/components/stack';
 import { VirtualList } from '@/components/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useQuestionRows } from '@/hooks/use-entry-rows';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppSelector } from '@/hooks/use-store';
 import { isUsable } from '@/rules/products';
@@ -27,6 +29,8 @@ export function ResultScreen() {
   const scopes = useAppSelector(selectUnlockedScopes);
   const startSession = useStartSession();
   const getQuestionRow = useQuestionRows('subject');
+  // The score shows first, and the rows below it follow.
+  const hasSettled = useHasSettled();
   if (!session) return <NotFoundScreen />;
 
   const wrongAnswers = answers.filter(({ correct }) => !correct);
@@ -68,7 +72,7 @@ export function ResultScreen() {
     <Screen footer={footer}>
       <StackHeader title={TEXT.title} />
       <VirtualList
-        data={rows}
+        data={hasSettled ? rows : []}
         getItemType={(row) => typeof row}
         ListHeaderComponent={<ResultSummary session={session} answers={answers} />}
         renderItem={({ item }) =>

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { VirtualList } from '@/components/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SEARCH_TEXT } from '@/constants/strings/search';
+import { getBankText } from '@/content/bank-loader';
 import { useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -121,6 +122,8 @@ export function SearchScreen() {
                 </Touchable>
               )
             }
+            // Loads the documents before the first keystroke.
+            onFocus={getBankText().getSearchDocuments}
             onChangeText={setQuery}
             onSubmitEditing={recordQuery}
           />

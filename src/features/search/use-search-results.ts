@@ -16,8 +16,8 @@ export interface SearchResult {
 function findMatches(query: string): SearchResult[] {
   const terms = splitQuery(query);
   if (terms.length === 0) return [...catalog.knowledge, ...catalog.questions].map((entry) => ({ entry }));
-  const index = getBankText();
-  const { documents, matchers } = searchDocuments(index.documents, terms, index.lexicon);
+  const { getSearchDocuments, lexicon } = getBankText();
+  const { documents, matchers } = searchDocuments(getSearchDocuments(), terms, lexicon);
   return documents.flatMap((document) => {
     const entry = findQuestion(document.id) ?? findKnowledgeItem(document.id);
     return entry ? [{ entry, match: { document, matchers } }] : [];

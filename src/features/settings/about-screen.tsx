@@ -40,7 +40,7 @@ export function AboutScreen() {
     <Screen>
       <StackHeader title={TEXT.title} />
       <VirtualList
-        data={getBankText().licences}
+        data={getBankText().getLicences()}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <MenuRow

@@ -4,13 +4,13 @@ import { SHELL_TEXT } from '@/constants/strings/shell';
 import { loadBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
 
-function LoadedContent({ children }: { children?: ReactNode }) {
+function LoadedContent({ children }: { children: ReactNode }) {
   use(loadBankText());
   return children;
 }
 
 /** Loads the bank's text, and then renders `children`, which may call `getBankText`. */
-export function BankTextBoundary({ children }: { children?: ReactNode }) {
+export function BankTextBoundary({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const spinner = (
     <ActivityIndicator
@@ -20,7 +20,7 @@ export function BankTextBoundary({ children }: { children?: ReactNode }) {
     />
   );
   return (
-    <Suspense fallback={children && spinner}>
+    <Suspense fallback={spinner}>
       <LoadedContent>{children}</LoadedContent>
     </Suspense>
   );

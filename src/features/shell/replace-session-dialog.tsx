@@ -1,6 +1,6 @@
 import { Dialog } from '@/components/dialog';
+import { openQuiz } from '@/components/navigation';
 import { SHELL_TEXT } from '@/constants/strings/shell';
-import { openQuiz } from '@/hooks/use-start-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { requestDeferred } from '@/store/device-slice';
 import { startSession } from '@/store/progress-thunks';

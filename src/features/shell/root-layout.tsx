@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
-import { useHasSettled } from '@/hooks/use-has-settled';
+import { useEffect } from 'react';
+import { loadBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
 import { BankTextBoundary } from './bank-text-boundary';
 import { Notifications } from './notifications';
@@ -13,8 +14,9 @@ function BackgroundTasks() {
   useClock();
   usePurchaseSync();
   useReminderSync();
-  // The bank's text starts loading once the first screen is shown.
-  return useHasSettled() && <BankTextBoundary />;
+  // A failure surfaces in the `BankTextBoundary` of the first screen that needs the text.
+  useEffect(() => void loadBankText().catch(() => undefined), []);
+  return null;
 }
 
 export function RootLayout() {

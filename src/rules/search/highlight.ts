@@ -22,7 +22,7 @@ export function highlightMatches(text: string, matchers: TermMatcher[]): TextSeg
   let cursor = 0;
   for (const range of ranges) {
     const start = Math.max(cursor, findSourceIndex(text, range.start));
-    const end = Math.max(cursor, findSourceIndex(text, range.end));
+    const end = Math.max(cursor, findSourceIndex(text, range.end - 1) + 1);
     segments.push(
       { text: text.slice(cursor, start), isMatch: false },
       { text: text.slice(start, end), isMatch: true },

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
-import { documents, lexicon } from '@/content/bank-text';
+import { getSearchDocuments, lexicon } from '@/content/bank-text';
 import { foldText } from './fold';
 import { highlightMatches } from './highlight';
 import { searchDocuments, splitQuery } from './search-documents';
+
+const documents = getSearchDocuments();
 
 function runSearch(query) {
   return searchDocuments(documents, splitQuery(query), lexicon);
@@ -86,10 +88,7 @@ test('a highlight covers the spelling in the source text', () => {
     'モーター と ディジタル の力率を求める',
     runSearch('りきりつ でじたる').matchers,
   );
-  expect(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text.trim())).toEqual([
-    'ディジタル',
-    '力率',
-  ]);
+  expect(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text)).toEqual(['ディジタル', '力率']);
 });
 
 test('highlighting never changes the text, whatever the query', () => {

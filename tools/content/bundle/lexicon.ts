@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { builder } from 'kuromoji';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { foldText, toHiragana } from '@/rules/search/fold';
 import { readSource } from '../sources';
 
@@ -15,7 +15,7 @@ type ReadingPair = [reading: string, spelling: string];
  * Derives each kanji's reading from a two-kanji word where only one split is possible. Technical
  * compounds that the tokenizer does not know, such as 界磁, are then found kanji by kanji.
  */
-export function splitReading([reading, spelling]: ReadingPair): ReadingPair[] {
+function splitReading([reading, spelling]: ReadingPair): ReadingPair[] {
   if (!TWO_KANJI.test(spelling)) return [];
   const splits = [...reading]
     .map((_, index) => [reading.slice(0, index), reading.slice(index)])
@@ -35,7 +35,7 @@ export async function buildLexicon(texts: string[]): Promise<[string, string[]][
     .flatMap(({ reading, surface_form: spelling }): ReadingPair[] =>
       reading && KANJI.test(spelling) ? [[toHiragana(reading), spelling]] : [],
     );
-  const listedTerms = readSource('content/search-terms.yaml', z.record(z.string(), z.array(z.string())));
+  const listedTerms = readSource('content/search-terms.yaml', v.record(v.string(), v.array(v.string())));
   const listedPairs = Object.entries(listedTerms).flatMap(([spelling, variants]) =>
     variants.map((variant): ReadingPair => [variant, spelling]),
   );

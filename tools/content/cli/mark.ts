@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getTopicId } from '@/rules/content';
 import { throwIfAny } from '../content-error';
 import { qualifyId, readSource, readTopic, selectTopicEntries } from '../sources';
 import { runCommand } from './run-command';
 
 void runCommand(() => {
-  const answers = readSource(process.argv[2], z.record(z.string(), z.int()));
+  const answers = readSource(process.argv[2], v.record(v.string(), v.number()));
   const topics = selectTopicEntries([...new Set(Object.keys(answers).map(getTopicId))]).map(readTopic);
   const keys = topics.flatMap((topic) =>
     topic.questions.map(({ id, position }) => ({ id: qualifyId(topic, id), position })),

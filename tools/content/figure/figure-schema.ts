@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { FIGURE_COLORS } from '@/rules/figure';
 
 export const SIDES = [
@@ -13,35 +13,35 @@ export const SIDES = [
 ] as const;
 export type Side = (typeof SIDES)[number];
 
-const text = z.union([z.string(), z.number().transform(String)]);
-const range = z.tuple([z.number(), z.number()]);
-const ticks = z
-  .array(
-    z.union([z.tuple([z.number(), text]), z.number().transform((value) => [value, `$${value}$`] as const)]),
-  )
-  .default([]);
+const text = v.union([v.string(), v.pipe(v.number(), v.transform(String))]);
+const range = v.tuple([v.number(), v.number()]);
+const numberTick = v.pipe(
+  v.number(),
+  v.transform((value) => [value, `$${value}$`] as const),
+);
+const ticks = v.optional(v.array(v.union([v.tuple([v.number(), text]), numberTick])), []);
 
-const elementFields = z.strictObject({
-  type: z.string(),
-  values: z.array(z.union([z.number(), z.string()])),
-  label: text.optional(),
-  side: z.enum(SIDES).optional(),
-  labelAt: z.number().min(0).max(1).optional(),
-  text: text.optional(),
-  align: z.enum(['left', 'center', 'right']).default('center'),
-  small: z.boolean().optional(),
-  color: z.enum(FIGURE_COLORS).optional(),
-  weight: z.enum(['none', 'thin', 'normal', 'thick']).optional(),
-  dashed: z.boolean().optional(),
-  fill: z.enum(['tint', 'solid', 'background']).optional(),
-  head: z.enum(['none', 'end', 'both', 'middle']).optional(),
-  smooth: z.boolean().optional(),
-  variable: z.boolean().optional(),
-  rotate: z.number().default(0),
-  mirror: z.boolean().optional(),
-  id: z.string().optional(),
-  domain: range.optional(),
-  fillTo: text.optional(),
+const elementFields = v.strictObject({
+  type: v.string(),
+  values: v.array(v.union([v.number(), v.string()])),
+  label: v.optional(text),
+  side: v.optional(v.picklist(SIDES)),
+  labelAt: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+  text: v.optional(text),
+  align: v.optional(v.picklist(['left', 'center', 'right']), 'center'),
+  small: v.optional(v.boolean()),
+  color: v.optional(v.picklist(FIGURE_COLORS)),
+  weight: v.optional(v.picklist(['none', 'thin', 'normal', 'thick'])),
+  dashed: v.optional(v.boolean()),
+  fill: v.optional(v.picklist(['tint', 'solid', 'background'])),
+  head: v.optional(v.picklist(['none', 'end', 'both', 'middle'])),
+  smooth: v.optional(v.boolean()),
+  variable: v.optional(v.boolean()),
+  rotate: v.optional(v.number(), 0),
+  mirror: v.optional(v.boolean()),
+  id: v.optional(v.string()),
+  domain: v.optional(range),
+  fillTo: v.optional(text),
 });
 
 /** The first key of an element names its type and holds its values: `{ resistor: [0, 0, 80, 0] }`. */
@@ -51,23 +51,24 @@ function normalizeElement(source: unknown): unknown {
   return { type, values: [values].flat(2), ...Object.fromEntries(options) };
 }
 
-const plotFields = elementFields.extend({
-  x: range.optional(),
-  y: range.optional(),
-  xLabel: text.optional(),
-  yLabel: text.optional(),
+const plotFields = v.strictObject({
+  ...elementFields.entries,
+  x: v.optional(range),
+  y: v.optional(range),
+  xLabel: v.optional(text),
+  yLabel: v.optional(text),
   xTicks: ticks,
   yTicks: ticks,
-  logX: z.boolean().optional(),
-  logY: z.boolean().optional(),
-  draw: z.array(z.preprocess(normalizeElement, elementFields)).default([]),
+  logX: v.optional(v.boolean()),
+  logY: v.optional(v.boolean()),
+  draw: v.optional(v.array(v.pipe(v.unknown(), v.transform(normalizeElement), elementFields)), []),
 });
 
-export const figureSchema = z.strictObject({
-  alt: z.string().trim().min(15),
-  draw: z.array(z.preprocess(normalizeElement, plotFields)).min(1),
+export const figureSchema = v.strictObject({
+  alt: v.pipe(v.string(), v.trim(), v.minLength(15)),
+  draw: v.pipe(v.array(v.pipe(v.unknown(), v.transform(normalizeElement), plotFields)), v.nonEmpty()),
 });
 
-export type ElementSource = z.infer<typeof elementFields>;
-export type PlotSource = z.infer<typeof plotFields>;
-export type FigureSource = z.infer<typeof figureSchema>;
+export type ElementSource = v.InferOutput<typeof elementFields>;
+export type PlotSource = v.InferOutput<typeof plotFields>;
+export type FigureSource = v.InferOutput<typeof figureSchema>;

@@ -1,6 +1,6 @@
 import type { Canvas, Viewport } from './canvas';
-import { readNumbers } from './element-input';
-import type { PlotSource } from './figure-schema';
+import { readNumbers, SIDE_DEGREES } from './element-input';
+import type { PlotSource, Side } from './figure-schema';
 import { createBox, movePoint, tracePolyline, type Point } from './geometry';
 
 const AXIS_OVERSHOOT = 14;
@@ -35,39 +35,21 @@ export function drawAxes(plot: PlotSource, canvas: Canvas): Viewport {
     return tip;
   }
 
-  function drawTick(anchor: Point, degrees: number): void {
+  function drawTick(value: Point, text: string, sides: Side[]): void {
+    const anchor = project(value);
     const ends = [TICK_HALF_LENGTH, -TICK_HALF_LENGTH].map((distance) =>
-      movePoint(anchor, distance, degrees),
+      movePoint(anchor, distance, SIDE_DEGREES[sides[0]]),
     );
     canvas.addPath(tracePolyline(ends), AXIS_STYLE);
+    if (text) canvas.labels.push({ text, anchor, sides, small: true, clearance: 2 });
   }
 
   const xTip = drawAxis({ x: left, y: origin.y }, width, 0);
   const yTip = drawAxis({ x: origin.x, y: top + height }, height, 90);
-  for (const [x, text] of plot.xTicks) {
-    const anchor = project({ x, y: crossing.y });
-    drawTick(anchor, 90);
-    if (text)
-      canvas.labels.push({
-        text,
-        anchor,
-        small: true,
-        clearance: 2,
-        sides: ['bottom', 'bottom-right', 'bottom-left', 'top'],
-      });
-  }
-  for (const [y, text] of plot.yTicks) {
-    const anchor = project({ x: crossing.x, y });
-    drawTick(anchor, 0);
-    if (text)
-      canvas.labels.push({
-        text,
-        anchor,
-        small: true,
-        clearance: 2,
-        sides: ['left', 'top-left', 'bottom-left', 'right'],
-      });
-  }
+  for (const [x, text] of plot.xTicks)
+    drawTick({ ...crossing, x }, text, ['bottom', 'bottom-right', 'bottom-left', 'top']);
+  for (const [y, text] of plot.yTicks)
+    drawTick({ ...crossing, y }, text, ['left', 'top-left', 'bottom-left', 'right']);
   if (plot.xLabel) {
     const isSymbol = /^\$[^$]*\$$/.test(plot.xLabel);
     const belowAxis = { x: xTip.x, y: top + height + (plot.xTicks.length > 0 ? 18 : 4) };

@@ -1,7 +1,7 @@
 import type { Topic } from '../sources';
 
 /** Counts characters as a reader sees them: a TeX command is one, and markup is none. */
-export function countVisibleCharacters(text: string): number {
+function countVisibleCharacters(text: string): number {
   return text.replace(/\\[a-zA-Z]+/g, '#').replace(/[\s${}^_*]/g, '').length;
 }
 

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import svgpath from 'svgpath';
 import type { GlyphTable } from '@/rules/rich-text';
+import { memoize } from '../memoize';
 
 export interface PlacedGlyph {
   outline: string;
@@ -19,9 +20,9 @@ export interface GlyphRun {
 export const EMPTY_RUN: GlyphRun = { width: 0, ascent: 0, depth: 0, glyphs: [] };
 
 /** Scales a path and rewrites it in relative commands, so that a leading moveto positions it. */
-export function createOutline(d: string, scaleX: number, scaleY: number): string {
-  return svgpath(d).scale(scaleX, scaleY).abs().round(0).rel().toString().replace(/^M/, 'm');
-}
+export const createOutline = memoize((d: string, scaleX: number, scaleY: number) =>
+  svgpath(d).scale(scaleX, scaleY).abs().round(0).rel().toString().replace(/^M/, 'm'),
+);
 
 export function joinRuns(runs: GlyphRun[]): GlyphRun {
   return runs.reduce(

@@ -1,4 +1,5 @@
 import type { AbstractMmlTokenNode, MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js';
+import { memoize } from '../memoize';
 import { hasGlyph } from '../text/font';
 import { convertToMathml } from './mathjax';
 
@@ -68,11 +69,7 @@ function linearizeNode(node: MmlNode, notation: Notation): string {
 }
 
 /** Returns the Japanese reading of a formula, for screen readers. */
-export function speakTex(tex: string): string {
-  return linearizeNode(convertToMathml(tex), SPOKEN_NOTATION);
-}
+export const speakTex = memoize((tex: string) => linearizeNode(convertToMathml(tex), SPOKEN_NOTATION));
 
 /** Returns a formula as one line of plain text, for list rows and search. */
-export function flattenTex(tex: string): string {
-  return linearizeNode(convertToMathml(tex), PLAIN_NOTATION);
-}
+export const flattenTex = memoize((tex: string) => linearizeNode(convertToMathml(tex), PLAIN_NOTATION));

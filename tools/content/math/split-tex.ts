@@ -1,6 +1,7 @@
 import { UNITS_PER_EM } from '@/rules/rich-text';
 import { typesetTex } from './typeset';
 
+const MAX_SYMBOL_WIDTH_EM = 1.5;
 const MAX_UNSPLIT_WIDTH_EM = 8;
 const MAX_FRAGMENT_WIDTH_EM = 19;
 
@@ -44,12 +45,15 @@ function splitBefore(tex: string, breakTokens: string[]): string[] {
   return fragments;
 }
 
-/** Splits a wide formula at top-level operators, so that its fragments can wrap. */
-export function splitTex(tex: string, level = 0): string[] {
-  const widthEm = typesetTex(tex).width / UNITS_PER_EM;
+function measureEm(tex: string): number {
+  return typesetTex(tex).width / UNITS_PER_EM;
+}
+
+function splitAtOperators(tex: string, level: number): string[] {
+  const widthEm = measureEm(tex);
   if (widthEm <= MAX_UNSPLIT_WIDTH_EM) return [tex];
   if (level < BREAK_TOKENS.length) {
-    return splitBefore(tex, BREAK_TOKENS[level]).flatMap((fragment) => splitTex(fragment, level + 1));
+    return splitBefore(tex, BREAK_TOKENS[level]).flatMap((fragment) => splitAtOperators(fragment, level + 1));
   }
   if (widthEm > MAX_FRAGMENT_WIDTH_EM) {
     throw new Error(
@@ -57,4 +61,16 @@ export function splitTex(tex: string, level = 0): string[] {
     );
   }
   return [tex];
+}
+
+/** Splits a wide formula at top-level operators, so that its fragments can wrap. */
+export function splitTex(tex: string): string[] {
+  const fragments = splitAtOperators(tex, 0);
+  const [first, second, ...rest] = fragments;
+  // A lone symbol would be stranded at the end of a line.
+  const shouldJoin =
+    second &&
+    measureEm(first) < MAX_SYMBOL_WIDTH_EM &&
+    measureEm(second) <= MAX_UNSPLIT_WIDTH_EM + MAX_SYMBOL_WIDTH_EM;
+  return shouldJoin ? [first + second, ...rest] : fragments;
 }

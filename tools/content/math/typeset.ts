@@ -1,6 +1,7 @@
 import { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import svgpath from 'svgpath';
 import { withLocation } from '../content-error';
+import { memoize } from '../memoize';
 import { outlineText } from '../text/font';
 import { createOutline, type GlyphRun, type PlacedGlyph } from './glyph-run';
 import { adaptor, convertToSvg } from './mathjax';
@@ -96,8 +97,6 @@ function collectGlyphs(element: LiteElement, parent: Transform): PlacedGlyph[] {
   }
 }
 
-const runsByTex = new Map<string, GlyphRun>();
-
 function convertToRun(tex: string): GlyphRun {
   const svg = convertToSvg(tex);
   const [, top, width, height] = readNumbers(adaptor.getAttribute(svg, 'viewBox'));
@@ -105,8 +104,4 @@ function convertToRun(tex: string): GlyphRun {
   return { width, ascent: -top, depth: height + top, glyphs };
 }
 
-export function typesetTex(tex: string): GlyphRun {
-  const run = runsByTex.get(tex) ?? withLocation(`$${tex}$`, () => convertToRun(tex));
-  runsByTex.set(tex, run);
-  return run;
-}
+export const typesetTex = memoize((tex: string) => withLocation(`$${tex}$`, () => convertToRun(tex)));

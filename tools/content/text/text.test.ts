@@ -17,7 +17,7 @@ test('lines become paragraphs, equations, items, tables and blank answers', () =
 });
 
 test('a wide formula splits outside brackets only', () => {
-  assert.deepEqual(splitTex('P=(a+b+c)(d+e)=xyz'), ['P', '{}=(a+b+c)(d+e)', '{}=xyz']);
+  assert.deepEqual(splitTex('P=(a+b+c)(d+e)=xyz'), ['P{}=(a+b+c)(d+e)', '{}=xyz']);
 });
 
 test('a fraction is spoken denominator first', () => {
