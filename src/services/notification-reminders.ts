@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { createTaskQueue } from '@/rules/task-queue';
 import type { Reminder, Reminders } from './services';
 
 const CHANNEL_ID = 'study-reminders';
@@ -22,7 +23,7 @@ async function writeSchedule(reminders: Reminder[]): Promise<void> {
   }
 }
 
-let lastUpdate: Promise<void> = Promise.resolve();
+const enqueueUpdate = createTaskQueue();
 
 export const notificationReminders: Reminders = {
   async getPermission() {
@@ -38,8 +39,6 @@ export const notificationReminders: Reminders = {
   },
   replaceSchedule(reminders) {
     // Overlapping updates would interleave and leave duplicates, so each waits for the last to settle.
-    const runUpdate = () => writeSchedule(reminders);
-    lastUpdate = lastUpdate.then(runUpdate, runUpdate);
-    return lastUpdate;
+    return enqueueUpdate(() => writeSchedule(reminders));
   },
 };

@@ -1,5 +1,6 @@
 import { sortBy } from '@/rules/collections';
 import { tryParse, tryParseJson } from '@/rules/parsing';
+import { createTaskQueue } from '@/rules/task-queue';
 import type { Session, UserData } from '@/rules/user-data';
 import type { Services } from '@/services/services';
 import { parseHead, STORAGE_VERSION, type Head } from './head';
@@ -36,7 +37,7 @@ export class Repository {
   private installId: string;
   private archive: Archive;
   private questionIndexes = new Map<string, number>();
-  private lastSave: Promise<void> = Promise.resolve();
+  private readonly enqueueSave = createTaskQueue();
 
   constructor(private readonly services: Pick<Services, 'storage' | 'createUuid'>) {
     this.installId = services.createUuid();
@@ -77,9 +78,7 @@ export class Repository {
 
   /** Saves after every earlier call has settled. */
   saveData(data: UserData): Promise<void> {
-    const runSave = () => this.writeData(data);
-    this.lastSave = this.lastSave.then(runSave, runSave);
-    return this.lastSave;
+    return this.enqueueSave(() => this.writeData(data));
   }
 
   private createArchive(): Archive {

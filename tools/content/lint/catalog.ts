@@ -1,5 +1,5 @@
 import type { Catalog } from '@/rules/content';
-import { TRIAL_COUNTS } from '@/rules/products';
+import { CONTENT_KINDS, TRIAL_COUNTS } from '@/rules/products';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { findRepeats } from './references';
 
@@ -10,7 +10,7 @@ export function lintCatalog(catalog: Catalog): string[] {
     if (relatedKnowledgeIds.length === 0) messages.push(`${id}: no key point lists this basic in "basics"`);
   }
   for (const subjectId of SUBJECT_IDS) {
-    for (const kind of ['questions', 'knowledge'] as const) {
+    for (const kind of CONTENT_KINDS) {
       const count = catalog[kind].filter((entry) => entry.subjectId === subjectId && entry.trialFree).length;
       if (count !== TRIAL_COUNTS[kind]) {
         messages.push(
