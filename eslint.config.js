@@ -1,23 +1,33 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const FEATURES = ['home', 'knowledge', 'practice', 'quiz', 'search', 'settings', 'shell', 'shop'];
+const FEATURES = readdirSync(`${__dirname}/src/features`);
 
 /** What each directory of src/ may import from src/, beside itself. */
 const ALLOWED_IMPORTS = {
-  app: ['features', 'components'],
+  app: ['features', 'components/ui/message-screen.tsx'],
   ...Object.fromEntries(
     FEATURES.map((name) => [
       `features/${name}`,
-      ['components', 'hooks', 'store', 'services', 'content', 'rules', 'constants'],
+      ['components', 'hooks', 'store', 'services', 'content', 'rules', 'typesetting', 'constants'],
     ]),
   ),
-  components: ['hooks/use-theme.ts', 'content', 'rules', 'constants'],
-  hooks: ['components/navigation.ts', 'store', 'services', 'content', 'rules', 'constants'],
+  'components/ui': ['hooks/use-theme.ts', 'rules', 'constants'],
+  'components/content': [
+    'components/ui',
+    'hooks/use-theme.ts',
+    'content',
+    'rules',
+    'typesetting',
+    'constants',
+  ],
+  hooks: ['components/ui/navigation.ts', 'store', 'services', 'content', 'rules', 'constants'],
   store: ['services/services.ts', 'services/billing.ts', 'content', 'rules'],
   services: ['rules'],
-  content: ['rules'],
+  content: ['rules', 'typesetting'],
   rules: [],
+  typesetting: [],
   constants: [],
 };
 

@@ -1,6 +1,6 @@
 import { createRef, useImperativeHandle, useState } from 'react';
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { getProductName } from '@/features/shop/product-text';
 import type { Product } from '@/rules/products';
 import { FAKE_PRICES, type PaymentOutcome } from './fake-billing';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/message-screen';
+export { NotFoundScreen as default } from '@/components/ui/message-screen';

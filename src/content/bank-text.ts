@@ -1,7 +1,8 @@
 // The app reaches this module only through `bank-loader.ts`, which keeps it out of startup.
-import { getTopicId, type Licence, type Question, type QuestionBody, type TopicBody } from '@/rules/content';
-import type { Figure } from '@/rules/figure';
-import type { GlyphTable } from '@/rules/rich-text';
+import { getTopicId, type Licence, type Question } from '@/rules/content';
+import type { QuestionBody, TopicBody } from '@/typesetting/bodies';
+import type { Figure } from '@/typesetting/figure';
+import type { GlyphTable } from '@/typesetting/rich-text';
 import type { SearchDocument } from '@/rules/search/search-documents';
 import type { Lexicon } from '@/rules/search/term-matcher';
 import { topicLoaders } from './generated/topic-loaders';

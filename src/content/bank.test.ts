@@ -1,4 +1,4 @@
-import { speakRichText } from '@/rules/rich-text';
+import { speakRichText } from '@/typesetting/rich-text';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { createQuestion, listIds } from '../../test/support/questions';
 import { getQuestionBody, getSearchDocuments } from './bank-text';

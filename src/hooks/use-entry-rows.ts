@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { openStore } from '@/components/navigation';
+import { openStore } from '@/components/ui/navigation';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { getBankText } from '@/content/bank-loader';
 import { getFieldName } from '@/content/catalog';

@@ -1,4 +1,4 @@
-import { openQuiz } from '@/components/navigation';
+import { openQuiz } from '@/components/ui/navigation';
 import { countAnswered, type SessionRequest } from '@/rules/session';
 import type { ActiveSession } from '@/rules/user-data';
 import { requestDeferred } from '@/store/device-slice';

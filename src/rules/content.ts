@@ -1,5 +1,3 @@
-import type { Figure } from './figure';
-import type { RichText } from './rich-text';
 import type { SubjectId } from './subjects';
 
 export const CHOICE_COUNT = 5;
@@ -42,39 +40,7 @@ export interface Catalog {
   fields: Field[];
   questions: Question[];
   knowledge: KnowledgeItem[];
-  laws: Citation[];
-}
-
-export interface Citation {
-  lawName: string;
-  articles: string[];
-  edition: string;
-}
-
-export interface QuestionBody {
-  stem: RichText;
-  figureId?: string;
-  choices: RichText[];
-  /** One per choice: the working for the key, and the mistake behind each other choice. */
-  reasons: RichText[];
-  citations: Citation[];
-}
-
-export interface Mnemonic {
-  phrase: RichText;
-  meaning: RichText;
-}
-
-/** The typeset text of one knowledge item, with its questions and figures by id. */
-export interface TopicBody {
-  overview: RichText;
-  figureId?: string;
-  pitfalls: RichText;
-  example: { problem: RichText; solution: RichText };
-  mnemonic?: Mnemonic;
-  citations: Citation[];
-  questions: Record<string, QuestionBody>;
-  figures: Record<string, Figure>;
+  laws: { lawName: string; articles: string[]; edition: string }[];
 }
 
 export function isValidQuestion({ choiceCount, correctIndex }: Question): boolean {

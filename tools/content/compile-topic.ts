@@ -1,5 +1,5 @@
-import type { Citation, QuestionBody, TopicBody } from '@/rules/content';
-import type { GlyphTable } from '@/rules/rich-text';
+import type { Citation, QuestionBody, TopicBody } from '@/typesetting/bodies';
+import type { GlyphTable } from '@/typesetting/rich-text';
 import { mapCollectingErrors, withLocation } from './content-error';
 import { compileFigure } from './figure/compile-figure';
 import { listPlainTexts, type PlainText } from './plain-text';

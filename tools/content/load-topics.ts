@@ -5,7 +5,7 @@ import { laws, readTopic, selectTopicEntries, syllabi, topicEntries } from './so
 
 export const COMPILER_PATHS = [
   'tools/content',
-  'src/rules/rich-text.ts',
+  'src/typesetting/rich-text.ts',
   'src/rules/search/fold.ts',
   'package-lock.json',
 ];

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { useScreenSelector } from '@/hooks/use-store';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { AppText } from '@/components/app-text';
-import { Badge } from '@/components/badge';
-import { ExamDateDialog } from '@/components/exam-date-dialog';
-import { Quantity } from '@/components/quantity';
-import { Column, Row } from '@/components/stack';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { ExamDateDialog } from '@/components/ui/exam-date-dialog';
+import { Quantity } from '@/components/ui/quantity';
+import { Column, Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { useSettings } from '@/hooks/use-settings';

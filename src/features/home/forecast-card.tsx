@@ -1,6 +1,6 @@
-import { AppText } from '@/components/app-text';
-import { BarChart } from '@/components/bar-chart';
-import { Card } from '@/components/card';
+import { AppText } from '@/components/ui/app-text';
+import { BarChart } from '@/components/ui/bar-chart';
+import { Card } from '@/components/ui/card';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { useScreenSelector } from '@/hooks/use-store';

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { IconButton } from '@/components/icon-button';
-import { openStore } from '@/components/navigation';
-import { HeaderBar, Screen } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
-import { Column } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { openStore } from '@/components/ui/navigation';
+import { HeaderBar, Screen } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { Column } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { useHasSettled } from '@/hooks/use-has-settled';
 import { AccuracyCard } from './accuracy-card';

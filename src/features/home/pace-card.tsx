@@ -1,7 +1,7 @@
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { Notice } from '@/components/notice';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { useSettings } from '@/hooks/use-settings';

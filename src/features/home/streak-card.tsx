@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { Icon, IconSquare } from '@/components/icon';
-import { Quantity } from '@/components/quantity';
-import { Column, Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Icon, IconSquare } from '@/components/ui/icon';
+import { Quantity } from '@/components/ui/quantity';
+import { Column, Row } from '@/components/ui/stack';
 import { RADII } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { GradientCard } from '@/components/gradient-card';
-import { openQuiz } from '@/components/navigation';
-import { ProgressBar } from '@/components/progress-bar';
-import { getSessionTitle } from '@/components/session-title';
-import { Column, Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { GradientCard } from '@/components/ui/gradient-card';
+import { openQuiz } from '@/components/ui/navigation';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { getSessionTitle } from '@/components/content/session-title';
+import { Column, Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { useStartSession } from '@/hooks/use-start-session';

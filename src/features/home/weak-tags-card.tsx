@@ -1,9 +1,9 @@
-import { AppText } from '@/components/app-text';
-import { Card, Divider } from '@/components/card';
-import { Icon } from '@/components/icon';
-import { MenuRow } from '@/components/menu-row';
-import { Column, Row } from '@/components/stack';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Card, Divider } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Column, Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { findKnowledgeItem } from '@/content/catalog';
 import { useKnowledgeRows } from '@/hooks/use-entry-rows';

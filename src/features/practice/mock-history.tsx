@@ -1,11 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { AppText } from '@/components/app-text';
-import { BarChart } from '@/components/bar-chart';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { MenuRow } from '@/components/menu-row';
+import { AppText } from '@/components/ui/app-text';
+import { BarChart } from '@/components/ui/bar-chart';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/menu-row';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
 import { listQuestions } from '@/content/catalog';

@@ -1,4 +1,4 @@
-import { IconButton } from '@/components/icon-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { bookmarkToggled } from '@/store/progress-slice';

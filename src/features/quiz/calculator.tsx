@@ -1,7 +1,7 @@
 import { useReducer } from 'react';
-import { AppText } from '@/components/app-text';
-import { Column, Row } from '@/components/stack';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles } from '@/hooks/use-theme';

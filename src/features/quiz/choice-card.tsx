@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { RichTextView } from '@/components/rich-text/rich-text-view';
-import { Column, Row } from '@/components/stack';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { RichTextView } from '@/components/content/rich-text-view';
+import { Column, Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { speakRichText, type RichText } from '@/rules/rich-text';
+import { speakRichText, type RichText } from '@/typesetting/rich-text';
 
 export type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
 

@@ -1,11 +1,11 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { IconButton } from '@/components/icon-button';
-import { LockedScreen, NotFoundScreen } from '@/components/message-screen';
-import { goBack } from '@/components/navigation';
-import { HeaderBar, Screen } from '@/components/screen';
-import { Column } from '@/components/stack';
+import { IconButton } from '@/components/ui/icon-button';
+import { LockedScreen, NotFoundScreen } from '@/components/ui/message-screen';
+import { goBack } from '@/components/ui/navigation';
+import { HeaderBar, Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { getBankText } from '@/content/bank-loader';

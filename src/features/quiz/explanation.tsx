@@ -1,10 +1,10 @@
 import { Fragment, useDeferredValue } from 'react';
-import { Card, Divider, SectionTitle } from '@/components/card';
-import { EntryRow } from '@/components/entry-row';
-import { IconLine } from '@/components/notice';
-import { RichTextView } from '@/components/rich-text/rich-text-view';
-import { Column } from '@/components/stack';
-import { StudyAids } from '@/components/study-aids';
+import { Card, Divider, SectionTitle } from '@/components/ui/card';
+import { EntryRow } from '@/components/content/entry-row';
+import { IconLine } from '@/components/ui/notice';
+import { RichTextView } from '@/components/content/rich-text-view';
+import { Column } from '@/components/ui/stack';
+import { StudyAids } from '@/components/content/study-aids';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { getBankText } from '@/content/bank-loader';

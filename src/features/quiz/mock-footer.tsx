@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
-import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/stack';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useAppDispatch } from '@/hooks/use-store';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { Column, Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/stack';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { listQuestions } from '@/content/catalog';
 import { useAppDispatch } from '@/hooks/use-store';

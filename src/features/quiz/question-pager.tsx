@@ -1,8 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/chip';
-import { Column } from '@/components/stack';
+import { Chip } from '@/components/ui/chip';
+import { Column } from '@/components/ui/stack';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { listQuestions } from '@/content/catalog';
 import { useAppDispatch } from '@/hooks/use-store';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/stack';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles } from '@/hooks/use-theme';

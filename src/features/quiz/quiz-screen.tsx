@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { goBack } from '@/components/navigation';
+import { goBack } from '@/components/ui/navigation';
 import { useAppSelector, useScreenSelector } from '@/hooks/use-store';
 import { selectActiveSession, selectSessions } from '@/store/selectors';
 import { ActiveQuiz } from './active-quiz';

@@ -1,10 +1,10 @@
-import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
-import { HeroCard } from '@/components/gradient-card';
-import { ProgressBar } from '@/components/progress-bar';
-import { Quantity } from '@/components/quantity';
-import { getSessionTitle } from '@/components/session-title';
-import { Column, Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { HeroCard } from '@/components/ui/gradient-card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Quantity } from '@/components/ui/quantity';
+import { getSessionTitle } from '@/components/content/session-title';
+import { Column, Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';

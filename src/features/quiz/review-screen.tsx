@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '@/components/button';
-import { LockedScreen, NotFoundScreen } from '@/components/message-screen';
-import { Screen, StackHeader } from '@/components/screen';
-import { Row } from '@/components/stack';
+import { Button } from '@/components/ui/button';
+import { LockedScreen, NotFoundScreen } from '@/components/ui/message-screen';
+import { Screen, StackHeader } from '@/components/ui/screen';
+import { Row } from '@/components/ui/stack';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useAppSelector } from '@/hooks/use-store';
 import { getScope, isUsable } from '@/rules/products';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/badge';
+import { Badge } from '@/components/ui/badge';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { useAppSelector } from '@/hooks/use-store';
 import { getElapsedMs } from '@/rules/session';

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from '@/components/app-text';
-import { FigureView } from '@/components/figure-view';
+import { AppText } from '@/components/ui/app-text';
+import { FigureView } from '@/components/content/figure-view';
 import { GUTTER } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Figure } from '@/rules/figure';
+import type { Figure } from '@/typesetting/figure';
 
 /** Android draws an `Svg` into one bitmap of its layout size, which limits how large it may be. */
 const MAX_ZOOM = 3;

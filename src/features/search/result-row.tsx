@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { EntryRow, type EntryRowProps } from '@/components/entry-row';
+import { EntryRow, type EntryRowProps } from '@/components/content/entry-row';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { foldText } from '@/rules/search/fold';

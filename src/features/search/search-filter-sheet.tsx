@@ -1,6 +1,6 @@
-import { ChipGroup } from '@/components/chip';
-import { DifficultyChips, SubjectChips } from '@/components/filter-chips';
-import { FilterSheet } from '@/components/filter-sheet';
+import { ChipGroup } from '@/components/ui/chip';
+import { DifficultyChips, SubjectChips } from '@/components/content/filter-chips';
+import { FilterSheet } from '@/components/ui/filter-sheet';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SEARCH_TEXT } from '@/constants/strings/search';
 import { catalog } from '@/content/catalog';

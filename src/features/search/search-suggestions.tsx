@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { Chip } from '@/components/chip';
-import { EmptyState } from '@/components/empty-state';
-import { Row } from '@/components/stack';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Row } from '@/components/ui/stack';
 import { SEARCH_TEXT } from '@/constants/strings/search';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { recentSearchesCleared } from '@/store/recent-searches-slice';

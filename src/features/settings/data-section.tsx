@@ -1,8 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
-import { Card, Divider } from '@/components/card';
-import { Dialog, type DialogProps } from '@/components/dialog';
-import { MenuRow } from '@/components/menu-row';
+import { Card, Divider } from '@/components/ui/card';
+import { Dialog, type DialogProps } from '@/components/ui/dialog';
+import { MenuRow } from '@/components/ui/menu-row';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { useServices } from '@/hooks/use-services';

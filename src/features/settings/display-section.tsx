@@ -1,6 +1,6 @@
-import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
-import { SegmentedControl } from '@/components/segmented-control';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { useSettings } from '@/hooks/use-settings';
 import { TEXT_SIZES, THEME_PREFERENCES } from '@/rules/user-data';

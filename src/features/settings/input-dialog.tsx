@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Dialog, type DialogProps } from '@/components/dialog';
-import { FieldError, TextField } from '@/components/text-field';
+import { AppText } from '@/components/ui/app-text';
+import { Dialog, type DialogProps } from '@/components/ui/dialog';
+import { FieldError, TextField } from '@/components/ui/text-field';
 
 interface InputDialogProps<Value> extends Omit<DialogProps, 'onConfirm' | 'children'> {
   label: string;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Card, Divider } from '@/components/card';
-import { ExamDateDialog } from '@/components/exam-date-dialog';
-import { MenuRow } from '@/components/menu-row';
+import { Card, Divider } from '@/components/ui/card';
+import { ExamDateDialog } from '@/components/ui/exam-date-dialog';
+import { MenuRow } from '@/components/ui/menu-row';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { useSettings } from '@/hooks/use-settings';

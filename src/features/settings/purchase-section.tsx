@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { AppText } from '@/components/app-text';
-import { Card, Divider } from '@/components/card';
-import { MenuRow } from '@/components/menu-row';
-import { openStore } from '@/components/navigation';
+import { AppText } from '@/components/ui/app-text';
+import { Card, Divider } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/menu-row';
+import { openStore } from '@/components/ui/navigation';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { SHOP_TEXT } from '@/constants/strings/shop';
 import { useRestorePurchases } from '@/hooks/use-restore-purchases';

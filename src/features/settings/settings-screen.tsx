@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { Card, Divider } from '@/components/card';
-import { MenuRow } from '@/components/menu-row';
-import { Screen, TabHeader } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
+import { Card, Divider } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Screen, TabHeader } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { DataSection } from './data-section';

@@ -1,7 +1,7 @@
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { SegmentedControl } from '@/components/segmented-control';
-import { Sheet } from '@/components/sheet';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { useSettings } from '@/hooks/use-settings';

@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { MessageScreen } from '@/components/message-screen';
+import { MessageScreen } from '@/components/ui/message-screen';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 import { ServicesContext } from '@/hooks/use-services';

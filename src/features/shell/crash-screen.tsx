@@ -1,5 +1,5 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import { MessageScreen } from '@/components/message-screen';
+import { MessageScreen } from '@/components/ui/message-screen';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { CONTENT_COLUMN, GUTTER, RADII } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHELL_TEXT } from '@/constants/strings/shell';

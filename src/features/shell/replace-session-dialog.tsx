@@ -1,5 +1,5 @@
-import { Dialog } from '@/components/dialog';
-import { openQuiz } from '@/components/navigation';
+import { Dialog } from '@/components/ui/dialog';
+import { openQuiz } from '@/components/ui/navigation';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { requestDeferred } from '@/store/device-slice';

@@ -1,8 +1,8 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
-import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { Touchable } from '@/components/touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
 import { CONTENT_COLUMN } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { useHasSettled } from '@/hooks/use-has-settled';

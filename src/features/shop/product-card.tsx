@@ -1,10 +1,10 @@
-import { AppText } from '@/components/app-text';
-import { Badge } from '@/components/badge';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { IconSquare, type IconName } from '@/components/icon';
-import { IconLine } from '@/components/notice';
-import { Column, Row } from '@/components/stack';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconSquare, type IconName } from '@/components/ui/icon';
+import { IconLine } from '@/components/ui/notice';
+import { Column, Row } from '@/components/ui/stack';
 import { SHOP_TEXT } from '@/constants/strings/shop';
 import { useAppSelector } from '@/hooks/use-store';
 import { getOwnership, type Product } from '@/rules/products';

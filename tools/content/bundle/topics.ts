@@ -1,4 +1,4 @@
-import type { GlyphTable } from '@/rules/rich-text';
+import type { GlyphTable } from '@/typesetting/rich-text';
 import type { CompiledTopic } from '../compile-topic';
 
 const GLYPH_HASH = /(?<= )[0-9a-f]+(?=,)/g;

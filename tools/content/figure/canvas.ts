@@ -1,5 +1,5 @@
 import svgpath from 'svgpath';
-import type { FigureShape } from '@/rules/figure';
+import type { FigureShape } from '@/typesetting/figure';
 import type { ElementSource, Side } from './figure-schema';
 import type { Box, Point } from './geometry';
 

@@ -1,5 +1,5 @@
-import type { Figure } from '@/rules/figure';
-import type { GlyphTable } from '@/rules/rich-text';
+import type { Figure } from '@/typesetting/figure';
+import type { GlyphTable } from '@/typesetting/rich-text';
 import { mapCollectingErrors, withLocation } from '../content-error';
 import { AREA_ELEMENTS } from './area-elements';
 import { Canvas, PIXEL_VIEWPORT } from './canvas';

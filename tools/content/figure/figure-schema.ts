@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FIGURE_COLORS } from '@/rules/figure';
+import { FIGURE_COLORS } from '@/typesetting/figure';
 
 export const SIDES = [
   'top',

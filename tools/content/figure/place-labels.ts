@@ -1,5 +1,5 @@
-import type { FigureLabel } from '@/rules/figure';
-import { UNITS_PER_EM, type GlyphTable } from '@/rules/rich-text';
+import type { FigureLabel } from '@/typesetting/figure';
+import { UNITS_PER_EM, type GlyphTable } from '@/typesetting/rich-text';
 import { mapCollectingErrors } from '../content-error';
 import { EMPTY_RUN, encodeRun, joinRuns, type GlyphRun, type PlacedGlyph } from '../math/glyph-run';
 import { typesetTex } from '../math/typeset';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import svgpath from 'svgpath';
-import type { GlyphTable } from '@/rules/rich-text';
+import type { GlyphTable } from '@/typesetting/rich-text';
 import { memoize } from '../memoize';
 
 export interface PlacedGlyph {

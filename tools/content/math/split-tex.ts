@@ -1,4 +1,4 @@
-import { UNITS_PER_EM } from '@/rules/rich-text';
+import { UNITS_PER_EM } from '@/typesetting/rich-text';
 import { typesetTex } from './typeset';
 
 const MAX_SYMBOL_WIDTH_EM = 1.5;

@@ -1,5 +1,5 @@
 import { getFigurePalette, type Colors } from '@/constants/colors';
-import { listFigurePaths } from '@/rules/figure';
+import { listFigurePaths } from '@/typesetting/figure';
 import {
   buildFormulaPath,
   isFormula,
@@ -9,7 +9,7 @@ import {
   type GlyphTable,
   type RichText,
   type Span,
-} from '@/rules/rich-text';
+} from '@/typesetting/rich-text';
 import type { CompiledTopic } from '../compile-topic';
 
 function escapeHtml(text: string): string {

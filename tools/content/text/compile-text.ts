@@ -1,4 +1,4 @@
-import { type Block, type GlyphTable, type RichText, type Span } from '@/rules/rich-text';
+import { type Block, type GlyphTable, type RichText, type Span } from '@/typesetting/rich-text';
 import { mapCollectingErrors } from '../content-error';
 import { encodeRun } from '../math/glyph-run';
 import { flattenTex, speakTex } from '../math/linearize';

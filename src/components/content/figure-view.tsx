@@ -5,11 +5,11 @@ import { getFigurePalette } from '@/constants/colors';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { getBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
-import { listFigurePaths, type Figure } from '@/rules/figure';
-import { AppText } from './app-text';
-import { Icon } from './icon';
-import { Row } from './stack';
-import { Touchable } from './touchable';
+import { listFigurePaths, type Figure } from '@/typesetting/figure';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 
 /** The body text size at which a figure is drawn at its authored size. */
 const AUTHORED_FONT_SIZE = 14;

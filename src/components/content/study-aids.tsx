@@ -1,9 +1,9 @@
 import { COMMON_TEXT } from '@/constants/strings/common';
-import type { Citation, Mnemonic } from '@/rules/content';
-import { AppText } from './app-text';
-import { Card } from './card';
-import { RichTextView } from './rich-text/rich-text-view';
-import { Column } from './stack';
+import type { Citation, Mnemonic } from '@/typesetting/bodies';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { RichTextView } from './rich-text-view';
+import { Column } from '@/components/ui/stack';
 
 /** The mnemonic and legal basis that follow an explanation or a knowledge item. */
 export function StudyAids({ mnemonic, citations }: { mnemonic?: Mnemonic; citations: Citation[] }) {

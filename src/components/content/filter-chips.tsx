@@ -1,7 +1,7 @@
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { DIFFICULTIES, type Difficulty } from '@/rules/content';
 import { SUBJECT_IDS, type SubjectId } from '@/rules/subjects';
-import { ChipGroup, type SelectionProps } from './chip';
+import { ChipGroup, type SelectionProps } from '@/components/ui/chip';
 
 export function SubjectChips(props: SelectionProps<SubjectId>) {
   return (

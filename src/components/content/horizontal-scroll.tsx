@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { AppText } from '../app-text';
+import { AppText } from '@/components/ui/app-text';
 
 /** Wraps content that is wider than its column, and says so, because scroll indicators hide at rest. */
 export function HorizontalScroll({ children }: { children: ReactNode }) {

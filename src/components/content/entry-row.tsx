@@ -6,11 +6,11 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import type { QuestionStatus } from '@/rules/review';
 import type { SubjectId } from '@/rules/subjects';
 import type { Mastery } from '@/rules/user-data';
-import { AppText } from './app-text';
-import { Badge } from './badge';
-import { Icon, type IconName } from './icon';
-import { Row } from './stack';
-import { Touchable } from './touchable';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
 
 const { studyStates, masteryLevels } = COMMON_TEXT;
 

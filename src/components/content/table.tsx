@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { splitAtBreaks } from '@/rules/line-breaking';
-import type { Span } from '@/rules/rich-text';
+import { splitAtBreaks } from '@/typesetting/line-breaking';
+import type { Span } from '@/typesetting/rich-text';
 import { HorizontalScroll } from './horizontal-scroll';
 import { Paragraph } from './paragraph';
 import { measureSpans } from './text-metrics';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { CARD_PADDING, RADII } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import type { Block, RichText } from '@/rules/rich-text';
-import { AppText } from '../app-text';
-import { ContentWidthContext } from '../scroll-body';
+import type { Block, RichText } from '@/typesetting/rich-text';
+import { AppText } from '@/components/ui/app-text';
+import { ContentWidthContext } from '@/components/ui/scroll-body';
 import { Paragraph } from './paragraph';
 import { Table } from './table';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
-import { breakLines } from '@/rules/line-breaking';
-import { isFormula, speakSpans, type Span } from '@/rules/rich-text';
-import { useTextStyle } from '../app-text';
+import { breakLines } from '@/typesetting/line-breaking';
+import { isFormula, speakSpans, type Span } from '@/typesetting/rich-text';
+import { useTextStyle } from '@/components/ui/app-text';
 import { FormulaView } from './formula-view';
 import { HorizontalScroll } from './horizontal-scroll';
 import { measureSpans } from './text-metrics';

@@ -1,5 +1,5 @@
 import { getBankText } from '@/content/bank-loader';
-import { isFormula, type Span } from '@/rules/rich-text';
+import { isFormula, type Span } from '@/typesetting/rich-text';
 import { getFormulaWidth } from './formula-view';
 
 /** Android rounds a font size up to whole device pixels, which widens text slightly. */

@@ -2,7 +2,7 @@ import { COMMON_TEXT } from '@/constants/strings/common';
 import { catalog, getFieldName } from '@/content/catalog';
 import { matchesSelection } from '@/rules/collections';
 import type { SubjectId } from '@/rules/subjects';
-import { ChipGroup, type SelectionProps } from './chip';
+import { ChipGroup, type SelectionProps } from '@/components/ui/chip';
 
 function listFieldIds(subjectIds: SubjectId[]): string[] {
   return catalog.fields

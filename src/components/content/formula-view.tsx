@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 import { getBankText } from '@/content/bank-loader';
-import { buildFormulaPath, measureFormula, UNITS_PER_EM } from '@/rules/rich-text';
+import { buildFormulaPath, measureFormula, UNITS_PER_EM } from '@/typesetting/rich-text';
 
 /** TeX letters look smaller than kanji of the same size. */
 const MATH_SCALE = 1.1;

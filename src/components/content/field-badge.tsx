@@ -1,7 +1,7 @@
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { getFieldName } from '@/content/catalog';
 import type { KnowledgeItem, Question } from '@/rules/content';
-import { Badge } from './badge';
+import { Badge } from '@/components/ui/badge';
 
 export function FieldBadge({ entry: { subjectId, fieldId } }: { entry: Question | KnowledgeItem }) {
   return (
