@@ -58,6 +58,31 @@ trial:
     - lw-combined-demand.diversity-after-schedule-shift
     - lw-combined-demand.overall-load-factor-for-equal-energy
     - lw-reserve-margin.maintenance-allowance
+  passage: lw-small-scale-facilities-passage-1
+frequent:
+  - lw-facility-classes
+  - lw-construction-plan
+  - lw-accident-reports
+  - lw-definitions
+  - lw-safety-principles
+  - lw-equipment-withstand
+  - lw-grounding-methods
+  - lw-protective-devices
+  - lw-unattended-stations
+  - lw-wind-standards
+  - lw-wind-load
+  - lw-stays
+  - lw-clearances
+  - lw-extra-high-voltage-lines
+  - lw-field-limits
+  - lw-arresters-communication
+  - lw-indoor-wiring
+  - lw-high-voltage-interconnection
+  - lw-inspections
+  - lw-outage-work
+  - lw-insulation-diagnosis
+  - lw-reserve-margin
+  - lw-voltage-management
 fields:
   - id: business-act
     name: 電気事業法・関係法令
@@ -179,3 +204,104 @@ fields:
       - lw-metering
       - lw-nuclear-management
       - lw-energy-policy
+papers:
+  - passages:
+      - lw-facility-classes-passage-1
+      - lw-safety-principles-passage-1
+      - lw-extra-high-voltage-lines-passage-1
+      - lw-inspections-passage-1
+      - lw-electricians-act-passage-1
+      - lw-high-voltage-interconnection-passage-1
+      - lw-voltage-management-passage-1
+  - passages:
+      - lw-construction-plan-passage-1
+      - lw-grounding-methods-passage-1
+      - lw-wind-load-passage-1
+      - lw-reserve-margin-passage-1
+      - lw-high-voltage-equipment-passage-1
+      - lw-indoor-wiring-passage-1
+      - lw-frequency-regulation-passage-1
+  - passages:
+      - lw-accident-reports-passage-1
+      - lw-definitions-passage-1
+      - lw-arresters-communication-passage-1
+      - lw-outage-work-passage-1
+      - lw-appliance-safety-passage-1
+      - lw-wind-standards-passage-1
+      - lw-voltage-management-passage-2
+  - passages:
+      - lw-chief-engineer-passage-1
+      - lw-equipment-withstand-passage-1
+      - lw-clearances-passage-1
+      - lw-insulation-diagnosis-passage-1
+      - lw-overcurrent-breakers-passage-1
+      - lw-low-voltage-interconnection-passage-1
+      - lw-tight-supply-passage-1
+  - passages:
+      - lw-safety-rules-passage-1
+      - lw-protective-devices-passage-1
+      - lw-field-limits-passage-1
+      - lw-protection-coordination-passage-1
+      - lw-business-types-passage-1
+      - lw-special-equipment-passage-1
+      - lw-supply-reliability-passage-1
+  - passages:
+      - lw-pre-use-inspection-passage-1
+      - lw-class-b-grounding-passage-1
+      - lw-underground-lines-passage-1
+      - lw-combined-demand-passage-1
+      - lw-wire-standards-passage-1
+      - lw-solar-battery-passage-1
+      - lw-voltage-management-passage-3
+  - passages:
+      - lw-conformity-passage-1
+      - lw-unattended-stations-passage-1
+      - lw-stays-passage-1
+      - lw-inspections-passage-2
+      - lw-wide-area-operation-passage-1
+      - lw-indoor-wiring-passage-2
+      - lw-renewable-integration-passage-1
+  - passages:
+      - lw-small-scale-facilities-passage-1
+      - lw-safety-principles-passage-2
+      - lw-extra-high-voltage-lines-passage-2
+      - lw-capacitor-sizing-passage-1
+      - lw-gas-hydrogen-passage-1
+      - lw-main-feeders-passage-1
+      - lw-voltage-management-passage-4
+  - sealed: true
+    passages:
+      - lw-construction-plan-passage-2
+      - lw-grounding-methods-passage-2
+      - lw-wind-load-passage-2
+      - lw-insulation-diagnosis-passage-2
+      - lw-interference-pollution-passage-1
+      - lw-high-voltage-interconnection-passage-2
+      - lw-reserve-margin-passage-2
+  - sealed: true
+    passages:
+      - lw-facility-classes-passage-2
+      - lw-protective-devices-passage-2
+      - lw-arresters-communication-passage-2
+      - lw-outage-work-passage-2
+      - lw-environmental-assessment-passage-1
+      - lw-premises-safety-passage-1
+      - lw-markets-passage-1
+  - sealed: true
+    passages:
+      - lw-accident-reports-passage-2
+      - lw-definitions-passage-2
+      - lw-service-lines-passage-1
+      - lw-pondage-passage-1
+      - lw-construction-plan-passage-3
+      - lw-wind-standards-passage-2
+      - lw-voltage-management-passage-5
+  - sealed: true
+    passages:
+      - lw-outsourcing-passage-1
+      - lw-unattended-stations-passage-2
+      - lw-extra-high-voltage-lines-passage-3
+      - lw-maintenance-passage-1
+      - lw-special-lines-passage-1
+      - lw-high-voltage-interconnection-passage-3
+      - lw-energy-policy-passage-1

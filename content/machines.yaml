@@ -60,6 +60,34 @@ trial:
     - mc-heat-pump.input-from-enthalpy
     - mc-lithium-ion.active-material-energy-density
     - mc-acceleration.starting-time-with-gear
+  passage: mc-chopper-passage-2
+frequent:
+  - mc-armature-reaction
+  - mc-synchronous-structure
+  - mc-special-cage
+  - mc-single-phase-motor
+  - mc-phase-displacement
+  - mc-ac-controller
+  - mc-chopper
+  - mc-pwm
+  - mc-photometry
+  - mc-redox
+  - mc-lamps
+  - mc-radiation-colour
+  - mc-resistance-heating
+  - mc-welding
+  - mc-induction-heating
+  - mc-lead-acid
+  - mc-lithium-ion
+  - mc-fuel-cell
+  - mc-railway-feeding
+  - mc-traction
+  - mc-switchgear
+  - mc-capacitors-arresters
+  - mc-computer
+  - mc-software
+  - mc-networks
+  - mc-signal-processing
 fields:
   - id: dc-machines
     name: 直流機
@@ -193,3 +221,116 @@ fields:
       - mc-networks
       - mc-signal-processing
       - mc-servo
+papers:
+  - passages:
+      - mc-armature-reaction-passage-1
+      - mc-special-cage-passage-1
+      - mc-chopper-passage-1
+      - mc-induction-heating-passage-1
+      - mc-switchgear-passage-1
+      - mc-photometry-passage-1
+      - mc-lead-acid-passage-1
+      - mc-computer-passage-1
+  - passages:
+      - mc-synchronous-structure-passage-1
+      - mc-phase-displacement-passage-1
+      - mc-pwm-passage-1
+      - mc-resistance-heating-passage-1
+      - mc-dc-speed-control-passage-1
+      - mc-lamps-passage-1
+      - mc-fuel-cell-passage-1
+      - mc-networks-passage-1
+  - passages:
+      - mc-short-circuit-ratio-passage-1
+      - mc-single-phase-motor-passage-1
+      - mc-ac-controller-passage-1
+      - mc-welding-passage-1
+      - mc-transformer-losses-passage-1
+      - mc-radiation-colour-passage-1
+      - mc-lithium-ion-passage-1
+      - mc-signal-processing-passage-1
+  - passages:
+      - mc-v-curve-passage-1
+      - mc-induction-circuit-passage-1
+      - mc-three-phase-rectifier-passage-1
+      - mc-traction-passage-1
+      - mc-capacitors-arresters-passage-1
+      - mc-lighting-design-passage-1
+      - mc-electrolysis-passage-1
+      - mc-software-passage-1
+  - passages:
+      - mc-pm-motor-passage-1
+      - mc-vf-control-passage-1
+      - mc-inverters-passage-1
+      - mc-induction-heating-passage-2
+      - mc-steady-state-error-passage-1
+      - mc-lamps-passage-2
+      - mc-redox-passage-1
+      - mc-combinational-logic-passage-1
+  - passages:
+      - mc-winding-factor-passage-1
+      - mc-parallel-transformers-passage-1
+      - mc-ups-passage-1
+      - mc-heat-pump-passage-1
+      - mc-traction-passage-2
+      - mc-light-sources-passage-1
+      - mc-lead-acid-passage-2
+      - mc-computer-passage-2
+  - passages:
+      - mc-transient-reactance-passage-1
+      - mc-induction-braking-passage-1
+      - mc-power-devices-passage-1
+      - mc-railway-feeding-passage-1
+      - mc-inrush-passage-1
+      - mc-capacitors-arresters-passage-2
+      - mc-heat-transfer-passage-1
+      - mc-networks-passage-2
+  - passages:
+      - mc-salient-pole-passage-1
+      - mc-maximum-torque-passage-1
+      - mc-chopper-passage-2
+      - mc-resistance-heating-passage-2
+      - mc-phase-displacement-passage-2
+      - mc-radiation-colour-passage-2
+      - mc-pumps-lifts-passage-1
+      - mc-pid-passage-1
+  - sealed: true
+    passages:
+      - mc-synchronous-starting-passage-1
+      - mc-vector-control-passage-1
+      - mc-pwm-passage-2
+      - mc-induction-heating-passage-3
+      - mc-nyquist-passage-1
+      - mc-photometry-passage-2
+      - mc-fuel-cell-passage-2
+      - mc-signal-processing-passage-2
+  - sealed: true
+    passages:
+      - mc-parallel-generators-passage-1
+      - mc-single-phase-motor-passage-2
+      - mc-ac-controller-passage-2
+      - mc-traction-passage-3
+      - mc-autotransformer-passage-1
+      - mc-lamps-passage-3
+      - mc-lithium-ion-passage-2
+      - mc-computer-passage-3
+  - sealed: true
+    passages:
+      - mc-synchronous-structure-passage-2
+      - mc-supply-conditions-passage-1
+      - mc-chopper-passage-3
+      - mc-welding-passage-2
+      - mc-dc-generator-passage-1
+      - mc-railway-feeding-passage-2
+      - mc-resistance-heating-passage-3
+      - mc-software-passage-2
+  - sealed: true
+    passages:
+      - mc-commutation-passage-1
+      - mc-special-cage-passage-2
+      - mc-single-phase-rectifier-passage-1
+      - mc-induction-heating-passage-4
+      - mc-transformer-structure-passage-1
+      - mc-switchgear-passage-2
+      - mc-lead-acid-passage-3
+      - mc-networks-passage-3

@@ -57,6 +57,34 @@ trial:
     - pw-line-to-ground-fault.fault-current-behind-delta
     - pw-line-to-ground-fault.boundary-conditions
     - pw-solid-insulation.void-discharge-inception
+  passage: pw-combined-cycle-passage-2
+frequent:
+  - pw-turbine-types
+  - pw-dams
+  - pw-specific-speed
+  - pw-generator-types
+  - pw-emissions
+  - pw-gas-turbine
+  - pw-combined-cycle
+  - pw-solar
+  - pw-wind
+  - pw-geothermal-biomass
+  - pw-line-models
+  - pw-switching-surge
+  - pw-conductor-vibration
+  - pw-cable-diagnosis
+  - pw-hvdc
+  - pw-tap-changer
+  - pw-insulation-coordination
+  - pw-differential-protection
+  - pw-distribution-systems
+  - pw-distribution-automation
+  - pw-ground-fault-protection
+  - pw-distribution-lightning
+  - pw-per-unit
+  - pw-steady-state-stability
+  - pw-voltage-stability
+  - pw-line-protection
 fields:
   - id: generation
     name: 発電
@@ -182,3 +210,104 @@ fields:
       - pw-solid-insulation
       - pw-magnetic-materials
       - pw-conductors
+papers:
+  - passages:
+      - pw-turbine-types-passage-1
+      - pw-tap-changer-passage-1
+      - pw-conductor-vibration-passage-1
+      - pw-line-protection-passage-1
+      - pw-emissions-passage-1
+      - pw-solar-passage-1
+      - pw-ground-fault-protection-passage-1
+  - passages:
+      - pw-combined-cycle-passage-1
+      - pw-insulation-coordination-passage-1
+      - pw-line-models-passage-1
+      - pw-per-unit-passage-1
+      - pw-dams-passage-1
+      - pw-wind-passage-1
+      - pw-distribution-automation-passage-1
+  - passages:
+      - pw-specific-speed-passage-1
+      - pw-differential-protection-passage-1
+      - pw-switching-surge-passage-1
+      - pw-steady-state-stability-passage-1
+      - pw-boilers-passage-1
+      - pw-cable-diagnosis-passage-1
+      - pw-distribution-lightning-passage-1
+  - passages:
+      - pw-steam-turbine-passage-1
+      - pw-gis-passage-1
+      - pw-hvdc-passage-1
+      - pw-voltage-stability-passage-1
+      - pw-pumped-storage-passage-1
+      - pw-geothermal-biomass-passage-1
+      - pw-spot-network-passage-1
+  - passages:
+      - pw-governor-passage-1
+      - pw-fluid-insulation-passage-1
+      - pw-insulators-passage-1
+      - pw-reclosing-passage-1
+      - pw-gas-turbine-passage-1
+      - pw-fuel-cycle-passage-1
+      - pw-voltage-regulation-passage-1
+  - passages:
+      - pw-condenser-passage-1
+      - pw-var-compensation-passage-1
+      - pw-inductive-interference-passage-1
+      - pw-transient-stability-passage-1
+      - pw-cavitation-passage-1
+      - pw-hvdc-passage-2
+      - pw-distribution-systems-passage-1
+  - passages:
+      - pw-dams-passage-2
+      - pw-substation-environment-passage-1
+      - pw-towers-passage-1
+      - pw-relay-systems-passage-1
+      - pw-reheat-cycle-passage-1
+      - pw-energy-storage-passage-1
+      - pw-three-wire-passage-1
+  - passages:
+      - pw-combined-cycle-passage-2
+      - pw-tap-changer-passage-2
+      - pw-lightning-design-passage-1
+      - pw-line-to-ground-fault-passage-1
+      - pw-generator-types-passage-1
+      - pw-wind-passage-2
+      - pw-distributed-generation-passage-1
+  - sealed: true
+    passages:
+      - pw-water-hammer-passage-1
+      - pw-differential-protection-passage-2
+      - pw-cable-diagnosis-passage-2
+      - pw-per-unit-passage-2
+      - pw-emissions-passage-2
+      - pw-solar-passage-2
+      - pw-ground-fault-protection-passage-2
+  - sealed: true
+    passages:
+      - pw-plant-protection-passage-1
+      - pw-insulation-coordination-passage-2
+      - pw-line-models-passage-2
+      - pw-voltage-stability-passage-2
+      - pw-specific-speed-passage-2
+      - pw-cable-rating-passage-1
+      - pw-distribution-automation-passage-2
+  - sealed: true
+    passages:
+      - pw-dams-passage-3
+      - pw-magnetic-materials-passage-1
+      - pw-switching-surge-passage-2
+      - pw-line-protection-passage-2
+      - pw-combustion-passage-1
+      - pw-geothermal-biomass-passage-2
+      - pw-power-quality-passage-1
+  - sealed: true
+    passages:
+      - pw-light-water-reactors-passage-1
+      - pw-circuit-breaking-passage-1
+      - pw-corona-passage-1
+      - pw-frequency-control-passage-1
+      - pw-capability-curve-passage-1
+      - pw-conductor-vibration-passage-2
+      - pw-distribution-lightning-passage-2

@@ -63,6 +63,35 @@ trial:
     - th-opamp.tee-network-gain
     - th-power-measurement.power-factor-with-reversed-reading
     - th-ac-bridges.schering-loss-tangent
+  passage: th-switching-networks-passage-2
+frequent:
+  - th-superposition
+  - th-thevenin
+  - th-phasor
+  - th-phase-conditions
+  - th-coupled-circuits
+  - th-two-port
+  - th-distorted-power
+  - th-coulomb
+  - th-coaxial-capacitance
+  - th-dielectric-boundary
+  - th-ampere-law
+  - th-magnetic-circuit
+  - th-mutual-inductance
+  - th-line-inductance
+  - th-motional-emf
+  - th-rl-transient
+  - th-rc-transient
+  - th-switching-networks
+  - th-electron-magnetic-field
+  - th-carriers
+  - th-pn-junction
+  - th-follower-differential
+  - th-opamp
+  - th-wave-shaping
+  - th-shunt-multiplier
+  - th-resistance-measurement
+  - th-ac-bridges
 fields:
   - id: dc
     name: 直流回路
@@ -188,3 +217,116 @@ fields:
       - th-dividers-sensors
       - th-oscilloscope
       - th-ad-conversion
+papers:
+  - passages:
+      - th-coaxial-capacitance-passage-1
+      - th-magnetic-circuit-passage-1
+      - th-switching-networks-passage-1
+      - th-carriers-passage-1
+      - th-thevenin-passage-1
+      - th-phase-conditions-passage-1
+      - th-opamp-passage-1
+      - th-ac-bridges-passage-1
+  - passages:
+      - th-gauss-sphere-passage-1
+      - th-ampere-law-passage-1
+      - th-rl-transient-passage-1
+      - th-ac-bridges-passage-2
+      - th-superposition-passage-1
+      - th-distorted-power-passage-1
+      - th-common-emitter-passage-1
+      - th-electron-magnetic-field-passage-1
+  - passages:
+      - th-dielectric-boundary-passage-1
+      - th-motional-emf-passage-1
+      - th-rc-transient-passage-1
+      - th-pn-junction-passage-1
+      - th-nodal-mesh-passage-1
+      - th-two-port-passage-1
+      - th-follower-differential-passage-1
+      - th-loading-effect-passage-1
+  - passages:
+      - th-image-plane-passage-1
+      - th-mutual-inductance-passage-1
+      - th-transient-energy-passage-1
+      - th-resistance-measurement-passage-1
+      - th-ladder-passage-1
+      - th-coupled-circuits-passage-1
+      - th-opamp-passage-2
+      - th-electron-electric-field-passage-1
+  - passages:
+      - th-electrostatic-force-passage-1
+      - th-biot-savart-passage-1
+      - th-rlc-transient-passage-1
+      - th-hall-effect-passage-1
+      - th-max-power-passage-1
+      - th-parallel-resonance-passage-1
+      - th-bias-passage-1
+      - th-power-measurement-passage-1
+  - passages:
+      - th-line-surface-charge-passage-1
+      - th-line-inductance-passage-1
+      - th-pulse-response-passage-1
+      - th-ac-bridges-passage-3
+      - th-thevenin-passage-2
+      - th-phasor-passage-1
+      - th-wave-shaping-passage-1
+      - th-electron-emission-passage-1
+  - passages:
+      - th-steady-current-passage-1
+      - th-maxwell-passage-1
+      - th-laplace-passage-1
+      - th-carriers-passage-2
+      - th-superposition-passage-2
+      - th-unbalanced-wye-passage-1
+      - th-fet-amplifier-passage-1
+      - th-meter-types-passage-1
+  - passages:
+      - th-concentric-spheres-passage-1
+      - th-magnetic-energy-passage-1
+      - th-switching-networks-passage-2
+      - th-shunt-multiplier-passage-1
+      - th-delta-wye-passage-1
+      - th-complex-power-passage-1
+      - th-opamp-passage-3
+      - th-mosfet-passage-1
+  - sealed: true
+    passages:
+      - th-image-sphere-passage-1
+      - th-magnetization-passage-1
+      - th-flux-conservation-passage-1
+      - th-pn-junction-passage-2
+      - th-thevenin-passage-3
+      - th-distorted-power-passage-2
+      - th-feedback-amplifier-passage-1
+      - th-dividers-sensors-passage-1
+  - sealed: true
+    passages:
+      - th-poisson-passage-1
+      - th-coil-torque-passage-1
+      - th-rl-transient-passage-2
+      - th-oscilloscope-passage-1
+      - th-superposition-passage-3
+      - th-two-port-passage-2
+      - th-active-filters-passage-1
+      - th-electron-magnetic-field-passage-2
+  - sealed: true
+    passages:
+      - th-potential-coefficients-passage-1
+      - th-magnetic-circuit-passage-2
+      - th-switching-networks-passage-3
+      - th-carriers-passage-3
+      - th-reciprocity-passage-1
+      - th-balanced-lines-passage-1
+      - th-oscillators-passage-1
+      - th-ad-conversion-passage-1
+  - sealed: true
+    passages:
+      - th-dipole-passage-1
+      - th-ampere-law-passage-2
+      - th-rc-transient-passage-2
+      - th-resistance-measurement-passage-2
+      - th-nodal-mesh-passage-2
+      - th-phase-conditions-passage-2
+      - th-follower-differential-passage-2
+      - th-optoelectronics-passage-1

@@ -23,7 +23,7 @@ basis:
   - { law: dengi-shorei, article: 第49条, terms: [蓄電所, 架空電線引込口及び引出口, 需要場所の引込口] }
   - { law: dengi-shorei, article: 第50条, terms: [給電所, 電力保安通信用電話設備] }
   - { law: dengi-shorei, article: 第51条, terms: [十分間平均で風速四十メートル毎秒] }
-  - { law: dengi-kaishaku-2018, article: 第37条, terms: [500kW以上, A種接地工事] }
+  - { law: dengi-kaishaku, article: 第37条, terms: [500kW以上, A種接地工事] }
 questions:
   - id: required-arrester-points
     form: concept
@@ -32,7 +32,7 @@ questions:
     needsPaper: false
     figure: supply-network
     basis:
-      - { law: dengi-kaishaku-2018, article: 第37条, terms: [架空電線の引込口, 引出口, 高圧架空電線路から電気の供給を受ける受電電力が500kW以上] }
+      - { law: dengi-kaishaku, article: 第37条, terms: [架空電線の引込口, 引出口, 高圧架空電線路から電気の供給を受ける受電電力が500kW以上] }
     stem: 配電用変電所から三つの需要場所へ、図のように電気を供給する。電力の値は受電電力である。点P〜Tのうち、電気設備技術基準の解釈が、その箇所又はこれに近接する箇所に避雷器の施設を求めるものを、過不足なく挙げたものはどれか。ただし、電線が短い場合などの例外には当たらない。
     position: 3
     answer:

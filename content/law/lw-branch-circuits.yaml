@@ -34,10 +34,10 @@ mnemonic:
   meaning: 分岐点から遮断器までの長さは、許容電流が幹線の遮断器の定格電流の 35%（サンゴ）以上なら 8 m まで、55%（ゴーゴー）以上なら制限がない。
 basis:
   - { law: dengi-shorei, article: 第65条, terms: [〇・二キロワット以下] }
-  - { law: dengi-kaishaku-2025, article: 第149条, terms: [3m以下, 55%以上, 8m以下, 35%以上] }
-  - { law: dengi-kaishaku-2018, article: 第149条, terms: [50A以下, 直径2.6mm, 1.25倍, 2.5倍, 1.3倍] }
-  - { law: dengi-kaishaku-2018, article: 第146条, terms: [許容電流補正係数, 電流減少係数] }
-  - { law: dengi-kaishaku-2018, article: 第153条, terms: [取扱者が監視できる位置] }
+  - { law: dengi-kaishaku, article: 第149条, terms: [3m以下, 55%以上, 8m以下, 35%以上] }
+  - { law: dengi-kaishaku, article: 第149条, terms: [50A以下, 直径2.6mm, 1.25倍, 2.5倍, 1.3倍] }
+  - { law: dengi-kaishaku, article: 第146条, terms: [許容電流補正係数, 電流減少係数] }
+  - { law: dengi-kaishaku, article: 第153条, terms: [取扱者が監視できる位置] }
 questions:
   - id: wire-and-outlet-combination
     form: concept
@@ -45,7 +45,7 @@ questions:
     tags: [屋内配線と幹線]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第149条, terms: [定格電流が30A以上40A以下のもの, 断面積8mm, 断面積14mm, 直径2mm] }
+      - { law: dengi-kaishaku, article: 第149条, terms: [定格電流が30A以上40A以下のもの, 断面積8mm, 断面積14mm, 直径2mm] }
     stem: コンセントに至る低圧分岐回路の過電流遮断器、軟銅線の太さ、コンセントの定格電流の組合せとして、技術基準の解釈に適合するものはどれか。ただし、電線は回路の全長にわたって同じ太さとし、長さ 3 m 以下の部分に対する緩和は考えない。
     position: 3
     answer:
@@ -68,8 +68,8 @@ questions:
     tags: [屋内配線と幹線, 電線と接続]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第149条, terms: [定格電流の合計を1.25倍] }
-      - { law: dengi-kaishaku-2018, article: 第146条, terms: [許容電流補正係数, 電流減少係数] }
+      - { law: dengi-kaishaku, article: 第149条, terms: [定格電流の合計を1.25倍] }
+      - { law: dengi-kaishaku, article: 第146条, terms: [許容電流補正係数, 電流減少係数] }
     stem: 定格電流 44 A の三相誘導電動機1台だけに至る低圧分岐回路を、ビニル絶縁電線3本を金属管に収めて施設する。補正前の許容電流は 88 A、電流減少係数は 0.70、周囲温度 $\theta$ [℃] による許容電流補正係数は $\sqrt{(60-\theta)/30}$ である。この電線が解釈に適合する周囲温度の上限に最も近いものはどれか。ただし、電動機は連続して使用する。
     given: { I_M: 44, I_0: 88, k: 0.70 }
     steps: |
@@ -105,7 +105,7 @@ questions:
     tags: [屋内配線と幹線, 過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第149条, terms: [定格電流を1.3倍した値, 直近上位の標準定格, 過電流遮断器の定格電流以上] }
+      - { law: dengi-kaishaku, article: 第149条, terms: [定格電流を1.3倍した値, 直近上位の標準定格, 過電流遮断器の定格電流以上] }
     stem: |
       定格電流 72 A の抵抗加熱炉1台に、専用の低圧分岐回路で供給する。過電流遮断器の標準定格を 75 A、100 A、125 A、150 A、175 A とすると、解釈で使用できる最大のものは (ア) である。その遮断器を使うとき、電線の許容電流の下限は (イ) である。
       空欄に当てはまる組合せはどれか。ただし、この炉は起動電流が大きい機器には当たらない。
@@ -133,7 +133,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第65条, terms: [〇・二キロワット以下, 焼損により火災] }
-      - { law: dengi-kaishaku-2018, article: 第153条, terms: [警報する装置, 電動機が単相のもの, 20A] }
+      - { law: dengi-kaishaku, article: 第153条, terms: [警報する装置, 電動機が単相のもの, 20A] }
     stem: |
       屋内に施設する電動機には、出力が (ア) 以下のものを除き、過電流による焼損で火災が発生しないよう措置を講じる。具体的には、焼損のおそれがある過電流を自動的に阻止するか、これを (イ) する装置を設ける。ただし、電源側の配線用遮断器の定格電流が 20 A 以下で、電動機が (ウ) のものであれば、この装置を省ける。
       技術基準とその解釈に照らして、空欄に当てはまる組合せはどれか。

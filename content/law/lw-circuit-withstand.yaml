@@ -32,7 +32,7 @@ mnemonic:
   meaning: 7 kV までは「イチゴ」の1.5倍。中性点をじかに接地する 170 kV 超は「夏」の0.72倍で、直接接地した発変電所の中なら「虫」の0.64倍である。
 basis:
   - { law: dengi-shorei, article: 第5条, terms: [事故時に想定される異常電圧, 絶縁破壊] }
-  - { law: dengi-kaishaku-2018, article: 第15条, terms: [連続して10分間, 2倍の直流電圧, 1.5倍, 0.92倍, 1.25倍, 0.72倍, 0.64倍, 電位変成器] }
+  - { law: dengi-kaishaku, article: 第15条, terms: [連続して10分間, 2倍の直流電圧, 1.5倍, 0.92倍, 1.25倍, 0.72倍, 0.64倍, 電位変成器] }
 questions:
   - id: performance-and-test-method
     form: blanks
@@ -41,7 +41,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第5条, terms: [事故時に想定される異常電圧, 絶縁破壊による危険] }
-      - { law: dengi-kaishaku-2018, article: 第15条, terms: [連続して10分間] }
+      - { law: dengi-kaishaku, article: 第15条, terms: [連続して10分間] }
     stem: |
       高圧の電路の絶縁性能は、事故時に想定される (ア) を考慮し、 (イ) による危険のおそれがないものでなければならない。これを試験で確かめるときは、所定の試験電圧を電路と大地との間に (ウ) 加える。
       空欄に当てはまる組合せはどれか。
@@ -66,8 +66,8 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第15条, terms: [最大使用電圧の1.1, 2倍の直流電圧] }
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [1.15／1.1] }
+      - { law: dengi-kaishaku, article: 第15条, terms: [最大使用電圧の1.1, 2倍の直流電圧] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [1.15／1.1] }
     stem: 公称電圧 77 kV、中性点抵抗接地式の交流の地中電線路がある。電線はケーブルで、整流器には接続されていない。最大使用電圧から試験電圧を定める方法により、絶縁耐力を直流で試験するとき、試験電圧に最も近いものはどれか。
     given: { V: 77 }
     steps: |
@@ -103,7 +103,7 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第15条, terms: [0.64倍, 0.72倍, 電位変成器を用いて中性点を接地するものは、中性点非接地式とみなす] }
+      - { law: dengi-kaishaku, article: 第15条, terms: [0.64倍, 0.72倍, 電位変成器を用いて中性点を接地するものは、中性点非接地式とみなす] }
     stem: |
       公称電圧 275 kV の中性点直接接地式系統で、架空送電線の電路に10分間加える試験電圧は最大使用電圧の (ア) 倍、中性点が直接接地されている変電所に施設する電路では (イ) 倍である。また、公称電圧 66 kV で、中性点を電位変成器だけを介して接地した電路では (ウ) 倍である。
       空欄に当てはまる組合せはどれか。ただし、いずれも整流器には接続されていない。

@@ -27,10 +27,10 @@ example:
     - 1/(I_g/150 - 1/parallel(R_1, R_2, R_3))
 basis:
   - { law: dengi-shorei, article: 第12条, terms: [適切な箇所に接地, 放電装置] }
-  - { law: dengi-kaishaku-2025, article: 第17条, terms: [150／Ig, 300／Ig, 600／Ig, 小数点以下を切り上げ] }
-  - { law: dengi-kaishaku-2018, article: 第19条, terms: [保護装置の確実な動作の確保, 異常電圧の抑制, 対地電圧の低下] }
-  - { law: dengi-kaishaku-2018, article: 第24条, terms: [混触防止板, 5Ω未満であることを要しない, 直径1km以内, 300Ω以下] }
-  - { law: dengi-kaishaku-2018, article: 第25条, terms: [使用電圧の3倍以下, A種接地工事] }
+  - { law: dengi-kaishaku, article: 第17条, terms: [150／Ig, 300／Ig, 600／Ig, 小数点以下を切り上げ] }
+  - { law: dengi-kaishaku, article: 第19条, terms: [保護装置の確実な動作の確保, 異常電圧の抑制, 対地電圧の低下] }
+  - { law: dengi-kaishaku, article: 第24条, terms: [混触防止板, 5Ω未満であることを要しない, 直径1km以内, 300Ω以下] }
+  - { law: dengi-kaishaku, article: 第25条, terms: [使用電圧の3倍以下, A種接地工事] }
 questions:
   - id: resistance-from-line-lengths
     form: numeric
@@ -38,8 +38,8 @@ questions:
     tags: [接地工事]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2025, article: 第17条, terms: [1秒を超え2秒以下, 300／Ig, 小数点以下を切り上げ] }
-      - { law: dengi-kaishaku-2018, article: 第17条, terms: [電線延長, 線路延長] }
+      - { law: dengi-kaishaku, article: 第17条, terms: [1秒を超え2秒以下, 300／Ig, 小数点以下を切り上げ] }
+      - { law: dengi-kaishaku, article: 第17条, terms: [電線延長, 線路延長] }
     stem: |
       公称電圧 6.6 kV の非接地式の母線に、三相3線式の架空線（絶縁電線）だけが、こう長の合計で 50 km つながっている。柱上変圧器のB種接地抵抗値は 40 Ω で、混触時には高圧電路が 1.5 秒で自動遮断される。この母線に3心ケーブルの地中線を新設するとき、接地を改修せずに済む地中線のこう長の上限に最も近いものはどれか。
       1線地絡電流［A］は次式で求め、端数は解釈の定めに従って処理する。
@@ -82,7 +82,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第12条, terms: [接地を施した放電装置] }
-      - { law: dengi-kaishaku-2018, article: 第25条, terms: [使用電圧の3倍以下, 端子に近い1極, A種接地工事] }
+      - { law: dengi-kaishaku, article: 第25条, terms: [使用電圧の3倍以下, 端子に近い1極, A種接地工事] }
     stem: |
       変圧器によって特別高圧の電路に結合される高圧の電路には、特別高圧の侵入に備え、接地を施した (ア) の施設その他の適切な措置を講じる。この装置は、使用電圧の (イ) 以下の電圧が加わったときに動作するものを変圧器の端子に近い1極に設け、 (ウ) 接地工事を施す。
       空欄に当てはまる組合せはどれか。
@@ -107,7 +107,7 @@ questions:
     tags: [接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第19条, terms: [保護装置の確実な動作の確保、異常電圧の抑制又は対地電圧の低下, 使用電圧が300V以下] }
+      - { law: dengi-kaishaku, article: 第19条, terms: [保護装置の確実な動作の確保、異常電圧の抑制又は対地電圧の低下, 使用電圧が300V以下] }
     stem: |
       電路の中性点には、保護装置の確実な動作の確保、 (ア) の抑制又は (イ) の低下を図るために必要な場合に、接地を施すことができる。使用電圧が (ウ) 以下の電路で中性点に接地を施し難いときは、電路の一端子に施してもよい。
       空欄に当てはまる組合せはどれか。

@@ -26,10 +26,10 @@ example:
 basis:
   - { law: dengi-shorei, article: 第26条, terms: [貫通して, 支持物を挟んで] }
   - { law: dengi-shorei, article: 第28条, terms: [混触による感電又は火災] }
-  - { law: dengi-kaishaku-2018, article: 第49条, terms: [第1次接近状態, 水平距離で3m未満] }
-  - { law: dengi-kaishaku-2018, article: 第71条, terms: [高圧保安工事, 上部造営材の上方, 1.2m] }
-  - { law: dengi-kaishaku-2018, article: 第76条, terms: [0.8m, 0.4m] }
-  - { law: dengi-kaishaku-2018, article: 第80条, terms: [別個の腕金類, 0.5m以上] }
+  - { law: dengi-kaishaku, article: 第49条, terms: [第1次接近状態, 水平距離で3m未満] }
+  - { law: dengi-kaishaku, article: 第71条, terms: [高圧保安工事, 上部造営材の上方, 1.2m] }
+  - { law: dengi-kaishaku, article: 第76条, terms: [0.8m, 0.4m] }
+  - { law: dengi-kaishaku, article: 第80条, terms: [別個の腕金類, 0.5m以上] }
 questions:
   - id: classify-nearby-buildings
     form: blanks
@@ -38,8 +38,8 @@ questions:
     needsPaper: false
     figure: three-buildings
     basis:
-      - { law: dengi-kaishaku-2018, article: 第49条, terms: [水平距離で3m以上, 支持物の地表上の高さに相当する距離以内, 水平距離で3m未満] }
-      - { law: dengi-kaishaku-2018, article: 第71条, terms: [建造物と接近状態, 高圧保安工事] }
+      - { law: dengi-kaishaku, article: 第49条, terms: [水平距離で3m以上, 支持物の地表上の高さに相当する距離以内, 水平距離で3m未満] }
+      - { law: dengi-kaishaku, article: 第71条, terms: [建造物と接近状態, 高圧保安工事] }
     stem: |
       地表上の高さ 12 m の支持物に張った高圧架空電線の近くに、図の水平距離で建造物A、B、Cがある。電線は、Aとは (ア) 接近状態、Bとは (イ) 接近状態にある。この電線路に高圧保安工事が必要となる原因の建造物を、過不足なく挙げると (ウ) である。
       空欄に当てはまる組合せはどれか。
@@ -93,11 +93,11 @@ questions:
     tags: [架空電線路の高さと離隔]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第49条, terms: [屋根、ひさし、物干し台] }
-      - { law: dengi-kaishaku-2018, article: 第71条, terms: [上部造営材の上方 2m, 0.8m] }
-      - { law: dengi-kaishaku-2018, article: 第76条, terms: [0.8m] }
-      - { law: dengi-kaishaku-2018, article: 第79条, terms: [植物に接触しない] }
-      - { law: dengi-kaishaku-2018, article: 第80条, terms: [0.5m以上] }
+      - { law: dengi-kaishaku, article: 第49条, terms: [屋根、ひさし、物干し台] }
+      - { law: dengi-kaishaku, article: 第71条, terms: [上部造営材の上方 2m, 0.8m] }
+      - { law: dengi-kaishaku, article: 第76条, terms: [0.8m] }
+      - { law: dengi-kaishaku, article: 第79条, terms: [植物に接触しない] }
+      - { law: dengi-kaishaku, article: 第80条, terms: [0.5m以上] }
     stem: 高圧絶縁電線を使い、高圧保安工事で施設した 6.6 kV の架空電線路を巡視して、電線と周囲との最小の距離を測った。解釈に**適合しない**箇所はどれか。ただし、防護具は使っていない。
     position: 1
     answer:

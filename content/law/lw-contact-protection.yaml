@@ -21,7 +21,7 @@ mnemonic:
   phrase: 兄さんニコッ、いやに簡単
   meaning: 屋内、屋外の順に、接触防護措置は「兄さん」2.3 m と「ニコ」2.5 m。簡易なほうは「いや」1.8 m と「に」2 m である。
 basis:
-  - { law: dengi-kaishaku-2018, article: 第1条, terms: [点検できない隠ぺい場所, 展開した場所, 水気のある場所, 床上2.3m以上, 地表上2.5m以上, 床上1.8m以上, 地表上2m以上] }
+  - { law: dengi-kaishaku, article: 第1条, terms: [点検できない隠ぺい場所, 展開した場所, 水気のある場所, 床上2.3m以上, 地表上2.5m以上, 床上1.8m以上, 地表上2m以上] }
 questions:
   - id: classifying-locations
     form: blanks
@@ -29,7 +29,7 @@ questions:
     tags: [用語と保安原則]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [戸棚又は押入れ, 常時水が漏出し若しくは結露する場所] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [戸棚又は押入れ, 常時水が漏出し若しくは結露する場所] }
     stem: |
       施設場所の区分では、扉を開ければ中の配線を容易に確かめられる戸棚の内部は (ア) に当たる。また、水は扱わないが壁面が常時結露している地下室は (イ) に当たる。
       空欄に当てはまる組合せはどれか。ただし、この地下室は水蒸気が充満せず、湿度も著しくは高くない。
@@ -55,7 +55,7 @@ questions:
     needsPaper: false
     figure: mounting
     basis:
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [床上2.3m以上, 地表上2.5m以上, 金属管に収める] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [床上2.3m以上, 地表上2.5m以上, 金属管に収める] }
     stem: 図の高さに施設した設備A〜Eのうち、「接触防護措置」を施したことになるものを過不足なく挙げたのはどれか。ただし、Eは金属管に収めてある。A〜Dには囲いがなく、高さ以外の条件は満たしているものとする。
     position: 3
     answer:

@@ -24,7 +24,7 @@ example:
     引込線と配線は、ふだん電気が通じているから電路でもある。外箱の接地線は、故障の際に電流を逃がすためのもので、電路には当たらない。
 basis:
   - { law: dengi-shorei, article: 第1条, terms: [電路, 電線路, 蓄電所, 変電所, 開閉所, 連接引込線, 調相設備] }
-  - { law: dengi-kaishaku-2018, article: 第1条, terms: [変電所に準ずる場所] }
+  - { law: dengi-kaishaku, article: 第1条, terms: [変電所に準ずる場所] }
   - { law: denki-jigyo-ho-sekokisoku, article: 第1条, terms: [電圧十万ボルト以上の電気を変成] }
 questions:
   - id: line-and-service-terms

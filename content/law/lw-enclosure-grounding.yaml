@@ -27,9 +27,9 @@ mnemonic:
   phrase: 水気を切って、イチゴをおひとつ
   meaning: 漏電遮断器で接地を省けるのは、水気のある場所以外で、「イチゴ」15 mA 以下、「お（0）ひとつ（1）」0.1 秒以下のときである。
 basis:
-  - { law: dengi-kaishaku-2025, article: 第29条, terms: [金属製の台及び外箱, 鉄心, 対地電圧が150V以下, 3kVA以下, 15mA以下, 燃料電池発電設備] }
-  - { law: dengi-kaishaku-2018, article: 第29条, terms: [適当な絶縁台, 木柱] }
-  - { law: dengi-kaishaku-2018, article: 第28条, terms: [2次側電路, D種接地工事, A種接地工事] }
+  - { law: dengi-kaishaku, article: 第29条, terms: [金属製の台及び外箱, 鉄心, 対地電圧が150V以下, 3kVA以下, 15mA以下, 燃料電池発電設備] }
+  - { law: dengi-kaishaku, article: 第29条, terms: [適当な絶縁台, 木柱] }
+  - { law: dengi-kaishaku, article: 第28条, terms: [2次側電路, D種接地工事, A種接地工事] }
 questions:
   - id: classes-in-factory-system
     form: blanks
@@ -38,8 +38,8 @@ questions:
     needsPaper: false
     figure: factory
     basis:
-      - { law: dengi-kaishaku-2018, article: 第28条, terms: [高圧計器用変成器の2次側電路には、D種接地工事, 特別高圧計器用変成器の2次側電路には、A種接地工事] }
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [高圧又は特別高圧, A種接地工事] }
+      - { law: dengi-kaishaku, article: 第28条, terms: [高圧計器用変成器の2次側電路には、D種接地工事, 特別高圧計器用変成器の2次側電路には、A種接地工事] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [高圧又は特別高圧, A種接地工事] }
     stem: |
       図の受変電設備で、計器用変圧器VT1の二次側電路には (ア) 接地工事を、VT2の二次側電路には (イ) 接地工事を施す。また、VT2の金属製外箱には (ウ) 接地工事を施す。
       技術基準の解釈が定める種類として、空欄に当てはまる組合せはどれか。
@@ -64,7 +64,7 @@ questions:
     tags: [接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [外箱のない変圧器又は計器用変成器にあっては、鉄心, 外箱を充電して使用する, 絶縁台] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [外箱のない変圧器又は計器用変成器にあっては、鉄心, 外箱を充電して使用する, 絶縁台] }
     stem: |
       外箱のない高圧のモールド変圧器では、外箱の代わりに (ア) に (イ) 接地工事を施す。一方、外箱を充電して使用する機械器具は、人が触れるおそれがないようにさくなどを設けるか、 (ウ) を設けて施設すれば、外箱を接地しなくてよい。
       空欄に当てはまる組合せはどれか。
@@ -89,7 +89,7 @@ questions:
     tags: [接地工事, 過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [容量が3kVA以下, 定格感度電流が15mA以下, 動作時間が0.1秒以下] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [容量が3kVA以下, 定格感度電流が15mA以下, 動作時間が0.1秒以下] }
     stem: |
       低圧用の機械器具の外箱の接地は、二次側線間電圧 300 V 以下、容量 (ア) 以下の絶縁変圧器から供給し、その負荷側を接地しない場合に省略できる。水気のある場所以外では、定格感度電流 (イ) 以下、動作時間 (ウ) 以下の電流動作型の漏電遮断器（電気用品安全法の適用を受けるもの）を施設する場合にも省略できる。
       空欄に当てはまる組合せはどれか。
@@ -114,7 +114,7 @@ questions:
     tags: [接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [直流の使用電圧が300V以下, 小規模発電設備である燃料電池発電設備である場合を除き, 負荷側の電路を接地しない, 水気のある場所以外の場所] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [直流の使用電圧が300V以下, 小規模発電設備である燃料電池発電設備である場合を除き, 負荷側の電路を接地しない, 水気のある場所以外の場所] }
     stem: 金属製外箱の接地工事を省略できる機械器具はどれか。ただし、いずれも2重絶縁の構造ではなく、記述した以外の感電防止の措置はないものとする。
     position: 1
     answer:

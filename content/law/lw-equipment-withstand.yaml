@@ -28,7 +28,7 @@ mnemonic:
   meaning: 直流で試験するとき、ケーブルは交流の試験電圧の「ダブル」で2倍、回転機は「いろ」で1.6倍とする。
 basis:
   - { law: dengi-shorei, article: 第5条, terms: [変成器内の巻線] }
-  - { law: dengi-kaishaku-2018, article: 第16条, terms: [他の巻線、鉄心及び外箱, 1.6倍の直流電圧, 1.5倍の直流電圧又は1倍の交流電圧, 充電部分と外箱との間, '10,500V'] }
+  - { law: dengi-kaishaku, article: 第16条, terms: [他の巻線、鉄心及び外箱, 1.6倍の直流電圧, 1.5倍の直流電圧又は1倍の交流電圧, 充電部分と外箱との間, '10,500V'] }
 questions:
   - id: generator-direct-test-voltage
     form: numeric
@@ -36,8 +36,8 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第16条, terms: [最大使用電圧の1.25倍の電圧, 1.6倍の直流電圧] }
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [1.15／1.1] }
+      - { law: dengi-kaishaku, article: 第16条, terms: [最大使用電圧の1.25倍の電圧, 1.6倍の直流電圧] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [1.15／1.1] }
     stem: 公称電圧 11 kV の電路で使用する三相同期発電機の電機子巻線について、絶縁耐力を直流で試験する。巻線と大地との間に加える試験電圧に最も近いものはどれか。ただし、最大使用電圧は公称電圧に所定の係数を乗じて求める。
     given: { V: 11 }
     steps: |
@@ -73,7 +73,7 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第16条, terms: [500V未満となる場, 試験される巻線と他の巻線、鉄心及び外箱との間] }
+      - { law: dengi-kaishaku, article: 第16条, terms: [500V未満となる場, 試験される巻線と他の巻線、鉄心及び外箱との間] }
     stem: |
       一次巻線の最大使用電圧が 6900 V、二次巻線の最大使用電圧が 230 V の配電用変圧器がある。二次巻線の絶縁耐力試験では、 (ア) の電圧を、二次巻線と (イ) との間に連続して10分間加える。
       技術基準の解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -100,7 +100,7 @@ questions:
     tags: [絶縁性能と耐力試験, 発電設備の技術基準]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第16条, terms: [太陽電池モジュール, 最大使用電圧の1.5倍の直流電圧又は1倍の交流電圧, 充電部分と大地との間] }
+      - { law: dengi-kaishaku, article: 第16条, terms: [太陽電池モジュール, 最大使用電圧の1.5倍の直流電圧又は1倍の交流電圧, 充電部分と大地との間] }
     stem: |
       最大使用電圧が直流 1000 V の太陽電池モジュールの絶縁耐力は、直流 (ア) 又は交流 (イ) の電圧を、 (ウ) との間に連続して10分間加えて確かめる。
       技術基準の解釈が定める試験として、空欄に当てはまる組合せはどれか。
@@ -126,7 +126,7 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第16条, terms: ['10,500V未満となる', 直流側の最大使用電圧の1倍の交流電圧, 0.64倍, 電力用コンデンサ] }
+      - { law: dengi-kaishaku, article: 第16条, terms: ['10,500V未満となる', 直流側の最大使用電圧の1倍の交流電圧, 0.64倍, 電力用コンデンサ] }
     stem: 機械器具の絶縁耐力試験の計画を点検する。交流の試験電圧の決め方が、技術基準の解釈に照らして**誤っている**ものはどれか。ただし、かっこ内は最大使用電圧である。
     position: 2
     answer:

@@ -25,10 +25,10 @@ mnemonic:
 basis:
   - { law: dengi-shorei, article: 第40条, terms: [市街地その他人家の密集する地域, 断線又は倒壊] }
   - { law: dengi-shorei, article: 第48条, terms: [十七万ボルト以上, 水平距離, 三メートル以上] }
-  - { law: dengi-kaishaku-2018, article: 第88条, terms: [（10＋c）m, 0.12を乗じた] }
-  - { law: dengi-kaishaku-2018, article: 第95条, terms: [B種鉄筋コンクリート柱、B種鉄柱又は鉄塔] }
-  - { law: dengi-kaishaku-2018, article: 第97条, terms: [第1種特別高圧保安工事] }
-  - { law: dengi-kaishaku-2018, article: 第106条, terms: [第2種特別高圧保安工事, 第3種特別高圧保安工事] }
+  - { law: dengi-kaishaku, article: 第88条, terms: [（10＋c）m, 0.12を乗じた] }
+  - { law: dengi-kaishaku, article: 第95条, terms: [B種鉄筋コンクリート柱、B種鉄柱又は鉄塔] }
+  - { law: dengi-kaishaku, article: 第97条, terms: [第1種特別高圧保安工事] }
+  - { law: dengi-kaishaku, article: 第106条, terms: [第2種特別高圧保安工事, 第3種特別高圧保安工事] }
 questions:
   - id: urban-area-restriction
     form: blanks
@@ -87,7 +87,7 @@ questions:
     tags: [架空電線路の高さと離隔]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第88条, terms: [（10＋c）m, '使用電圧と35,000Vの差を10,000Vで除した値', 小数点以下を切り上げる, 0.12を乗じた] }
+      - { law: dengi-kaishaku, article: 第88条, terms: [（10＋c）m, '使用電圧と35,000Vの差を10,000Vで除した値', 小数点以下を切り上げる, 0.12を乗じた] }
     stem: 使用電圧 154 kV の架空電線路を、鋼心アルミより線を使って市街地に施設する。解釈が求める電線の地表上の高さの最小値はどれか。ただし、発変電所などの構内と構外を結ぶ径間ではない。
     given: { V: 154 }
     steps: |
@@ -123,9 +123,9 @@ questions:
     needsPaper: false
     related: [lw-clearances]
     basis:
-      - { law: dengi-kaishaku-2018, article: 第49条, terms: [水平距離で3m未満] }
-      - { law: dengi-kaishaku-2018, article: 第97条, terms: [第1次接近状態, 第3種特別高圧保安, 第1種特別高圧保安工事] }
-      - { law: dengi-kaishaku-2018, article: 第106条, terms: [第2次接近状態, 第2種特別高圧保安工事] }
+      - { law: dengi-kaishaku, article: 第49条, terms: [水平距離で3m未満] }
+      - { law: dengi-kaishaku, article: 第97条, terms: [第1次接近状態, 第3種特別高圧保安, 第1種特別高圧保安工事] }
+      - { law: dengi-kaishaku, article: 第106条, terms: [第2次接近状態, 第2種特別高圧保安工事] }
     stem: |
       地表上の高さ 20 m の支持物に張った特別高圧架空電線が、事務所の建物の斜め上を通る。必要な特別高圧保安工事は、使用電圧 66 kV で建物との水平距離が 8 m なら (ア) 、66 kV で 2 m なら (イ) 、22 kV で 2 m なら (ウ) である。
       解釈に照らして、空欄に当てはまる組合せはどれか。

@@ -33,7 +33,7 @@ mnemonic:
   meaning: 35（サンゴ）kV 以下は 5 m、160（イチロー）kV 以下は 6 m。それを超えると 10 kV 又はその端数ごとに 12 cm（一ダース）を足す。
 basis:
   - { law: dengi-shorei, article: 第23条, terms: [高圧又は特別高圧, 蓄電所, 危険である旨を表示, 容易に構内に立ち入る, 地中箱] }
-  - { law: dengi-kaishaku-2018, article: 第38条, terms: ['35,000V以下 5m', '160,000V以下 6m', 小数点以下を切り上げる, '0.12', 堅ろうな壁, 施錠] }
+  - { law: dengi-kaishaku, article: 第38条, terms: ['35,000V以下 5m', '160,000V以下 6m', 小数点以下を切り上げる, '0.12', 堅ろうな壁, 施錠] }
 questions:
   - id: entry-prevention-duty
     form: blanks
@@ -68,7 +68,7 @@ questions:
     needsPaper: true
     figure: existing-substation
     basis:
-      - { law: dengi-kaishaku-2018, article: 第38条, terms: ['使用電圧と160,000Vの差を10,000Vで除した値', 小数点以下を切り上げる, '0.12'] }
+      - { law: dengi-kaishaku, article: 第38条, terms: ['使用電圧と160,000Vの差を10,000Vで除した値', 小数点以下を切り上げる, '0.12'] }
     stem: 使用電圧 154 kV の屋外変電所があり、図のように、さくの高さは 2.2 m、さくから充電部分までの距離は 4.1 m である。これを使用電圧 275 kV の設備に更新し、さくも高さ 2.7 m に建て替える。解釈に適合させるには、さくから充電部分までの距離を現在より少なくとも何 m 長くしなければならないか。
     given: { V_0: 154, h_0: 2.2, d_0: 4.1, V: 275, h: 2.7 }
     steps: |
@@ -104,7 +104,7 @@ questions:
     tags: [発変電所の施設]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第38条, terms: [特別高圧の機械器具等を施設する場合, 堅ろうな壁, '35,000V以下 5m', '160,000V以下 6m'] }
+      - { law: dengi-kaishaku, article: 第38条, terms: [特別高圧の機械器具等を施設する場合, 堅ろうな壁, '35,000V以下 5m', '160,000V以下 6m'] }
     stem: 充電部分が露出した機器をもつ発電所の立入防止の計画として、解釈に**適合しない**ものはどれか。ただし、出入口の表示と施錠は行い、記したもの以外に囲いはない。工場等の構内ではなく、電圧は使用電圧、距離はさく又は壁から充電部分までの距離とする。
     position: 5
     answer:

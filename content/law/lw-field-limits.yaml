@@ -28,8 +28,8 @@ basis:
   - { law: dengi-shorei, article: 第27条, terms: [人による感知, 地表上一メートル, 三キロボルト毎メートル以下] }
   - { law: dengi-shorei, article: 第27条の2, terms: [人の健康に影響, 二百マイクロテスラ以下] }
   - { law: dengi-shorei, article: 第42条, terms: [通信上の障害, 管理者の承諾] }
-  - { law: dengi-kaishaku-2018, article: 第31条, terms: [3点の平均値, 1/3倍、2/3倍及び1倍] }
-  - { law: dengi-kaishaku-2018, article: 第50条, terms: [地中電線路の周囲] }
+  - { law: dengi-kaishaku, article: 第31条, terms: [3点の平均値, 1/3倍、2/3倍及び1倍] }
+  - { law: dengi-kaishaku, article: 第50条, terms: [地中電線路の周囲] }
 questions:
   - id: electric-field-rule
     form: blanks
@@ -89,7 +89,7 @@ questions:
     tags: [危険・障害の防止]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第31条, terms: [変圧器等の高さが1.5m未満, その高さの1/3倍、2/3倍及び1倍, 3点の平均値] }
+      - { law: dengi-kaishaku, article: 第31条, terms: [変圧器等の高さが1.5m未満, その高さの1/3倍、2/3倍及び1倍, 3点の平均値] }
     stem: |
       歩道に置いた高さ 1.2 m の地上用変圧器について、表面から水平に 0.2 m 離れた地点の磁束密度（実効値）を測り、表の結果を得た。解釈の方法で規制値と比べる測定値はどれか。
       | 地表からの高さ | 磁束密度 |

@@ -32,8 +32,8 @@ mnemonic:
 basis:
   - { law: dengi-shorei, article: 第33条, terms: [最高使用圧力に到達する以前, 自動的に回復, 耐食性, 可燃性、腐食性及び有毒性] }
   - { law: dengi-shorei, article: 第35条, terms: [空気の混入, 大気圧で爆発する場合, 軸封部] }
-  - { law: dengi-kaishaku-2018, article: 第40条, terms: [1.5倍の水圧, 1.25倍の気圧, 1.25倍の水圧, 連続して10分間, 使用圧力の1.5倍以上3倍以下] }
-  - { law: dengi-kaishaku-2018, article: 第41条, terms: [純度が85%以下] }
+  - { law: dengi-kaishaku, article: 第40条, terms: [1.5倍の水圧, 1.25倍の気圧, 1.25倍の水圧, 連続して10分間, 使用圧力の1.5倍以上3倍以下] }
+  - { law: dengi-kaishaku, article: 第41条, terms: [純度が85%以下] }
 questions:
   - id: pressure-equipment-requirements
     form: blanks
@@ -68,7 +68,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第35条, terms: [大気圧で爆発する場合, 軸封部] }
-      - { law: dengi-kaishaku-2018, article: 第41条, terms: [窒素ガスを封入] }
+      - { law: dengi-kaishaku, article: 第41条, terms: [窒素ガスを封入] }
     stem: |
       水素冷却式の発電機は、水素が (ア) で爆発する場合に生じる圧力に耐える強度をもたなければならない。また、発電機の (イ) からの水素の漏えいに備え、そこに (ウ) を封入できる装置か、漏れた水素を安全に外部へ放出できる装置を設ける。
       電気設備技術基準とその解釈の規定として、空欄に当てはまる組合せはどれか。
@@ -93,7 +93,7 @@ questions:
     tags: [発変電所の施設]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第40条, terms: [使用圧力の1.5倍以上3倍以下の最高目盛, 最高使用圧力の1.5倍の水圧, 最高使用圧力の1.25倍の気圧, 最高使用圧力以下の圧力で作動, 連続して1回以上] }
+      - { law: dengi-kaishaku, article: 第40条, terms: [使用圧力の1.5倍以上3倍以下の最高目盛, 最高使用圧力の1.5倍の水圧, 最高使用圧力の1.25倍の気圧, 最高使用圧力以下の圧力で作動, 連続して1回以上] }
     stem: 遮断器用の圧縮空気装置があり、主空気タンクと管の使用圧力は 1.5 MPa、最高使用圧力は 2.0 MPa である。この装置の仕様や試験の計画として、解釈に**適合しない**ものはどれか。
     position: 2
     answer:

@@ -24,8 +24,8 @@ example:
 basis:
   - { law: dengi-shorei, article: 第15条, terms: [地絡遮断器] }
   - { law: dengi-shorei, article: 第64条, terms: [一般公衆, 絶縁体に損傷] }
-  - { law: dengi-kaishaku-2025, article: 第36条, terms: [60Vを超える, 乾燥した場所, 3Ω以下] }
-  - { law: dengi-kaishaku-2018, article: 第36条, terms: [300Vを超える低圧の電路, 引出口, 受電点, 技術員駐在所に警報] }
+  - { law: dengi-kaishaku, article: 第36条, terms: [60Vを超える, 乾燥した場所, 3Ω以下] }
+  - { law: dengi-kaishaku, article: 第36条, terms: [300Vを超える低圧の電路, 引出口, 受電点, 技術員駐在所に警報] }
 questions:
   - id: road-heating-and-pool-lights
     form: blanks
@@ -60,8 +60,8 @@ questions:
     tags: [過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第36条, terms: [使用電圧が60Vを超える] }
-      - { law: dengi-kaishaku-2018, article: 第36条, terms: [公共の安全の確保, 技術員駐在所に警報する装置] }
+      - { law: dengi-kaishaku, article: 第36条, terms: [使用電圧が60Vを超える] }
+      - { law: dengi-kaishaku, article: 第36条, terms: [公共の安全の確保, 技術員駐在所に警報する装置] }
     stem: |
       金属製外箱を有し、使用電圧が (ア) を超える低圧の機械器具に接続する電路には、原則として地絡遮断装置を施設する。ただし、その停止が (イ) に支障を生じるおそれのある機械器具の電路では、地絡を (ウ) する装置を施設すれば、遮断装置を要しない。
       空欄に当てはまる組合せはどれか。
@@ -87,8 +87,8 @@ questions:
     tags: [過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第36条, terms: [乾燥した場所, 対地電圧が150V以下, 水気のある場所以外の場所, 3Ω以下] }
-      - { law: dengi-kaishaku-2018, article: 第36条, terms: [機械器具側の線間電圧が300V以下] }
+      - { law: dengi-kaishaku, article: 第36条, terms: [乾燥した場所, 対地電圧が150V以下, 水気のある場所以外の場所, 3Ω以下] }
+      - { law: dengi-kaishaku, article: 第36条, terms: [機械器具側の線間電圧が300V以下] }
     stem: 工場の作業場に、金属製外箱をもつ使用電圧 200 V の機械器具を、人が容易に触れる状態で施設する。電路の地絡遮断装置を省略**できない**ものはどれか。ただし、記述した以外の省略の条件には当たらないものとする。
     position: 2
     answer:
@@ -113,7 +113,7 @@ questions:
     needsPaper: false
     figure: premises
     basis:
-      - { law: dengi-kaishaku-2018, article: 第36条, terms: [引出口, 他の者から供給を受ける電気を全てその受電点に属する受電場, 電線路へ電流が流出する場所] }
+      - { law: dengi-kaishaku, article: 第36条, terms: [引出口, 他の者から供給を受ける電気を全てその受電点に属する受電場, 電線路へ電流が流出する場所] }
     stem: |
       図の工場は点Pで高圧受電し、一部を高圧のまま構内の電線路で別棟へ送る。両電気室は変電所に準ずる場所で、構内に電源はない。この電線路の地絡を遮断する装置は、点 (ア) 又はこれに近接する箇所に施設する。また、受電点の地絡遮断装置を省けるのは、受けた電気を全てその (イ) で変成し、又は使用する場合であり、この工場では省略 (ウ) 。
       空欄に当てはまる組合せはどれか。

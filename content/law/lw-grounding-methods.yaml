@@ -21,8 +21,8 @@ example:
 basis:
   - { law: dengi-shorei, article: 第10条, terms: [異常時の電位上昇、高電圧の侵入] }
   - { law: dengi-shorei, article: 第11条, terms: [安全かつ確実に大地に通ずる] }
-  - { law: dengi-kaishaku-2025, article: 第17条, terms: [地下75cm以上, 底面から30cm以上, 1m以上離して, 地表上2m, 直径2.6mm以上, 避雷針用地線] }
-  - { law: dengi-kaishaku-2018, article: 第18条, terms: [等電位ボンディング, 50Vを超える接触電圧, 2Ω以下] }
+  - { law: dengi-kaishaku, article: 第17条, terms: [地下75cm以上, 底面から30cm以上, 1m以上離して, 地表上2m, 直径2.6mm以上, 避雷針用地線] }
+  - { law: dengi-kaishaku, article: 第18条, terms: [等電位ボンディング, 50Vを超える接触電圧, 2Ω以下] }
 questions:
   - id: purpose-and-method
     form: blanks
@@ -57,7 +57,7 @@ questions:
     needsPaper: false
     figure: steel-pole
     basis:
-      - { law: dengi-kaishaku-2025, article: 第17条, terms: [地下75cm以上, 底面から30cm以上, 1m以上離して, 地下75cmから地表上2mまで, 直径2.6mm以上] }
+      - { law: dengi-kaishaku, article: 第17条, terms: [地下75cm以上, 底面から30cm以上, 1m以上離して, 地下75cmから地表上2mまで, 直径2.6mm以上] }
     stem: 道路脇の人が触れるおそれがある鉄柱に沿って、図のようにA種接地工事を施した。接地線は直径 2.6 mm の軟銅線の 600 V ビニル絶縁電線で、管の材質と接地抵抗値は基準を満たしている。この工事を技術基準の解釈に適合させる改修はどれか。
     position: 5
     answer:
@@ -80,7 +80,7 @@ questions:
     tags: [接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第18条, terms: [等電位ボンディング, 50Vを超える接触電圧] }
+      - { law: dengi-kaishaku, article: 第18条, terms: [等電位ボンディング, 50Vを超える接触電圧] }
     stem: |
       建物の鉄骨や鉄筋を各種の接地工事に共用の接地極として使うには、その一部を地中に埋設するとともに、 (ア) を施す。A種又はB種接地工事に使う場合は、さらに、高圧機器の外箱の接地線に1線地絡電流が流れても、柱や床などの導電性部分間に (イ) を超える (ウ) が発生しないようにする。
       空欄に当てはまる組合せはどれか。

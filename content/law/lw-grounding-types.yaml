@@ -24,9 +24,9 @@ example:
     - I_g*R_B
 basis:
   - { law: dengi-shorei, article: 第10条, terms: [異常時の電位上昇, 高電圧の侵入] }
-  - { law: dengi-kaishaku-2025, article: 第17条, terms: [10Ω, 100Ω, 500Ω, 0.5秒以内, 150／Ig] }
-  - { law: dengi-kaishaku-2025, article: 第29条, terms: [300V以下, 300V超過] }
-  - { law: dengi-kaishaku-2018, article: 第24条, terms: [低圧側の中性点] }
+  - { law: dengi-kaishaku, article: 第17条, terms: [10Ω, 100Ω, 500Ω, 0.5秒以内, 150／Ig] }
+  - { law: dengi-kaishaku, article: 第29条, terms: [300V以下, 300V超過] }
+  - { law: dengi-kaishaku, article: 第24条, terms: [低圧側の中性点] }
 questions:
   - id: types-at-three-points
     form: blanks
@@ -35,8 +35,8 @@ questions:
     needsPaper: false
     figure: transformer-and-motor
     basis:
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [300V超過, C種接地工事, A種接地工事] }
-      - { law: dengi-kaishaku-2018, article: 第24条, terms: [B種接地工事, 低圧側の中性点] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [300V超過, C種接地工事, A種接地工事] }
+      - { law: dengi-kaishaku, article: 第24条, terms: [B種接地工事, 低圧側の中性点] }
     stem: |
       6600 V を 415 V に下げる三相変圧器から、図のように電動機へ電気を供給する。低圧側の対地電圧は 240 V である。変圧器の低圧側の中性点Pには (ア) 、変圧器の金属製外箱Qには (イ) 、電動機の金属製外箱Rには (ウ) の接地工事を施す。
       空欄に当てはまる組合せはどれか。ただし、接地を省略できる条件には当たらない。
@@ -62,8 +62,8 @@ questions:
     tags: [接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第17条, terms: [0.5秒以内, 500Ω, 100Ω, 10Ω] }
-      - { law: dengi-kaishaku-2025, article: 第29条, terms: [300V以下, 300V超過] }
+      - { law: dengi-kaishaku, article: 第17条, terms: [0.5秒以内, 500Ω, 100Ω, 10Ω] }
+      - { law: dengi-kaishaku, article: 第29条, terms: [300V以下, 300V超過] }
     stem: |
       3台の電動機の金属製外箱に接地工事を施す。各電路には、地絡を生じたときに表の時間で自動的に遮断する装置がある。
       | 使用電圧 | 遮断時間 | 接地抵抗の上限 |

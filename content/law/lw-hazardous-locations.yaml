@@ -27,9 +27,9 @@ basis:
   - { law: dengi-shorei, article: 第71条, terms: [照明のための電気設備] }
   - { law: dengi-shorei, article: 第72条, terms: [特別高圧の電気設備] }
   - { law: dengi-shorei, article: 第73条, terms: [接触電線] }
-  - { law: dengi-kaishaku-2018, article: 第175条, terms: [爆燃性粉じん, 可燃性粉じん, 5山以上] }
-  - { law: dengi-kaishaku-2018, article: 第176条, terms: [薄鋼電線管, キャブタイヤケーブル以外のケーブル] }
-  - { law: dengi-kaishaku-2018, article: 第177条, terms: [厚さ2mm未満の合成樹脂製電線管及びCD管以外] }
+  - { law: dengi-kaishaku, article: 第175条, terms: [爆燃性粉じん, 可燃性粉じん, 5山以上] }
+  - { law: dengi-kaishaku, article: 第176条, terms: [薄鋼電線管, キャブタイヤケーブル以外のケーブル] }
+  - { law: dengi-kaishaku, article: 第177条, terms: [厚さ2mm未満の合成樹脂製電線管及びCD管以外] }
 questions:
   - id: ordinance-requirements
     form: blanks
@@ -64,7 +64,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第71条, terms: [照明のための電気設備, 開閉器及び過電流遮断器を除く] }
-      - { law: dengi-kaishaku-2018, article: 第178条, terms: [150V以下, 火薬庫以外の場所, 地中に施設] }
+      - { law: dengi-kaishaku, article: 第178条, terms: [150V以下, 火薬庫以外の場所, 地中に施設] }
     stem: |
       火薬庫内には、原則として (ア) のための電気設備以外は施設できず、その電路の対地電圧は (イ) 以下とする。専用の開閉器と過電流遮断器は庫外に設け、そこから火薬庫に至る配線には、ケーブルを (ウ) に施設する。
       技術基準とその解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -89,9 +89,9 @@ questions:
     tags: [特殊場所・特殊機器, 屋内配線と幹線]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第176条, terms: [キャブタイヤケーブル以外のケーブル, 5山以上] }
-      - { law: dengi-kaishaku-2018, article: 第175条, terms: [3種キャブタイヤケーブル, 厚さ2mm未満の合成樹脂製電線管及びCD管以外] }
-      - { law: dengi-kaishaku-2018, article: 第177条, terms: [MIケーブル] }
+      - { law: dengi-kaishaku, article: 第176条, terms: [キャブタイヤケーブル以外のケーブル, 5山以上] }
+      - { law: dengi-kaishaku, article: 第175条, terms: [3種キャブタイヤケーブル, 厚さ2mm未満の合成樹脂製電線管及びCD管以外] }
+      - { law: dengi-kaishaku, article: 第177条, terms: [MIケーブル] }
     stem: 爆発や火災のおそれがある場所の低圧の電線の施設方法として、技術基準の解釈に照らして**誤っている**ものはどれか。ただし、JISやIEC規格による施設方法は採らず、記述のない事項は規定を満たすものとする。
     position: 2
     answer:

@@ -23,10 +23,10 @@ example:
 basis:
   - { law: dengi-shorei, article: 第9条, terms: [取扱者以外の者が容易に触れるおそれがない, アーク, 耐火性] }
   - { law: dengi-shorei, article: 第13条, terms: [特別高圧を直接低圧に変成する変圧器] }
-  - { law: dengi-kaishaku-2018, article: 第21条, terms: [地表上4.5m（市街地外においては4m）, 5m以上, D種接地工事] }
-  - { law: dengi-kaishaku-2018, article: 第22条, terms: [地表上5m以上, A種接地工事] }
-  - { law: dengi-kaishaku-2018, article: 第23条, terms: [アークの方向及び長さ] }
-  - { law: dengi-kaishaku-2018, article: 第27条, terms: ['100,000V以下', '35,000V以下', 所内用] }
+  - { law: dengi-kaishaku, article: 第21条, terms: [地表上4.5m（市街地外においては4m）, 5m以上, D種接地工事] }
+  - { law: dengi-kaishaku, article: 第22条, terms: [地表上5m以上, A種接地工事] }
+  - { law: dengi-kaishaku, article: 第23条, terms: [アークの方向及び長さ] }
+  - { law: dengi-kaishaku, article: 第27条, terms: ['100,000V以下', '35,000V以下', 所内用] }
 questions:
   - id: contact-and-fire-principles
     form: blanks
@@ -35,7 +35,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第9条, terms: [取扱者以外の者, 耐火性の物で両者の間を隔離] }
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [著しく変形又は破壊しない性質] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [著しく変形又は破壊しない性質] }
     stem: |
       高圧又は特別高圧の電気機械器具は、原則として (ア) 以外の者が容易に触れるおそれがないように施設する。そのうち動作時にアークを生ずる開閉器などは、木製の壁や天井から離して施設するが、 (イ) の物で両者の間を隔離した場合は離さなくてよい。
       技術基準の語として、空欄に当てはまる組合せはどれか。
@@ -60,7 +60,7 @@ questions:
     tags: [危険・障害の防止]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第21条, terms: [工場等の構内, 距離との和を5m以上, 市街地外においては4m, D種接地工事を施した金属製の箱] }
+      - { law: dengi-kaishaku, article: 第21条, terms: [工場等の構内, 距離との和を5m以上, 市街地外においては4m, D種接地工事を施した金属製の箱] }
     stem: 高圧の機械器具を、発変電所や開閉所などに当たらない場所に施設する。技術基準の解釈に照らして、施設方法が**誤っている**ものはどれか。ただし、機械器具そのものは充電部分が露出した構造で、どの場合も人の手は届かないものとする。
     position: 1
     answer:
@@ -86,7 +86,7 @@ questions:
     tags: [危険・障害の防止]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第23条, terms: [高圧 1m, '35,000V超過 2m', アークの方向及び長さ] }
+      - { law: dengi-kaishaku, article: 第23条, terms: [高圧 1m, '35,000V超過 2m', アークの方向及び長さ] }
     stem: |
       動作時にアークを生じる開閉器を、隔離する囲いなしで木製の壁の近くに施設する。必要な離隔距離は、使用電圧 6.6 kV のものでは (ア) 以上である。アークの方向及び長さを火災が発生するおそれがないように制限した場合、22 kV のものでは (イ) 以上、66 kV のものでは (ウ) 以上である。
       空欄に当てはまる組合せはどれか。
@@ -114,7 +114,7 @@ questions:
     related: [lw-class-b-grounding]
     basis:
       - { law: dengi-shorei, article: 第13条, terms: [公衆が立ち入らない場所, 混触防止措置, 自動的に電路が遮断される装置] }
-      - { law: dengi-kaishaku-2018, article: 第27条, terms: [所内用の変圧器, '使用電圧が100,000V以下', '使用電圧が35,000V以下', 電気炉等] }
+      - { law: dengi-kaishaku, article: 第27条, terms: [所内用の変圧器, '使用電圧が100,000V以下', '使用電圧が35,000V以下', 電気炉等] }
     stem: 特別高圧を直接低圧に変成する変圧器のうち、技術基準の解釈が施設を認めているものの例として、**誤っている**ものはどれか。ただし、所内用と記したもの以外は所内用ではなく、混触防止板には所定のB種接地工事を施してある。記述のない混触対策はないものとする。
     position: 3
     answer:

@@ -25,12 +25,12 @@ example:
     - P_other + P_L - P_G
     - P_other + P_L - P_max
 basis:
-  - { law: dengi-kaishaku-2018, article: 第222条, terms: [限流リアクトル] }
-  - { law: dengi-kaishaku-2018, article: 第223条, terms: [構内負荷を制限] }
-  - { law: dengi-kaishaku-2018, article: 第224条, terms: [線路無電圧確認装置, 転送遮断装置] }
-  - { law: dengi-kaishaku-2018, article: 第228条, terms: [配電用変圧器, 逆向きの潮流] }
-  - { law: dengi-kaishaku-2018, article: 第229条, terms: [単独運転, 再閉路, 母線連絡用遮断器] }
-  - { law: dengi-kaishaku-2018, article: 第230条, terms: [過負荷検出装置, 変圧器の中性点] }
+  - { law: dengi-kaishaku, article: 第222条, terms: [限流リアクトル] }
+  - { law: dengi-kaishaku, article: 第223条, terms: [構内負荷を制限] }
+  - { law: dengi-kaishaku, article: 第224条, terms: [線路無電圧確認装置, 転送遮断装置] }
+  - { law: dengi-kaishaku, article: 第228条, terms: [配電用変圧器, 逆向きの潮流] }
+  - { law: dengi-kaishaku, article: 第229条, terms: [単独運転, 再閉路, 母線連絡用遮断器] }
+  - { law: dengi-kaishaku, article: 第230条, terms: [過負荷検出装置, 変圧器の中性点] }
 questions:
   - id: solar-capacity-limit
     form: numeric
@@ -38,7 +38,7 @@ questions:
     tags: [分散型電源の連系]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第228条, terms: [配電用変圧器において、逆向きの潮流を生じさせない] }
+      - { law: dengi-kaishaku, article: 第228条, terms: [配電用変圧器において、逆向きの潮流を生じさせない] }
     stem: |
       配電用変圧器1台から、高圧配電線AとBの2回線に供給している。Aには定格 1500 kW の太陽光発電が連系済みで、Bにも太陽光発電を新設する。各回線の負荷と、太陽光の定格に対する出力の割合（既設・新設とも同じ）は表のとおりである。
       | 時刻と割合 | Aの負荷 | Bの負荷 |
@@ -82,7 +82,7 @@ questions:
     tags: [分散型電源の連系]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第224条, terms: [変電所の引出口に線路無電圧確認装置, 2方式以上の単独運転検出装置, それぞれが別の遮断器] }
+      - { law: dengi-kaishaku, article: 第224条, terms: [変電所の引出口に線路無電圧確認装置, 2方式以上の単独運転検出装置, それぞれが別の遮断器] }
     stem: |
       高圧の電力系統に分散型電源を連系する場合は、再閉路時の事故を防ぐため、原則として (ア) に (イ) を施設する。ただし、能動的方式を含む2方式以上の単独運転検出装置があり、それぞれが (ウ) 遮断器で連系を遮断できるときは、これを省ける。
       技術基準の解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -107,10 +107,10 @@ questions:
     tags: [分散型電源の連系]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第222条, terms: [分散型電源設置者において、限流リアクトル] }
-      - { law: dengi-kaishaku-2018, article: 第223条, terms: [自動的に自身の構内負荷を制限] }
-      - { law: dengi-kaishaku-2018, article: 第229条, terms: [母線連絡用遮断器] }
-      - { law: dengi-kaishaku-2018, article: 第230条, terms: [出力を適切に抑制, 変圧器の中性点] }
+      - { law: dengi-kaishaku, article: 第222条, terms: [分散型電源設置者において、限流リアクトル] }
+      - { law: dengi-kaishaku, article: 第223条, terms: [自動的に自身の構内負荷を制限] }
+      - { law: dengi-kaishaku, article: 第229条, terms: [母線連絡用遮断器] }
+      - { law: dengi-kaishaku, article: 第230条, terms: [出力を適切に抑制, 変圧器の中性点] }
     stem: 分散型電源を高圧又は特別高圧の系統に連系するときの対策について、技術基準の解釈に照らして**誤っている**ものはどれか。ただし、スポットネットワーク受電方式ではないものとする。
     position: 5
     answer:

@@ -23,10 +23,10 @@ mnemonic:
   meaning: 低圧の配線との離隔は、高圧が 15 cm（イチゴ）、特別高圧が 60 cm。特別高圧の屋内配線は 100 kV まで。
 basis:
   - { law: dengi-shorei, article: 第56条, terms: [施設場所の状況及び電圧] }
-  - { law: dengi-kaishaku-2018, article: 第156条, terms: [金属線ぴ工事, 金属ダクト工事, バスダクト工事] }
-  - { law: dengi-kaishaku-2018, article: 第159条, terms: [屋外用ビニル絶縁電線を除く, 接続点を設けない] }
-  - { law: dengi-kaishaku-2018, article: 第168条, terms: [乾燥した場所であって展開した場所, 15cm] }
-  - { law: dengi-kaishaku-2018, article: 第169条, terms: ['100,000V以下', 60cm以上] }
+  - { law: dengi-kaishaku, article: 第156条, terms: [金属線ぴ工事, 金属ダクト工事, バスダクト工事] }
+  - { law: dengi-kaishaku, article: 第159条, terms: [屋外用ビニル絶縁電線を除く, 接続点を設けない] }
+  - { law: dengi-kaishaku, article: 第168条, terms: [乾燥した場所であって展開した場所, 15cm] }
+  - { law: dengi-kaishaku, article: 第169条, terms: ['100,000V以下', 60cm以上] }
 questions:
   - id: low-voltage-wiring-plans
     form: concept
@@ -34,10 +34,10 @@ questions:
     tags: [屋内配線と幹線, 接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第156条, terms: [金属線ぴ工事, 金属ダクト工事, バスダクト工事] }
-      - { law: dengi-kaishaku-2018, article: 第162条, terms: [接触防護措置, D種接地工事によることができる] }
-      - { law: dengi-kaishaku-2018, article: 第158条, terms: [屋外用ビニル絶縁電線を除く] }
-      - { law: dengi-kaishaku-2018, article: 第159条, terms: [C種接地工事を施す] }
+      - { law: dengi-kaishaku, article: 第156条, terms: [金属線ぴ工事, 金属ダクト工事, バスダクト工事] }
+      - { law: dengi-kaishaku, article: 第162条, terms: [接触防護措置, D種接地工事によることができる] }
+      - { law: dengi-kaishaku, article: 第158条, terms: [屋外用ビニル絶縁電線を除く] }
+      - { law: dengi-kaishaku, article: 第159条, terms: [C種接地工事を施す] }
     stem: 工場の低圧屋内配線の計画のうち、技術基準の解釈に適合するものはどれか。ただし、電圧は使用電圧であり、粉じんや可燃性ガスなどはなく、記述のない事項は規定を満たすものとする。
     position: 5
     answer:
@@ -61,7 +61,7 @@ questions:
     tags: [屋内配線と幹線]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第168条, terms: [乾燥した場所であって展開した場所, 15cm, 耐火性のある堅ろうな管] }
+      - { law: dengi-kaishaku, article: 第168条, terms: [乾燥した場所であって展開した場所, 15cm, 耐火性のある堅ろうな管] }
     stem: |
       高圧屋内配線は、ケーブル工事によるほか、乾燥した展開した場所に限り (ア) 工事によることができる。水管やガス管と接近するときの離隔距離は (イ) 以上とするが、ケーブルを (ウ) のある堅ろうな管に収める場合は、この距離によらなくてよい。
       技術基準の解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -86,7 +86,7 @@ questions:
     tags: [屋内配線と幹線]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第169条, terms: ['100,000V以下', 60cm以上, 接触しないように施設] }
+      - { law: dengi-kaishaku, article: 第169条, terms: ['100,000V以下', 60cm以上, 接触しないように施設] }
     stem: |
       特別高圧屋内配線は、電気集じん装置などに用いるものを除き、使用電圧を (ア) 以下とし、ケーブルを堅ろうな防護装置に収めて施設する。耐火性の隔壁を設けない場合、 (イ) との離隔距離は 60 cm 以上とする。防護装置の金属製部分の接地は、所定の接触防護措置を施せば (ウ) 接地工事まで緩和できる。
       技術基準の解釈に照らして、空欄に当てはまる組合せはどれか。

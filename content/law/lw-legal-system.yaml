@@ -25,7 +25,7 @@ basis:
   - { law: denki-jigyo-ho, article: 第1条, terms: [適正かつ合理的, 電気の使用者の利益, 健全な発達, 公共の安全, 環境の保全] }
   - { law: denki-jigyo-ho, article: 第39条, terms: [主務省令で定める技術基準] }
   - { law: dengi-shorei, article: 第11条, terms: [安全かつ確実に大地に通ずる] }
-  - { law: dengi-kaishaku-2025, article: 第17条, terms: [A種接地工事, 10Ω以下] }
+  - { law: dengi-kaishaku, article: 第17条, terms: [A種接地工事, 10Ω以下] }
 questions:
   - id: purpose-of-act
     form: blanks

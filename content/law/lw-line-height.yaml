@@ -31,8 +31,8 @@ mnemonic:
 basis:
   - { law: dengi-shorei, article: 第21条, terms: [絶縁電線又はケーブル] }
   - { law: dengi-shorei, article: 第25条, terms: [接触又は誘導作用, 交通に支障] }
-  - { law: dengi-kaishaku-2018, article: 第65条, terms: [中性線又は接地側電線, 谷越え箇所, 多心型電線] }
-  - { law: dengi-kaishaku-2018, article: 第68条, terms: [路面上6m, レール面上5.5m, 横断歩道橋の路面上3.5m, 地表上4m, 地表上5m] }
+  - { law: dengi-kaishaku, article: 第65条, terms: [中性線又は接地側電線, 谷越え箇所, 多心型電線] }
+  - { law: dengi-kaishaku, article: 第68条, terms: [路面上6m, レール面上5.5m, 横断歩道橋の路面上3.5m, 地表上4m, 地表上5m] }
 questions:
   - id: purposes-of-height
     form: blanks
@@ -66,8 +66,8 @@ questions:
     tags: [架空電線路の高さと離隔, 電線と接続]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第65条, terms: [B種接地工事の施された中性線, 人が容易に立ち入るおそれがない場所, 多心型電線] }
-      - { law: dengi-kaishaku-2018, article: 第68条, terms: [低圧架空電線を道路以外の場所に施設する場合, 地表上4m, 路面上6m, 地表上5m] }
+      - { law: dengi-kaishaku, article: 第65条, terms: [B種接地工事の施された中性線, 人が容易に立ち入るおそれがない場所, 多心型電線] }
+      - { law: dengi-kaishaku, article: 第68条, terms: [低圧架空電線を道路以外の場所に施設する場合, 地表上4m, 路面上6m, 地表上5m] }
     stem: 架空電線の種類と高さの計画のうち、電気設備技術基準の解釈に適合するものはどれか。ただし、どれも引込線ではなく、電線の強さは十分であり、農事用や1構内だけの電線路の特例は使わない。
     position: 1
     answer:
@@ -93,7 +93,7 @@ questions:
     needsPaper: true
     figure: span-profile
     basis:
-      - { law: dengi-kaishaku-2018, article: 第68条, terms: [路面上6m, 横断歩道橋の路面上3.5m] }
+      - { law: dengi-kaishaku, article: 第68条, terms: [路面上6m, 横断歩道橋の路面上3.5m] }
     stem: 径間 60 m の高圧架空電線が、図のように径間の中央で車道を横断し、支持点から水平に 15 m の位置で横断歩道橋の上を通る。歩道橋の路面は地表上 5.0 m、車道の路面は地表と同じ高さである。電線は放物線で、中央のたるみは最大 1.6 m とする。解釈の高さの規定を満たす支持点の高さ $H$ の最小値はどれか。ただし、両支持点は同じ高さとし、歩道橋の幅は無視する。
     given: { S: 60, x: 15, deck: 5.0, D: 1.6 }
     steps: |

@@ -25,7 +25,7 @@ mnemonic:
   meaning: 対地電圧がイチゴ（150 V）までは 0.1 MΩ、使用電圧がサンマ（300 V）までは 0.2 MΩ、それを超えたら 0.4 MΩ 以上。
 basis:
   - { law: dengi-shorei, article: 第58条, terms: [〇・一メガオーム, 〇・二メガオーム, 〇・四メガオーム, 非接地式電路においては電線間の電圧] }
-  - { law: dengi-kaishaku-2018, article: 第14条, terms: [1mA以下] }
+  - { law: dengi-kaishaku, article: 第14条, terms: [1mA以下] }
 questions:
   - id: measured-section-and-alternative
     form: blanks
@@ -34,7 +34,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第58条, terms: [開閉器又は過電流遮断器で区切ることのできる電路ごと] }
-      - { law: dengi-kaishaku-2018, article: 第14条, terms: [使用電圧が加わった状態, 1mA以下] }
+      - { law: dengi-kaishaku, article: 第14条, terms: [使用電圧が加わった状態, 1mA以下] }
     stem: |
       電気使用場所の低圧の電路の絶縁抵抗は、開閉器又は (ア) で区切ることのできる電路ごとに判定する。停電できないなどの理由で絶縁抵抗の測定が困難な場合は、 (イ) が加わった状態での漏えい電流が (ウ) 以下であればよい。
       空欄に当てはまる組合せはどれか。

@@ -22,10 +22,10 @@ example:
   results:
     - P_G - P_L
 basis:
-  - { law: dengi-kaishaku-2018, article: 第220条, terms: [解列, 逆潮流, 単独運転, 逆充電, 自立運転, 受動的方式, 能動的方式] }
-  - { law: dengi-kaishaku-2018, article: 第221条, terms: [単巻変圧器を除く, 非接地, 高周波変圧器] }
-  - { law: dengi-kaishaku-2018, article: 第226条, terms: [3極に過電流引き外し素子] }
-  - { law: dengi-kaishaku-2018, article: 第227条, terms: [単独運転又は逆充電] }
+  - { law: dengi-kaishaku, article: 第220条, terms: [解列, 逆潮流, 単独運転, 逆充電, 自立運転, 受動的方式, 能動的方式] }
+  - { law: dengi-kaishaku, article: 第221条, terms: [単巻変圧器を除く, 非接地, 高周波変圧器] }
+  - { law: dengi-kaishaku, article: 第226条, terms: [3極に過電流引き外し素子] }
+  - { law: dengi-kaishaku, article: 第227条, terms: [単独運転又は逆充電] }
 questions:
   - id: naming-operating-states
     form: blanks
@@ -34,7 +34,7 @@ questions:
     needsPaper: false
     figure: two-breakers
     basis:
-      - { law: dengi-kaishaku-2018, article: 第220条, terms: [逆充電, 自立運転, 有効電力の流れ] }
+      - { law: dengi-kaishaku, article: 第220条, terms: [逆充電, 自立運転, 有効電力の流れ] }
     stem: |
       図の分散型電源Gが運転を続けている。遮断器Aが開、Bが閉で、Gが配電線に電圧を加えているが、配電線へ有効電力を送っていない状態を (ア) という。Aが閉、Bが開で、Gが構内負荷に供給している状態を (イ) という。AもBも閉で、受電点で有効電力を受けながら無効電力を系統へ送り出しているとき、逆潮流は (ウ) 。
       技術基準の解釈の定義に照らして、空欄に当てはまる組合せはどれか。
@@ -61,7 +61,7 @@ questions:
     tags: [分散型電源の連系]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第220条, terms: [受動的方式, 電圧位相又は周波数等の変化, 平時から変動] }
+      - { law: dengi-kaishaku, article: 第220条, terms: [受動的方式, 電圧位相又は周波数等の変化, 平時から変動] }
     stem: |
       単独運転検出装置のうち、電圧位相の跳躍などを捉える (ア) 方式は、切り離された区間の発電出力と負荷の差が (イ) ときに検出しにくい。もう一つの方式は、分散型電源の無効電力出力などに (ウ) 変動を与え、それに起因する周波数などの変化を捉える。
       空欄に当てはまる組合せはどれか。
@@ -86,7 +86,7 @@ questions:
     tags: [分散型電源の連系]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第221条, terms: [単巻変圧器を除く, 交流出力を停止する機能, 非接地, 高周波変圧器, 専用であることを要しない] }
+      - { law: dengi-kaishaku, article: 第221条, terms: [単巻変圧器を除く, 交流出力を停止する機能, 非接地, 高周波変圧器, 専用であることを要しない] }
     stem: |
       逆変換装置を用いて連系する設備P〜Sがある。直流の流出防止について、技術基準の解釈に適合するものを過不足なく挙げたのはどれか。「停止機能」は、交流出力側で直流を検出して交流出力を止める機能をいい、記述のない変圧器はないものとする。
       - P：停止機能あり。直流側は接地。高周波変圧器を内蔵。
@@ -116,7 +116,7 @@ questions:
     needsPaper: true
     figure: three-wire
     basis:
-      - { law: dengi-kaishaku-2018, article: 第226条, terms: [中性線に最大電流, 3極に過電流引き外し素子] }
+      - { law: dengi-kaishaku, article: 第226条, terms: [中性線に最大電流, 3極に過電流引き外し素子] }
     stem: 単相3線式 100/200 V で受電する構内に、図のように分散型電源Gを連系し、引込口の遮断器の中性極にも過電流引き外し素子が要るかを調べる。Gの出力が 3.0 kW、負荷1が 0.8 kW、負荷2が 2.6 kW、負荷3が 1.4 kW のとき、系統側で、中性線の電流 $I_N$ の大きさは、2本の電圧線の電流のうち大きい方の約何倍か。ただし、力率はいずれも 1 とし、電圧降下は無視する。
     given: { V: 100, P_G: 3.0, P_1: 0.8, P_2: 2.6, P_3: 1.4 }
     steps: |

@@ -31,8 +31,8 @@ example:
     - min(3*motorLimit + I_H, 2.5*I_W)
 basis:
   - { law: dengi-shorei, article: 第63条, terms: [開閉器, 過電流遮断器, 短絡事故] }
-  - { law: dengi-kaishaku-2025, article: 第148条, terms: [1.25倍, 1.1倍, 合計の3倍, 2.5倍] }
-  - { law: dengi-kaishaku-2018, article: 第148条, terms: [55%以上, 35%以上, 長さ8m以下, 長さ3m以下, 直近上位] }
+  - { law: dengi-kaishaku, article: 第148条, terms: [1.25倍, 1.1倍, 合計の3倍, 2.5倍] }
+  - { law: dengi-kaishaku, article: 第148条, terms: [55%以上, 35%以上, 長さ8m以下, 長さ3m以下, 直近上位] }
 questions:
   - id: protection-principle
     form: blanks
@@ -41,7 +41,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第63条, terms: [適切な箇所に開閉器, 短絡事故により過電流が生じるおそれがない] }
-      - { law: dengi-kaishaku-2025, article: 第148条, terms: [起動電流が大きい電気機械器具] }
+      - { law: dengi-kaishaku, article: 第148条, terms: [起動電流が大きい電気機械器具] }
     stem: |
       低圧の幹線には、適切な箇所に (ア) を施設するとともに、過電流遮断器を施設する。ただし、その幹線における (イ) により過電流が生じるおそれがない場合は除かれる。幹線の許容電流を決めるときは、電動機又はこれに類する (ウ) が大きい機器を、他の機器と分けて集計する。
       技術基準とその解釈の語として、空欄に当てはまる組合せはどれか。
@@ -67,7 +67,7 @@ questions:
     tags: [屋内配線と幹線, 過電流・地絡保護]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2025, article: 第148条, terms: [50Aを超える場合, 1.1倍, 合計の3倍, 2.5倍した値以下] }
+      - { law: dengi-kaishaku, article: 第148条, terms: [50Aを超える場合, 1.1倍, 合計の3倍, 2.5倍した値以下] }
     stem: 定格電流 30 A と 48 A の電動機各1台と、定格電流 4 A の電熱器1台に供給する低圧幹線がある。許容電流が 82 A、90 A、105 A の電線のうち、解釈に適合する最も細いものを使うとき、この幹線を保護する過電流遮断器の定格電流の上限はどれか。ただし、需要率や力率による修正はせず、標準定格には丸めない。
     given: { motorA: 30, motorB: 48, I_H: 4, thin: 82, medium: 90, thick: 105 }
     steps: |
@@ -106,7 +106,7 @@ questions:
     needsPaper: false
     figure: feeder-tree
     basis:
-      - { law: dengi-kaishaku-2018, article: 第148条, terms: [過電流遮断器の定格電流の55%以上, 長さ8m以下, 35%以上, 長さ3m以下] }
+      - { law: dengi-kaishaku, article: 第148条, terms: [過電流遮断器の定格電流の55%以上, 長さ8m以下, 35%以上, 長さ3m以下] }
     stem: 定格電流 200 A の過電流遮断器で保護された低圧幹線に、細い幹線P〜Tを図のように接続する。図の値は各幹線の許容電流と長さである。P〜Tには過電流遮断器がなく、図のほかに幹線はつながない。解釈に照らして、過電流遮断器の省略が**認められない**幹線はどれか。ただし、電源は商用の配電系統である。
     position: 5
     answer:

@@ -26,9 +26,9 @@ example:
     - 1.1*I_n
 basis:
   - { law: dengi-shorei, article: 第14条, terms: [過電流遮断器] }
-  - { law: dengi-kaishaku-2018, article: 第33条, terms: [定格電流の1.1倍, 1.6倍及び2倍, 1.25倍及び2倍, '10,000A以上', より早く、又は同時に] }
-  - { law: dengi-kaishaku-2018, article: 第34条, terms: [開閉状態を表示する装置, 1.3倍, 120分以内, 1.25倍, 2分以内] }
-  - { law: dengi-kaishaku-2018, article: 第35条, terms: [接地線, 多線式電路の中性線, 接地側電線] }
+  - { law: dengi-kaishaku, article: 第33条, terms: [定格電流の1.1倍, 1.6倍及び2倍, 1.25倍及び2倍, '10,000A以上', より早く、又は同時に] }
+  - { law: dengi-kaishaku, article: 第34条, terms: [開閉状態を表示する装置, 1.3倍, 120分以内, 1.25倍, 2分以内] }
+  - { law: dengi-kaishaku, article: 第35条, terms: [接地線, 多線式電路の中性線, 接地側電線] }
 questions:
   - id: high-voltage-fuse-performance
     form: blanks
@@ -36,7 +36,7 @@ questions:
     tags: [過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第34条, terms: [開閉状態を表示する装置, 定格電流の1.3倍の電流に耐え、かつ、2倍の電流で120分以内に溶断] }
+      - { law: dengi-kaishaku, article: 第34条, terms: [開閉状態を表示する装置, 定格電流の1.3倍の電流に耐え、かつ、2倍の電流で120分以内に溶断] }
     stem: |
       高圧電路の過電流遮断器は、原則として、作動に伴いその (ア) を表示する装置を有するものとする。単独で過電流遮断器として使う包装ヒューズは、所定の規格に適合する高圧限流ヒューズとするか、定格電流の (イ) の電流に耐え、かつ、2倍の電流で (ウ) 以内に溶断するものとする。
       空欄に当てはまる組合せはどれか。
@@ -62,7 +62,7 @@ questions:
     needsPaper: false
     figure: panel
     basis:
-      - { law: dengi-kaishaku-2018, article: 第33条, terms: ['10,000A以上の短絡電流を遮断する能力を有する配線用遮断器', より早く、又は同時に遮断する能力] }
+      - { law: dengi-kaishaku, article: 第33条, terms: ['10,000A以上の短絡電流を遮断する能力を有する配線用遮断器', より早く、又は同時に遮断する能力] }
     stem: 図の低圧電路で、配線用遮断器A、Bの施設箇所を通過する最大短絡電流は、どちらも 18 kA である。遮断能力と、Bの能力を超える短絡電流に対するAの動作の組合せのうち、技術基準の解釈に適合するものはどれか。
     position: 4
     answer:
@@ -88,7 +88,7 @@ questions:
     tags: [過電流・地絡保護, 接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第35条, terms: [多線式電路の中性線, 各極が同時に遮断される, 非接地状態にならない, 接地側電線] }
+      - { law: dengi-kaishaku, article: 第35条, terms: [多線式電路の中性線, 各極が同時に遮断される, 非接地状態にならない, 接地側電線] }
     stem: 中性線や接地線への過電流遮断器の施設について、技術基準の解釈に照らして正しい記述はどれか。
     position: 1
     answer:

@@ -24,7 +24,7 @@ mnemonic:
   meaning: 0.5 mg/kg（テンゴのミリ）を超えると PCB 含有の仲間に入り、0.5%（テンゴのパー）を超えると高濃度になる。
 basis:
   - { law: dengi-shorei, article: 第19条, terms: [ポリ塩化ビフェニルを含有する絶縁油, 電路に施設してはならない] }
-  - { law: dengi-kaishaku-2018, article: 第32条, terms: [試料1kgにつき0.5mg] }
+  - { law: dengi-kaishaku, article: 第32条, terms: [試料1kgにつき0.5mg] }
   - { law: hokoku-kisoku, article: 第1条, terms: [〇・五パーセントを超える] }
   - { law: hokoku-kisoku, article: 第4条の2, terms: [予備として有している, 産業保安監督部長, 廃止の後遅滞なく, 可能な限り速やかに] }
 questions:
@@ -62,7 +62,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第19条, terms: [ポリ塩化ビフェニルを含有する絶縁油, 電路に施設してはならない] }
-      - { law: dengi-kaishaku-2018, article: 第32条, terms: [試料1kgにつき0.5mg] }
+      - { law: dengi-kaishaku, article: 第32条, terms: [試料1kgにつき0.5mg] }
       - { law: hokoku-kisoku, article: 第1条, terms: [〇・五パーセントを超える] }
       - { law: hokoku-kisoku, article: 第4条の2, terms: [廃止の後遅滞なく, 地下に浸透した場合, 直ちに、当該ポリ塩化ビフェニル含有電気工作物を廃止し] }
     stem: 古い油入変圧器3台を工場で使用している。絶縁油の PCB 濃度を初めて分析すると、Aは 0.4 mg/kg、Bは 30 mg/kg、Cは 4000 mg/kg であった。電気設備技術基準とその解釈及び電気関係報告規則による扱いとして、**誤っている**ものはどれか。

@@ -24,8 +24,8 @@ basis:
   - { law: dengi-shorei, article: 第59条, terms: [充電部の露出] }
   - { law: dengi-shorei, article: 第61条, terms: [非常用予備電源, 電気的に接続しない] }
   - { law: dengi-shorei, article: 第66条, terms: [高圧の移動電線又は接触電線] }
-  - { law: dengi-kaishaku-2025, article: 第143条, terms: [150V以下, 2kW以上, 300V以下] }
-  - { law: dengi-kaishaku-2018, article: 第143条, terms: [屋内配線と直接接続] }
+  - { law: dengi-kaishaku, article: 第143条, terms: [150V以下, 2kW以上, 300V以下] }
+  - { law: dengi-kaishaku, article: 第143条, terms: [屋内配線と直接接続] }
 questions:
   - id: restricted-wire-types
     form: blanks
@@ -60,8 +60,8 @@ questions:
     tags: [屋内配線と幹線]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第143条, terms: [定格消費電力が2kW以上, 300V以下] }
-      - { law: dengi-kaishaku-2018, article: 第143条, terms: [屋内配線と直接接続] }
+      - { law: dengi-kaishaku, article: 第143条, terms: [定格消費電力が2kW以上, 300V以下] }
+      - { law: dengi-kaishaku, article: 第143条, terms: [屋内配線と直接接続] }
     stem: |
       住宅の屋内電路の対地電圧は、原則として 150 V 以下である。ただし、定格消費電力が (ア) 以上の電気機械器具に専用の屋内配線で供給し、所定の保護を施す場合は、 (イ) 以下にできる。このとき、機器は屋内配線と (ウ) 接続する。
       解釈に照らして、空欄に当てはまる組合せはどれか。

@@ -26,8 +26,8 @@ example:
 basis:
   - { law: dengi-shorei, article: 第44条, terms: [常用電源として用いる蓄電池, 著しく損壊, 特別高圧の変圧器又は調相設備, その他の適切な措置] }
   - { law: dengi-shorei, article: 第45条, terms: [短絡電流により生ずる機械的衝撃, 負荷を遮断した場合に起こる速度, 非常調速装置] }
-  - { law: dengi-kaishaku-2018, article: 第42条, terms: [100kVA以上, 500kVA以上, '2,000kVA以上', '10,000kVA以上', '10,000kWを超える'] }
-  - { law: dengi-kaishaku-2018, article: 第43条, terms: [バンク容量, '5,000kVA以上10,000kVA未満', 他冷式, 500kvarを超え, '15,000kVA以上'] }
+  - { law: dengi-kaishaku, article: 第42条, terms: [100kVA以上, 500kVA以上, '2,000kVA以上', '10,000kVA以上', '10,000kWを超える'] }
+  - { law: dengi-kaishaku, article: 第43条, terms: [バンク容量, '5,000kVA以上10,000kVA未満', 他冷式, 500kvarを超え, '15,000kVA以上'] }
 questions:
   - id: equipment-requiring-disconnection
     form: blanks
@@ -87,7 +87,7 @@ questions:
     tags: [発変電所の施設, 過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第43条, terms: [バンク容量, 自動遮断装置又は警報装置, '10,000kVA以上', 他冷式, '15,000kvar未満', '15,000kVA以上'] }
+      - { law: dengi-kaishaku, article: 第43条, terms: [バンク容量, 自動遮断装置又は警報装置, '10,000kVA以上', 他冷式, '15,000kvar未満', '15,000kVA以上'] }
     stem: 技術員が常時監視する変電所で、特別高圧の機器の保護を次のように計画した。解釈に**適合しない**ものはどれか。ただし、各機器は記した構成で1バンクとし、記していない異常への保護は適切である。電源の発電機を自動停止させる仕組みはない。
     position: 3
     answer:
@@ -112,7 +112,7 @@ questions:
     tags: [発変電所の施設]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第42条, terms: [500kVA以上, '2,000kVA以上', '10,000kVA以上', スラスト軸受] }
+      - { law: dengi-kaishaku, article: 第42条, terms: [500kVA以上, '2,000kVA以上', '10,000kVA以上', スラスト軸受] }
     stem: |
       技術員が常時監視する水力発電所に、容量 300 kV·A、800 kV·A、2000 kV·A、6000 kV·A、10000 kV·A の水車発電機が一つずつあり、どれも圧油装置とスラスト軸受をもつ。解釈が自動遮断装置を求める発電機は、油圧の著しい低下については (ア) 、スラスト軸受の温度の著しい上昇については (イ) 、発電機の内部故障については (ウ) である。
       空欄に当てはまる組合せはどれか。

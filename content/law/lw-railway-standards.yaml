@@ -27,10 +27,10 @@ basis:
   - { law: dengi-shorei, article: 第52条, terms: [低圧又は高圧, 二万五千ボルト以下, 専用敷地内] }
   - { law: dengi-shorei, article: 第54条, terms: [漏れ電流, 電食作用] }
   - { law: dengi-shorei, article: 第55条, terms: [単相負荷による電圧不平衡] }
-  - { law: dengi-kaishaku-2018, article: 第201条, terms: [き電線, 帰線] }
-  - { law: dengi-kaishaku-2018, article: 第209条, terms: [負極性, 1m以上] }
-  - { law: dengi-kaishaku-2018, article: 第210条, terms: [強制排流器又は選択排流器] }
-  - { law: dengi-kaishaku-2018, article: 第212条, terms: [連続2時間の平均負荷] }
+  - { law: dengi-kaishaku, article: 第201条, terms: [き電線, 帰線] }
+  - { law: dengi-kaishaku, article: 第209条, terms: [負極性, 1m以上] }
+  - { law: dengi-kaishaku, article: 第210条, terms: [強制排流器又は選択排流器] }
+  - { law: dengi-kaishaku, article: 第212条, terms: [連続2時間の平均負荷] }
 questions:
   - id: contact-line-limits
     form: blanks
@@ -66,8 +66,8 @@ questions:
     figure: rail-and-pipe
     basis:
       - { law: dengi-shorei, article: 第54条, terms: [漏れ電流によって生じる電食作用] }
-      - { law: dengi-kaishaku-2018, article: 第209条, terms: [帰線は、負極性とすること] }
-      - { law: dengi-kaishaku-2018, article: 第210条, terms: [選択排流器] }
+      - { law: dengi-kaishaku, article: 第209条, terms: [帰線は、負極性とすること] }
+      - { law: dengi-kaishaku, article: 第210条, terms: [選択排流器] }
     stem: |
       直流電気鉄道のレールに沿って、図のように金属管が埋設されている。解釈に従って帰線を (ア) とすると、電車が力行しているとき、漏れ電流による管の電食は主に (イ) の付近で進む。そこに設ける選択排流器は、電流を (ウ) の向きにだけ通すようにつなぐ。
       空欄に当てはまる組合せはどれか。
@@ -94,7 +94,7 @@ questions:
     needsPaper: true
     basis:
       - { law: dengi-shorei, article: 第55条, terms: [単相負荷による電圧不平衡] }
-      - { law: dengi-kaishaku-2018, article: 第212条, terms: [スコット結線, '10,000kVAを基準とする', 連続2時間の平均負荷] }
+      - { law: dengi-kaishaku, article: 第212条, terms: [スコット結線, '10,000kVAを基準とする', 連続2時間の平均負荷] }
     stem: |
       交流式電気鉄道の変電所が、三相短絡容量 800 MV·A の地点で受電し、スコット結線の変圧器で二つのき電区域A、Bに供給している。負荷が表のとおりであるとき、解釈の計算式による電圧不平衡率はどれか。
       | 区域 | 瞬時の最大 | 連続2時間の平均 |

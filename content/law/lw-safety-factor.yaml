@@ -24,7 +24,7 @@ example:
     - f*P/sin(theta*pi/180)
     - ceil(f*P/sin(theta*pi/180)/T_1)
 basis:
-  - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 弛度, 合成荷重, 被氷荷重] }
+  - { law: dengi-kaishaku, article: 第66条, terms: [引張強さに対する安全率, 弛度, 合成荷重, 被氷荷重] }
 questions:
   - id: safety-factor-with-ice-and-wind
     form: numeric
@@ -32,7 +32,7 @@ questions:
     tags: [荷重と支持物]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第66条, terms: [引張強さに対する安全率, 合成荷重, 被氷荷重] }
+      - { law: dengi-kaishaku, article: 第66条, terms: [引張強さに対する安全率, 合成荷重, 被氷荷重] }
     stem: 高低差のない径間に張った自重 6 N/m の電線があり、無風で氷雪のないときの弛度は 4.0 m、引張強さに対する安全率は 4.8 である。これに被氷荷重 3 N/m と、電線路に直角で水平な風圧荷重 12 N/m が加わると、電線が伸びて弛度は 5.0 m になった。このときの安全率に最も近いものはどれか。ただし、張力は水平張力に等しいとし、弛度は合成荷重の向きに測る。
     given: { w: 6, D_0: 4.0, f_0: 4.8, w_i: 3, w_w: 12, D: 5.0 }
     steps: |

@@ -29,7 +29,7 @@ basis:
   - { law: dengi-shorei, article: 第6条, terms: [通常の使用状態] }
   - { law: dengi-shorei, article: 第8条, terms: [通常の使用状態] }
   - { law: dengi-shorei, article: 第22条, terms: [最大供給電流の二千分の一] }
-  - { law: dengi-kaishaku-2018, article: 第13条, terms: [接地点, 電気防食用の陽極, 電解槽] }
+  - { law: dengi-kaishaku, article: 第13条, terms: [接地点, 電気防食用の陽極, 電解槽] }
 questions:
   - id: strength-of-wires-and-equipment
     form: blanks
@@ -90,7 +90,7 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第13条, terms: [接地工事を施す場合の接地点, 電気防食用の陽極, 電極式液面リレーの電極, 電気ボイラー] }
+      - { law: dengi-kaishaku, article: 第13条, terms: [接地工事を施す場合の接地点, 電気防食用の陽極, 電極式液面リレーの電極, 電気ボイラー] }
     stem: 電路のうち、大地から絶縁しなくてよいとされる部分の例として、**誤っている**ものはどれか。
     position: 2
     answer:

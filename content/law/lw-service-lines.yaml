@@ -24,11 +24,11 @@ mnemonic:
   meaning: 低圧の「連」接引込線は、分岐点から 100 m まで、横断する道路は幅 5 m までで、屋内は通さない。
 basis:
   - { law: dengi-shorei, article: 第38条, terms: [高圧又は特別高圧の連接引込線] }
-  - { law: dengi-kaishaku-2018, article: 第111条, terms: [展開した場所, 接触防護措置] }
-  - { law: dengi-kaishaku-2018, article: 第112条, terms: ['100,000V以下'] }
-  - { law: dengi-kaishaku-2018, article: 第115条, terms: [特別高圧屋上電線路] }
-  - { law: dengi-kaishaku-2018, article: 第116条, terms: [路面上5m, 地表上2.5m, 100mを超える, 幅5mを超える道路, 屋内を通過しない] }
-  - { law: dengi-kaishaku-2018, article: 第117条, terms: [地表上3.5m以上, 危険である旨の表示] }
+  - { law: dengi-kaishaku, article: 第111条, terms: [展開した場所, 接触防護措置] }
+  - { law: dengi-kaishaku, article: 第112条, terms: ['100,000V以下'] }
+  - { law: dengi-kaishaku, article: 第115条, terms: [特別高圧屋上電線路] }
+  - { law: dengi-kaishaku, article: 第116条, terms: [路面上5m, 地表上2.5m, 100mを超える, 幅5mを超える道路, 屋内を通過しない] }
+  - { law: dengi-kaishaku, article: 第117条, terms: [地表上3.5m以上, 危険である旨の表示] }
 questions:
   - id: prohibition-and-exception
     form: blanks
@@ -62,7 +62,7 @@ questions:
     needsPaper: false
     figure: site-plan
     basis:
-      - { law: dengi-kaishaku-2018, article: 第116条, terms: [引込線から分岐する点から100mを超える地域にわたらない, 幅5mを超える道路を横断しない] }
+      - { law: dengi-kaishaku, article: 第116条, terms: [引込線から分岐する点から100mを超える地域にわたらない, 幅5mを超える道路を横断しない] }
     stem: 住宅Aの低圧引込線から取付け点で分岐し、平面図の経路で住宅B〜Eへ連接引込線を施設したい。解釈に適合する形で供給できる住宅を、過不足なく挙げたものはどれか。ただし、電柱からDまでは一直線で、どの経路も屋内を通らず、電線の種類、太さ、高さは規定を満たす。
     position: 1
     answer:
@@ -90,7 +90,7 @@ questions:
     tags: [架空電線路の高さと離隔]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第117条, terms: [直径5mm以上の硬銅線, 地表上3.5m以上, 危険である旨の表示] }
+      - { law: dengi-kaishaku, article: 第117条, terms: [直径5mm以上の硬銅線, 地表上3.5m以上, 危険である旨の表示] }
     stem: |
       工場の高圧架空引込線に、直径 (ア) 以上の硬銅線を使用した高圧絶縁電線を用いる。道路、鉄道、軌道を横断せず、横断歩道橋の上も通らないので、高さは地表上 (イ) まで下げられる。その場合は、電線の下方に (ウ) を設ける。
       解釈が定める限度と条件として、空欄に当てはまる組合せはどれか。
@@ -116,10 +116,10 @@ questions:
     tags: [地中・特殊な電線路]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第111条, terms: [展開した場所, 接触防護措置, 垂直に取り付ける場合は、6m] }
-      - { law: dengi-kaishaku-2018, article: 第112条, terms: ['100,000V以下'] }
-      - { law: dengi-kaishaku-2018, article: 第113条, terms: [電線に絶縁電線を使用] }
-      - { law: dengi-kaishaku-2018, article: 第115条, terms: [特別高圧の引込線の屋上部分を除き、施設しないこと] }
+      - { law: dengi-kaishaku, article: 第111条, terms: [展開した場所, 接触防護措置, 垂直に取り付ける場合は、6m] }
+      - { law: dengi-kaishaku, article: 第112条, terms: ['100,000V以下'] }
+      - { law: dengi-kaishaku, article: 第113条, terms: [電線に絶縁電線を使用] }
+      - { law: dengi-kaishaku, article: 第115条, terms: [特別高圧の引込線の屋上部分を除き、施設しないこと] }
     stem: 工場の1構内だけに施設する屋側電線路と屋上電線路（どちらも引込線の一部ではない）について、解釈に照らして**誤っている**ものはどれか。
     position: 2
     answer:

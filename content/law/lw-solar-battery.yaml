@@ -30,10 +30,10 @@ basis:
   - { law: taiyodenchi-shorei, article: 第3条の2, terms: [小規模発電設備, 容易に接近する] }
   - { law: taiyodenchi-shorei, article: 第4条, terms: [沈下、浮上がり及び水平方向への移動, 九メートルを超える] }
   - { law: taiyodenchi-shorei, article: 第5条, terms: [土砂流出又は地盤の崩壊] }
-  - { law: dengi-kaishaku-2025, article: 第143条, terms: [直流450V以下] }
-  - { law: dengi-kaishaku-2018, article: 第143条, terms: [非接地, 絶縁変圧器, 20kW未満, 10kW以下] }
-  - { law: dengi-kaishaku-2018, article: 第44条, terms: [過電圧, 制御装置に異常, 断熱容器] }
-  - { law: dengi-kaishaku-2018, article: 第45条, terms: [異常低下, 酸素濃度, 充電部分が露出しない] }
+  - { law: dengi-kaishaku, article: 第143条, terms: [直流450V以下] }
+  - { law: dengi-kaishaku, article: 第143条, terms: [非接地, 絶縁変圧器, 20kW未満, 10kW以下] }
+  - { law: dengi-kaishaku, article: 第44条, terms: [過電圧, 制御装置に異常, 断熱容器] }
+  - { law: dengi-kaishaku, article: 第45条, terms: [異常低下, 酸素濃度, 充電部分が露出しない] }
 questions:
   - id: ground-mounted-support
     form: blanks
@@ -96,7 +96,7 @@ questions:
     tags: [発電設備の技術基準, 過電流・地絡保護]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第143条, terms: [直流電路が、非接地であること, 逆変換装置の交流側に絶縁変圧器, 20kW未満, 300Vを超える場合, 10kW以下] }
+      - { law: dengi-kaishaku, article: 第143条, terms: [直流電路が、非接地であること, 逆変換装置の交流側に絶縁変圧器, 20kW未満, 300Vを超える場合, 10kW以下] }
     stem: 住宅の屋内に、太陽電池モジュールから逆変換装置までの直流配線を施設する。解釈の対地電圧の制限の規定により、地絡時に電路を自動遮断する装置を省略できるものはどれか。ただし、絶縁変圧器は逆変換装置の交流側のもの、電圧は屋内配線の対地電圧、出力はモジュールの合計とし、工事方法は適切である。
     position: 1
     answer:
@@ -120,8 +120,8 @@ questions:
     tags: [発電設備の技術基準, 発変電所の施設]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第45条, terms: [発電電圧に異常低下, 燃料ガス出口における酸素濃度] }
-      - { law: dengi-kaishaku-2018, article: 第44条, terms: [制御装置に異常] }
+      - { law: dengi-kaishaku, article: 第45条, terms: [発電電圧に異常低下, 燃料ガス出口における酸素濃度] }
+      - { law: dengi-kaishaku, article: 第44条, terms: [制御装置に異常] }
     stem: |
       燃料電池発電所の燃料電池は、発電要素の発電電圧に (ア) が生じた場合や、燃料ガス出口の (イ) 濃度が著しく上昇した場合に、自動的に電路から遮断する。発電所で常用する蓄電池は、過電圧や過電流のほか、 (ウ) に異常が生じた場合にも自動的に遮断する。
       解釈の規定として、空欄に当てはまる組合せはどれか。

@@ -25,10 +25,10 @@ basis:
   - { law: dengi-shorei, article: 第74条, terms: [野獣の侵入又は家畜の脱出] }
   - { law: dengi-shorei, article: 第76条, terms: [電熱装置] }
   - { law: dengi-shorei, article: 第78条, terms: [電食作用] }
-  - { law: dengi-kaishaku-2018, article: 第181条, terms: [最大使用電圧が60V以下, 2次短絡電流] }
-  - { law: dengi-kaishaku-2018, article: 第187条, terms: [150V以下, 混触防止板, 非接地] }
-  - { law: dengi-kaishaku-2018, article: 第192条, terms: [30V以上, 15mA以下, 0.1秒以下] }
-  - { law: dengi-kaishaku-2018, article: 第199条, terms: [直流60V以下, 10Vを超えない, 5Vを超えない] }
+  - { law: dengi-kaishaku, article: 第181条, terms: [最大使用電圧が60V以下, 2次短絡電流] }
+  - { law: dengi-kaishaku, article: 第187条, terms: [150V以下, 混触防止板, 非接地] }
+  - { law: dengi-kaishaku, article: 第192条, terms: [30V以上, 15mA以下, 0.1秒以下] }
+  - { law: dengi-kaishaku, article: 第199条, terms: [直流60V以下, 10Vを超えない, 5Vを超えない] }
 questions:
   - id: electric-fence-conditions
     form: blanks
@@ -37,7 +37,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第74条, terms: [絶縁性がないことを考慮] }
-      - { law: dengi-kaishaku-2018, article: 第192条, terms: [直流電源装置を介して, 使用電圧30V以上, 人が容易に立ち入る場所, 15mA以下] }
+      - { law: dengi-kaishaku, article: 第192条, terms: [直流電源装置を介して, 使用電圧30V以上, 人が容易に立ち入る場所, 15mA以下] }
     stem: |
       野獣の侵入を防ぐため、三つの畑に電気さくを設ける。さくの場所と、電気さく用電源装置への供給方法は次のとおりである。
       - P：人が容易に立ち入る場所。12 V の蓄電池だけから供給する。
@@ -66,7 +66,7 @@ questions:
     tags: [特殊場所・特殊機器, 接地工事]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第187条, terms: [2次側の使用電圧は150V以下, 30V以下の場合, 混触防止板, A種接地工事, 非接地, 30Vを超える場合, 金属管工事] }
+      - { law: dengi-kaishaku, article: 第187条, terms: [2次側の使用電圧は150V以下, 30V以下の場合, 混触防止板, A種接地工事, 非接地, 30Vを超える場合, 金属管工事] }
     stem: 遊泳用プールの水中照明灯に、一次側 200 V の絶縁変圧器から供給する。二次側の使用電圧と施設方法について、技術基準の解釈に適合するものはどれか。ただし、記述のない事項は規定を満たすものとする。
     position: 5
     answer:
@@ -89,7 +89,7 @@ questions:
     tags: [特殊場所・特殊機器]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第199条, terms: [周囲1m以内, 10Vを超えない, 5Vを超えない, 直流60V以下] }
+      - { law: dengi-kaishaku, article: 第199条, terms: [周囲1m以内, 10Vを超えない, 5Vを超えない, 直流60V以下] }
     stem: 電気防食用の半径 0.25 m の球状の陽極を、抵抗率 $\rho$ が 40 Ω·m の水中で、人が容易に触れるおそれがない場所に施設する。周囲にさくは設けない。電流 $I$ を流したとき、中心から距離 $r$ の点の電位は $\rho I/(4\pi r)$ とする。解釈が定める水中の電位差の制限を満たす $I$ の上限に最も近いものはどれか。ただし、規定にいう陽極からの距離は、その表面から測る。
     given: { a: 0.25, rho: 40 }
     steps: |

@@ -27,11 +27,11 @@ example:
 basis:
   - { law: dengi-shorei, article: 第37条, terms: [屋内を貫通して施設する電線路, 電気の供給を受ける者以外の者の構内] }
   - { law: dengi-shorei, article: 第39条, terms: [がけに施設してはならない, 道路を除く] }
-  - { law: dengi-kaishaku-2018, article: 第126条, terms: [2.5m以上, '35,000V以下'] }
-  - { law: dengi-kaishaku-2018, article: 第127条, terms: [浮き台, キャブタイヤケーブル] }
-  - { law: dengi-kaishaku-2018, article: 第129条, terms: [橋の路面上5m以上] }
-  - { law: dengi-kaishaku-2018, article: 第131条, terms: [3m未満, 15m以下] }
-  - { law: dengi-kaishaku-2018, article: 第133条, terms: [6月以内, 2月以内] }
+  - { law: dengi-kaishaku, article: 第126条, terms: [2.5m以上, '35,000V以下'] }
+  - { law: dengi-kaishaku, article: 第127条, terms: [浮き台, キャブタイヤケーブル] }
+  - { law: dengi-kaishaku, article: 第129条, terms: [橋の路面上5m以上] }
+  - { law: dengi-kaishaku, article: 第131条, terms: [3m未満, 15m以下] }
+  - { law: dengi-kaishaku, article: 第133条, terms: [6月以内, 2月以内] }
 questions:
   - id: routes-through-premises
     form: blanks
@@ -67,7 +67,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第39条, terms: [建造物の上, 交さして施設する場合, 道路を除く, 特別の事情] }
-      - { law: dengi-kaishaku-2018, article: 第131条, terms: [3m未満, 技術上やむを得ない場合, 15m以下] }
+      - { law: dengi-kaishaku, article: 第131条, terms: [3m未満, 技術上やむを得ない場合, 15m以下] }
     stem: 峡谷で柱を建てる場所がなく、技術上やむを得ず高圧の電線路をがけに施設する。技術基準とその解釈に照らして認められる計画はどれか。ただし、記述のない条件は規定を満たしている。
     position: 3
     answer:
@@ -91,7 +91,7 @@ questions:
     tags: [地中・特殊な電線路]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第127条, terms: [使用電圧は、低圧又は高圧, 高圧用のキャブタイヤケーブル, 地絡を生じたときに自動的に電路を遮断する装置] }
+      - { law: dengi-kaishaku, article: 第127条, terms: [使用電圧は、低圧又は高圧, 高圧用のキャブタイヤケーブル, 地絡を生じたときに自動的に電路を遮断する装置] }
     stem: |
       作業船に電気を送るため、岸の架空電線路に水上電線路をつなぐ。水上電線路の使用電圧は (ア) 以下に限られ、電線には所定の (イ) を使って浮き台の上で支える。6.6 kV で送る場合は、専用の開閉器と過電流遮断器に加え、 (ウ) を生じたときに自動的に電路を遮断する装置が必要である。
       解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -117,7 +117,7 @@ questions:
     tags: [地中・特殊な電線路, 荷重と支持物]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第133条, terms: [使用期間が6月以内, 支線を用いてその強度を分担, 使用期間が2月以内, さく、へい等] }
+      - { law: dengi-kaishaku, article: 第133条, terms: [使用期間が6月以内, 支線を用いてその強度を分担, 使用期間が2月以内, さく、へい等] }
     stem: |
       災害後の復旧のため、臨時の電線路を設ける。鉄塔は、使用期間が (ア) 以内であれば、支線に強度を分担させることができる。また、使用期間が (イ) 以内であれば、 (ウ) と危険である旨の表示を設け、重量物の圧力や著しい衝撃を避けることで、特別高圧のケーブルをトラフなどに収めずに地上に施設できる。
       解釈が定める条件として、空欄に当てはまる組合せはどれか。

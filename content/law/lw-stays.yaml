@@ -33,10 +33,10 @@ mnemonic:
   meaning: 安全率は、硬銅線と耐熱銅合金線が 2.2（ふうふ）、その他の電線と一般の支線が 2.5（ふたご）、引留め箇所などの支線が 1.5（イチゴ）。
 basis:
   - { law: dengi-shorei, article: 第24条, terms: [容易に昇塔できない] }
-  - { law: dengi-kaishaku-2018, article: 第61条, terms: [支線の安全率は、2.5, '1.5', 3条以上, 直径が2mm以上, 路面上5m以上, 支柱, がいし, 根かせ] }
-  - { law: dengi-kaishaku-2018, article: 第62条, terms: [5度を超える, 引き留める箇所, 径間の差] }
-  - { law: dengi-kaishaku-2018, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2, その他 2.5] }
-  - { law: dengi-kaishaku-2018, article: 第67条, terms: [ちょう架用線, 50cm以下, D種接地工事] }
+  - { law: dengi-kaishaku, article: 第61条, terms: [支線の安全率は、2.5, '1.5', 3条以上, 直径が2mm以上, 路面上5m以上, 支柱, がいし, 根かせ] }
+  - { law: dengi-kaishaku, article: 第62条, terms: [5度を超える, 引き留める箇所, 径間の差] }
+  - { law: dengi-kaishaku, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2, その他 2.5] }
+  - { law: dengi-kaishaku, article: 第67条, terms: [ちょう架用線, 50cm以下, D種接地工事] }
 questions:
   - id: stay-components
     form: blanks
@@ -44,7 +44,7 @@ questions:
     tags: [荷重と支持物]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第61条, terms: [その上部にがいしを挿入, 容易に腐食し難い根かせ] }
+      - { law: dengi-kaishaku, article: 第61条, terms: [その上部にがいしを挿入, 容易に腐食し難い根かせ] }
     stem: |
       高圧架空電線路の鉄筋コンクリート柱に支線を施設する。支線が電線と接触するおそれがあるときは、支線の (ア) に (イ) を挿入する。また、支線の地中の端は、容易に腐食し難い (ウ) に堅ろうに取り付ける。
       解釈の規定として、空欄に当てはまる組合せはどれか。
@@ -70,8 +70,8 @@ questions:
     needsPaper: true
     figure: angle-pole
     basis:
-      - { law: dengi-kaishaku-2018, article: 第62条, terms: [想定最大張力により生じる水平横分力] }
-      - { law: dengi-kaishaku-2018, article: 第61条, terms: [支線の安全率] }
+      - { law: dengi-kaishaku, article: 第62条, terms: [想定最大張力により生じる水平横分力] }
+      - { law: dengi-kaishaku, article: 第61条, terms: [支線の安全率] }
     stem: 高圧架空電線路が、図のように水平角度 40° で曲がる。電線の想定最大張力は、柱の両側とも合計 15 kN である。その合力を、電線と同じ高さから柱と 30° の角度で張った支線だけで支える。直径 2.6 mm、引張強さ 1.23 kN/mm² の素線を使い、安全率を 1.5 以上とするとき、最少の条数はどれか。ただし、より合わせによる強さの減少は無視し、$\sin20^\circ=0.342$、$\cos20^\circ=0.940$、$\sin40^\circ=0.643$ とする。
     given: { alpha: 40, T: 15, theta: 30, d: 2.6, sigma: 1.23, f: 1.5 }
     steps: |
@@ -109,7 +109,7 @@ questions:
     needsPaper: true
     related: [lw-wind-load]
     basis:
-      - { law: dengi-kaishaku-2018, article: 第67条, terms: [ちょう架用線及びケーブルの重量, 合成荷重, その他 2.5] }
+      - { law: dengi-kaishaku, article: 第67条, terms: [ちょう架用線及びケーブルの重量, 合成荷重, その他 2.5] }
     stem: 高圧ケーブル（外径 40 mm、重量 24 N/m）を、亜鉛めっき鋼より線のちょう架用線（外径 10 mm、重量 4 N/m）の下にハンガーでつる。高低差のない径間 40 m で、線路に直角で水平な 490 Pa の風圧を受けたときの弛度を 0.8 m とする。この状態で解釈の安全率を満たす、ちょう架用線の最小の引張強さに最も近いものはどれか。ただし、弛度は合成荷重の向きに測り、張力は水平張力に等しいとし、氷雪とハンガーの荷重は無視する。
     given: { d_c: 40, w_c: 24, d_m: 10, w_m: 4, S: 40, p: 490, D: 0.8 }
     steps: |
@@ -148,9 +148,9 @@ questions:
     tags: [荷重と支持物]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第67条, terms: [D種接地工事を施すこと, 低圧架空電線にケーブルを使用する場合において, ハンガーの間隔は50cm以下, 断面積22mm] }
-      - { law: dengi-kaishaku-2018, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2] }
-      - { law: dengi-kaishaku-2018, article: 第61条, terms: [同等以上の効力のある支柱] }
+      - { law: dengi-kaishaku, article: 第67条, terms: [D種接地工事を施すこと, 低圧架空電線にケーブルを使用する場合において, ハンガーの間隔は50cm以下, 断面積22mm] }
+      - { law: dengi-kaishaku, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2] }
+      - { law: dengi-kaishaku, article: 第61条, terms: [同等以上の効力のある支柱] }
     stem: A種鉄筋コンクリート柱を使う高圧架空電線路の工事として、解釈に**適合しない**ものはどれか。
     position: 4
     answer:

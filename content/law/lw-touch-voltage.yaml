@@ -28,7 +28,7 @@ example:
     - E*parallel(R_D, R_H)/(R_B + parallel(R_D, R_H))
     - 1000*E*parallel(R_D, R_H)/(R_B + parallel(R_D, R_H))/R_H
 basis:
-  - { law: dengi-kaishaku-2025, article: 第17条, terms: [B種接地工事, D種接地工事, 100Ω] }
+  - { law: dengi-kaishaku, article: 第17条, terms: [B種接地工事, D種接地工事, 100Ω] }
 questions:
   - id: grounding-resistance-limit
     form: symbolic

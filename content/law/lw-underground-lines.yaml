@@ -28,10 +28,10 @@ mnemonic:
 basis:
   - { law: dengi-shorei, article: 第30条, terms: [故障時のアーク放電] }
   - { law: dengi-shorei, article: 第47条, terms: [車両その他の重量物, 掘削工事, 防火措置] }
-  - { law: dengi-kaishaku-2025, article: 第120条, terms: [1.2m以上, 0.6m以上, 15m以下, おおむね2mの間隔] }
-  - { law: dengi-kaishaku-2018, article: 第120条, terms: [耐燃措置, 自動消火設備, 堅ろうな板] }
-  - { law: dengi-kaishaku-2018, article: 第121条, terms: [通風装置] }
-  - { law: dengi-kaishaku-2018, article: 第125条, terms: [0.15m以上, ガス管等との離隔距離が、1m以上] }
+  - { law: dengi-kaishaku, article: 第120条, terms: [1.2m以上, 0.6m以上, 15m以下, おおむね2mの間隔] }
+  - { law: dengi-kaishaku, article: 第120条, terms: [耐燃措置, 自動消火設備, 堅ろうな板] }
+  - { law: dengi-kaishaku, article: 第121条, terms: [通風装置] }
+  - { law: dengi-kaishaku, article: 第125条, terms: [0.15m以上, ガス管等との離隔距離が、1m以上] }
 questions:
   - id: hazards-to-guard-against
     form: blanks
@@ -66,8 +66,8 @@ questions:
     tags: [地中・特殊な電線路]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第120条, terms: [耐燃措置, 自動消火設備] }
-      - { law: dengi-kaishaku-2018, article: 第121条, terms: [爆発性又は燃焼性のガス, 通風装置] }
+      - { law: dengi-kaishaku, article: 第120条, terms: [耐燃措置, 自動消火設備] }
+      - { law: dengi-kaishaku, article: 第121条, terms: [爆発性又は燃焼性のガス, 通風装置] }
     stem: |
       暗きょ式の地中電線路の防火措置は、地中電線に (ア) を施すか、暗きょ内に (イ) を施設することによる。また、爆発性又は燃焼性のガスが侵入し、爆発又は燃焼するおそれがある場所に設ける 1 m³ 以上の地中箱には、 (ウ) などを設ける。
       解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -93,8 +93,8 @@ questions:
     tags: [地中・特殊な電線路]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2025, article: 第120条, terms: [需要場所に施設する高圧地中電線路, 15m以下, 1.2m以上, 0.6m以上] }
-      - { law: dengi-kaishaku-2018, article: 第120条, terms: [堅ろうなトラフ, 上部を堅ろうな板又はといで覆う] }
+      - { law: dengi-kaishaku, article: 第120条, terms: [需要場所に施設する高圧地中電線路, 15m以下, 1.2m以上, 0.6m以上] }
+      - { law: dengi-kaishaku, article: 第120条, terms: [堅ろうなトラフ, 上部を堅ろうな板又はといで覆う] }
     stem: 需要場所である工場の構内に、がい装のないCVケーブルを直接埋設式で施設する。車道は重量物の圧力を受け、緑地は受けるおそれがない。解釈に適合する計画はどれか。ただし、板とトラフは堅ろうなもので、埋設深さのただし書による緩和は使わない。
     position: 5
     answer:
@@ -121,7 +121,7 @@ questions:
     needsPaper: false
     figure: buried-neighbours
     basis:
-      - { law: dengi-kaishaku-2018, article: 第125条, terms: [特別高圧地中電線との離隔距離が、0.3m以上, 特別高圧 0.6m, ガス管等との離隔距離が、1m以上, 水道管等との離隔距離が、0.3m以上] }
+      - { law: dengi-kaishaku, article: 第125条, terms: [特別高圧地中電線との離隔距離が、0.3m以上, 特別高圧 0.6m, ガス管等との離隔距離が、1m以上, 水道管等との離隔距離が、0.3m以上] }
     stem: 22 kV の地中電線を、既設の四つの埋設物と図の離隔距離で並べて施設する。離隔距離だけでは解釈の規定を満たせず、耐火性の隔壁などの別の措置が必要になる相手を、過不足なく挙げたものはどれか。ただし、電話線は通信会社の地中弱電流電線で、距離を縮めることについて管理者の承諾は得ていない。
     position: 2
     answer:

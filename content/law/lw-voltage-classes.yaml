@@ -31,7 +31,7 @@ mnemonic:
 basis:
   - { law: dengi-shorei, article: 第2条, terms: [七百五十ボルト以下, 六百ボルト以下, 七千ボルトを超える, 多線式電路] }
   - { law: dengi-shorei, article: 第58条, terms: [対地電圧] }
-  - { law: dengi-kaishaku-2018, article: 第1条, terms: [電路を代表する線間電圧, 最大使用電圧, 1.15／1.1] }
+  - { law: dengi-kaishaku, article: 第1条, terms: [電路を代表する線間電圧, 最大使用電圧, 1.15／1.1] }
 questions:
   - id: classify-three-circuits
     form: blanks
@@ -65,7 +65,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第2条, terms: [中性線と他の一線, その多線式電路の使用電圧又は最大使用電圧に等しい] }
-      - { law: dengi-kaishaku-2018, article: 第1条, terms: [最大の線間電圧, 1.15／1.1] }
+      - { law: dengi-kaishaku, article: 第1条, terms: [最大の線間電圧, 1.15／1.1] }
     stem: 公称電圧 22 kV の三相4線式電路で、中性線と他の1線との間に単相の機器を接続する。電気設備技術基準を適用するとき、この機器の最大使用電圧として扱う値に最も近いものはどれか。ただし、電路の最大使用電圧は、技術基準の解釈が定める係数を公称電圧に乗じて求める。
     given: { V: 22 }
     steps: |

@@ -32,8 +32,8 @@ example:
     - 490*(d + 12)/1000
 basis:
   - { law: dengi-shorei, article: 第32条, terms: [十分間平均で風速四十メートル毎秒, 地理的条件, 二分の一の風圧荷重, 連鎖的に倒壊] }
-  - { law: dengi-kaishaku-2018, article: 第58条, terms: [垂直投影面, 980Pa, 厚さ6mm、比重0.9, 甲種風圧荷重の0.5倍, 人家が多く連なっている場所] }
-  - { law: dengi-kaishaku-2018, article: 第60条, terms: [基礎の安全率] }
+  - { law: dengi-kaishaku, article: 第58条, terms: [垂直投影面, 980Pa, 厚さ6mm、比重0.9, 甲種風圧荷重の0.5倍, 人家が多く連なっている場所] }
+  - { law: dengi-kaishaku, article: 第60条, terms: [基礎の安全率] }
 questions:
   - id: support-collapse-prevention
     form: blanks
@@ -69,7 +69,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第32条, terms: [人家が多く連なっている場所, 二分の一の風圧荷重] }
-      - { law: dengi-kaishaku-2018, article: 第58条, terms: [甲種風圧荷重又は乙種風圧荷重に代えて丙種風圧荷重, 高温季, 氷雪の多い地方, 甲種風圧荷重の0.5倍] }
+      - { law: dengi-kaishaku, article: 第58条, terms: [甲種風圧荷重又は乙種風圧荷重に代えて丙種風圧荷重, 高温季, 氷雪の多い地方, 甲種風圧荷重の0.5倍] }
     stem: 鉄筋コンクリート柱で支持する高圧架空電線の風圧荷重について、解釈の内容として正しいものはどれか。
     position: 1
     answer:
@@ -94,7 +94,7 @@ questions:
     needsPaper: true
     figure: stranded-conductor
     basis:
-      - { law: dengi-kaishaku-2018, article: 第58条, terms: [海岸地その他の低温季に最大風圧を生じる地方, いずれか大きいもの, 厚さ6mm, 980Pa] }
+      - { law: dengi-kaishaku, article: 第58条, terms: [海岸地その他の低温季に最大風圧を生じる地方, いずれか大きいもの, 厚さ6mm, 980Pa] }
     stem: 氷雪が多く、低温季に最大風圧を生じる海岸地の原野に、直線の高圧架空電線路がある。電線は3条で、図のように直径 3.2 mm の素線19本をより合わせ、厚さ 2.5 mm の絶縁体で覆ってある。両側の径間が 40 m と 60 m の柱が受け持つ、低温季の電線の風圧荷重に最も近いものはどれか。ただし、圧力は甲種で 980 Pa、乙種で 490 Pa、氷雪の厚さは 6 mm とし、各径間の荷重は両端の柱が等分する。
     given: { n: 3, d_s: 3.2, t: 2.5, S_1: 40, S_2: 60, p: 980, p_i: 490, t_i: 6 }
     steps: |
@@ -134,7 +134,7 @@ questions:
     needsPaper: true
     figure: pole-in-wind
     basis:
-      - { law: dengi-kaishaku-2018, article: 第60条, terms: [基礎の安全率, 荷重が加わった状態において、2] }
+      - { law: dengi-kaishaku, article: 第60条, terms: [基礎の安全率, 荷重が加わった状態において、2] }
     stem: 地上の高さ 12 m のB種鉄筋コンクリート柱が、図のように、垂直投影面に一様な 780 Pa の風圧を受け、高さ 11 m の点には電線の風圧荷重 1.8 kN が同じ向きに加わる。基礎の安全率を 2 以上とするとき、基礎が耐えるべき限界のモーメントの最小値に最も近いものはどれか。ただし、柱は直径 0.3 m の円柱とみなし、モーメントは地際のまわりで考え、他の荷重は無視する。
     given: { H: 12, p: 780, h: 11, P: 1.8, D: 0.3, f: 2 }
     steps: |

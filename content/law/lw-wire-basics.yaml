@@ -28,7 +28,7 @@ basis:
   - { law: dengi-shorei, article: 第1条, terms: [強電流電気の伝送, 保護被覆] }
   - { law: dengi-shorei, article: 第7条, terms: [電気抵抗を増加させない, 絶縁性能の低下, 断線] }
   - { law: dengi-shorei, article: 第21条, terms: [絶縁電線又はケーブル] }
-  - { law: dengi-kaishaku-2018, article: 第12条, terms: [20%以上減少させない] }
+  - { law: dengi-kaishaku, article: 第12条, terms: [20%以上減少させない] }
 questions:
   - id: structures-and-uses
     form: blanks
@@ -65,7 +65,7 @@ questions:
     needsPaper: false
     basis:
       - { law: dengi-shorei, article: 第7条, terms: [電気抵抗を増加させない, 裸電線を除く] }
-      - { law: dengi-kaishaku-2018, article: 第12条, terms: [20%以上減少させない, ジャンパー線, 同等以上の絶縁効力] }
+      - { law: dengi-kaishaku, article: 第12条, terms: [20%以上減少させない, ジャンパー線, 同等以上の絶縁効力] }
     stem: 架空電線の接続部を調べた。技術基準とその解釈に照らした判断として、**誤っている**ものはどれか。
     position: 1
     answer:

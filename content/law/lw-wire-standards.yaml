@@ -18,9 +18,9 @@ example:
     さらに、異種金属の間に雨水が入ると局部電池ができ、アルミニウムの側が腐食する。異種金属用の接続器具を使い、水の浸入を防ぐ。
 basis:
   - { law: dengi-shorei, article: 第7条, terms: [電気抵抗を増加させない, 絶縁性能の低下, 断線] }
-  - { law: dengi-kaishaku-2018, article: 第10条, terms: [通常の使用状態における温度に耐える, 金属製の電気的遮へい層] }
-  - { law: dengi-kaishaku-2018, article: 第11条, terms: [金属製の電気的遮へい層又は金属被覆] }
-  - { law: dengi-kaishaku-2018, article: 第12条, terms: [20%以上減少させない, ろう付け, 絶縁効力, 電気的腐食] }
+  - { law: dengi-kaishaku, article: 第10条, terms: [通常の使用状態における温度に耐える, 金属製の電気的遮へい層] }
+  - { law: dengi-kaishaku, article: 第11条, terms: [金属製の電気的遮へい層又は金属被覆] }
+  - { law: dengi-kaishaku, article: 第12条, terms: [20%以上減少させない, ろう付け, 絶縁効力, 電気的腐食] }
 questions:
   - id: high-voltage-cable-structure
     form: blanks
@@ -28,7 +28,7 @@ questions:
     tags: [電線と接続]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第10条, terms: [外装が金属である場合を除き, 金属製の電気的遮へい層, 高圧水底電線路] }
+      - { law: dengi-kaishaku, article: 第10条, terms: [外装が金属である場合を除き, 金属製の電気的遮へい層, 高圧水底電線路] }
     stem: |
       高圧ケーブルは、外装が (ア) である場合を除き、線心の上に (イ) を有する構造でなければならない。ただし、所定の方法で施設する高圧の (ウ) に使用するケーブルは、外装もこの層も有しないものとすることができる。
       技術基準の解釈に照らして、空欄に当てはまる組合せはどれか。
@@ -54,7 +54,7 @@ questions:
     tags: [電線と接続]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第12条, terms: [ろう付け, 電気化学的性質, 電気的腐食] }
+      - { law: dengi-kaishaku, article: 第12条, terms: [ろう付け, 電気化学的性質, 電気的腐食] }
     stem: |
       裸電線相互の接続部分には、原則として接続管その他の器具を使用し、又は (ア) する。アルミニウムの電線と銅の電線のように、 (イ) 性質の異なる導体を接続する場合には、接続部分に (ウ) が生じないようにする。
       技術基準の解釈の語として、空欄に当てはまる組合せはどれか。
@@ -79,7 +79,7 @@ questions:
     tags: [電線と接続]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第12条, terms: [断面積8mm, 完全に硫化, 金属被覆のないケーブル相互] }
+      - { law: dengi-kaishaku, article: 第12条, terms: [断面積8mm, 完全に硫化, 金属被覆のないケーブル相互] }
     stem: 電線の接続工事のうち、技術基準の解釈に照らして**誤っている**ものはどれか。ただし、どの接続部分も、電気抵抗、引張強さ及び絶縁効力の条件は満たしている。
     position: 5
     answer:

@@ -29,8 +29,8 @@ mnemonic:
   phrase: 父さん号令、休まず十分
   meaning: 6.6 kV の電路の交流試験電圧は 10350 V（とう・さん・ごう・れい）で、途切れさせずに10分間加える。
 basis:
-  - { law: dengi-kaishaku-2018, article: 第1条, terms: [最大使用電圧, 1.15／1.1] }
-  - { law: dengi-kaishaku-2018, article: 第15条, terms: [最大使用電圧の1.5倍, 連続して10分間, 2倍の直流電圧] }
+  - { law: dengi-kaishaku, article: 第1条, terms: [最大使用電圧, 1.15／1.1] }
+  - { law: dengi-kaishaku, article: 第15条, terms: [最大使用電圧の1.5倍, 連続して10分間, 2倍の直流電圧] }
 questions:
   - id: supply-current-from-trial
     form: numeric
@@ -38,7 +38,7 @@ questions:
     tags: [絶縁性能と耐力試験]
     needsPaper: true
     basis:
-      - { law: dengi-kaishaku-2018, article: 第15条, terms: [最大使用電圧の1.5倍の交流電圧] }
+      - { law: dengi-kaishaku, article: 第15条, terms: [最大使用電圧の1.5倍の交流電圧] }
     stem: 最大使用電圧 6900 V の電路に使う、同じ長さの単心ケーブル3本がある。1本の導体と接地した遮へい層の間に交流 3000 V を加えると、24 mA が流れた。同じ周波数で3本を一括し、解釈が定める電圧で絶縁耐力試験を行うとき、電圧を 120 倍に昇圧する試験用変圧器の一次電流に最も近いものはどれか。ただし、変圧器は理想的とし、補償リアクトルは使わない。
     given: { V_m: 6900, V_0: 3000, I_0: 24, n: 120 }
     steps: |
@@ -109,7 +109,7 @@ questions:
     tags: [絶縁性能と耐力試験, 点検と保全]
     needsPaper: false
     basis:
-      - { law: dengi-kaishaku-2018, article: 第15条, terms: [連続して10分間, 2倍の直流電圧] }
+      - { law: dengi-kaishaku, article: 第15条, terms: [連続して10分間, 2倍の直流電圧] }
     stem: 高圧ケーブルの絶縁耐力試験を現地で行うときの考え方として、正しいものはどれか。ただし、記述がなければ、試験は交流で行い、補償リアクトルは使わない。
     position: 4
     answer:

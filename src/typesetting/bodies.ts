@@ -7,13 +7,32 @@ export interface Citation {
   edition: string;
 }
 
-export interface QuestionBody {
+interface ProblemBody {
+  /** The question's stem, the passage's text or the term's sentence. */
   stem: RichText;
-  figureId?: string;
+  /** In stored order. */
   choices: RichText[];
+  citations: Citation[];
+}
+
+export interface QuestionBody extends ProblemBody {
+  figureId?: string;
   /** One per choice: the working for the key, and the mistake behind each other choice. */
   reasons: RichText[];
-  citations: Citation[];
+}
+
+export interface PassageBody extends ProblemBody {
+  /** One per choice, written for the blank at the same index of `choiceBlankIndexes`. */
+  reasons: RichText[];
+  choiceBlankIndexes: number[];
+  figures: Record<string, Figure>;
+}
+
+export interface TermBody extends ProblemBody {
+  aliases: string[];
+  note?: RichText;
+  /** Per choice, the id of the term that defines it. */
+  definitionIds: (string | null)[];
 }
 
 export interface Mnemonic {
@@ -21,14 +40,22 @@ export interface Mnemonic {
   meaning: RichText;
 }
 
-/** The typeset text of one knowledge item, with its questions and figures by id. */
+export interface ListedFormula {
+  name: string;
+  equation: RichText;
+  note: RichText;
+}
+
+/** The typeset text of one knowledge item, with its questions, terms and figures by id. */
 export interface TopicBody {
   overview: RichText;
   figureId?: string;
+  formulas: ListedFormula[];
   pitfalls: RichText;
   example: { problem: RichText; solution: RichText };
   mnemonic?: Mnemonic;
   citations: Citation[];
   questions: Record<string, QuestionBody>;
+  terms: Record<string, TermBody>;
   figures: Record<string, Figure>;
 }

@@ -9,7 +9,8 @@ export interface FigureShape {
   color: FigureColor;
   strokeWidth: number;
   dashed?: boolean;
-  fill?: 'tint' | 'solid' | 'background';
+  /** A `pipe` is an open path, drawn as a tinted tube of `strokeWidth` with a wall on each side. */
+  fill?: 'tint' | 'shade' | 'solid' | 'background' | 'pipe';
 }
 
 /** All the label text of one size and colour, placed from the figure's origin. */
@@ -32,15 +33,35 @@ export interface PathAttributes {
   fillOpacity?: number;
   stroke?: string;
   strokeWidth?: number;
+  strokeOpacity?: number;
+  strokeLinecap?: 'butt';
   strokeDasharray?: string;
   transform?: string;
 }
 
-const TINT_OPACITY = 0.18;
+const FILL_OPACITIES = { tint: 0.18, shade: 0.42, solid: undefined, background: undefined };
+const PIPE_WALL_WIDTH = 1.2;
 
-function resolveFill({ fill, color }: FigureShape, palette: FigurePalette): string {
-  if (!fill) return 'none';
-  return fill === 'background' ? palette.background : palette[color];
+function listShapePaths(
+  { d, color, strokeWidth, dashed, fill }: FigureShape,
+  palette: FigurePalette,
+): PathAttributes[] {
+  const outline = {
+    d,
+    fill: 'none',
+    stroke: palette[color],
+    strokeWidth,
+    strokeDasharray: dashed ? '4 4' : undefined,
+  };
+  if (!fill) return [outline];
+  if (fill === 'pipe') {
+    const walls = { ...outline, strokeLinecap: 'butt' as const };
+    const bore = { ...walls, strokeWidth: strokeWidth - 2 * PIPE_WALL_WIDTH };
+    return [walls, { ...bore, stroke: palette.background }, { ...bore, strokeOpacity: FILL_OPACITIES.tint }];
+  }
+  return [
+    { ...outline, fill: palette[fill === 'background' ? fill : color], fillOpacity: FILL_OPACITIES[fill] },
+  ];
 }
 
 /** Resolves a figure to SVG path attributes, in paint order. */
@@ -49,14 +70,7 @@ export function listFigurePaths(
   glyphs: GlyphTable,
   palette: FigurePalette,
 ): PathAttributes[] {
-  const shapes = figure.shapes.map((shape) => ({
-    d: shape.d,
-    fill: resolveFill(shape, palette),
-    fillOpacity: shape.fill === 'tint' ? TINT_OPACITY : undefined,
-    stroke: palette[shape.color],
-    strokeWidth: shape.strokeWidth,
-    strokeDasharray: shape.dashed ? '4 4' : undefined,
-  }));
+  const shapes = figure.shapes.flatMap((shape) => listShapePaths(shape, palette));
   const labels = figure.labels.map((label) => ({
     d: buildFormulaPath(label.math, glyphs),
     fill: palette[label.color],

@@ -4,11 +4,20 @@ export interface Formula {
   spoken: string;
 }
 
-/** `blank` marks the name of a blank, such as ア. */
-export type Span = { text: string; style?: 'bold' | 'blank' } | Formula;
+export interface TextSpan {
+  text: string;
+  /** `blank` is the label of a blank, such as ア or (1). */
+  style?: 'bold' | 'blank';
+}
+
+export type Span = (TextSpan | Formula) & {
+  /** Set on the label of a blank, and on whatever fills it. */
+  blankIndex?: number;
+};
 
 export type Block =
-  | { kind: 'paragraph'; spans: Span[] }
+  | { kind: 'paragraph' | 'heading'; spans: Span[] }
+  | { kind: 'figure'; figureId: string; /** The caption. */ spans: Span[] }
   | { kind: 'equations' | 'blankAnswers'; parts: Span[][] }
   | { kind: 'item'; marker: string; spans: Span[] }
   | { kind: 'table'; rows: Span[][][] };
@@ -56,4 +65,12 @@ function listParagraphs(block: Block): Span[][] {
 
 export function speakRichText(text: RichText): string {
   return text.flatMap(listParagraphs).map(speakSpans).join(' ');
+}
+
+export function listSpans(text: RichText): Span[] {
+  return text.flatMap(listParagraphs).flat();
+}
+
+export function listFigureIds(text: RichText): string[] {
+  return text.flatMap((block) => (block.kind === 'figure' ? block.figureId : []));
 }

@@ -29,6 +29,17 @@ export function hashValues(...values: unknown[]): string {
   return createHash('sha1').update(JSON.stringify(values)).digest('hex');
 }
 
+/** Hashes the loaded module `file`, every project file that it imports, and the versions of the packages. */
+export function hashModule(file: string): string {
+  const files = new Set([file]);
+  // Iterating a set also visits the members added on the way.
+  for (const parent of files) {
+    for (const { filename } of require.cache[parent]?.children ?? [])
+      if (!filename.includes('node_modules')) files.add(filename);
+  }
+  return hashValues(readTree('package-lock.json', ...[...files].sort()));
+}
+
 /** Writes through a rename, so that commands running side by side never read half a file. */
 export function writeFileAtomically(file: string, data: string | Buffer): void {
   mkdirSync(path.dirname(file), { recursive: true });

@@ -1,12 +1,29 @@
-import type { Catalog, KnowledgeItem, Question } from '@/rules/content';
+import type { Catalog, KnowledgeItem, Passage, Question, Term } from '@/rules/content';
 import { SUBJECT_IDS } from '@/rules/subjects';
-import { listChoices } from './source-schema';
-import { getFieldId, laws, qualifyId, syllabi, type Topic } from './sources';
+import { getTermKey, listChoices, listPassageKeys } from './choices';
+import { isComputed } from './proof/prove-passage';
+import {
+  findTopicEntry,
+  getFieldId,
+  getTermId,
+  laws,
+  papers,
+  qualifyId,
+  syllabi,
+  type PassageFile,
+  type SourceFile,
+  type Topic,
+} from './sources';
+
+function isFreeTopic({ id, subjectId }: Topic): boolean {
+  return syllabi[subjectId].trial.items.includes(id);
+}
 
 function listQuestions(topic: Topic): Question[] {
   return topic.questions.map((question) => {
     const id = qualifyId(topic, question.id);
     return {
+      kind: 'question',
       id,
       topicId: topic.id,
       subjectId: topic.subjectId,
@@ -16,38 +33,77 @@ function listQuestions(topic: Topic): Question[] {
       tags: question.tags,
       needsPaper: question.needsPaper,
       choiceCount: listChoices(question).length,
-      correctIndex: question.position - 1,
+      keys: [question.position - 1],
       relatedKnowledgeIds: [topic.id, ...question.related],
       trialFree: syllabi[topic.subjectId].trial.questions.includes(id),
     };
   });
 }
 
-/** Builds the catalog, deriving the reverse of every authored link. */
-export function buildCatalog(topics: Topic[]): Catalog {
-  const questions = topics.flatMap(listQuestions);
-  const knowledge = topics.map(({ id, subjectId, fieldId, kind, title, basics }): KnowledgeItem => ({
+function listTerms(topic: Topic): Term[] {
+  return topic.terms.map((term) => ({
+    kind: 'term',
+    id: getTermId(topic, term),
+    topicId: topic.id,
+    subjectId: topic.subjectId,
+    fieldId: topic.fieldId,
+    core: term.core,
+    keys: [getTermKey(term)],
+    trialFree: isFreeTopic(topic),
+  }));
+}
+
+function createPassage(passage: PassageFile): Passage {
+  const { id, subjectId, paperId, title, topics, blanks } = passage;
+  return {
+    kind: 'passage',
+    id,
+    topicId: topics[0],
+    subjectId,
+    fieldId: findTopicEntry(topics[0])?.fieldId ?? '',
+    title,
+    paperId,
+    needsPaper: blanks.some(isComputed),
+    keys: listPassageKeys(passage),
+    relatedKnowledgeIds: topics,
+    trialFree: syllabi[subjectId].trial.passage === id,
+  };
+}
+
+function createKnowledgeItem(topic: Topic, topics: Topic[], questions: Question[]): KnowledgeItem {
+  const { id, subjectId, fieldId, kind, title, basics, prerequisites } = topic;
+  return {
+    kind,
     id,
     subjectId,
     fieldId,
-    kind,
     title,
+    frequent: syllabi[subjectId].frequent.includes(id),
     relatedKnowledgeIds: [
       ...basics,
       ...topics.filter((other) => other.basics.includes(id)).map((other) => other.id),
     ],
+    prerequisiteIds: prerequisites.filter((prerequisiteId) => !basics.includes(prerequisiteId)),
     relatedQuestionIds: questions
       .filter((question) => question.relatedKnowledgeIds.includes(id))
       .map((question) => question.id),
-    trialFree: syllabi[subjectId].trial.items.includes(id),
-  }));
-  const fields = SUBJECT_IDS.flatMap((subjectId) =>
-    syllabi[subjectId].fields.map(({ id, name }) => ({ id: getFieldId(subjectId, id), subjectId, name })),
-  );
+    trialFree: isFreeTopic(topic),
+  };
+}
+
+/** Builds the catalog, deriving the reverse of every authored link. */
+export function buildCatalog(sources: SourceFile[]): Catalog {
+  const topics = sources.filter((source) => source.kind !== 'passage');
+  const questions = topics.flatMap(listQuestions);
   return {
-    fields,
+    fields: SUBJECT_IDS.flatMap((subjectId) =>
+      syllabi[subjectId].fields.map(({ id, name }) => ({ id: getFieldId(subjectId, id), subjectId, name })),
+    ),
     questions,
-    knowledge,
+    passages: sources.filter((source) => source.kind === 'passage').map(createPassage),
+    terms: topics.flatMap(listTerms),
+    knowledge: topics.map((topic) => createKnowledgeItem(topic, topics, questions)),
+    papers,
     laws: Object.values(laws).map(({ name, edition }) => ({ lawName: name, articles: [], edition })),
   };
 }

@@ -1,75 +1,82 @@
-import type { Citation, QuestionBody, TopicBody } from '@/typesetting/bodies';
-import type { GlyphTable } from '@/typesetting/rich-text';
+import type { QuestionBody, TermBody, TopicBody } from '@/typesetting/bodies';
+import { listChoices, listTermChoices } from './choices';
+import { listCitations } from './citations';
 import { mapCollectingErrors, withLocation } from './content-error';
-import { compileFigure } from './figure/compile-figure';
-import { listPlainTexts, type PlainText } from './plain-text';
-import { listChoices, type BasisSource, type QuestionSource } from './source-schema';
-import { laws, qualifyId, type Topic } from './sources';
-import { compileText } from './text/compile-text';
-import { assertGlyphs } from './text/font';
-import { listVerificationTasks, runTopicTasks } from './verify-topic';
+import { compileFigures } from './figure/compile-figure';
+import type { QuestionSource, TermSource } from './source-schema';
+import { getTermId, qualifyId, type Topic } from './sources';
+import { compileText, type CompileContext } from './text/compile-text';
+import { assertPlainText } from './text/font';
+import { verifySource } from './verify-source';
 
-export interface CompiledTopic {
-  topic: Topic;
-  body: TopicBody;
-  glyphs: GlyphTable;
-  plainTexts: PlainText[];
-}
-
-function listCitations(basis: BasisSource): Citation[] {
-  return [...new Set(basis.map(({ law }) => law))].map((law) => ({
-    lawName: laws[law].name,
-    articles: [...new Set(basis.filter((entry) => entry.law === law).map(({ article }) => article))],
-    edition: laws[law].edition,
-  }));
-}
-
-function compileQuestion(question: QuestionSource, topic: Topic, glyphs: GlyphTable): QuestionBody {
+function compileQuestion(question: QuestionSource, topic: Topic, context: CompileContext): QuestionBody {
   const choices = listChoices(question);
   return {
-    stem: compileText(question.stem, glyphs),
+    stem: compileText(question.stem, context),
     figureId: question.figure && qualifyId(topic, question.figure),
-    choices: mapCollectingErrors(choices, ({ text }) => compileText(text, glyphs)),
-    reasons: mapCollectingErrors(choices, ({ why }) => compileText(why, glyphs)),
+    choices: mapCollectingErrors(choices, ({ text }) => compileText(text, context)),
+    reasons: mapCollectingErrors(choices, ({ why }) => compileText(why, context)),
     citations: listCitations(question.basis),
   };
 }
 
-function compileItem(topic: Topic, glyphs: GlyphTable): Omit<TopicBody, 'questions' | 'figures'> {
-  const { example, mnemonic } = topic;
-  assertGlyphs(topic.title);
+function compileTerm(term: TermSource, context: CompileContext): TermBody {
+  term.aliases.forEach(assertPlainText);
   return {
-    overview: compileText(topic.overview, glyphs),
+    stem: compileText(term.sentence, context),
+    choices: listTermChoices(term).map((choice) => compileText(choice, context)),
+    aliases: term.aliases,
+    note: term.note ? compileText(term.note, context) : undefined,
+    citations: listCitations(term.basis),
+    // Definitions are in other topics too, so the bundler links them.
+    definitionIds: [],
+  };
+}
+
+function compileItem(
+  topic: Topic,
+  context: CompileContext,
+): Omit<TopicBody, 'questions' | 'terms' | 'figures'> {
+  const { example, mnemonic } = topic;
+  [topic.title, ...topic.formulas.map(({ name }) => name)].forEach(assertPlainText);
+  return {
+    overview: compileText(topic.overview, context),
     figureId: topic.figure && qualifyId(topic, topic.figure),
-    pitfalls: topic.pitfalls.flatMap((pitfall) => compileText(`- ${pitfall}`, glyphs)),
+    formulas: mapCollectingErrors(topic.formulas, ({ name, tex, note }) => ({
+      name,
+      equation: compileText(
+        tex.replace(/^.+$/gm, (line) => `$$${line}$$`),
+        context,
+      ),
+      note: compileText(note, context),
+    })),
+    pitfalls: topic.pitfalls.flatMap((pitfall) => compileText(`- ${pitfall}`, context)),
     example: {
-      problem: compileText(example.problem, glyphs),
-      solution: compileText(example.solution, glyphs),
+      problem: compileText(example.problem, context),
+      solution: compileText(example.solution, context),
     },
     mnemonic: mnemonic && {
-      phrase: compileText(mnemonic.phrase, glyphs),
-      meaning: compileText(mnemonic.meaning, glyphs),
+      phrase: compileText(mnemonic.phrase, context),
+      meaning: compileText(mnemonic.meaning, context),
     },
     citations: listCitations(topic.basis),
   };
 }
 
 /** Lints, proves and typesets one topic. Throws one error that lists every failed part. */
-export function compileTopic(topic: Topic): CompiledTopic {
-  const glyphs: GlyphTable = {};
-  const body = { questions: {}, figures: {} } as TopicBody;
-  const tasks = [
-    ...listVerificationTasks(topic),
-    () => withLocation(topic.id, () => Object.assign(body, compileItem(topic, glyphs))),
+export function compileTopic(topic: Topic, context: CompileContext): TopicBody {
+  const body = { questions: {}, terms: {} } as TopicBody;
+  verifySource(topic, [
+    () => withLocation(topic.id, () => Object.assign(body, compileItem(topic, context))),
     ...topic.questions.map((question) => () => {
       body.questions[qualifyId(topic, question.id)] = withLocation(question.id, () =>
-        compileQuestion(question, topic, glyphs),
+        compileQuestion(question, topic, context),
       );
     }),
-    ...Object.entries(topic.figures).map(([id, figure]) => () => {
-      body.figures[qualifyId(topic, id)] = withLocation(`figure ${id}`, () => compileFigure(figure, glyphs));
+    ...topic.terms.map((term) => () => {
+      body.terms[getTermId(topic, term)] = withLocation(`term ${term.id}`, () => compileTerm(term, context));
     }),
-  ];
-  runTopicTasks(topic, tasks);
-  return { topic, body, glyphs, plainTexts: listPlainTexts(topic) };
+    () => (body.figures = compileFigures(topic.figures, context)),
+  ]);
+  return body;
 }

@@ -1,10 +1,11 @@
-import { listChoices } from './source-schema';
-import { laws, qualifyId, type Topic } from './sources';
+import { listChoices, listPassageChoices } from './choices';
+import type { BasisSource } from './source-schema';
+import { getTermId, laws, qualifyId, type PassageFile, type SourceFile, type Topic } from './sources';
 import { flattenText } from './text/compile-text';
 
 const OPENING_LENGTH = 44;
 
-/** The text of a question or knowledge item without markup. It never includes a question's reasons. */
+/** The text of a problem or knowledge item without markup. It never includes the reasons for choices. */
 export interface PlainText {
   id: string;
   title: string;
@@ -12,17 +13,17 @@ export interface PlainText {
   text: string;
 }
 
-function listCitationTexts({ basis }: Pick<Topic, 'basis'>): string[] {
+function listCitationTexts(basis: BasisSource): string[] {
   return basis.map(({ law, article }) => laws[law].name + article);
 }
 
-export function listPlainTexts(topic: Topic): PlainText[] {
+function listTopicTexts(topic: Topic): PlainText[] {
   const sections = [
     topic.overview,
     ...topic.pitfalls,
     topic.example.problem,
     ...Object.values(topic.mnemonic ?? {}),
-    ...listCitationTexts(topic),
+    ...listCitationTexts(topic.basis),
   ];
   const questions = topic.questions.map((question) => {
     const stem = flattenText(question.stem);
@@ -31,11 +32,31 @@ export function listPlainTexts(topic: Topic): PlainText[] {
       id: qualifyId(topic, question.id),
       title: '',
       opening: stem.length > OPENING_LENGTH ? `${stem.slice(0, OPENING_LENGTH)}…` : stem,
-      text: [stem, ...choices, ...question.tags, ...listCitationTexts(question)].join(' / '),
+      text: [stem, ...choices, ...question.tags, ...listCitationTexts(question.basis)].join(' / '),
     };
   });
+  const terms = topic.terms.map((term) => ({
+    id: getTermId(topic, term),
+    title: flattenText(term.answer),
+    opening: '',
+    text: flattenText(term.sentence),
+  }));
   return [
     { id: topic.id, title: topic.title, opening: '', text: sections.map(flattenText).join(' / ') },
     ...questions,
+    ...terms,
   ];
+}
+
+function createPassageText(passage: PassageFile): PlainText {
+  const sections = [
+    passage.text,
+    ...listPassageChoices(passage).map(({ text }) => text),
+    ...listCitationTexts(passage.basis),
+  ];
+  return { id: passage.id, title: passage.title, opening: '', text: sections.map(flattenText).join(' / ') };
+}
+
+export function listPlainTexts(source: SourceFile): PlainText[] {
+  return source.kind === 'passage' ? [createPassageText(source)] : listTopicTexts(source);
 }

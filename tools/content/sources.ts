@@ -2,19 +2,39 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseYaml } from 'yaml';
 import * as v from 'valibot';
+import type { KnowledgeKind, Paper } from '@/rules/content';
 import { mapSubjects, SUBJECT_IDS, type SubjectId } from '@/rules/subjects';
 import { withLocation } from './content-error';
-import { lawsSchema, syllabusSchema, topicSchema, type TopicSource } from './source-schema';
+import {
+  lawsSchema,
+  passageSchema,
+  syllabusSchema,
+  topicSchema,
+  type PassageSource,
+  type TermSource,
+  type TopicSource,
+} from './source-schema';
 
 export interface TopicEntry {
+  kind: KnowledgeKind;
   id: string;
   subjectId: SubjectId;
   fieldId: string;
-  kind: 'basic' | 'keypoint';
   file: string;
 }
 
+export interface PassageEntry {
+  kind: 'passage';
+  id: string;
+  subjectId: SubjectId;
+  paperId: string;
+  file: string;
+}
+
+export type SourceEntry = TopicEntry | PassageEntry;
 export type Topic = TopicEntry & TopicSource;
+export type PassageFile = PassageEntry & PassageSource;
+export type SourceFile = Topic | PassageFile;
 
 export function parseSource<Schema extends v.GenericSchema>(
   yamlText: string,
@@ -36,9 +56,13 @@ export function getFieldId(subjectId: SubjectId, localId: string): string {
   return `${subjectId}.${localId}`;
 }
 
-/** Questions and figures have ids that are local to their topic file. */
-export function qualifyId(topic: TopicEntry, localId: string): string {
-  return `${topic.id}.${localId}`;
+/** Questions and figures have ids that are local to their source file. */
+export function qualifyId(entry: SourceEntry, localId: string): string {
+  return `${entry.id}.${localId}`;
+}
+
+export function getTermId(topic: TopicEntry, term: TermSource): string {
+  return qualifyId(topic, `term.${term.id}`);
 }
 
 export const syllabi = mapSubjects((subjectId) => readSource(`content/${subjectId}.yaml`, syllabusSchema));
@@ -56,17 +80,48 @@ export const topicEntries: TopicEntry[] = SUBJECT_IDS.flatMap((subjectId) =>
   ),
 );
 
-export function readTopic(entry: TopicEntry): Topic {
-  return { ...entry, ...readSource(entry.file, topicSchema) };
+export const papers: Paper[] = SUBJECT_IDS.flatMap((subjectId) =>
+  syllabi[subjectId].papers.map(({ sealed, passages }, index) => ({
+    id: `${subjectId}-paper-${index + 1}`,
+    subjectId,
+    number: index + 1,
+    sealed,
+    passageIds: passages,
+  })),
+);
+
+const passageEntries: PassageEntry[] = papers.flatMap(({ id: paperId, subjectId, passageIds }) =>
+  passageIds.map((id) => ({
+    kind: 'passage',
+    id,
+    subjectId,
+    paperId,
+    file: `content/${subjectId}/passages/${id}.yaml`,
+  })),
+);
+
+export const sourceEntries: SourceEntry[] = [...topicEntries, ...passageEntries];
+
+export function findTopicEntry(id: string): TopicEntry | undefined {
+  return topicEntries.find((entry) => entry.id === id);
 }
 
-/** Resolves topic ids, topic file paths, field ids and subject ids. No selector means every topic. */
-export function selectTopicEntries(selectors: string[]): TopicEntry[] {
-  if (selectors.length === 0) return topicEntries;
+export function readSourceFile(entry: SourceEntry): SourceFile {
+  return entry.kind === 'passage'
+    ? { ...entry, ...readSource(entry.file, passageSchema) }
+    : { ...entry, ...readSource(entry.file, topicSchema) };
+}
+
+/** Resolves file paths and the ids of topics, passages, fields, papers and subjects. No selector means every file. */
+export function selectSourceEntries(selectors: string[]): SourceEntry[] {
+  if (selectors.length === 0) return sourceEntries;
   return selectors.flatMap((selector) => {
     const name = path.basename(selector, '.yaml');
-    const matches = topicEntries.filter((entry) => [entry.id, entry.fieldId, entry.subjectId].includes(name));
-    if (matches.length === 0) throw new Error(`"${selector}" matches no topic, field or subject`);
+    const matches = sourceEntries.filter((entry) =>
+      [entry.id, entry.subjectId, entry.kind === 'passage' ? entry.paperId : entry.fieldId].includes(name),
+    );
+    if (matches.length === 0)
+      throw new Error(`"${selector}" matches no topic, passage, field, paper or subject`);
     return matches;
   });
 }

@@ -1,21 +1,21 @@
 import type { GlyphTable } from '@/typesetting/rich-text';
-import type { CompiledTopic } from '../compile-topic';
+import type { CompiledSource } from '../compile-source';
 
 const GLYPH_HASH = /(?<= )[0-9a-f]+(?=,)/g;
 
 /** Serializes each topic, and merges the glyph tables under short ids. */
-export function bundleTopics(compiledTopics: CompiledTopic[]) {
+export function bundleTopics(compiledSources: CompiledSource[]) {
   const glyphs: GlyphTable = {};
   const shortIds = new Map<string, string>();
   const topics: Record<string, string> = {};
-  for (const compiled of compiledTopics) {
+  for (const compiled of compiledSources) {
     const shortenId = (hash: string) => {
       const shortId = shortIds.get(hash) ?? shortIds.size.toString(36);
       shortIds.set(hash, shortId);
       glyphs[shortId] = compiled.glyphs[hash];
       return shortId;
     };
-    topics[compiled.topic.id] = JSON.stringify(compiled.body, (key, value: unknown) =>
+    topics[compiled.source.id] = JSON.stringify(compiled.body, (key, value: unknown) =>
       key === 'math' ? String(value).replace(GLYPH_HASH, shortenId) : value,
     );
   }

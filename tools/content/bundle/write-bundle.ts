@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
+import type { Catalog } from '@/rules/content';
 import { foldText } from '@/rules/search/fold';
 import type { SearchDocument } from '@/rules/search/search-documents';
 import { readTree, writeFileAtomically } from '../cache';
-import { buildCatalog } from '../catalog';
-import type { CompiledTopic } from '../compile-topic';
+import type { CompiledSource } from '../compile-source';
 import { FONT_FILES, measureCharacters } from '../text/font';
 import { buildLexicon } from './lexicon';
 import { listLicences } from './licences';
@@ -18,9 +18,13 @@ function writeOutput(name: string, data: string | Buffer): void {
 }
 
 /** Writes the files that the app bundles. The fonts cover the content and the screen text. */
-export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void> {
-  const plainTexts = compiledTopics.flatMap((compiled) => compiled.plainTexts);
-  const { topics, glyphs } = bundleTopics(compiledTopics);
+export async function writeBundle(
+  compiledSources: CompiledSource[],
+  catalog: Catalog,
+  problemIds: string[],
+): Promise<void> {
+  const plainTexts = compiledSources.flatMap((compiled) => compiled.plainTexts);
+  const { topics, glyphs } = bundleTopics(compiledSources);
   const documents = plainTexts.map(({ id, title, text }): SearchDocument => ({
     id,
     text,
@@ -28,7 +32,8 @@ export async function writeBundle(compiledTopics: CompiledTopic[]): Promise<void
     foldedTitle: foldText(title),
   }));
   const jsonFiles = {
-    catalog: buildCatalog(compiledTopics.map(({ topic }) => topic)),
+    catalog,
+    'problem-ids': problemIds,
     glyphs,
     licences: listLicences(),
     openings: Object.fromEntries(plainTexts.map(({ id, opening }) => [id, opening])),

@@ -1,11 +1,11 @@
 import { mapCollectingErrors } from '../content-error';
 import { exportBank } from '../export-bank';
-import { readTopic, selectTopicEntries } from '../sources';
-import { listVerificationTasks, runTopicTasks } from '../verify-topic';
+import { readSourceFile, selectSourceEntries } from '../sources';
+import { verifySource } from '../verify-source';
 import { runCommand } from './run-command';
 
 void runCommand(() => {
-  const topics = mapCollectingErrors(selectTopicEntries(process.argv.slice(2)), readTopic);
-  mapCollectingErrors(topics, (topic) => runTopicTasks(topic, listVerificationTasks(topic)));
-  console.log(JSON.stringify(exportBank(topics)));
+  const sources = mapCollectingErrors(selectSourceEntries(process.argv.slice(2)), readSourceFile);
+  mapCollectingErrors(sources, (source) => verifySource(source, []));
+  console.log(JSON.stringify(exportBank(sources)));
 });

@@ -1,25 +1,30 @@
-import { loadTopics } from '../load-topics';
+import { parseArgs } from 'node:util';
+import { PROBLEM_KINDS } from '@/rules/content';
+import { listBlindProblems } from '../blind-problems';
+import { loadSources } from '../load-sources';
 import { listFigureSheets } from '../preview/figure-sheets';
 import { saveSheets } from '../preview/screenshot';
-import { listChoices } from '../source-schema';
-import { qualifyId } from '../sources';
 import { runCommand } from './run-command';
 
 void runCommand(async () => {
-  const topics = loadTopics(process.argv.slice(2));
-  for (const { topic } of topics) {
-    for (const question of topic.questions) {
-      const figureNote = question.figure ? `, figure ${qualifyId(topic, question.figure)}` : '';
-      console.log(
-        `## ${qualifyId(topic, question.id)} (difficulty ${question.difficulty}${figureNote})\n${question.stem}`,
-      );
-      listChoices(question).forEach(({ text }, index) => console.log(`[${index + 1}] ${text}`));
-    }
+  const { values, positionals } = parseArgs({
+    options: { only: { type: 'string', default: PROBLEM_KINDS.join() } },
+    allowPositionals: true,
+  });
+  const compiledSources = loadSources(positionals);
+  const problems = compiledSources
+    .flatMap(({ source }) => listBlindProblems(source))
+    .filter(({ kind }) => values.only.split(',').includes(kind));
+  for (const { name, text, figureIds, choices, choiceLabels } of problems) {
+    const figureNote = figureIds.length > 0 ? ` (figure ${figureIds.join(', ')})` : '';
+    const choiceList = choices.map((choice, index) => `[${choiceLabels[index]}] ${choice}`).join('  ');
+    console.log(`## ${name}${figureNote}\n${text}\n${choiceList}`);
   }
-  const sheets = listFigureSheets(
-    topics,
-    ({ body }) => Object.values(body.questions).flatMap(({ figureId }) => figureId ?? []),
-    'paper',
+  await saveSheets(
+    listFigureSheets(
+      compiledSources,
+      problems.flatMap(({ figureIds }) => figureIds),
+      'paper',
+    ),
   );
-  await saveSheets(sheets);
 });

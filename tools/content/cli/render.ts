@@ -1,22 +1,31 @@
 import { parseArgs } from 'node:util';
-import { loadTopics } from '../load-topics';
+import { loadSources } from '../load-sources';
 import { listFigureSheets } from '../preview/figure-sheets';
-import { renderTopic } from '../preview/html';
+import { renderTexts } from '../preview/html';
+import { listPanels, PANEL_KINDS } from '../preview/panels';
 import { saveSheets } from '../preview/screenshot';
 import { runCommand } from './run-command';
+import { listFigureIds } from '@/typesetting/rich-text';
+import type { CompiledSource } from '../compile-source';
 
 void runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { figures: { type: 'boolean' } },
+    options: { figures: { type: 'boolean' }, only: { type: 'string', default: PANEL_KINDS.join() } },
     allowPositionals: true,
   });
-  const topics = loadTopics(positionals);
+  const compiledSources = loadSources(positionals);
+  const listSelectedPanels = (compiled: CompiledSource) =>
+    listPanels(compiled).filter(({ kind }) => values.only.split(',').includes(kind));
+  const figureIds = compiledSources
+    .flatMap(listSelectedPanels)
+    .flatMap(({ texts }) => texts.flatMap(listFigureIds));
   await saveSheets(
     values.figures
-      ? listFigureSheets(topics, ({ body }) => Object.keys(body.figures), 'figures')
-      : topics.map((compiled) => ({
-          name: compiled.topic.id,
-          renderPanels: (colors) => renderTopic(compiled, colors),
+      ? listFigureSheets(compiledSources, figureIds, 'figures')
+      : compiledSources.map((compiled) => ({
+          name: compiled.source.id,
+          renderPanels: (colors) =>
+            listSelectedPanels(compiled).map(({ texts }) => renderTexts(texts, compiled, colors)),
         })),
   );
 });

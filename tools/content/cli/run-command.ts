@@ -1,3 +1,4 @@
+import type { Catalog } from '@/rules/content';
 import { getErrorMessage } from '../content-error';
 
 /** Runs a command-line entry point, printing a failure without a stack trace. */
@@ -8,4 +9,8 @@ export async function runCommand(main: () => void | Promise<void>): Promise<void
     console.error(getErrorMessage(error));
     process.exitCode = 1;
   }
+}
+
+export function describeCatalog({ knowledge, questions, passages, terms }: Catalog): string {
+  return `${knowledge.length} topics, ${questions.length} questions, ${passages.length} passages and ${terms.length} terms`;
 }

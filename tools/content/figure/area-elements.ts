@@ -9,6 +9,18 @@ function getClearance({ side }: ElementSource, width: number, height: number): n
   return (side === 'left' || side === 'right' ? width : height) / 2;
 }
 
+/** Traces a rectangle centred on the origin. */
+function traceRectangle(width: number, height: number, radius = 0): string {
+  const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
+  const traceCorner = (x: number, y: number) =>
+    radius ? `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}` : '';
+  return [
+    `M${-innerWidth / 2} ${-height / 2}`,
+    `h${innerWidth}${traceCorner(1, 1)}v${innerHeight}${traceCorner(-1, 1)}`,
+    `h${-innerWidth}${traceCorner(-1, -1)}v${-innerHeight}${traceCorner(1, -1)}z`,
+  ].join('');
+}
+
 const drawBox: DrawElement = (element, canvas, viewport) => {
   const [x, y, sourceWidth, sourceHeight] = readNumbers(element, 4);
   const [start, end] = [
@@ -18,7 +30,7 @@ const drawBox: DrawElement = (element, canvas, viewport) => {
   const [width, height] = [Math.abs(end.x - start.x), Math.abs(end.y - start.y)];
   const center = interpolatePoints(start, end, 0.5);
   canvas.addPath(
-    transformPath(`M${-width / 2} ${-height / 2}h${width}v${height}h${-width}z`, center, element.rotate),
+    transformPath(traceRectangle(width, height, element.radius), center, element.rotate),
     element,
   );
   if (element.id) canvas.boxesById.set(element.id, createBox(center, width, height));

@@ -2,8 +2,9 @@ import svgpath from 'svgpath';
 import type { FigureShape } from '@/typesetting/figure';
 import type { ElementSource, Side } from './figure-schema';
 import type { Box, Point } from './geometry';
+import { traceHatching } from './hatching';
 
-export type ShapeStyle = Pick<ElementSource, 'color' | 'weight' | 'dashed' | 'fill'>;
+export type ShapeStyle = Pick<ElementSource, 'color' | 'weight' | 'dashed' | 'fill' | 'opaque' | 'mirror'>;
 
 export interface LabelRequest extends Partial<Pick<ElementSource, 'color' | 'small' | 'align'>> {
   text: string;
@@ -26,6 +27,7 @@ export const PIXEL_VIEWPORT: Viewport = { project: (point) => point };
 export const ARROWHEAD_LENGTH = 8;
 
 const STROKE_WIDTHS = { none: 0, thin: 1, normal: 1.5, thick: 3 };
+const HATCH_STROKE_WIDTH = 0.6;
 
 export function transformPath(d: string, origin: Point, degrees = 0, mirror = false): string {
   return svgpath(d)
@@ -41,26 +43,37 @@ export class Canvas {
   readonly labels: LabelRequest[] = [];
   readonly boxesById = new Map<string, Box>();
 
-  addPath(path: string, { color = 'ink', weight = 'normal', dashed, fill }: ShapeStyle): void {
-    if (path === '') return;
-    const d = svgpath(path).abs().round(1).toString();
-    const strokeWidth = STROKE_WIDTHS[weight];
-    // Strokes of one style merge, because each shape costs one view at run time. A stroke stays above
-    // any shape of another colour that was painted before it.
+  /** Strokes of one style merge, because each shape costs one view at run time. */
+  addShape(shape: FigureShape): void {
+    const { color, strokeWidth, dashed, fill } = shape;
+    const d = svgpath(shape.d).abs().round(1).toString();
+    // A stroke stays above any opaque shape, and any shape of another colour, that was painted before it.
     const coverIndex = this.shapes.findLastIndex(
-      (shape) => shape.fill === 'background' || shape.color !== color,
+      (other) => other.fill === 'background' || other.fill === 'pipe' || other.color !== color,
     );
     const sameStyle = this.shapes
       .slice(coverIndex + 1)
-      .find(
-        (shape) =>
-          !shape.fill &&
-          shape.color === color &&
-          shape.strokeWidth === strokeWidth &&
-          shape.dashed === dashed,
-      );
+      .find((other) => !other.fill && other.strokeWidth === strokeWidth && other.dashed === dashed);
     if (sameStyle && !fill) sameStyle.d += d;
-    else this.shapes.push({ d, color, strokeWidth, dashed, fill });
+    else this.shapes.push({ ...shape, d });
+  }
+
+  addPath(d: string, { color = 'ink', weight = 'normal', dashed, fill, opaque, mirror }: ShapeStyle): void {
+    if (d === '') return;
+    if (opaque) this.addShape({ d, color, strokeWidth: 0, fill: 'background' });
+    if (fill === 'hatch')
+      this.addShape({ d: traceHatching(d, mirror), color, strokeWidth: HATCH_STROKE_WIDTH });
+    this.addShape({
+      d,
+      color,
+      strokeWidth: STROKE_WIDTHS[weight],
+      dashed,
+      fill: fill === 'hatch' ? undefined : fill,
+    });
+  }
+
+  addPipe(d: string, width: number, { color = 'ink' }: ShapeStyle): void {
+    this.addShape({ d, color, strokeWidth: width, fill: 'pipe' });
   }
 
   addSolid(path: string, { color }: ShapeStyle): void {

@@ -33,8 +33,11 @@ const elementFields = v.strictObject({
   color: v.optional(v.picklist(FIGURE_COLORS)),
   weight: v.optional(v.picklist(['none', 'thin', 'normal', 'thick'])),
   dashed: v.optional(v.boolean()),
-  fill: v.optional(v.picklist(['tint', 'solid', 'background'])),
+  fill: v.optional(v.picklist(['tint', 'shade', 'solid', 'background', 'hatch'])),
   head: v.optional(v.picklist(['none', 'end', 'both', 'middle'])),
+  opaque: v.optional(v.boolean()),
+  width: v.optional(v.number()),
+  radius: v.optional(v.number()),
   smooth: v.optional(v.boolean()),
   variable: v.optional(v.boolean()),
   rotate: v.optional(v.number(), 0),
@@ -51,7 +54,8 @@ function normalizeElement(source: unknown): unknown {
   return { type, values: [values].flat(2), ...Object.fromEntries(options) };
 }
 
-const plotFields = v.strictObject({
+/** A plot or a group, which hold further elements. */
+const containerFields = v.strictObject({
   ...elementFields.entries,
   x: v.optional(range),
   y: v.optional(range),
@@ -61,14 +65,18 @@ const plotFields = v.strictObject({
   yTicks: ticks,
   logX: v.optional(v.boolean()),
   logY: v.optional(v.boolean()),
+  repeat: v.optional(v.number()),
+  step: v.optional(range),
+  turn: v.optional(v.number()),
+  symmetric: v.optional(v.boolean()),
   draw: v.optional(v.array(v.pipe(v.unknown(), v.transform(normalizeElement), elementFields)), []),
 });
 
 export const figureSchema = v.strictObject({
   alt: v.pipe(v.string(), v.trim(), v.minLength(15)),
-  draw: v.pipe(v.array(v.pipe(v.unknown(), v.transform(normalizeElement), plotFields)), v.nonEmpty()),
+  draw: v.pipe(v.array(v.pipe(v.unknown(), v.transform(normalizeElement), containerFields)), v.nonEmpty()),
 });
 
 export type ElementSource = v.InferOutput<typeof elementFields>;
-export type PlotSource = v.InferOutput<typeof plotFields>;
+export type ContainerSource = v.InferOutput<typeof containerFields>;
 export type FigureSource = v.InferOutput<typeof figureSchema>;

@@ -69,6 +69,18 @@ export function tracePolyline(points: Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }
 
+/** Traces a polyline whose corners are rounded over `radius`, or over half a segment where that is shorter. */
+export function traceRoundedPolyline(points: Point[], radius: number): string {
+  const moveToward = (corner: Point, neighbour: Point) =>
+    interpolatePoints(corner, neighbour, Math.min(0.5, radius / measureDistance(corner, neighbour)));
+  const corners = points.slice(1, -1).map((corner, index) => {
+    const [start, end] = [points[index], points[index + 2]].map((neighbour) => moveToward(corner, neighbour));
+    return `L${start.x} ${start.y}Q${corner.x} ${corner.y} ${end.x} ${end.y}`;
+  });
+  const last = points[points.length - 1];
+  return `${tracePolyline([points[0]])}${corners.join('')}L${last.x} ${last.y}`;
+}
+
 /** Traces a Catmull-Rom spline through `points`. */
 export function traceSpline(points: Point[]): string {
   const getControl = (index: number, direction: number) => {

@@ -1,6 +1,6 @@
 import type { Canvas, Viewport } from './canvas';
 import { readNumbers, SIDE_DEGREES } from './element-input';
-import type { PlotSource, Side } from './figure-schema';
+import type { ContainerSource, Side } from './figure-schema';
 import { createBox, movePoint, tracePolyline, type Point } from './geometry';
 
 const AXIS_OVERSHOOT = 14;
@@ -17,7 +17,7 @@ function findAxisCrossing([start, end]: [number, number]): number {
 }
 
 /** Draws the axes of a plot and returns the viewport for the elements inside it. */
-export function drawAxes(plot: PlotSource, canvas: Canvas): Viewport {
+export function drawAxes(plot: ContainerSource, canvas: Canvas): Viewport {
   const [left, top, width, height] = readNumbers(plot, 4);
   const { x: xRange, y: yRange } = plot;
   if (!xRange || !yRange) throw new Error('needs the ranges "x" and "y"');

@@ -1,11 +1,12 @@
-import { isCalculation, listChoices, type QuestionSource } from '../source-schema';
+import { listChoices } from '../choices';
+import { isCalculation, type QuestionSource } from '../source-schema';
 import type { Topic } from '../sources';
-import { findRepeats } from './references';
+import { findRepeats, listFailures } from './messages';
 
 function lintQuestion(question: QuestionSource): string[] {
   const { stem, form } = question;
   const choices = listChoices(question);
-  const checks: [failed: boolean, message: string][] = [
+  return listFailures(question.id, [
     [findRepeats(choices.map(({ text }) => text)).length > 0, 'two choices are identical'],
     [findRepeats(choices.map(({ why }) => why)).length > 0, 'two reasons are identical'],
     [
@@ -19,8 +20,7 @@ function lintQuestion(question: QuestionSource): string[] {
       !isCalculation(question) && choices.some(({ value }) => value),
       `"value" is not evaluated in a ${form} question`,
     ],
-  ];
-  return checks.filter(([failed]) => failed).map(([, message]) => `${question.id}: ${message}`);
+  ]);
 }
 
 export function lintQuestionWording(topic: Topic): string[] {

@@ -1,20 +1,22 @@
-import type { CompiledTopic } from '../compile-topic';
+import { chunk } from 'es-toolkit';
+import type { CompiledSource } from '../compile-source';
 import { renderFigure } from './html';
 import type { Sheet } from './screenshot';
 
 const FIGURES_PER_SHEET = 8;
 
 export function listFigureSheets(
-  topics: CompiledTopic[],
-  listFigureIds: (topic: CompiledTopic) => string[],
+  compiledSources: CompiledSource[],
+  figureIds: string[],
   suffix: string,
 ): Sheet[] {
-  const figures = topics.flatMap((topic) => [...new Set(listFigureIds(topic))].map((id) => ({ topic, id })));
-  return Array.from({ length: Math.ceil(figures.length / FIGURES_PER_SHEET) }, (_, index) => ({
-    name: `${topics[0].topic.id}-${suffix}-${index + 1}`,
-    renderPanels: (colors) =>
-      figures
-        .slice(index * FIGURES_PER_SHEET, (index + 1) * FIGURES_PER_SHEET)
-        .map(({ topic, id }) => renderFigure(topic, id, colors)),
+  const figures = compiledSources.flatMap((compiled) =>
+    Object.keys(compiled.body.figures)
+      .filter((id) => figureIds.includes(id))
+      .map((id) => ({ compiled, id })),
+  );
+  return chunk(figures, FIGURES_PER_SHEET).map((sheetFigures, index) => ({
+    name: `${compiledSources[0].source.id}-${suffix}-${index + 1}`,
+    renderPanels: (colors) => sheetFigures.map(({ compiled, id }) => renderFigure(compiled, id, colors)),
   }));
 }

@@ -17,6 +17,7 @@ const STYLES = `
   body { margin: 0; display: flex; flex-wrap: wrap; font: 16px/1.7 App, sans-serif }
   section { box-sizing: border-box; width: ${PANEL_WIDTH_PX}px; padding: 4px 10px 10px; border-bottom: 1px solid gray }
   p { margin: 4px 0 }
+  .heading { font-weight: bold; margin-top: 12px }
   .equations { text-align: center }
   .figure { display: block; margin: auto; stroke-linejoin: round; stroke-linecap: round }`;
 
@@ -31,6 +32,7 @@ function renderSheet({ renderPanels }: Sheet): string {
 
 /** Saves each sheet as a PNG, every panel light beside dark, and prints its path. */
 export async function saveSheets(sheets: Sheet[]): Promise<void> {
+  if (sheets.length === 0) return;
   const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage({ viewport: { width: PANEL_WIDTH_PX * COLUMN_COUNT, height: 100 } });

@@ -1,3 +1,5 @@
+import { throwIfAny } from '../content-error';
+
 export interface DisplayedNumber {
   value: number;
   /** Half a unit in the last displayed digit. */
@@ -30,4 +32,13 @@ export function listDisplayedNumbers(text: string): DisplayedNumber[] {
 
 export function roundsTo(computed: number, displayed: DisplayedNumber): boolean {
   return Math.abs(computed - displayed.value) <= displayed.tolerance * (1 + 1e-9);
+}
+
+export function assertGivenIsStated(given: Record<string, number>, statement: string): void {
+  const stated = listDisplayedNumbers(statement).map(({ value }) => Math.abs(value));
+  throwIfAny(
+    Object.entries(given)
+      .filter(([, value]) => !stated.includes(Math.abs(value)))
+      .map(([name, value]) => `given ${name} = ${value} is not a number shown in the problem`),
+  );
 }

@@ -5,7 +5,7 @@ import { NUMERICAL_METHODS } from './numerical-methods';
 export const math = create(all, { matrix: 'Array' });
 math.import({ ...NUMERICAL_METHODS, j: math.complex(0, 1), ln: math.log });
 
-export interface ProofSource {
+interface ProofSource {
   given: Record<string, number>;
   steps?: string;
 }

@@ -1,41 +1,17 @@
 import type { Complex } from 'mathjs';
-import { mapCollectingErrors, throwIfAny, withLocation } from '../content-error';
-import { listChoices, type ChoiceSource, type ExampleSource, type QuestionSource } from '../source-schema';
+import { mapCollectingErrors, withLocation } from '../content-error';
+import { listChoices } from '../choices';
+import type { ChoiceSource, ExampleSource, QuestionSource } from '../source-schema';
 import { parseInlineMarkup } from '../text/inline-markup';
-import { listDisplayedNumbers, roundsTo } from './displayed-numbers';
-import { assertDependsOnGiven, createEvaluator, type Evaluate, type ProofSource } from './evaluator';
+import { areClose, formatValues, getRealPart } from './comparison';
+import { assertGivenIsStated, listDisplayedNumbers, roundsTo } from './displayed-numbers';
+import { assertDependsOnGiven, createEvaluator, type Evaluate } from './evaluator';
 import { convertTexToExpression } from './tex-to-expression';
-
-const RELATIVE_TOLERANCE = 1e-4;
-const ZERO_TOLERANCE = 1e-7;
-
-function areClose(displayed: Complex, computed: Complex): boolean {
-  const tolerance = Math.hypot(displayed.re, displayed.im) * RELATIVE_TOLERANCE || ZERO_TOLERANCE;
-  return Math.hypot(displayed.re - computed.re, displayed.im - computed.im) <= tolerance;
-}
-
-function formatValues(values: Complex[]): string {
-  return values.map((value) => value.format(6)).join(', ');
-}
-
-function getRealPart(value: Complex): number {
-  if (Math.abs(value.im) <= Math.abs(value.re) * RELATIVE_TOLERANCE + ZERO_TOLERANCE) return value.re;
-  throw new Error(`expected a real value, received ${formatValues([value])}; use abs, re or im`);
-}
 
 function evaluateDisplayedFormulas(text: string, evaluate: Evaluate): Complex[] {
   return parseInlineMarkup(text)
     .filter((token) => token.kind === 'tex')
     .map((token) => evaluate(convertTexToExpression(token.source)));
-}
-
-function assertGivenIsStated({ given }: ProofSource, statement: string): void {
-  const stated = listDisplayedNumbers(statement).map(({ value }) => Math.abs(value));
-  throwIfAny(
-    Object.entries(given)
-      .filter(([, value]) => !stated.includes(Math.abs(value)))
-      .map(([name, value]) => `given ${name} = ${value} is not a number shown in the problem`),
-  );
 }
 
 function assertAscending(question: QuestionSource): void {
@@ -80,7 +56,7 @@ export function proveQuestion(question: QuestionSource): void {
     }),
   );
   if (form === 'numeric') {
-    assertGivenIsStated(question, question.stem);
+    assertGivenIsStated(question.given, question.stem);
     assertAscending(question);
   }
 }
@@ -94,7 +70,7 @@ export function proveExample(example: ExampleSource): void {
     if (hasArithmetic) throw new Error('the solution calculates, so it needs "given" and "results"');
     return;
   }
-  assertGivenIsStated(example, example.problem);
+  assertGivenIsStated(example.given, example.problem);
   assertDependsOnGiven(example, example.results);
   const evaluate = createEvaluator(example);
   const shown = listDisplayedNumbers(example.solution);

@@ -1,6 +1,10 @@
 const LAYOUT_COMMANDS = /\\(left|right|[bB]igg?[lr]?|displaystyle|q?quad)(?![a-zA-Z])|\\[,;:! ]|~/g;
 const DECORATED_SYMBOL = /\\(?:dot|hat|vec|boldsymbol)\s*(?:\{([^{}]*)\}|(\w))/g;
-const TOKEN = /\\[a-zA-Z]+|\\[{}]|\d+(?:\.\d+)?|\S/g;
+/** `\frac{di}{dt}` and `\frac{d^2q}{dt^2}`, with an optional argument such as `(t)`. */
+const DERIVATIVE =
+  /\\d?frac\{(?:d|\\mathrm\{d\})(?:\^(2))?\s*(\\?[a-zA-Z]+(?:_\w|_(?:\\mathrm)?\{\w+\})?)(?:\(\w\))?\}\{(?:d|\\mathrm\{d\})\s*\\?([a-zA-Z]+)(?:\^2)?\}/g;
+const RELATION_OPERATOR = /([=<>]|\\(?:approx|fallingdotseq|[lg]eq{0,2})(?![a-z]))/;
+const TOKEN = /‹\w+›|\\[a-zA-Z]+|\\[{}]|\d+(?:\.\d+)?|\S/g;
 const GREEK_LETTER =
   /^\\(var)?(alpha|beta|gamma|delta|epsilon|zeta|eta|theta|kappa|lambda|mu|nu|xi|pi|rho|sigma|tau|phi|chi|psi|omega|ell)$/i;
 const FUNCTION = /^\\(sinh?|cosh?|tanh?|cot|arctan|arcsin|arccos|exp|ln|log)$/;
@@ -102,6 +106,9 @@ class TexParser {
       if (this.takeToken() === '_') name += `_${this.parseSubscript()}`;
       else primes += 'p';
     }
+    // The argument of a function such as `i(t)` is not a factor.
+    if (this.tokens[0] === '(' && isSymbol(this.tokens[1]) && this.tokens[2] === ')')
+      this.tokens.splice(0, 3);
     return name + primes;
   }
 
@@ -118,6 +125,7 @@ class TexParser {
   private parseAtom(): string {
     const token = this.takeToken();
     if (/^\d/.test(token)) return token;
+    if (token.startsWith('‹')) return token.slice(1, -1);
     if (token in CLOSING_BRACKETS) return this.parseBrackets(token);
     if (isSymbol(token)) return this.parseSymbol(token);
     if (FUNCTION.test(token)) return this.parseFunction(token);
@@ -135,11 +143,31 @@ function isSymbol(token: string): boolean {
   return /^[a-zA-Z]$/.test(token) || GREEK_LETTER.test(token);
 }
 
-/** Converts a displayed formula, or the right side of a displayed equation, to a mathjs expression. */
+function nameDerivative(_match: string, order = '', quantity: string, variable: string): string {
+  return `‹d${order}${quantity.replace(/\\(var|mathrm)?|[{}]/g, '')}_d${variable}${order}›`;
+}
+
+function normalizeOperator(operator: string): string {
+  if (operator.startsWith('\\le')) return '<=';
+  if (operator.startsWith('\\ge')) return '>=';
+  return operator === '<' || operator === '>' ? operator : '==';
+}
+
+/** Splits a displayed relation into the TeX of its sides and its mathjs operators. A plain formula has one side. */
+export function splitTexRelation(tex: string): { sides: string[]; operators: string[] } {
+  const parts = tex.split(RELATION_OPERATOR);
+  return {
+    sides: parts.filter((_, index) => index % 2 === 0),
+    operators: parts.filter((_, index) => index % 2 === 1).map(normalizeOperator),
+  };
+}
+
+/** Converts a displayed formula, or the right side of a displayed relation, to a mathjs expression. */
 export function convertTexToExpression(tex: string): string {
-  const rightSide = tex.split(/[=<>]|\\(?:approx|fallingdotseq|[lg]eq{0,2})(?![a-z])/).at(-1) ?? '';
+  const rightSide = splitTexRelation(tex).sides.at(-1) ?? '';
   const normalized = rightSide
     .replace(LAYOUT_COMMANDS, ' ')
+    .replace(DERIVATIVE, nameDerivative)
     .replace(DECORATED_SYMBOL, ' $1$2 ')
     .replace(/\^(\\circ|\{\\circ\})/g, '°')
     .replace(/\^(\*|\{\*\})/g, '†')

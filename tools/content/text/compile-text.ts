@@ -8,10 +8,21 @@ import { assertGlyphs } from './font';
 import { parseInlineMarkup, type InlineToken } from './inline-markup';
 
 const MAX_TABLE_COLUMNS = 3;
-const BLANK_MARK = /\(([アイウ])\)/;
+const KANA_BLANK = /\(([アイウ])\)/;
+const FIGURE_LINE = /^!\[(.*)\]\(([a-z0-9-]+)\)$/;
 const BLANK_ANSWER_SEPARATOR = /\u3000(?=\([イウ]\))/;
 const TABLE_RULE = /^[|\s:-]+$/;
 const SPACE_BEFORE_UNIT = /(?<=[\d万]) (?=[A-Za-zΩμ%℃°])/g;
+
+/** What the texts and figures of one source file share while they compile. */
+export interface CompileContext {
+  sourceId: string;
+  glyphs: GlyphTable;
+}
+
+function createBlank(label: string, blankIndex: number) {
+  return { text: `\u00a0${label}\u00a0`, style: 'blank' as const, blankIndex };
+}
 
 function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[] {
   if (kind === 'tex') {
@@ -20,14 +31,13 @@ function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[]
       spoken: speakTex(tex),
     }));
   }
+  if (kind === 'blank') return [createBlank(`(${source})`, Number(source) - 1)];
   assertGlyphs(source);
   const text = source.replace(SPACE_BEFORE_UNIT, '\u00a0');
   if (kind === 'bold') return [{ text, style: 'bold' }];
   return text
-    .split(BLANK_MARK)
-    .map((part, index) =>
-      index % 2 === 0 ? { text: part } : { text: `\u00a0${part}\u00a0`, style: 'blank' as const },
-    )
+    .split(KANA_BLANK)
+    .map((part, index) => (index % 2 === 0 ? { text: part } : createBlank(part, 'アイウ'.indexOf(part))))
     .filter((span) => span.text !== '');
 }
 
@@ -49,7 +59,13 @@ function unwrapEquation(line: string): string {
   return line.trim().replace(/^\$(\$[^$]+\$)\$$/, '$1');
 }
 
-function compileBlock(source: string, glyphs: GlyphTable): Block {
+function compileBlock(source: string, { sourceId, glyphs }: CompileContext): Block {
+  const figure = FIGURE_LINE.exec(source);
+  if (figure)
+    return { kind: 'figure', figureId: `${sourceId}.${figure[2]}`, spans: compileLine(figure[1], glyphs) };
+  if (source.startsWith('## ')) return { kind: 'heading', spans: compileLine(source.slice(3), glyphs) };
+  if (/^#|!\[/.test(source))
+    throw new Error(`"${source}" is neither "## heading" nor "![caption](figure-id)"`);
   if (source.startsWith('|')) return compileTable(source.split('\n'), glyphs);
   const compileParts = (parts: string[]) => parts.map((part) => compileLine(part, glyphs));
   if (source.startsWith('$$'))
@@ -64,19 +80,29 @@ function compileBlock(source: string, glyphs: GlyphTable): Block {
 }
 
 /** Compiles authored text. Each line is one block, except that adjacent table rows or equations share one. */
-export function compileText(source: string, glyphs: GlyphTable): RichText {
+export function compileText(source: string, context: CompileContext): RichText {
   const blocks = source.match(/(^\|.*\n?)+|(^\$\$.*\n?)+|\S.*/gm) ?? [];
-  return mapCollectingErrors(blocks, (block) => compileBlock(block.trim(), glyphs));
+  return mapCollectingErrors(blocks, (block) => compileBlock(block.trim(), context));
+}
+
+/** Lists the local ids of the figures that authored text places, in order. */
+export function listPlacedFigures(source: string): string[] {
+  return source.split('\n').flatMap((line) => FIGURE_LINE.exec(line.trim())?.[2] ?? []);
+}
+
+function flattenToken({ kind, source }: InlineToken): string {
+  if (kind === 'blank') return `(${source})`;
+  return kind === 'tex' ? flattenTex(source) : source.replaceAll('|', ' ');
 }
 
 /** Returns authored text as one line without markup. */
 export function flattenText(source: string): string {
   return source
     .split('\n')
-    .filter((line) => !TABLE_RULE.test(line))
+    .filter((line) => !TABLE_RULE.test(line) && !FIGURE_LINE.test(line))
     .map((line) =>
-      parseInlineMarkup(unwrapEquation(line).replace(/^- /, ''))
-        .map((token) => (token.kind === 'tex' ? flattenTex(token.source) : token.source.replaceAll('|', ' ')))
+      parseInlineMarkup(unwrapEquation(line).replace(/^(-|##) /, ''))
+        .map(flattenToken)
         .join(''),
     )
     .join(' ')

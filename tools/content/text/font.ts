@@ -21,6 +21,12 @@ export function assertGlyphs(text: string): void {
   if (missing) throw new Error(`the app font has no glyph for ${JSON.stringify(missing)}; write it in TeX`);
 }
 
+/** For titles and names, which list rows show without typesetting. */
+export function assertPlainText(text: string): void {
+  if (/[$\\*]/.test(text)) throw new Error(`"${text}" must be plain text, without TeX or bold`);
+  assertGlyphs(text);
+}
+
 /** Converts plain text to outlines of the app font. */
 export function outlineText(text: string, scale = 1): GlyphRun {
   assertGlyphs(text);
