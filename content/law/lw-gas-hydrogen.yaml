@@ -1,15 +1,24 @@
 title: ガス絶縁機器と水素冷却機の施設
 basics: [lw-definitions, lw-legal-system]
 overview: |
-  ガス絶縁機器や、開閉器・遮断器用の圧縮空気装置は、圧力容器でもある。圧力が高すぎれば破裂し、低すぎれば絶縁や開閉ができないので、技術基準は両方に備えさせる。
-  - **最高使用圧力**に十分耐え、圧力がそこへ到達する以前に低下させる。
-  - 主空気タンクの圧力が下がれば**自動的に回復**させる。異常な圧力は早期に検知する。
+  **ガス絶縁機器**とは、**充電部分**が圧縮絶縁ガスで絶縁された電気機械器具をいい、ガス絶縁開閉装置（GIS）がその代表である。これと、開閉器や遮断器を動かす**圧縮空気装置**は、圧力容器でもある。圧力が高すぎれば破裂し、低すぎれば絶縁や開閉ができないので、電気設備技術基準は両方に備えさせる。
+  - 圧力を受ける部分の材料及び構造は、**最高使用圧力**に十分に耐え、安全である。
+  - 圧力が上がるときは、最高使用圧力に**到達する以前**に低下させる。
+  - **主空気タンク**の圧力が下がれば**自動的に回復**させる。異常な圧力は**早期に検知**する。
   - 空気タンクは**耐食性**をもち、絶縁ガスは**可燃性、腐食性及び有毒性**のないものとする。
-  解釈の耐圧試験は、最高使用圧力の **1.5 倍の水圧**（困難なら **1.25 倍の気圧**）を連続10分間加えるのが原則である。安全弁は最高使用圧力以下で作動させる。主空気タンクの圧力計は、最高目盛を**使用圧力**の 1.5 倍以上 3 倍以下とし、空気タンクには補給なしで投入及び遮断を連続1回以上できる容量をもたせる。
-  水素冷却式の発電機や調相設備の危険は、水素が空気と混ざって爆発することにある。対策は三段構えである。
-  1. **混ぜない**：水素の漏えいや空気の混入がない構造とする。**軸封部**から漏れたら、止めるか安全に外部へ放出する。
-  2. **早く知る**：異常を検知して警報する。解釈では純度 **85% 以下**と圧力の著しい変動で警報し、圧力と温度を計測する。
-  3. **壊れない**：水素が**大気圧**で爆発する場合に生じる圧力に耐える。
+  ## 圧力容器の試験と付属装置
+  解釈の耐圧試験は、最高使用圧力の **1.5 倍の水圧**（困難なら **1.25 倍の気圧**）を連続して**10分間**加え、これに耐えて漏えいがないことを確かめる。ガス絶縁機器で対象になるのは、**100 kPa** を超える絶縁ガスの圧力を受け、外気に接する部分である。**ガス圧縮機**に接続せずに使う機器なら、1.25 倍の水圧でよい。圧力容器の低温使用限界は −30 ℃ である。
+  圧縮機をもつ設備では、その最終段と、機器や空気タンク（又はそれぞれに近い管）に、最高使用圧力以下で作動する**安全弁**を設ける。圧力 1 MPa 未満の圧縮空気装置なら、ほかの安全装置に替えられる。また、ガスの圧力の低下で**絶縁破壊**のおそれがある機器には、低下を警報する装置か、圧力を計測する装置を設ける。
+  空気タンクには、使用圧力から補給なしで、投入及び遮断を連続して**1回以上**できる容量をもたせる。耐食性のない材料なら、外面にさび止めの塗装をする。主空気タンクの圧力計は、最高目盛を**使用圧力**の **1.5 倍以上 3 倍以下**とする。圧縮機、タンク、管には、溶接による**残留応力**や、ねじの締付けによる無理な荷重を生じさせない。
+  ## ケーブルの加圧装置
+  圧縮ガスでケーブルに圧力を加える装置を**加圧装置**という。これも最高使用圧力に十分に耐え、ガスは可燃性、腐食性及び有毒性のないものとする。試験は 1.5 倍の油圧又は水圧（困難なら 1.25 倍の気圧）で10分間行い、圧力を計測する装置を設ける。ガスを自動的に供給するもので、**減圧弁**の故障により圧力が著しく上昇するおそれがあれば、その圧力に耐える材料と構造にし、安全弁も設ける。
+  ## 水素冷却式の発電機と調相機
+  ![水素冷却式発電機の断面](hydrogen-generator-section)
+  水素は風損が小さく熱をよく運ぶが、空気中の濃度が約 4〜75% になると爆発する。対策は三段構えである。
+  1. **混ぜない**：水素の漏えいや**空気の混入**のおそれがない**気密構造**とし、水素の導入と放出を安全にできるようにする。回転軸が外枠を貫く**軸封部**には、**窒素ガス**を封入できる装置か、漏れた水素を安全に外部へ放出できる装置を設ける。
+  2. **早く知る**：水素の純度が **85%** 以下に低下したときと、圧力が著しく変動したときに警報する。圧力と**温度**は計測する。85% は警報の値であり、ふだんはこれよりずっと高い純度で運転する。
+  3. **壊れない**：本体や管、弁は、水素が**大気圧**で爆発する場合に生じる圧力に耐える。管は銅管、継目無鋼管か、同等以上の強度の溶接管とし、ガラス製ののぞき窓は容易に破損しない構造とする。
+  発電機の水素を外へ出す**放出管**では、着火による火災を防ぐ。さびなどの異物や水分をためず、**静電気**が蓄積しないよう周辺の金属構造物とともに接地する。管は可燃物のない方向へ向け、出口に**逆火防止**用の金網などを付ける。
 pitfalls:
   - 耐圧試験と安全弁の基準は最高使用圧力、圧力計の目盛の基準は使用圧力である。
   - 気圧試験のほうが倍率は低い。圧縮された気体は蓄えるエネルギーが大きく、破裂したときの危険が大きいと考えれば取り違えない。
@@ -30,10 +39,12 @@ mnemonic:
   phrase: 水でイチゴ、空気で人にっこり、水素のハコは鳴る
   meaning: 耐圧試験は水圧なら 1.5（イチゴ）倍、気圧なら 1.25（ひと・にっ・こ）倍。水素の純度は 85（ハコ）% 以下で警報が鳴る。
 basis:
-  - { law: dengi-shorei, article: 第33条, terms: [最高使用圧力に到達する以前, 自動的に回復, 耐食性, 可燃性、腐食性及び有毒性] }
+  - { law: dengi-shorei, article: 第33条, terms: [充電部分, 最高使用圧力に到達する以前, 自動的に回復, 耐食性, 可燃性、腐食性及び有毒性] }
+  - { law: dengi-shorei, article: 第34条, terms: [加圧装置, 可燃性、腐食性及び有毒性] }
   - { law: dengi-shorei, article: 第35条, terms: [空気の混入, 大気圧で爆発する場合, 軸封部] }
-  - { law: dengi-kaishaku, article: 第40条, terms: [1.5倍の水圧, 1.25倍の気圧, 1.25倍の水圧, 連続して10分間, 使用圧力の1.5倍以上3倍以下] }
-  - { law: dengi-kaishaku, article: 第41条, terms: [純度が85%以下] }
+  - { law: dengi-kaishaku, article: 第40条, terms: [100kPaを超える, 1.5倍の水圧, 1.25倍の気圧, 1.25倍の水圧, 連続して10分間, 使用圧力の1.5倍以上3倍以下, 残留応力] }
+  - { law: dengi-kaishaku, article: 第41条, terms: [気密構造, 窒素ガス, 純度が85%以下, 静電気, 逆火防止] }
+  - { law: dengi-kaishaku, article: 第122条, terms: [1.5倍の油圧又は水圧, 減圧弁] }
 questions:
   - id: pressure-equipment-requirements
     form: blanks
@@ -112,3 +123,108 @@ questions:
         why: 適合する。安全弁は最高使用圧力の 2.0 MPa 以下で作動すればよく、使用圧力より高いので平常時には吹かない。
       - text: 空気タンクは、使用圧力から補給なしで投入及び遮断を連続して1回できる容量とする。
         why: 適合する。必要な容量は、空気の補給がない状態で投入及び遮断を連続して1回以上できることである。
+terms:
+  - id: pressure-relief-limit
+    core: true
+    sentence: 電気設備技術基準は、ガス絶縁機器の圧力が上昇する場合に、[[1]] に到達する以前にこれを低下させる機能を求めている。
+    answer: 最高使用圧力
+    distractors: [定格ガス圧力, 耐圧試験圧力, 最大許容圧力, 常用圧力]
+    basis: [{ law: dengi-shorei, article: 第33条, terms: [最高使用圧力に到達する以前] }]
+  - id: prohibited-gas-property
+    core: true
+    sentence: ガス絶縁機器の絶縁ガスやケーブルの加圧装置の圧縮ガスは、電気設備技術基準により、可燃性、[[1]] 及び有毒性のないものとする。
+    answer: 腐食性
+    distractors: [爆発性, 吸湿性, 導電性, 窒息性]
+    basis:
+      - { law: dengi-shorei, article: 第33条, terms: [可燃性、腐食性及び有毒性] }
+      - { law: dengi-shorei, article: 第34条, terms: [可燃性、腐食性及び有毒性] }
+  - id: hydrostatic-test-factor
+    core: true
+    sentence: 遮断器に使う圧縮空気装置の空気タンクを水圧で試験するときは、最高使用圧力の [[1]] の圧力を連続して10分間加える。
+    answer: 1.5 倍
+    distractors: [1.1 倍, 1.25 倍, 2 倍, 2.5 倍]
+    note: 水圧によることが困難なら、1.25 倍の気圧で試験する。
+    basis: [{ law: dengi-kaishaku, article: 第40条, terms: [最高使用圧力の1.5倍の水圧] }]
+  - id: tested-gas-pressure
+    sentence: ガス絶縁機器で解釈の耐圧試験の対象になるのは、[[1]] を超える絶縁ガスの圧力を受け、かつ外気に接する部分である。
+    answer: 100 kPa
+    distractors: [50 kPa, 200 kPa, 300 kPa, 1000 kPa]
+    basis: [{ law: dengi-kaishaku, article: 第40条, terms: [100kPaを超える] }]
+  - id: gauge-full-scale
+    sentence: 遮断器用の圧縮空気装置の主空気タンクには、最高目盛が使用圧力の [[1]] である圧力計を設ける。
+    answer: 1.5 倍以上 3 倍以下
+    distractors: [1.1 倍以上 1.5 倍以下, 1.25 倍以上 2 倍以下, 1.25 倍以上 2.5 倍以下, 2 倍以上 4 倍以下]
+    basis: [{ law: dengi-kaishaku, article: 第40条, terms: [使用圧力の1.5倍以上3倍以下] }]
+  - id: welding-effect
+    sentence: 解釈は、圧縮空気装置の圧縮機、タンク、管について、溶接により [[1]] が生じず、ねじの締付けで無理な荷重がかからないよう求める。
+    answer: 残留応力
+    distractors: [応力集中, 熱ひずみ, 水素ぜい化, 溶込み不良]
+    basis: [{ law: dengi-kaishaku, article: 第40条, terms: [溶接により残留応力] }]
+  - id: explosion-design-condition
+    core: true
+    sentence: 水素冷却式の発電機や、水素を通じる管と弁には、水素が [[1]] で爆発する場合に生じる圧力に耐える強度が要る。
+    answer: 大気圧
+    distractors: [最高使用圧力, 定格ガス圧, 常温, 最高使用温度]
+    basis: [{ law: dengi-shorei, article: 第35条, terms: [大気圧で爆発する場合] }]
+  - id: hydrogen-leak-location
+    core: true
+    sentence: 電気設備技術基準は、発電機の [[1]] から水素が漏れたときに、漏えいを止めるか、安全に外部へ放出できることを求めている。
+    answer: 軸封部
+    aliases: [軸シール, シャフトシール]
+    distractors: [軸受部, 端子部, 冷却器, のぞき窓]
+    note: 解釈は、漏えいを止める手段として窒素ガスの封入を挙げる。
+    basis: [{ law: dengi-shorei, article: 第35条, terms: [軸封部] }]
+  - id: purity-alarm
+    core: true
+    sentence: 解釈により、水素冷却式の発電機には、機内の水素の純度が [[1]] 以下に低下した場合に警報する装置を設ける。
+    answer: 85%
+    distractors: [75%, 80%, 90%, 95%]
+    note: 常時監視をしない変電所の調相機は、90% 以下で警報し、85% 以下で自動遮断する。
+    basis: [{ law: dengi-kaishaku, article: 第41条, terms: [純度が85%以下] }]
+  - id: vent-outlet-mesh
+    sentence: 発電機内の水素を外部へ出す放出管は、接地して可燃物のない方向へ向け、出口には [[1]] 用の金網などを設置する。
+    answer: 逆火防止
+    aliases: [フレームアレスタ]
+    distractors: [逆流防止, 帯電防止, 凍結防止, 鳥獣侵入防止]
+    basis: [{ law: dengi-kaishaku, article: 第41条, terms: [逆火防止用の金網] }]
+figures:
+  hydrogen-generator-section:
+    alt: 水素冷却式発電機の縦断面。水素を満たした気密の外枠の中に固定子、回転子、ガス冷却器がある。軸が外枠を貫く両端に軸封部があり、その外側に軸受がある。外枠の上から放出管が延び、出口に金網が付く。
+    draw:
+      - { box: [64, 62, 192, 116], fill: tint, color: blue, weight: none }
+      - { path: 'M58 104V56H262V104H256V62H64V104Z', fill: hatch, weight: thin }
+      - { path: 'M58 136V184H262V136H256V178H64V136Z', fill: hatch, weight: thin }
+      - { box: [88, 90, 144, 7], radius: 3, fill: shade, color: orange, opaque: true, weight: thin }
+      - { box: [88, 143, 144, 7], radius: 3, fill: shade, color: orange, opaque: true, weight: thin }
+      - { box: [106, 72, 108, 27], fill: shade, color: muted, opaque: true, weight: thin }
+      - { box: [106, 141, 108, 27], fill: shade, color: muted, opaque: true, weight: thin }
+      - group: [118, 0]
+        repeat: 8
+        step: [12, 0]
+        draw:
+          - { line: [0, 72, 0, 99], weight: thin, color: muted }
+          - { line: [0, 141, 0, 168], weight: thin, color: muted }
+      - { path: 'M18 114H94V103H226V114H302V126H226V137H94V126H18Z', fill: shade, color: accent, opaque: true, weight: thin }
+      - group: [160, 0]
+        symmetric: true
+        draw:
+          - { path: 'M79 114L77 100H86L84 114ZM79 126L77 140H86L84 126Z', fill: shade, color: accent, weight: thin }
+          - { box: [93, 104, 11, 9], fill: solid, color: orange, weight: thin }
+          - { box: [93, 127, 11, 9], fill: solid, color: orange, weight: thin }
+          - { path: 'M102 90L128 98V106H110V100H102Z', fill: hatch, weight: thin }
+          - { path: 'M102 150L128 142V134H110V140H102Z', fill: hatch, weight: thin }
+          - { box: [110, 106, 18, 7], fill: solid, color: green, weight: thin }
+          - { box: [110, 127, 18, 7], fill: solid, color: green, weight: thin }
+          - { box: [66, 65, 24, 19], fill: background, color: blue, weight: thin }
+          - { path: 'M71 65V84M76 65V84M81 65V84M86 65V84', color: blue, weight: thin }
+      - { pipe: [176, 63, 176, 26, 236, 26], radius: 8, width: 7, color: blue }
+      - { path: 'M236 18H242V34H236ZM239 18V34M236 22H242M236 26H242M236 30H242', weight: thin }
+      - { callout: [242, 26, 266, 26], label: 金網, side: right }
+      - { callout: [204, 26, 204, 8], label: 放出管, side: top }
+      - { callout: [82, 72, 62, 38], label: ガス冷却器, side: top }
+      - { callout: [130, 59, 130, 38], label: 外枠, side: top }
+      - { callout: [40, 130, 30, 200], label: 軸受, side: bottom }
+      - { callout: [82, 164, 82, 200], label: 水素, side: bottom }
+      - { callout: [136, 158, 136, 200], label: 固定子, side: bottom }
+      - { callout: [196, 124, 196, 200], label: 回転子, side: bottom }
+      - { callout: [258, 132, 280, 200], label: 軸封部, side: bottom }

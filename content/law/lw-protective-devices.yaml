@@ -1,18 +1,37 @@
 title: 発電機・変圧器・調相設備の保護装置
 basics: [lw-protection-principles, lw-definitions]
 overview: |
-  機器を**著しく損壊**する異常や、電気の供給に著しい支障を及ぼす異常のおそれに備え、発電機、燃料電池、**常用電源**の蓄電池には自動遮断装置を施設する。**特別高圧**の変圧器と調相設備には「その他の適切な措置」も認められ、警報で足りる場合がある。
-  解釈が発電機に自動遮断を求めるのは、次の場合である。
+  発変電設備が壊れると、復旧までの長い間、電気を送れなくなる。そこで電気設備技術基準は、機器を**著しく損壊**するおそれのある異常と、一般送配電事業や配電事業の電気の供給に**著しい支障**を及ぼすおそれのある異常に備えさせる。
+  発電機、**燃料電池**、**常用電源**として用いる蓄電池には、異常時に自動的に電路から遮断する装置（**自動遮断装置**）を施設する。**特別高圧**の変圧器と**調相設備**には「その他の適切な措置」も認められるので、**警報装置**で足りる場合がある。
+  ## 発電機を自動遮断する場合
+  解釈第42条は、次の六つを挙げる。
   | 異常 | 対象 |
   | 過電流 | 容量を問わない |
-  | 風車の油圧などの低下 | 100 kV·A 以上 |
-  | 水車の油圧などの低下 | 500 kV·A 以上 |
-  | 水車発電機のスラスト軸受の過熱 | 2000 kV·A 以上 |
+  | 風車の油圧などの著しい低下 | 100 kV·A 以上 |
+  | 水車の油圧などの著しい低下 | 500 kV·A 以上 |
+  | 水車発電機のスラスト軸受の著しい温度上昇 | 2000 kV·A 以上 |
   | 発電機の内部故障 | 10000 kV·A 以上 |
-  | 蒸気タービンのスラスト軸受の摩耗・過熱 | 10000 kW 超 |
-  特別高圧の変圧器の内部故障は、**バンク容量** 5000 kV·A 以上で自動遮断又は警報、10000 kV·A 以上で自動遮断とする。他冷式の冷却装置の故障や著しい温度上昇は、警報でよい。
-  電力用コンデンサと分路リアクトルは、500 kvar を超えると内部故障又は過電流で自動遮断し、15000 kvar 以上では要件が加わる。調相機は 15000 kV·A 以上で内部故障時に自動遮断する。
-  保護装置が働くまで壊れない強さも要る。機器や母線は**短絡電流**による機械的衝撃に耐え、発電機の回転部は、水車・風車なら**負荷を遮断した場合**の速度に、蒸気タービン・ガスタービン・内燃機関なら**非常調速装置**などが動作して達する速度に耐えなければならない。
+  | 蒸気タービンのスラスト軸受の著しい摩耗又は温度上昇 | 定格出力 10000 kW 超 |
+  「油圧など」は、速度を制御する操作力の源である。水車では、**圧油装置**の油圧と、**電動式ガイドベーン制御装置**、**電動式ニードル制御装置**、**電動式デフレクタ制御装置**の**電源電圧**を指す。風車では、圧油装置の油圧、圧縮空気装置の空気圧、**電動式ブレード制御装置**の電源電圧を指す。
+  **スラスト軸受**は軸方向の力を受ける軸受で、立軸の水車発電機では回転部の全重量と水の推力を支える。軸の横振れを抑える案内軸受とは別のものである。
+  ![立軸水車発電機の断面](hydro-generator-section)
+  この表は、技術員が常時監視する発電所にも要る最低限である。常時監視をしない発電所には第47条の2が条件を加え、たとえば水力では、回転速度の著しい上昇や、2000 kV·A 以上の発電機の内部故障でも自動遮断する。
+  ## 特別高圧の変圧器
+  **内部故障**への備えは、一組として使う変圧器の合計の容量である**バンク容量**で決まる。
+  | バンク容量 | 装置 |
+  | 5000 kV·A 以上 10000 kV·A 未満 | 自動遮断装置又は警報装置 |
+  | 10000 kV·A 以上 | 自動遮断装置 |
+  ただし、内部故障のときに変圧器の電源となっている発電機を**自動的に停止**するなら、その発電機の電路から遮断する装置は要らない。
+  巻線と鉄心を直接冷却するために封入した冷媒を、**強制循環**させる方式を**他冷式**という。他冷式の変圧器には、容量によらず、冷却装置の故障又は著しい温度上昇を警報する装置を施設する。
+  ## 特別高圧の調相設備
+  次の異常で動作する自動遮断装置を、バンク容量に応じて施設する。
+  - **電力用コンデンサ**と**分路リアクトル**：500 kvar を超え 15000 kvar 未満は「内部故障又は過電流」、15000 kvar 以上は「内部故障及び過電流又は**過電圧**」。
+  - **調相機**：15000 kV·A 以上で内部故障。
+  ## 機械的強度
+  保護装置が働くまで壊れない強さも要る。発電機、変圧器、調相設備、**母線**とそれを支持するがいしは、**短絡電流**により生ずる**機械的衝撃**に耐えなければならない。
+  発電機の回転する部分は、水車や風車に接続するものなら**負荷を遮断**した場合に起こる速度に耐える。蒸気タービン、ガスタービン、内燃機関に接続するものなら、過回転で蒸気や燃料を断つ**非常調速装置**やその他の非常停止装置が動作して達する速度に耐える。蒸気タービンの発電機には火力設備の技術基準が準用され、主要な軸受又は軸に発生しうる最大の**振動**に対する強度も要る。
+  ## 変電所の周囲の磁界
+  変圧器や母線の電流は、構外にも磁界をつくる。変電所と開閉所から発生する磁界は、人の往来が少ない場所で危害のおそれがない場合を除き、商用周波数で 200 μT 以下とする。地上の変電所では、さくやへいから水平に **0.2 m** 離れた地点で、高さ 0.5 m、1 m、1.5 m の3点の磁束密度（実効値）を平均する。地下変電所の上の住居などでは、床から 0.2 m の高さで所定の5地点を測り、大きいほうの三つを平均する。
 pitfalls:
   - 変圧器は1台の容量ではなくバンク容量で区分する。単相器3台で1バンクなら、その合計で判断する。
   - 蒸気タービンのスラスト軸受だけは、発電機の容量ではなくタービンの定格出力で決まり、境目も「以上」でなく「超える」である。
@@ -26,8 +45,11 @@ example:
 basis:
   - { law: dengi-shorei, article: 第44条, terms: [常用電源として用いる蓄電池, 著しく損壊, 特別高圧の変圧器又は調相設備, その他の適切な措置] }
   - { law: dengi-shorei, article: 第45条, terms: [短絡電流により生ずる機械的衝撃, 負荷を遮断した場合に起こる速度, 非常調速装置] }
-  - { law: dengi-kaishaku, article: 第42条, terms: [100kVA以上, 500kVA以上, '2,000kVA以上', '10,000kVA以上', '10,000kWを超える'] }
-  - { law: dengi-kaishaku, article: 第43条, terms: [バンク容量, '5,000kVA以上10,000kVA未満', 他冷式, 500kvarを超え, '15,000kVA以上'] }
+  - { law: dengi-kaishaku, article: 第42条, terms: [100kVA以上, 500kVA以上, '2,000kVA以上', '10,000kVA以上', '10,000kWを超える', 電動式ブレード制御装置] }
+  - { law: dengi-kaishaku, article: 第43条, terms: [バンク容量, '5,000kVA以上10,000kVA未満', 発電機を自動的に停止, 他冷式, 500kvarを超え, '15,000kVA以上'] }
+  - { law: dengi-kaishaku, article: 第47条の2, terms: [水車の回転速度が著しく上昇, '2,000kVA以上の発電機の内部に故障'] }
+  - { law: dengi-kaishaku, article: 第39条, terms: [200μT以下, 水平方向に0.2m, 上位3つの値の平均値] }
+  - { law: karyoku-shorei, article: 第13条, terms: [最大の振動] }
 questions:
   - id: equipment-requiring-disconnection
     form: blanks
@@ -134,3 +156,120 @@ questions:
         why: 油圧に風車の下限 100 kV·A を、内部故障に変圧器の下限 5000 kV·A を当てている。
       - text: (ア) 4台　(イ) 3台　(ウ) 2台
         why: 内部故障の下限を 5000 kV·A としている。それは変圧器に遮断又は警報を求める容量で、発電機は 10000 kV·A 以上である。
+terms:
+  - id: equipment-with-mandatory-trip
+    core: true
+    sentence: 電気設備技術基準は、著しい損壊のおそれがある異常時の自動遮断を、発電機、[[1]]、常用電源として用いる蓄電池の三つに求めている。
+    answer: 燃料電池
+    distractors: [太陽電池, 逆変換装置, 整流器, 電動機]
+    basis: [{ law: dengi-shorei, article: 第44条, terms: [発電機、燃料電池又は常用電源として用いる蓄電池] }]
+  - id: trip-at-any-capacity
+    core: true
+    sentence: 解釈が、発電機の容量や監視の方式にかかわらず電路からの自動遮断を求めるのは、発電機に [[1]] を生じた場合である。
+    answer: 過電流
+    distractors: [過電圧, 内部故障, 界磁喪失, 逆電力]
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: [発電機に過電流を生じた場合] }]
+  - id: hydro-oil-pressure-threshold
+    core: true
+    sentence: 常時監視する水力発電所で、水車の圧油装置の油圧が著しく低下したときに自動遮断が要るのは、容量 [[1]] 以上の発電機である。
+    answer: 500 kV·A
+    distractors: [100 kV·A, 300 kV·A, 1000 kV·A, 2000 kV·A]
+    note: 風車で駆動する発電機は 100 kV·A 以上である。
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: [500kVA以上の発電機を駆動する水車] }]
+  - id: monitored-bearing
+    core: true
+    sentence: 解釈の発電機の保護装置の規定では、容量 2000 kV·A 以上の水車発電機は、[[1]] の温度が著しく上昇したら自動的に電路から遮断する。
+    answer: スラスト軸受
+    aliases: [推力軸受, スラストベアリング]
+    distractors: [上部案内軸受, 固定子巻線, 界磁巻線, スリップリング]
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: [水車発電機のスラスト軸受] }]
+  - id: generator-internal-fault-threshold
+    core: true
+    sentence: 技術員が常時監視する発電所で、内部に故障を生じたときの自動遮断装置が要るのは、容量 [[1]] 以上の発電機である。
+    answer: 10000 kV·A
+    distractors: [2000 kV·A, 5000 kV·A, 15000 kV·A, 20000 kV·A]
+    note: 常時監視をしない水力発電所や風力発電所では 2000 kV·A 以上になる。
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: ['10,000kVA以上の発電機の内部に故障'] }]
+  - id: transformer-rating-basis
+    core: true
+    sentence: 特別高圧の変圧器の内部故障に自動遮断装置が要るか、警報装置でもよいかは、解釈では変圧器の [[1]] で区分される。
+    answer: バンク容量
+    distractors: [短絡容量, 最大使用電圧, 絶縁油の量, 1台の定格容量]
+    note: 単相器3台で一組なら、3台の合計である。
+    basis: [{ law: dengi-kaishaku, article: 第43条, terms: [変圧器のバンク容量] }]
+  - id: forced-coolant-circulation
+    core: true
+    sentence: 変圧器の巻線と鉄心を直接冷やすために封入した冷媒を、ポンプなどで強制循環させる方式を、解釈は [[1]] と呼ぶ。
+    answer: 他冷式
+    distractors: [自冷式, 風冷式, 水冷式, 導油式]
+    note: 特別高圧用のものは、冷却装置の故障又は著しい温度上昇を警報する。
+    basis: [{ law: dengi-kaishaku, article: 第43条, terms: [他冷式, 強制循環] }]
+  - id: reactive-equipment-class
+    sentence: 解釈の特別高圧の調相設備の保護では、電力用コンデンサと [[1]] は、バンク容量が 500 kvar を超えると自動遮断装置が要る。
+    answer: 分路リアクトル
+    aliases: [シャントリアクトル, ShR]
+    distractors: [直列リアクトル, 限流リアクトル, 消弧リアクトル, 調相機]
+    basis: [{ law: dengi-kaishaku, article: 第43条, terms: [電力用コンデンサ又は分路リアクトル, 500kvarを超え] }]
+  - id: synchronous-condenser-threshold
+    sentence: 特別高圧の調相機に、内部故障で動作する自動遮断装置が要るのは、バンク容量が [[1]] 以上の場合である。
+    answer: 15000 kV·A
+    distractors: [2000 kV·A, 5000 kV·A, 10000 kV·A, 30000 kV·A]
+    basis: [{ law: dengi-kaishaku, article: 第43条, terms: [調相機, '15,000kVA以上'] }]
+  - id: short-circuit-stress
+    core: true
+    sentence: 電気設備技術基準により、発電機、変圧器、調相設備、母線とその支持がいしは、短絡電流により生ずる [[1]] に耐えなければならない。
+    answer: 機械的衝撃
+    distractors: [熱的損傷, 温度上昇, 異常電圧, 過渡回復電圧]
+    basis: [{ law: dengi-shorei, article: 第45条, terms: [短絡電流により生ずる機械的衝撃] }]
+  - id: battery-use-in-scope
+    sentence: 電気設備技術基準が、発電機と同じく異常時の自動遮断を求めている蓄電池は、[[1]] として用いるものである。
+    answer: 常用電源
+    distractors: [非常用予備電源, 制御用電源, 分散型電源, 所内電源]
+    basis: [{ law: dengi-shorei, article: 第44条, terms: [常用電源として用いる蓄電池] }]
+  - id: electric-actuator-quantity
+    sentence: 風車で駆動する 100 kV·A 以上の発電機は、電動式ブレード制御装置の [[1]] が著しく低下したら、自動的に電路から遮断する。
+    answer: 電源電圧
+    distractors: [絶縁抵抗, 応答速度, 駆動トルク, 電源周波数]
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: [電動式ブレード制御装置の電源電圧] }]
+  - id: steam-thrust-bearing-fault
+    sentence: 定格出力が 10000 kW を超える蒸気タービンでは、スラスト軸受の著しい [[1]] 又は温度上昇で発電機を自動遮断するよう、解釈が定める。
+    answer: 摩耗
+    distractors: [振動, 変形, 漏油, 電食]
+    note: 水車発電機のスラスト軸受は、温度上昇だけが条件である。
+    basis: [{ law: dengi-kaishaku, article: 第42条, terms: [スラスト軸受が著しく摩耗] }]
+  - id: substation-field-measuring-point
+    sentence: 地上の変電所から発生する磁界は、解釈の適用例では、さくやへいから水平方向に [[1]] 離れた地点で、三つの高さの平均をとって測る。
+    answer: 0.2 m
+    distractors: [0.1 m, 0.5 m, 1 m, 1.5 m]
+    note: 高さは 0.5 m、1 m、1.5 m で、限度は 200 μT である。
+    basis: [{ law: dengi-kaishaku, article: 第39条, terms: [水平方向に0.2m離れた地点] }]
+figures:
+  hydro-generator-section:
+    alt: 立軸水車発電機の断面。主軸の上端のつばを、上部ブラケットに載ったスラスト軸受が下から支える。回転子の外側に固定子があり、回転子の上下で案内軸受が主軸を横から支える。
+    draw:
+      - group: [108, 0]
+        symmetric: true
+        draw:
+          - { path: 'M10 42H40V64H10Z', fill: tint, color: orange, weight: none }
+          - { path: 'M40 64V18H0', weight: thin }
+          - { path: 'M7 26H19V44H32V53H7Z', fill: shade, color: accent, opaque: true, weight: thin }
+          - { box: [14, 55, 19, 9], fill: solid, color: orange, weight: thin }
+          - { path: 'M14 64H96V78H80L36 88H14Z', fill: hatch, weight: thin }
+          - { box: [8, 70, 6, 15], fill: solid, color: green, weight: thin }
+          - { box: [88, 78, 8, 92], fill: hatch, mirror: true, weight: thin }
+          - { box: [69, 94, 8, 68], radius: 4, fill: tint, color: blue, weight: thin }
+          - { box: [68, 105, 20, 46], fill: shade, color: blue, opaque: true, weight: thin }
+          - { path: 'M7 110H15L43 120V136L15 146H7Z', fill: tint, color: accent, weight: thin }
+          - { path: 'M43 108H52V104H64V152H52V148H43Z', fill: shade, color: accent, weight: thin }
+          - { path: 'M14 170H34L74 178V188H14Z', fill: hatch, weight: thin }
+          - { box: [8, 171, 6, 15], fill: solid, color: green, weight: thin }
+          - { path: 'M78 170H104V212H62V188H78Z', fill: shade, color: muted, weight: thin }
+      - { path: 'M101 24H115V208H125V216H91V208H101Z', fill: shade, color: accent, opaque: true, weight: thin }
+      - { arrow: [108, 220, 108, 244] }
+      - { note: [108, 256], text: 回転部の重量と水の推力, small: true }
+      - { callout: [108, 34, 160, 12, 226, 12], label: 主軸, side: right }
+      - { callout: [134, 59, 166, 42, 226, 42], label: スラスト軸受, side: right }
+      - { callout: [190, 70, 226, 70], label: 上部ブラケット, side: right }
+      - { callout: [187, 114, 226, 106], label: 固定子, side: right }
+      - { callout: [163, 140, 226, 140], label: 回転子, side: right }
+      - { callout: [119, 182, 160, 226, 226, 226], label: 案内軸受, side: right }
