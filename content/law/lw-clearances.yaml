@@ -1,20 +1,42 @@
 title: 架空電線の接近・交差と併架・共架
 basics: [lw-definitions, lw-wire-basics]
-figure: approach-zones
 overview: |
-  省令は、電線が他の電線や弱電流電線等と接近・交差し、又は同じ支持物に載るとき、相手を損傷せず、接触や断線による**混触**で感電や火災を起こさないことを求める。他の工作物や植物に対しても、損傷、感電、火災を防ぐ。
-  解釈は、電線が相手の上方又は側方にある場合を二つに分ける。
-  - **第2次接近状態**：水平距離で **3 m 未満**。
-  - **第1次接近状態**：水平距離で 3 m 以上、かつ、**支持物の地表上の高さ**に相当する距離以内。断線や倒壊の際に電線が届く範囲である。
-  高圧架空電線が建造物とどちらかの接近状態になるときは、電線の強さや径間の条件を厳しくした**高圧保安工事**による。離隔距離は次の値以上とする。
+  架空電線のそばには、建物、樹木、他の電線がある。省令は、相手を**損傷**しないことと、感電や火災を起こさないことを求める。
+  - 他の電線や弱電流電線等と接近・交差するか、**同一支持物**に施設するとき：接触、断線等によって生じる**混触**による感電又は火災を防ぐ（第28条）。
+  - **他の工作物又は植物**と接近・交差するとき：接触、断線等によって生じる感電又は火災を防ぐ（第29条）。
+  また、他人の電線の間を**貫通**して支持物を建てることと、他人の支持物を**挟んで**電線を張ることは、作業者の感電を防ぐため禁止される。その他人の承諾を得た場合と、後者では同一支持物に施設する場合が例外である（第26条）。
+  ## 接近状態
+  ![接近状態の範囲](approach-zones)
+  解釈第49条は、電線が相手の上方又は側方にある場合を二つに分け、合わせて**接近状態**と呼ぶ。
+  - **第2次接近状態**：水平距離で 3 m 未満。
+  - **第1次接近状態**：水平距離で 3 m 以上、かつ、**支持物の地表上の高さ**に相当する距離以内。電線の切断や支持物の倒壊の際に、電線が届く範囲である。
+  ## 保安工事
+  高圧架空電線が建造物、道路、鉄道、索道、アンテナ、架空弱電流電線等と接近状態になるときは、原則として、断線と倒壊に備えた**高圧保安工事**による。ケーブル以外の電線は、引張強さ 8.01 kN 以上のものか直径 5 mm 以上の硬銅線とし、木柱の風圧荷重に対する安全率は 2.0 以上とする。径間は原則として、木柱とA種の柱で **100 m**、B種の柱で 150 m、鉄塔で 400 m 以下である（第70条）。
+  低圧の電線が高圧の電線の上を通る場合などに行う**低圧保安工事**もほぼ同じ内容で、300 V 以下の硬銅線は直径 4 mm 以上でよい。
+  ## 離隔距離
+  **離隔距離**は相手との最短の距離で、風による振れや弛度の変化で電線が近づいたときにも保つ。建物を構成する部材が**造営材**で、そのうち屋根、ひさし、物干し台など、人が上部に乗るおそれがあるものを**上部造営材**という。
   | 高圧架空電線の相手 | 絶縁電線 | ケーブル |
-  | 屋根など上部造営材の上方 | 2 m | 1 m |
+  | 上部造営材の上方 | 2 m | 1 m |
   | 建造物の側方 | 1.2 m | 0.4 m |
   | 側方で人が手を伸ばせない部分 | 0.8 m | 0.4 m |
-  | 架空弱電流電線等 | 0.8 m | 0.4 m |
-  植物には数値の定めがなく、平時の風などで接触しなければよい。
-  低圧と高圧を同じ支持物に載せる**併架**では、低圧を下にして別個の腕金類に付け、**0.5 m** 以上離す（高圧がケーブルなら 0.3 m 以上）。弱電流電線等と載せる**共架**では、電力の線を上にするのが原則である。
-  また、他人の電線の間を**貫通**して支持物を建てることや、他人の支持物を**挟んで**電線を張ることは、作業者の感電を防ぐため原則として禁止される。
+  | 架空弱電流電線等、アンテナ、索道 | 0.8 m | 0.4 m |
+  低圧も上の3行は同じで、最後の行は 0.6 m と 0.3 m が原則である。低圧に高圧絶縁電線や特別高圧絶縁電線を使えば、ケーブルと同じ値にできる。
+  簡易な**突き出し看板**など、人が上部に乗るおそれがない造営材には例外がある。高圧絶縁電線やケーブルを**高圧防護具**（充電部分を覆う絶縁性の管など）で防護し、接触しないようにすれば、表の値によらなくてよい。低圧では低圧防護具を使う（第71条）。
+  植物には数値の定めがなく、**平時吹いている風**等で接触しなければよい。**摩耗検知層**の上に摩耗層を重ねた所定の防護具や電線を使う場合は、接触も許される（第79条）。
+  ## 併架と共架
+  電圧の違う電力線を同一支持物に載せることを**併架**、電力線と架空弱電流電線等を載せることを**共架**という。どちらも電圧の高いほうを上にし、**別個の腕金類**に付けるのが原則である。
+  ![併架と共架の離隔距離（原則の下限。三つとも満たす）](shared-pole)
+  | 上の線 | 下の線 | 原則の離隔 |
+  | 高圧 | 低圧 | 0.5 m |
+  | 低圧 | 弱電流電線等 | 0.75 m |
+  | 高圧 | 弱電流電線等 | 1.5 m |
+  | 35 kV 以下の特別高圧 | 低高圧 | 1.2 m |
+  | 35 kV 以下の特別高圧 | 弱電流電線等 | 2 m |
+  | 35 kV 超 100 kV 未満 | 低高圧 | 2 m |
+  ケーブルを使えば縮められ、高圧ケーブルと低圧の併架なら 0.3 m 以上でよい（第80条）。低高圧の共架は、架空弱電流電線路等の**管理者の承諾**を得れば、低圧で 0.6 m、高圧で 1 m にできる。接地線と接地極は、電力側と通信側で別個に施設する（第81条）。
+  ## 特別高圧と同じ支持物に載せる場合
+  省令第31条は、特別高圧と低高圧の併架に、異常時の**高電圧の侵入**で低圧側や高圧側の電気設備に障害を与えないよう、**接地**その他の適切な措置を求める。特別高圧の電線の上方で、その支持物に航空障害灯などの低圧の電気機械器具を付ける場合も同様である。
+  35 kV を超える線の併架は第2種特別高圧保安工事により、**100 kV** 以上では、支持物に付けた低圧機器への電線を除いて併架できない（解釈第104条）。共架は、35 kV 以下なら第2種特別高圧保安工事により、弱電流電線を原則として金属製の**電気的遮へい層**をもつ通信用ケーブルとする（第107条）。35 kV を超える線とは、電力保安通信線や、架空地線を利用する光ファイバケーブルなどを除いて共架できない（第105条）。
 pitfalls:
   - 近くて危険なのは第2次接近状態である。番号が小さい第1次の方が遠い。
   - 接近状態の 3 m は水平距離、離隔距離は最短の距離である。電線がどれほど高くても、真下の建造物とは第2次接近状態になる。
@@ -26,10 +48,18 @@ example:
 basis:
   - { law: dengi-shorei, article: 第26条, terms: [貫通して, 支持物を挟んで] }
   - { law: dengi-shorei, article: 第28条, terms: [混触による感電又は火災] }
-  - { law: dengi-kaishaku, article: 第49条, terms: [第1次接近状態, 水平距離で3m未満] }
-  - { law: dengi-kaishaku, article: 第71条, terms: [高圧保安工事, 上部造営材の上方, 1.2m] }
+  - { law: dengi-shorei, article: 第29条, terms: [他の工作物又は植物] }
+  - { law: dengi-shorei, article: 第31条, terms: [異常時の高電圧の侵入] }
+  - { law: dengi-kaishaku, article: 第49条, terms: [第1次接近状態, 水平距離で3m未満, 上部造営材] }
+  - { law: dengi-kaishaku, article: 第70条, terms: [高圧保安工事, 低圧保安工事, 直径5mm以上の硬銅線, 100m以下] }
+  - { law: dengi-kaishaku, article: 第71条, terms: [高圧保安工事, 上部造営材の上方, 1.2m, 突き出し看板, 高圧防護具] }
   - { law: dengi-kaishaku, article: 第76条, terms: [0.8m, 0.4m] }
+  - { law: dengi-kaishaku, article: 第79条, terms: [平時吹いている風, 摩耗検知層] }
   - { law: dengi-kaishaku, article: 第80条, terms: [別個の腕金類, 0.5m以上] }
+  - { law: dengi-kaishaku, article: 第81条, terms: [0.75m, 1.5m, 管理者の承諾] }
+  - { law: dengi-kaishaku, article: 第104条, terms: ['100,000V以上', 第2種特別高圧保安工事] }
+  - { law: dengi-kaishaku, article: 第105条, terms: [架空地線を利用して施設する光ファイバケーブル] }
+  - { law: dengi-kaishaku, article: 第107条, terms: [1.2m, 電気的遮へい層] }
 questions:
   - id: classify-nearby-buildings
     form: blanks
@@ -115,6 +145,105 @@ questions:
         why: 適合する。併架の条件は、低圧が下、別個の腕金類、離隔距離 0.5 m 以上の三つで、どれも満たしている。
       - text: 平時の風で揺れた街路樹の枝から、0.4 m 離れて通る箇所
         why: 適合する。低圧と高圧の架空電線には植物との距離の数値がなく、平時の風などで接触しなければよい。
+terms:
+  - id: cross-contact
+    core: true
+    sentence: 省令は、電線が他の電線や弱電流電線等と接近・交差するとき、接触、断線等によって生じる [[1]] による感電や火災の防止を求める。
+    answer: 混触
+    distractors: [地絡, 短絡, 漏電, せん絡]
+    basis:
+      - { law: dengi-shorei, article: 第28条, terms: [混触による感電又は火災] }
+  - id: second-approach
+    core: true
+    sentence: 架空電線が、他の工作物の上方又は側方で、水平距離 3 m 未満の位置にある状態を、解釈は特に [[1]] と呼ぶ。
+    answer: 第2次接近状態
+    aliases: [第二次接近状態, 2次接近]
+    distractors: [第1次接近状態, 第3次接近状態, 第1種接近状態, 特別接近状態]
+    note: 接近状態は二つだけで、番号の大きいほうが近い。
+    basis:
+      - { law: dengi-kaishaku, article: 第49条, terms: [第2次接近状態, 水平距離で3m未満] }
+  - id: first-approach-limit
+    core: true
+    sentence: 第1次接近状態の範囲は、架空電線から水平距離で 3 m 以上、かつ、[[1]] に相当する距離以内である。
+    answer: 支持物の地表上の高さ
+    distractors: [架空電線の地表上の高さ, 工作物の地表上の高さ, 支持物の全長, 径間の2分の1]
+    note: 支持物が倒れたときに電線が届く範囲である。
+    basis:
+      - { law: dengi-kaishaku, article: 第49条, terms: [支持物の地表上の高さに相当する距離以内] }
+  - id: upper-building-member
+    core: true
+    sentence: 架空電線との離隔距離の規定で、屋根、ひさし、物干し台など、人が乗るおそれのある部材を [[1]] という。
+    answer: 上部造営材
+    distractors: [上部構造材, 屋上工作物, 主要構造部, 水平造営材]
+    note: 手すりやさくなど、人が乗るおそれのない部分は含まない。
+    basis:
+      - { law: dengi-kaishaku, article: 第49条, terms: [上部造営材] }
+  - id: roof-clearance
+    sentence: 高圧絶縁電線を使う高圧架空電線が住宅の屋根の上方を通るとき、屋根との離隔距離は [[1]] 以上とする。
+    answer: 2 m
+    distractors: [0.8 m, 1 m, 1.2 m, 3 m]
+    note: ケーブルなら 1 m 以上でよい。1.2 m は側方の値である。
+    basis:
+      - { law: dengi-kaishaku, article: 第71条, terms: [上部造営材の上方 2m] }
+  - id: reinforced-construction
+    core: true
+    sentence: 6.6 kV の架空電線が建造物と接近状態になる区間は、電線の強さや径間の条件を厳しくした [[1]] により施設する。
+    answer: 高圧保安工事
+    distractors: [長径間工事, 高圧防護工事, がいし引き工事, 接触防護措置]
+    note: 硬銅線は直径 5 mm 以上、木柱とA種の柱の径間は 100 m 以下とする。
+    basis:
+      - { law: dengi-kaishaku, article: 第71条, terms: [高圧保安工事] }
+      - { law: dengi-kaishaku, article: 第70条, terms: [直径5mm以上の硬銅線, 100m以下] }
+  - id: conductor-guard
+    sentence: 高圧絶縁電線を [[1]] で覆い、簡易な突き出し看板に接触しないように張れば、看板との離隔距離は規定の値によらなくてよい。
+    answer: 高圧防護具
+    aliases: [防護管, 防護具]
+    distractors: [絶縁用保護具, 保護網, アーマロッド, 高圧絶縁テープ]
+    note: この例外は、人が上部に乗るおそれがない造営材に限られる。
+    basis:
+      - { law: dengi-kaishaku, article: 第71条, terms: [高圧防護具, 突き出し看板] }
+  - id: ordinary-wind
+    sentence: 解釈は、低圧と高圧の架空電線を、原則として [[1]] 等により植物に接触しないように施設するよう求める。
+    answer: 平時吹いている風
+    distractors: [局地的に強められた風, 低温季の最大風圧, 着雪による垂下, 枝葉の生長]
+    basis:
+      - { law: dengi-kaishaku, article: 第79条, terms: [平時吹いている風] }
+  - id: joint-use
+    core: true
+    sentence: 低高圧の架空電線と、通信事業者の架空弱電流電線等とを同一支持物に施設することを、解釈は [[1]] と呼ぶ。
+    answer: 共架
+    distractors: [併架, 連接, ちょう架, ねん架]
+    note: 併架は、低圧と高圧のように電力線どうしを同一支持物に施設することをいう。
+    basis:
+      - { law: dengi-kaishaku, article: 第81条, terms: [共架] }
+  - id: shared-pole-clearance
+    sentence: 高圧絶縁電線の高圧架空電線の下に低圧架空電線を併架するとき、かど柱や分岐柱等を除き、両者は [[1]] 以上離す。
+    answer: 0.5 m
+    distractors: [0.3 m, 0.75 m, 1.2 m, 1.5 m]
+    note: 高圧がケーブルなら 0.3 m 以上でよい。
+    basis:
+      - { law: dengi-kaishaku, article: 第80条, terms: [0.5m以上] }
+  - id: joint-use-clearance
+    sentence: 高圧絶縁電線の高圧架空電線と他社の電話線を同じ柱に施設するとき、相手の管理者の承諾がなければ [[1]] 以上離す。
+    answer: 1.5 m
+    distractors: [0.5 m, 0.75 m, 1 m, 2 m]
+    note: 承諾を得れば 1 m 以上にできる。低圧の原則は 0.75 m 以上である。
+    basis:
+      - { law: dengi-kaishaku, article: 第81条, terms: [1.5m] }
+  - id: high-voltage-intrusion
+    core: true
+    sentence: 省令は、特別高圧と低高圧の架空電線を同一支持物に施設するとき、異常時の [[1]] に備えて接地などの措置を求める。
+    answer: 高電圧の侵入
+    distractors: [過電流の流入, 誘導電圧の発生, 電位の低下, 高調波の流出]
+    basis:
+      - { law: dengi-shorei, article: 第31条, terms: [異常時の高電圧の侵入] }
+  - id: shared-support-voltage-limit
+    sentence: 解釈が、低高圧の架空電線と同一支持物に施設することを原則として禁じるのは、使用電圧 [[1]] 以上の特別高圧架空電線である。
+    answer: 100 kV
+    distractors: [35 kV, 60 kV, 130 kV, 170 kV]
+    note: 弱電流電線等との共架は、35 kV を超えると原則として禁止される。
+    basis:
+      - { law: dengi-kaishaku, article: 第104条, terms: ['使用電圧が100,000V以上の特別高圧架空電線'] }
 figures:
   approach-zones:
     alt: 電線路の断面。電線から水平距離3 m未満の帯が第2次接近状態の範囲で、その外側の、支持物が倒れたときに届く範囲が第1次接近状態の範囲である。
@@ -154,3 +283,33 @@ figures:
       - { dimension: [100, 170, 148, 170] }
       - { note: [124, 186], text: 4 m, small: true }
       - { dimension: [100, 200, 280, 200], label: 15 m, side: top, labelAt: 0.6, small: true }
+  shared-pole:
+    alt: 1本の柱に、上から高圧、低圧、弱電流電線等を別々の腕金で取り付ける。高圧と低圧は0.5 m以上、低圧と弱電流電線等は0.75 m以上、高圧と弱電流電線等は1.5 m以上離す。
+    draw:
+      - { polygon: [126, 22, 134, 22, 137, 200, 123, 200], fill: shade, color: muted, weight: thin }
+      - { box: [86, 40, 88, 6], fill: shade, opaque: true, weight: thin }
+      - { box: [86, 98, 88, 6], fill: shade, opaque: true, weight: thin }
+      - { box: [92, 168, 46, 5], fill: shade, opaque: true, weight: thin }
+      - group: [92, 40]
+        draw:
+          - { path: 'M-3 0V-3H-6L-3 -10H3L6 -3H3V0ZM19 0V-3H16L19 -10H25L28 -3H25V0ZM73 0V-3H70L73 -10H79L82 -3H79V0Z', fill: background, weight: thin }
+      - group: [92, 98]
+        draw:
+          - { path: 'M-3 0V-6H3V0ZM19 0V-6H25V0ZM73 0V-6H79V0Z', fill: background, weight: thin }
+      - { circle: [92, 27, 3], fill: solid, color: orange }
+      - { circle: [114, 27, 3], fill: solid, color: orange }
+      - { circle: [168, 27, 3], fill: solid, color: orange }
+      - { circle: [92, 89, 3], fill: solid, color: accent }
+      - { circle: [114, 89, 3], fill: solid, color: accent }
+      - { circle: [168, 89, 3], fill: solid, color: accent }
+      - { circle: [98, 164, 3], fill: solid, color: green }
+      - { note: [78, 27], text: 高圧, align: right }
+      - { note: [78, 89], text: 低圧, align: right }
+      - { note: [86, 164], text: 弱電流電線等, align: right }
+      - { line: [174, 27, 268, 27], weight: thin, dashed: true, color: muted }
+      - { line: [174, 89, 198, 89], weight: thin, dashed: true, color: muted }
+      - { line: [104, 164, 268, 164], weight: thin, dashed: true, color: muted }
+      - { dimension: [190, 27, 190, 89], label: '併架<br>0.5 m', side: right, small: true }
+      - { dimension: [190, 89, 190, 164], label: '共架<br>0.75 m', side: right, small: true }
+      - { dimension: [260, 27, 260, 164], label: '共架<br>1.5 m', side: right, small: true }
+      - { callout: [102, 102, 78, 126], label: 腕金, side: left, small: true }
