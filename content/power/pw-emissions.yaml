@@ -1,13 +1,30 @@
 title: 火力発電の環境対策
 basics: [pw-steam-plant]
-figure: flue-gas-train
+prerequisites: [pw-boilers, pw-combustion]
 overview: |
-  排ガスで問題になるのは、窒素酸化物（NOx）、硫黄酸化物（SOx）、ばいじんである。硫黄分と灰分のないLNGでは、NOxの対策が中心になる。
-  NOxには、空気中の窒素が高温で酸化する**サーマルNOx**と、燃料中の窒素分からできる**フューエルNOx**がある。空気を2回に分けて入れる**二段燃焼**、排ガスを燃焼用空気に混ぜて火炎の温度を下げる**排ガス再循環**、低NOxバーナで発生を抑える。残りは**アンモニア接触還元法**により、300〜400 ℃ の触媒の上で窒素と水に分解する。
+  排ガスで問題になるのは、**窒素酸化物**（NOx）、**硫黄酸化物**（SOx）と、灰やすすの粒子である**ばいじん**である。硫黄分と灰分のないLNGでは、NOxの対策が中心になる。
+  ![石炭火力の排煙処理の順序](flue-gas-train)
+  ## 窒素酸化物
+  NOxには、空気中の窒素が高温で酸化する**サーマルNOx**と、燃料中の窒素分からできる**フューエルNOx**がある。温度と酸素濃度を下げ、高温の場所にとどまる時間を縮めれば発生は減る。**二段燃焼**は、バーナ部を空気不足にし、残りの空気を下流で入れる。**排ガス再循環**（排ガス混合）は、排ガスを燃焼用空気に混ぜて火炎の温度を下げる。**低NOxバーナ**は、同様の効果をバーナの構造で得る。
+  生じたNOxは**排煙脱硝装置**で除く。**排煙脱硝法**の主流は、液を使わない**乾式法**の**アンモニア接触還元法**（選択接触還元法、SCR：Selective Catalytic Reduction）である。**還元剤**の**アンモニア**を吹き込み、300〜400 ℃ の酸化チタン・バナジウム系の**触媒**の上で窒素と水に分解する。
   $$4\,\mathrm{NO}+4\,\mathrm{NH_3}+\mathrm{O_2}\to4\,\mathrm{N_2}+6\,\mathrm{H_2O}$$
-  ばいじんは**電気集じん器**で除く。放電極に負の直流高電圧を加えてコロナ放電を起こし、負に帯電した粒子を接地した集じん極へ引き寄せ、つち打ちで落とす。性能は粒子の電気抵抗率に左右され、低過ぎると再飛散が、高過ぎると堆積層が絶縁破壊する**逆電離**が起こる。
-  SOxは、湿式の**石灰石-石こう法**で除く。石灰石の粉を水に混ぜた液に吸収させて亜硫酸カルシウムとし、空気で酸化して石こうとして回収する。
-  復水器からの**温排水**には、低温の海水を取る深層取水や、周囲の海水と早く混ぜる水中放水で対処する。
+  未反応のアンモニア（リークアンモニア）は、ガス中の三酸化硫黄と反応して粘着性の**酸性硫安**（硫酸水素アンモニウム）となり、空気予熱器を詰まらせる。触媒を使わず高温部へ還元剤を吹き込む**無触媒還元法**は、簡単だが脱硝率が低い。
+  ## ばいじん
+  ![電気集じん器の原理（上から見た断面）](precipitator-section)
+  大容量機は**電気集じん器**（電気集じん装置、電気式集じん装置、EP）を使う。**放電極**に負の直流高電圧を加えて**コロナ放電**を起こし、負に帯電した粒子を**クーロン力**で接地した**集じん極**へ引き寄せ、**つち打ち**で落とす。微粒子まで捕らえ、ガスの**圧力損失**が小さい。
+  性能は粒子の電気抵抗率に左右される。未燃の炭素のように低過ぎると、電荷をすぐ失ってガス中へ戻る**再飛散**が起こる。高過ぎると、堆積層が絶縁破壊して正イオンを出す**逆電離**が起こる。ガスを 90 ℃ 程度まで冷やして灰の抵抗率を下げるものを、低低温電気集じん器という。
+  ![遠心式とろ過式の集じん装置](mechanical-collectors)
+  **遠心式**の**サイクロン**は、ガスを旋回させて粒子を壁へ分離する。構造は簡単だが微粒子は捕れない。**ろ過式**の**バグフィルタ**は、袋状のろ布でこし取る。抵抗率によらず微粒子まで捕れるが、圧力損失が大きい。液滴に捕らえさせる洗浄式（スクラバ）もある。入った粒子のうち捕集した割合を**集じん率**といい、装置を直列にしたときは、通り抜ける割合が各装置の値の積になる。
+  ## 硫黄酸化物
+  ![湿式の排煙脱硫装置の吸収塔](absorber-section)
+  **排煙脱硫装置**の主流は、**湿式法**の**石灰石-石こう法**である。**石灰石**の粉を水に混ぜた**スラリー**を**吸収塔**で噴霧し、SOxを亜硫酸カルシウムとして吸収する。これを空気で酸化し、**石こう**として回収する。中小規模では、生成物が水に溶ける硫酸マグネシウムで、回収設備の要らない**水酸化マグネシウム法**も使う。乾式法には**活性炭吸着法**がある。
+  吸収塔を出るガスは約 50 ℃ で水分が飽和している。液滴を**ミストエリミネータ**で除き、脱硫前のガスの熱を使う**ガス－ガスヒータ**（GGH）で再加熱して、白煙と煙道の腐食を防ぐ。ガスの温度が高いほど煙はよく上昇し、実際の高さに上昇分を加えた**有効煙突高さ**が増して、地上の濃度が下がる。複数の排ガスをまとめる**集合煙突**も同じ効果をもつ。
+  ## 温排水と二酸化炭素
+  復水器で温まった海水を**温排水**という。低温の海水を取る**深層取水**や、周囲の海水と早く混ぜる**水中放水**で影響を抑える。二酸化炭素には、熱効率の向上のほか、バイオマスやアンモニアの混焼、分離回収して地中に貯留する**CCS**（Carbon dioxide Capture and Storage）の取組みがある。
+formulas:
+  - name: 直列にした集じん装置の集じん率
+    tex: \eta=1-(1-\eta_1)(1-\eta_2)
+    note: $\eta_1$、$\eta_2$ は、それぞれの装置に入った粒子の質量に対する集じん率。
 pitfalls:
   - 脱硝はアンモニアによる還元、脱硫は石灰石による吸収と酸化である。薬剤と反応の向きを取り違えない。
   - 二段燃焼や排ガス再循環で減らせるのはNOxである。SOxの発生量は、燃料に含まれる硫黄の量でほぼ決まる。
@@ -92,7 +109,204 @@ questions:
         why: 層にたまるのは、粒子とイオンが運んできた負の電荷である。また、正の電荷なら負の粒子を引き寄せるはずである。
       - text: 粒子が絶縁物に近いため負イオンが付着できず、帯電しないまま電極の間を通り抜ける。
         why: イオンは絶縁物の表面にも付着するので、抵抗率が高くても粒子は帯電する。問題は、捕集した後に電荷が抜けないことである。
+terms:
+  - id: thermal-nox
+    sentence: 燃焼用の空気に含まれる窒素が、高温の火炎の中で酸化されてできる大気汚染物質を [[1]] という。
+    answer: サーマルNOx
+    aliases: [サーマルノックス, 熱的NOx]
+    distractors: [フューエルNOx, 光化学オキシダント, 酸性硫安, ばいじん]
+    note: 燃料に含まれる窒素分からできるものがフューエルNOxである。
+  - id: fuel-nox
+    sentence: 石炭や重油に化合物として含まれる窒素分が酸化されてでき、火炎の温度を下げるだけでは減らしにくいものを [[1]] という。
+    answer: フューエルNOx
+    aliases: [フューエルノックス, 燃料NOx]
+    distractors: [サーマルNOx, プロンプトNOx, 酸性硫安, フライアッシュ]
+  - id: two-stage-combustion
+    core: true
+    sentence: バーナ部の空気を理論空気量より少なくし、不足分を下流から入れて窒素酸化物の発生を抑える方法を [[1]] という。
+    answer: 二段燃焼
+    aliases: [2段燃焼, 二段燃焼法, OFA]
+    distractors: [排ガス再循環, 予混合燃焼, 流動層燃焼, 平衡通風]
+  - id: flue-gas-recirculation
+    core: true
+    sentence: 煙道から取り出した酸素の少ない気体を燃焼用空気に混ぜ、火炎の温度を下げて窒素酸化物を減らす方法を [[1]] という。
+    answer: 排ガス再循環
+    aliases: [排ガス混合, 排ガス混合法, EGR]
+    distractors: [二段燃焼, 平衡通風, 炉内脱硫, 炉内パージ]
+  - id: selective-catalytic-reduction
+    core: true
+    sentence: 300〜400 ℃ の排ガスに薬剤を吹き込み、酸化チタン系の層に通して窒素酸化物を窒素と水にする方法を [[1]] という。
+    answer: アンモニア接触還元法
+    aliases: [SCR, 選択接触還元法, 接触還元法, 選択的触媒還元法, 排煙脱硝]
+    distractors: [無触媒還元法, 石灰石-石こう法, 水酸化マグネシウム法, 活性炭吸着法]
+  - id: ammonium-bisulfate
+    sentence: 脱硝装置を未反応で通り抜けた還元剤が三酸化硫黄と反応してでき、空気予熱器を詰まらせる粘着性の物質を [[1]] という。
+    answer: 酸性硫安
+    aliases: [硫酸水素アンモニウム, 酸性硫酸アンモニウム]
+    distractors: [石こう, フライアッシュ, 亜硫酸カルシウム, スケール]
+  - id: electrostatic-precipitator
+    sentence: ばいじんを除く装置のうち、圧力損失が小さいまま微粒子まで捕集でき、性能が灰の抵抗率に左右されるものは [[1]] である。
+    answer: 電気集じん器
+    aliases: [EP, ESP, 電気集じん装置, 電気式集じん装置, 電気集塵機, コットレル]
+    distractors: [サイクロン, バグフィルタ, スクラバ, ミストエリミネータ]
+  - id: coulomb-force
+    core: true
+    sentence: 電気集じん器で、コロナ放電によって帯電したばいじんを集じん極へ移動させる力は [[1]] である。
+    answer: クーロン力
+    aliases: [静電気力, 静電力]
+    distractors: [ローレンツ力, 遠心力, 慣性力, 分子間力]
+  - id: back-corona
+    core: true
+    sentence: 電気集じん器で灰の電気抵抗率が高過ぎるとき、堆積した層の中で放電が起きて集じん率が下がる現象を [[1]] という。
+    answer: 逆電離
+    aliases: [バックコロナ, 逆コロナ, 逆電離現象]
+    distractors: [再飛散, 逆フラッシオーバ, スラッギング, キャリオーバ]
+  - id: re-entrainment
+    sentence: 電気集じん器で、電気抵抗率の低い粒子が集じん極ですぐに電荷を失い、ガス中へ戻ってしまう現象を [[1]] という。
+    answer: 再飛散
+    aliases: [異常再飛散, ジャンピング現象]
+    distractors: [逆電離, 再結合, キャリオーバ, スラッギング]
+  - id: cyclone
+    sentence: 排ガスを円筒の中で旋回させ、粗い粒子を壁へ寄せて落とす集じん装置を [[1]] という。
+    answer: サイクロン
+    aliases: [遠心式集じん装置, 遠心力集じん装置, マルチサイクロン]
+    distractors: [バグフィルタ, 電気集じん器, スートブロワ, 重力沈降室]
+  - id: bag-filter
+    core: true
+    sentence: 排ガスを筒状の布に通し、灰の電気抵抗率によらず微粒子まで捕集できる集じん装置を [[1]] という。
+    answer: バグフィルタ
+    aliases: [ろ過式集じん装置, バグフィルター, ろ過集じん器]
+    distractors: [サイクロン, スクラバ, 電気集じん器, スートブロワ]
+  - id: gypsum
+    core: true
+    sentence: 大容量の石炭火力の湿式排煙脱硫装置で、硫黄酸化物を吸収した液を空気で酸化して回収する副産物は [[1]] である。
+    answer: 石こう
+    aliases: [石膏, 硫酸カルシウム, せっこう]
+    distractors: [石灰石, 酸性硫安, フライアッシュ, 消石灰]
+  - id: limestone
+    core: true
+    sentence: 大容量の石炭火力で主流の湿式排煙脱硫装置は、粉にした [[1]] を水に混ぜたスラリーを、吸収剤として噴霧する。
+    answer: 石灰石
+    aliases: [炭酸カルシウム, 石灰石-石こう法, 石灰石こう法, 石灰石膏法]
+    distractors: [石こう, 活性炭, けい砂, 酸化チタン]
+  - id: magnesium-hydroxide-process
+    sentence: 中小規模のボイラに多い湿式の排煙脱硫法で、生成する硫酸塩が水に溶け、固形物の回収設備が要らないものは [[1]] である。
+    answer: 水酸化マグネシウム法
+    aliases: [水マグ法, 水酸化マグネシウムスラリー法]
+    distractors: [石灰石-石こう法, 活性炭吸着法, アンモニア接触還元法, 炉内脱硫法]
+  - id: mist-eliminator
+    sentence: 湿式の排煙脱硫装置で、吸収塔の出口に折れ板を並べ、ガスに伴われる液滴を衝突させて除くものを [[1]] という。
+    answer: ミストエリミネータ
+    aliases: [デミスタ, ミストセパレータ]
+    distractors: [ガス－ガスヒータ, バグフィルタ, スートブロワ, サイクロン]
+  - id: gas-gas-heater
+    core: true
+    sentence: 湿式脱硫の前の排煙から回収した熱で脱硫後の排煙を温め、白煙を防いで拡散をよくする装置を [[1]] という。
+    answer: ガス－ガスヒータ
+    aliases: [GGH, ガスガスヒータ, ガス・ガスヒーター]
+    distractors: [空気予熱器, 節炭器, 再熱器, ミストエリミネータ]
+  - id: deep-water-intake
+    sentence: 温排水の対策のうち、水温の低い海水を選んで復水器へ導き、放水と海面付近との温度差を小さくする方法を [[1]] という。
+    answer: 深層取水
+    aliases: [深層取水方式]
+    distractors: [表層取水, 水中放水, 表層放水, 逆洗]
 figures:
+  precipitator-section:
+    alt: 接地した2枚の集じん極の中央に、負の直流高電圧を加えた放電極が並ぶ。左から入る排ガスの粒子は、放電極の周りのコロナ放電で負に帯電し、両側の集じん極へ引かれて堆積する。
+    draw:
+      - { path: 'M84 40Q120 52 170 47T270 42V40Z', fill: shade, color: muted, weight: thin }
+      - { path: 'M84 140Q120 128 170 133T270 138V140Z', fill: shade, color: muted, weight: thin }
+      - { box: [60, 34, 215, 6], fill: hatch, weight: thin }
+      - { box: [60, 140, 215, 6], fill: hatch, weight: thin }
+      - { line: [275, 37, 292, 37] }
+      - { ground: [292, 37] }
+      - { line: [275, 143, 292, 143] }
+      - { ground: [292, 143] }
+      - group: [110, 90]
+        repeat: 3
+        step: [62, 0]
+        draw:
+          - { circle: [0, 0, 12], fill: tint, color: orange, dashed: true, weight: thin }
+          - { circle: [0, 0, 3.5], fill: solid, color: orange }
+      - { path: 'M64 68h3v3h-3ZM76 80h3v3h-3ZM68 100h3v3h-3ZM82 110h3v3h-3ZM86 62h3v3h-3ZM62 118h3v3h-3Z', fill: solid, color: muted }
+      - { negative: [134, 74], color: blue }
+      - { arrow: [139, 68, 152, 52], color: blue, weight: thin }
+      - { negative: [134, 106], color: blue }
+      - { arrow: [139, 112, 152, 128], color: blue, weight: thin }
+      - { negative: [198, 72], color: blue }
+      - { arrow: [203, 66, 216, 48], color: blue, weight: thin }
+      - { negative: [198, 108], color: blue }
+      - { arrow: [203, 114, 216, 132], color: blue, weight: thin }
+      - { arrow: [14, 90, 56, 90], label: 排ガス, side: top, small: true }
+      - { arrow: [262, 90, 300, 90] }
+      - { callout: [74, 37, 74, 20], label: 集じん極, side: top }
+      - { callout: [172, 44, 172, 20], label: 堆積した灰, side: top }
+      - { callout: [110, 90, 100, 160], label: '放電極<br>（負の高電圧）', side: bottom }
+      - { callout: [238, 98, 238, 160], label: コロナ放電, side: bottom }
+  mechanical-collectors:
+    alt: サイクロンとバグフィルタの断面。サイクロンでは、横から入ったガスが旋回しながら下り、粒子を下へ落として中央の管から上へ抜ける。バグフィルタでは、ガスがつり下げた筒状のろ布を外から内へ通り、上部から出る。
+    draw:
+      - { path: 'M44 40H108V96L84 164H68L44 96Z', fill: tint, color: muted, weight: none }
+      - { path: 'M20 40H66M86 40H108V96L84 164V174M68 174V164L44 96V58H20M66 22V72M86 22V72', weight: thick }
+      - { arrow: [4, 49, 46, 49], color: orange }
+      - { path: 'M46 49H64M88 52C112 60 104 76 76 80C44 84 46 98 76 100C104 102 100 114 76 118C54 122 58 132 76 134C90 136 88 146 76 150', color: orange }
+      - { arrow: [76, 146, 76, 8], color: blue }
+      - { arrow: [76, 166, 76, 190], color: muted, label: 灰, side: right, labelAt: 0.9, small: true }
+      - { note: [22, 26], text: 排ガス, small: true, color: orange }
+      - { note: [76, 208], text: サイクロン }
+      - { path: 'M176 54H266V136L229 166H213L176 136Z', fill: tint, color: muted, weight: none }
+      - { path: 'M156 120H176V28H284M284 44H266V136L229 166V174M213 174V166L176 136H156M176 54H188M202 54H214M228 54H240M254 54H266', weight: thick }
+      - group: [188, 54]
+        repeat: 3
+        step: [26, 0]
+        draw:
+          - { path: 'M0 0V56Q0 62 7 62Q14 62 14 56V0', fill: background, dashed: true, color: green }
+          - { arrow: [7, 44, 7, -10], color: blue, weight: thin }
+      - { arrow: [140, 128, 200, 128], color: orange }
+      - { note: [146, 107], text: 排ガス, small: true, color: orange }
+      - { arrow: [254, 36, 300, 36], color: blue }
+      - { arrow: [221, 166, 221, 190], color: muted, label: 灰, side: right, labelAt: 0.9, small: true }
+      - { callout: [254, 88, 278, 88], label: ろ布, side: right }
+      - { note: [221, 208], text: バグフィルタ }
+  absorber-section:
+    alt: 吸収塔の断面。下部から入った排ガスは、噴霧される石灰石のスラリーと触れながら上り、ミストエリミネータを通って出る。底にたまった液は循環ポンプでスプレーへ送られ、吹き込む空気で酸化されて石こうとして抜き出される。
+    draw:
+      - { path: 'M138 16V26L110 44V212H190V44L162 26V16Z', fill: tint, color: muted, weight: none }
+      - { box: [110, 164, 80, 48], fill: shade, color: blue, weight: none }
+      - { path: 'M138 16V26L110 44V130H84M84 152H110V212H145V222M155 222V212H190V44L162 26V16', weight: thick }
+      - group: [116, 50]
+        repeat: 10
+        step: [7, 0]
+        draw:
+          - { line: [0, 0, 5, 6, 0, 12], color: green }
+      - { pipe: [218, 188, 218, 78, 118, 78], width: 5, radius: 6, color: blue }
+      - { pipe: [190, 198, 208, 198], width: 5, color: blue }
+      - { pipe: [216, 104, 118, 104], width: 5, color: blue }
+      - group: [126, 81]
+        repeat: 3
+        step: [24, 0]
+        draw:
+          - { path: 'M0 0L-9 16M0 0V17M0 0L9 16M0 26L-9 42M0 26V43M0 26L9 42', dashed: true, weight: thin, color: blue }
+      - { circle: [218, 198, 10], fill: background, small: true, label: 循環ポンプ, side: right }
+      - { line: [208, 198, 218, 188, 228, 198], weight: thin }
+      - { arrow: [64, 141, 124, 141, 138, 126], color: orange }
+      - { note: [60, 141], text: 排ガス, align: right, color: orange }
+      - { arrow: [150, 38, 150, 2], color: orange }
+      - { note: [168, 6], text: 再加熱して煙突へ, align: left, small: true }
+      - { arrow: [88, 174, 120, 174], color: blue }
+      - { note: [85, 174], text: 石灰石スラリー, align: right, small: true }
+      - { arrow: [88, 202, 128, 202], color: green }
+      - { note: [85, 202], text: 酸化用の空気, align: right, small: true }
+      - group: [136, 198]
+        repeat: 3
+        step: [16, 0]
+        draw:
+          - { circle: [0, 0, 2], fill: background, weight: thin, color: green }
+          - { circle: [5, -14, 2.5], fill: background, weight: thin, color: green }
+      - { arrow: [150, 212, 150, 236], color: blue }
+      - { note: [150, 247], text: 脱水して石こうを回収, small: true }
+      - { callout: [182, 56, 204, 50], label: ミストエリミネータ, side: right, small: true }
+      - { callout: [122, 89, 96, 89], label: スプレー, side: left, small: true }
   flue-gas-train:
     alt: 排ガスはボイラ、脱硝装置、空気予熱器、電気集じん器、脱硫装置、煙突の順に流れる。脱硝装置は窒素酸化物を、電気集じん器はばいじんを、脱硫装置は硫黄酸化物を除く。
     draw:
