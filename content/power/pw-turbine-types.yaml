@@ -10,8 +10,13 @@ overview: |
   反動水車のうち、水がランナの外周から半径方向に入り、軸方向へ向きを変えて出るものが**フランシス水車**である。中落差から高落差まで広く使われる。
   水は、渦巻形の**ケーシング**で全周に配られ、**ステーベーン**（固定羽根）、**ガイドベーン**（案内羽根）の順に通ってランナに入り、吸出し管へ抜ける。ステーベーンは動かず、流れを整えるとともにケーシングの開口部の強度を受け持つ。ガイドベーンは全数が一斉に回って開度を変え、流量を調整する。ランナの羽根（**ランナベーン**）は上のクラウンと下のバンドに固定されているので、設計した流量から外れると効率が下がる。
   ## 低落差の水車と可動羽根
-  水がランナを軸方向に通るものを**プロペラ水車**、軸に対して斜めに通るものを**斜流水車**という。ランナベーンの角度をガイドベーンに連動して変えられるプロペラ水車が**カプラン水車**、同じ仕組みの斜流水車が**デリア水車**で、どちらも流量や落差が変わっても効率が落ちにくい。
-  さらに低い落差では、渦巻形のケーシングをやめて円筒形の流路に横軸のプロペラ水車を置く**チューブラ水車**（円筒水車）を使う。発電機を流路の中の電球形の容器に収めたバルブ水車はその一種である。小水力では、水が円筒形のランナを外から内へ、内から外へと2回横切る**クロスフロー水車**も使われる。
+  水がランナを軸方向に通るものを**プロペラ水車**、軸に対して斜めに通るものを**斜流水車**という。ランナベーンの角度をガイドベーンに連動して変えられるプロペラ水車が**カプラン水車**、同じ仕組みの斜流水車が**デリア水車**で、どちらも流量や落差が変わっても効率が落ちにくい。羽根を回す機構は、羽根の付け根を支える**ランナボス**の中にある。
+  ![立軸カプラン水車の断面](kaplan-section)
+  ![デリア水車（可動羽根の斜流水車）の断面](deriaz-section)
+  さらに低い落差では、渦巻形のケーシングをやめて円筒形の流路に横軸のプロペラ水車を置く**チューブラ水車**（円筒水車）を使う。発電機を流路の中の電球形の容器に収めた**バルブ水車**はその一種である。
+  ![バルブ水車の断面](bulb-section)
+  小水力では、水が円筒形のランナを外から内へ、内から外へと2回横切る**クロスフロー水車**も使われる。
+  ![クロスフロー水車の断面](cross-flow-section)
   ![水車の適用落差の目安](head-ranges)
 pitfalls:
   - ペルトン水車のデフレクタは、負荷が急減したときに噴流をそらす装置である。ふだんの流量調整はニードル弁が行う。
@@ -213,3 +218,118 @@ figures:
           - { note: [20, 0.8], text: プロペラ, small: true }
           - { note: [130, 3.8], text: 衝動水車, align: right, small: true, color: orange }
           - { note: [34, 2.3], text: 反動水車, align: right, small: true, color: blue }
+  kaplan-section:
+    alt: 立軸カプラン水車の断面。ケーシングからステーベーンとガイドベーンを通った水は、下向きに曲がってからランナベーンを軸方向に通る。ランナベーンは、ランナボスから水平に出た軸の周りに角度を変えられる。
+    draw:
+      - group: [165, 0]
+        symmetric: true
+        draw:
+          - { path: 'M0 132H20Q22 82 64 80H104A30 30 0 1 1 104 116H74Q60 116 60 134V172L70 240H0Z', fill: tint, color: blue, weight: none }
+          - { path: 'M104 80A30 30 0 1 1 104 116', weight: thick }
+          - { path: 'M12 58H24V68H104V80H64Q22 82 20 132H12Z', fill: hatch, weight: thin }
+          - { path: 'M104 116H74Q60 116 60 134V172L70 240H77L67 172V138Q67 128 78 128H104Z', fill: hatch, weight: thin }
+          - { box: [91, 80, 12, 36], fill: shade, color: green, opaque: true, weight: thin }
+          - { line: [78, 58, 78, 123], weight: thick, color: orange }
+          - { box: [70, 81, 16, 34], fill: shade, color: orange, opaque: true, weight: thin }
+          - { path: 'M20 144L57 139Q59 152 57 166L20 160Z', fill: tint, color: accent, opaque: true }
+          - { arrow: [146, 98, 112, 98], color: blue }
+          - { arrow: [64, 98, 46, 108, 40, 134], smooth: true, color: blue }
+          - { arrow: [36, 184, 38, 222], color: blue }
+      - { path: 'M145 134H185Q192 152 184 170Q178 196 165 202Q152 196 146 170Q138 152 145 134Z', fill: shade, color: accent, opaque: true, weight: thin }
+      - { box: [157, 22, 16, 112], fill: shade, color: muted, weight: thin }
+      - { line: [176, 152, 222, 152], dashed: true, weight: thin }
+      - { line: [108, 152, 154, 152], dashed: true, weight: thin }
+      - { callout: [166, 32, 196, 22], label: 主軸 }
+      - { callout: [34, 82, 34, 52], label: ケーシング }
+      - { callout: [247, 88, 264, 48], label: ガイドベーン }
+      - { callout: [262, 108, 284, 142], label: ステーベーン, side: bottom }
+      - { callout: [210, 152, 248, 182], label: 羽根の回転軸 }
+      - { callout: [118, 159, 86, 166], label: ランナベーン }
+      - { callout: [160, 174, 86, 194], label: ランナボス }
+      - { callout: [218, 224, 250, 224], label: 吸出し管 }
+  deriaz-section:
+    alt: 立軸デリア水車の断面。ケーシングからガイドベーンを通った水は、主軸に対して斜めにランナベーンを通って吸出し管へ抜ける。ランナベーンの回転軸は、ランナボスから斜め下へ出ている。
+    draw:
+      - group: [165, 0]
+        symmetric: true
+        draw:
+          - { path: 'M0 105H50Q53 99 62 96L104 82A27 27 0 1 1 113 110L90 118Q81 122 76 136A88 88 0 0 1 51 164Q46 169 47 180L56 240H0Z', fill: tint, color: blue, weight: none }
+          - { path: 'M104 82A27 27 0 1 1 113 110', weight: thick }
+          - { path: 'M12 64H24V82H64L100 70L104 82L62 96L54 100H12Z', fill: hatch, weight: thin }
+          - { path: 'M113 110L90 118Q81 122 76 136A88 88 0 0 1 51 164Q46 169 47 180L56 240H63L54 180Q53 172 58 168Q76 155 84 138Q87 131 95 128L116 121Z', fill: hatch, weight: thin }
+          - { polygon: [92, 86, 103, 82.5, 112, 110, 101, 114], fill: shade, color: green, opaque: true, weight: thin }
+          - { line: [73, 68, 92, 125], weight: thick, color: orange }
+          - { polygon: [73, 93, 87, 88.5, 96, 115, 83, 121], fill: shade, color: orange, opaque: true, weight: thin }
+          - { path: 'M46 116L74 136A86 86 0 0 1 50 162L24 138Z', fill: tint, color: accent, opaque: true }
+          - { arrow: [146, 84, 114, 94], color: blue }
+          - { arrow: [72, 108, 61, 122], color: blue }
+          - { arrow: [33, 154, 24, 178, 26, 220], smooth: true, color: blue }
+      - { path: 'M115 104H215A52 52 0 0 1 183 141Q174 162 165 166Q156 162 147 141A52 52 0 0 1 115 104Z', fill: shade, color: accent, opaque: true, weight: thin }
+      - { box: [157, 22, 16, 82], fill: shade, color: muted, weight: thin }
+      - { line: [187, 114, 225, 152], dashed: true, weight: thin }
+      - { line: [143, 114, 105, 152], dashed: true, weight: thin }
+      - { callout: [166, 32, 196, 22], label: 主軸 }
+      - { callout: [34, 72, 34, 46], label: ケーシング }
+      - { callout: [250, 98, 256, 48], label: ガイドベーン }
+      - { callout: [269, 104, 288, 140], label: ステーベーン, side: bottom }
+      - { callout: [216, 143, 248, 184], label: 羽根の回転軸, side: right }
+      - { callout: [104, 139, 80, 168], label: ランナベーン, side: left }
+      - { callout: [160, 134, 126, 184, 90, 198], label: ランナボス }
+      - { callout: [206, 224, 244, 224], label: 吸出し管 }
+  bulb-section:
+    alt: バルブ水車の縦断面。水平な流路の中央に発電機を収めた電球形のバルブがあり、水はその周りを通って、ガイドベーン、ランナベーン、吸出し管へとほぼまっすぐに流れる。
+    draw:
+      - { path: 'M8 56H146L212 84H242L322 70V170L242 156H212L146 184H8Z', fill: tint, color: blue, weight: none }
+      - { path: 'M8 56H146L212 84H242L322 70V63L242 77H213L147 49H8Z', fill: hatch, weight: thin }
+      - { path: 'M8 184H146L212 156H242L322 170V177L242 163H213L147 191H8Z', fill: hatch, weight: thin }
+      - { box: [120, 56, 22, 128], fill: shade, color: green, opaque: true, weight: thin }
+      - { box: [62, 42, 16, 54], fill: background }
+      - { polygon: [170, 98, 184, 102, 196, 78, 180, 71], fill: shade, color: orange, opaque: true, weight: thin }
+      - { polygon: [170, 142, 184, 138, 196, 162, 180, 169], fill: shade, color: orange, opaque: true, weight: thin }
+      - { line: [188, 74, 194, 60], weight: thick, color: orange }
+      - { line: [188, 166, 194, 180], weight: thick, color: orange }
+      - { path: 'M72 88H140L212 109V131L140 152H72A36 32 0 0 1 72 88Z', fill: background }
+      - { box: [86, 90, 28, 9], fill: hatch, weight: thin }
+      - { box: [86, 141, 28, 9], fill: hatch, weight: thin }
+      - { box: [88, 102, 24, 36], fill: shade, color: muted, opaque: true, weight: thin }
+      - { box: [80, 116, 136, 8], fill: shade, color: muted, opaque: true, weight: thin }
+      - { polygon: [221, 110, 216, 86, 238, 86, 233, 110], fill: tint, color: accent, opaque: true }
+      - { polygon: [221, 130, 216, 154, 238, 154, 233, 130], fill: tint, color: accent, opaque: true }
+      - { path: 'M214 109H236Q254 112 260 120Q254 128 236 131H214Z', fill: shade, color: accent, opaque: true, weight: thin }
+      - { arrow: [16, 74, 52, 74], color: blue }
+      - { arrow: [16, 166, 46, 166], color: blue }
+      - { arrow: [262, 102, 304, 97], color: blue }
+      - { arrow: [262, 138, 304, 143], color: blue }
+      - { callout: [70, 66, 62, 32], label: 点検通路 }
+      - { callout: [131, 70, 132, 32], label: ステーベーン }
+      - { callout: [184, 86, 222, 40], label: ガイドベーン, side: top }
+      - { callout: [58, 130, 48, 204], label: バルブ }
+      - { callout: [100, 132, 100, 204], label: 発電機 }
+      - { callout: [156, 120, 156, 204], label: 主軸 }
+      - { callout: [227, 145, 222, 204], label: ランナベーン }
+      - { callout: [296, 156, 298, 204], label: 吸出し管 }
+  cross-flow-section:
+    alt: クロスフロー水車の断面。入口管の水はガイドベーンの上下を通って円筒形のランナの上部に入り、ランナの内側を横切って、もう一度羽根を通ってから下へ落ちる。
+    draw:
+      - { path: 'M20 48H150Q202 50 218 83L212 102Q222 120 243 132Q266 160 268 216H226Q222 196 208 180Q210 128 174 104L149 95L128 104H20Z', fill: tint, color: blue, weight: none }
+      - { path: 'M20 48H150Q202 50 218 83Q278 92 278 150V216H285V150Q285 88 223 77Q204 43 150 41H20Z', fill: hatch, weight: thin }
+      - { path: 'M20 104H128L149 95L144 104L128 112V216H121V111H20Z', fill: hatch, weight: thin }
+      - { path: 'M92 79Q100 66 124 66Q148 66 170 73Q146 76 126 83Q102 89 92 79Z', fill: shade, color: orange, opaque: true, weight: thin }
+      - { dot: [120, 75] }
+      - { circle: [190, 130, 52], color: accent, weight: thin }
+      - { circle: [190, 130, 35], color: accent, weight: thin }
+      - group: [190, 130]
+        repeat: 24
+        turn: 15
+        draw:
+          - { path: 'M-10 -51Q0 -46 0 -35', color: accent }
+      - { circle: [190, 130, 7], fill: hatch, opaque: true }
+      - { arc: [190, 130, 21, 270, 160], head: end }
+      - { arrow: [30, 76, 72, 76], color: blue }
+      - { arrow: [150, 58, 184, 72, 202, 106, 220, 146, 240, 174, 247, 208], smooth: true, color: blue }
+      - { callout: [48, 94, 48, 128], label: 入口管 }
+      - { callout: [106, 76, 100, 28], label: ガイドベーン }
+      - { callout: [204, 88, 232, 44], label: 1回目の通過 }
+      - { callout: [216, 165, 196, 226], label: 2回目の通過 }
+      - { callout: [152, 152, 106, 166], label: ランナベーン }
+      - { callout: [124, 198, 100, 198], label: ケーシング }
