@@ -376,7 +376,7 @@ figures:
       - { line: [132, 40, 168, 40], color: accent }
       - { line: [20, 116, 300, 116], weight: thick }
       - { path: 'M56 20V55A5 5 0 0 1 56 65V116', color: green }
-      - { line: [272, 20, 272, 116], color: green }
+      - { path: 'M272 20V55A5 5 0 0 1 272 65V116', color: green }
       - { dot: [56, 20] }
       - { dot: [56, 116] }
       - { dot: [272, 20] }
