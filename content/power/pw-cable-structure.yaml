@@ -1,14 +1,35 @@
 title: 電力ケーブルの構造と接続部
 basics: [pw-underground-line, pw-material-classes]
-figure: section-and-termination
+prerequisites: [th-coaxial-capacitance]
 overview: |
-  **CVケーブル**は架橋ポリエチレンで絶縁する。油浸紙を給油設備で加圧しておく **OFケーブル**より比誘電率と誘電正接が小さく、導体の連続許容温度も 90 ℃ と高い。単心3条をより合わせたものが **CVT** である。
-  固体の絶縁体は、突起・空隙・異物・水分が弱点になる。CVケーブルの各層は、これらを除くためにある。
-  - **内部・外部半導電層**：カーボンブラック入りの樹脂で電極の面を滑らかにし、絶縁体との隙間をなくす。絶縁体と一緒に成形する（**三層同時押出し**）。
-  - **金属遮へい層**：接地して電界を内部に閉じ込め、充電電流や地絡電流を流す。
-  - **遮水層**：金属はくのラミネートテープや金属シースで水分を止め、水トリーを防ぐ。架橋も水蒸気を使わない乾式で行う。
-  ケーブルの端では、導体との距離をとるために遮へい層と外部半導電層をはぎ取る。すると切り口に電界が集中し、表面に沿う成分も生じる。そこで終端部には、絶縁を太らせて接地側の電極をラッパ状に広げた**ストレスコーン**を設ける。
-  さらに大容量の短い区間には、管状の導体をエポキシのスペーサで金属管内に支え、$\mathrm{SF_6}$ ガスで絶縁する**管路気中送電**（GIL）も使う。静電容量が小さく、誘電損はほとんどない。
+  電力ケーブルは、**絶縁体**に樹脂を使うCVケーブルと、油を含ませた紙を使う**油浸絶縁ケーブル**に大別される。どちらも同軸円筒の電極なので、対地電圧を $V$、絶縁体の内半径を $a$、外半径を $b$ とすると、電界は内面で最大の $V/\{a\ln(b/a)\}$ になる。絶縁体に空隙（**ボイド**）があると、そこだけが放電する**部分放電**で劣化が進むので、空隙をなくすことが構造の要になる。
+  ## CVケーブル
+  **CVケーブル**（架橋ポリエチレン絶縁ビニルシースケーブル）は、分子を網目状に結んで熱に強くした**架橋ポリエチレン**（XLPE）で絶縁する。油浸紙より比誘電率と誘電正接（交流で熱になる割合）が小さく、導体の連続許容温度は 90 ℃ と高い。給油設備が要らず、高低差のあるルートにも向く。
+  ![CVケーブルの断面と、端部のストレスコーン](section-and-termination)
+  弱点は、突起・空隙・異物と、水分と電界で樹枝状の劣化が伸びる**水トリー**である。各層はこれらに備える。
+  - **内部半導電層**と**外部半導電層**：カーボンブラック入りの樹脂で電極の面を滑らかにし、絶縁体との隙間をなくす。
+  - **金属遮へい層**（**遮へい導体**）：銅のテープやワイヤを接地して電界を内部に閉じ込め、充電電流や地絡電流を流す。
+  - **遮水層**：金属はくのラミネートテープで水分を止める。アルミやステンレスの**金属シース**は、遮へいと遮水を兼ねる。
+  - **シース**：最も外側のビニルやポリエチレンの層。金属シースを覆って腐食から守るものは**防食層**という。
+  製造では、二つの半導電層と絶縁体を一度に成形する**三層同時押出し**（E-Eタイプ）で境界の突起をなくす。架橋の加熱も、水蒸気を使う初期の**湿式架橋**から、窒素ガスなどを使う**乾式架橋**に替わった。
+  個別にシースをもつ単心3条をより合わせたものが**CVTケーブル**（トリプレックス形）である。3心を共通のシースに収める形より放熱がよく、軽くて曲げやすい。
+  ![3心共通シース形とトリプレックス形](three-core-sections)
+  ## OFケーブルとPOFケーブル
+  **OFケーブル**（Oil Filled：油入ケーブル）は、金属シースの内側に**油通路**をもち、粘度の低い絶縁油を常に大気圧より高く保って、空隙の発生と水分の侵入を防ぐ。温度による油の膨張と収縮は、高所に置く**重力油槽**や、ガスを封じたセルの弾力を使う**圧力油槽**で吸収する。超高圧用には、紙とポリプロピレンのフィルムを貼り合わせて損失を減らした**半合成紙**を使う。漏油と火災への備えが要る。
+  **POFケーブル**（Pipe-type Oil Filled：パイプ形油入ケーブル）は、紙で絶縁した3条の線心を鋼管に引き入れ、高い圧力の絶縁油を満たしたもので、外傷に強い。
+  ![単心OFケーブルの断面](oil-filled-section)
+  ![POFケーブルの断面](pipe-type-section)
+  ## 終端接続部
+  ケーブルの端では、導体との距離をとるために遮へい層と外部半導電層をはぎ取る。すると切り口に電界が集中し、表面に沿う長さ方向の成分も生じる。そこで、絶縁を太らせて接地側の電極をラッパ状に広げた**ストレスコーン**を設ける。**終端接続部**（ケーブルヘッド）には、がい管に収めて架空線につなぐ**気中終端**、ガス絶縁開閉装置につなぐ**ガス中終端**、変圧器につなぐ**油中終端**がある。
+  ![気中終端接続部の断面](termination-section)
+  ## 中間接続部
+  ケーブルどうしをつなぐ**中間接続部**には、両側の金属シースもつなぐ**普通接続部**、絶縁筒で金属シースを電気的に切り離す**絶縁接続部**、OFケーブルの給油区間を仕切る**油止め接続部**がある。CVケーブルの接続部の絶縁は、現地でテープを巻く**テープ巻形**、樹脂を加熱して一体にする**モールド形**、工場製のエポキシユニットにゴムのストレスコーンをばねで押し付ける**プレハブ形**、一体成形のゴムの収縮力で密着させる**ゴムブロック形**などで作る。
+  ## 大容量の方式
+  **管路気中送電**（**GIL**：Gas Insulated transmission Line）は、管状の導体をエポキシのスペーサで金属管内に支え、$\mathrm{SF_6}$ ガスで絶縁する。静電容量が小さく、絶縁体での損失（誘電損）もほとんどないので、架空線に匹敵する容量をもつ。液体窒素で冷やす**超電導ケーブル**も開発されている。
+formulas:
+  - name: 単心ケーブルの最大電界
+    tex: E_m=\frac{V}{a\ln(b/a)}
+    note: $V$ は対地電圧、$a$ と $b$ は絶縁体の内半径と外半径。誘電率が一様なとき、絶縁体の内面に生じる。
 pitfalls:
   - 半導電層は電界を整える層で、地絡電流を流す能力はない。電流の帰路は、その外側の金属遮へい層である。
   - ビニルやポリエチレンのシースは、長い間には水分を通す。遮水には金属の層が要る。
@@ -94,6 +115,92 @@ questions:
         why: CVTは、個別にシースをもつ単心3条のより合わせである。介在物がなく表面積も大きいので、3心共通シース形より放熱がよい。
       - text: 管路気中送電線は、絶縁ガスの誘電損が大きいので、小容量の線路に向く。
         why: ガスの誘電損は無視できるほど小さい。導体を太くでき放熱もよいので、架空線に匹敵する大容量の送電に向く。
+terms:
+  - id: oil-filled-cable
+    core: true
+    sentence: 金属シースの内側に油通路をもち、低粘度の絶縁油を大気圧より高く保って絶縁紙の空隙をなくすケーブルを [[1]] という。
+    answer: OFケーブル
+    aliases: [油入ケーブル, オイルフィルドケーブル]
+    distractors: [POFケーブル, CVケーブル, CVTケーブル, ソリッドケーブル]
+  - id: pipe-type-cable
+    core: true
+    sentence: 紙で絶縁した3条の線心を鋼管に引き入れ、管内を高い圧力の絶縁油で満たすケーブルを [[1]] という。
+    answer: POFケーブル
+    aliases: [パイプ形油入ケーブル, パイプ形ケーブル, パイプタイプケーブル]
+    distractors: [CVケーブル, CVTケーブル, ベルトケーブル, GIL]
+  - id: triplex-cable
+    core: true
+    sentence: 架橋ポリエチレンで絶縁し、個別にシースを施した単心3条をより合わせたケーブルを [[1]] という。
+    answer: CVTケーブル
+    aliases: [CVT, トリプレックス形CVケーブル, トリプレックスケーブル]
+    distractors: [OFケーブル, POFケーブル, ベルトケーブル, SLケーブル]
+  - id: conductor-screen
+    core: true
+    sentence: CVケーブルで、より線の凹凸による電界の集中を防ぐため、導体と絶縁体の間に設けるものを [[1]] という。
+    answer: 内部半導電層
+    aliases: [内導, 内部半導電体層]
+    distractors: [金属遮へい層, 遮水層, 防食層, ストレスコーン]
+  - id: metallic-screen
+    core: true
+    sentence: CVケーブルで、銅のテープやワイヤを巻いて接地し、充電電流や地絡電流の通路とするものを [[1]] という。
+    answer: 金属遮へい層
+    aliases: [遮へい層, 遮蔽層, 遮へい導体, 遮へい銅テープ, ワイヤシールド]
+    distractors: [外部半導電層, 内部半導電層, 防食層, 鉄線がい装]
+  - id: water-barrier
+    core: true
+    sentence: 特別高圧のCVケーブルで、絶縁体の吸湿を防ぐため、シースの内側に金属はくのラミネートテープで作るものを [[1]] という。
+    answer: 遮水層
+    aliases: [しゃ水層, 金属遮水層]
+    distractors: [防食層, 内部半導電層, 外部半導電層, 座床]
+  - id: anticorrosion-jacket
+    sentence: 電力ケーブルで、アルミや鉛の金属シースの外側を覆い、土壌や地下水から隔てるビニルなどの被覆を [[1]] という。
+    answer: 防食層
+    aliases: [防食シース]
+    distractors: [遮水層, 金属遮へい層, 外部半導電層, 鉄線がい装]
+  - id: triple-extrusion
+    sentence: CVケーブルの絶縁体と内外の半導電層の境界に、突起や隙間を残さないための成形方法は [[1]] である。
+    answer: 三層同時押出し
+    aliases: [3層同時押出, 三層同時押出, E-Eタイプ]
+    distractors: [半導電性テープ巻き, 乾式架橋, 真空加圧含浸, 焼成]
+  - id: dry-curing
+    sentence: CVケーブルの製造で、絶縁体に残る水分とボイドを減らすため、加圧した窒素ガスなどの中で加熱する方法を [[1]] という。
+    answer: 乾式架橋
+    aliases: [ガス架橋, ドライキュア]
+    distractors: [湿式架橋, 三層同時押出し, 焼成, 焼なまし]
+  - id: laminated-paper
+    sentence: 超高圧のOFケーブルで誘電体損を減らすために使う、ポリプロピレンのフィルムを貼り合わせた絶縁材料を [[1]] という。
+    answer: 半合成紙
+    aliases: [PPLP, 半合成絶縁紙, ポリプロピレンラミネート紙]
+    distractors: [クラフト紙, カーボン紙, プレスボード, アラミド紙]
+  - id: stress-cone
+    core: true
+    sentence: ケーブルの端で、遮へい層の切り口への電界の集中を和らげるため、接地側の電極をラッパ状に広げた部分を [[1]] という。
+    answer: ストレスコーン
+    aliases: [ストレスリリーフコーン]
+    distractors: [シールドリング, アークホーン, がい管, 直線スリーブ]
+  - id: insulated-joint
+    core: true
+    sentence: 単心ケーブルの導体はつないだまま、両側の金属シースを電気的に切り離す中間接続部を [[1]] という。
+    answer: 絶縁接続部
+    aliases: [IJ, 絶縁接続箱]
+    distractors: [普通接続部, 油止め接続部, 終端接続部, 分岐接続部]
+    note: クロスボンド接地では、ここでシースを別の相へつなぎ替える。
+  - id: stop-joint
+    sentence: こう長や高低差の大きいOFケーブル線路で、圧力が過大にならないよう給油区間を仕切る中間接続部を [[1]] という。
+    answer: 油止め接続部
+    aliases: [SJ, 油止接続箱, ストップジョイント]
+    distractors: [絶縁接続部, 普通接続部, 油中終端接続部, 分岐接続部]
+  - id: prefabricated-joint
+    sentence: CVケーブルの接続部のうち、工場製のエポキシユニットにゴムの絶縁部品をばねで押し付けて組み立てるものを [[1]] という。
+    answer: プレハブ形
+    aliases: [PJ, プレハブジョイント, プレハブ式接続部]
+    distractors: [テープ巻形, モールド形, ゴムブロック形, 熱収縮形]
+  - id: gas-insulated-line
+    core: true
+    sentence: 管状の導体をスペーサで金属管の中に支え、六ふっ化硫黄で絶縁する大容量の送電線路を、略称で [[1]] という。
+    answer: GIL
+    aliases: [管路気中送電, 管路気中送電線, ガス絶縁送電線]
+    distractors: [GCB, OPGW, POFケーブル, CVTケーブル]
 figures:
   section-and-termination:
     alt: 上はCVケーブルの断面で、内側から導体、内部半導電層、絶縁体、外部半導電層、金属遮へい層、シースが並ぶ。下は終端部で、遮へい層の端がラッパ状に広がるストレスコーンを示す。
@@ -158,3 +265,100 @@ figures:
       - { note: [274, 53], text: 導体 }
       - { dot: [98, 40], label: P, side: top }
       - { dot: [178, 40], label: Q, side: top }
+  three-core-sections:
+    alt: 左は3心共通シース形の断面で、3本の線心の隙間を介在物で埋め、全体を一つのシースで覆う。右はトリプレックス形の断面で、それぞれにシースをもつ3本の単心ケーブルが接している。
+    draw:
+      - { circle: [80, 100, 64], fill: shade, weight: thin }
+      - { circle: [80, 100, 57], fill: hatch, color: muted, opaque: true, weight: thin }
+      - group: [80, 100]
+        repeat: 3
+        turn: 120
+        draw:
+          - { circle: [0, -30, 25], fill: tint, color: blue, opaque: true, weight: none }
+          - { circle: [0, -30, 25], color: orange }
+          - { circle: [0, -30, 12], fill: shade, color: orange, opaque: true, weight: thin }
+      - group: [240, 106]
+        repeat: 3
+        turn: 120
+        draw:
+          - { circle: [0, -36, 31], fill: shade, weight: thin }
+          - { circle: [0, -36, 25], fill: tint, color: blue, opaque: true, weight: none }
+          - { circle: [0, -36, 25], color: orange }
+          - { circle: [0, -36, 12], fill: shade, color: orange, opaque: true, weight: thin }
+      - { note: [80, 196], text: 3心共通シース形 }
+      - { note: [240, 196], text: トリプレックス形 }
+      - { callout: [42, 80, 30, 30], label: 介在物, side: top }
+      - { callout: [80, 68, 90, 28], label: 導体, side: top }
+      - { line: [126, 61, 156, 40], weight: thin }
+      - { callout: [214, 60, 164, 40], label: シース, side: top }
+      - { callout: [254, 58, 282, 32], label: 絶縁体, side: top }
+      - { callout: [190, 140, 166, 162], label: 遮へい層, side: bottom }
+  oil-filled-section:
+    alt: 単心OFケーブルの断面。中心に油通路があり、その外側に中空の導体、何層も巻いた油浸紙、金属シース、防食層が同心円状に重なる。
+    draw:
+      - { circle: [90, 90, 80], fill: shade, weight: thin }
+      - { circle: [90, 90, 71], fill: hatch, opaque: true, weight: thin }
+      - { circle: [90, 90, 62], fill: tint, color: blue, opaque: true, weight: thin }
+      - { circle: [90, 90, 55], color: blue, weight: thin }
+      - { circle: [90, 90, 48], color: blue, weight: thin }
+      - { circle: [90, 90, 41], color: blue, weight: thin }
+      - { circle: [90, 90, 34], fill: shade, color: orange, opaque: true }
+      - group: [90, 90]
+        repeat: 6
+        turn: 60
+        draw:
+          - { line: [12, 0, 34, 0], color: orange, weight: thin }
+      - { circle: [90, 90, 12], fill: tint, color: green, opaque: true }
+      - { callout: [90, 88, 156, 20, 190, 20], label: 油通路, side: right }
+      - { callout: [112, 80, 170, 54, 190, 54], label: 導体, side: right }
+      - { callout: [141, 90, 190, 90], label: 油浸紙, side: right }
+      - { callout: [147, 124, 190, 124], label: 金属シース, side: right }
+      - { callout: [136, 150, 146, 158, 190, 158], label: 防食層, side: right }
+  pipe-type-section:
+    alt: POFケーブルの断面。防食層で覆った鋼管の中に、導体を油浸紙と遮へい層で包んだ3条の線心が入り、残りの空間を絶縁油が満たす。
+    draw:
+      - { circle: [90, 90, 82], fill: shade, weight: thin }
+      - { circle: [90, 90, 76], fill: hatch, opaque: true, weight: thin }
+      - { circle: [90, 90, 68], fill: tint, color: green, opaque: true, weight: thin }
+      - group: [90, 110]
+        repeat: 3
+        turn: 120
+        draw:
+          - { circle: [0, -29, 24.5], fill: tint, color: blue, opaque: true, weight: none }
+          - { circle: [0, -29, 24.5] }
+          - { circle: [0, -29, 18], color: blue, weight: thin }
+          - { circle: [0, -29, 12], fill: shade, color: orange, opaque: true, weight: thin }
+      - { callout: [132, 23, 144, 14, 190, 14], label: 防食層, side: right }
+      - { callout: [144, 42, 190, 42], label: 鋼管, side: right }
+      - { callout: [136, 70, 190, 70], label: 加圧した絶縁油, side: right }
+      - { callout: [128, 103, 140, 98, 190, 98], label: 遮へい層, side: right }
+      - { callout: [116, 125, 190, 125], label: 導体, side: right }
+      - { callout: [121, 143, 140, 164, 190, 154], label: 油浸紙, side: right }
+  termination-section:
+    alt: 気中終端接続部の縦断面。下から入ったケーブルの絶縁体が、絶縁油を満たしたがい管の中を立ち上がり、頂部の導体引出棒につながる。がい管の下部では、遮へい層の端がストレスコーンに沿ってラッパ状に広がる。
+    draw:
+      - { box: [84, 44, 52, 168], fill: tint, color: green, weight: none }
+      - group: [110, 44]
+        repeat: 8
+        step: [0, 21]
+        draw:
+          - { path: 'M26 0H33V3L52 13V16L33 13V21H26ZM-26 0H-33V3L-52 13V16L-33 13V21H-26Z', fill: shade, color: muted, weight: none }
+          - { path: 'M33 0V3L52 13V16L33 13V21M26 0V21M-33 0V3L-52 13V16L-33 13V21M-26 0V21', weight: thin }
+      - { box: [96, 232, 28, 40], fill: shade, weight: thin }
+      - { box: [101, 62, 18, 210], fill: tint, color: blue, opaque: true, weight: thin }
+      - group: [110, 0]
+        symmetric: true
+        draw:
+          - { path: 'M9 140L21 162V174Q18 192 9 200Z', fill: shade, color: accent, opaque: true, weight: thin }
+          - { path: 'M21 174Q18 192 10 200V272', weight: thick }
+          - { path: 'M14 212H50V220H22V238H14Z', fill: hatch, opaque: true, weight: thin }
+          - { box: [5, 36, 33, 8], fill: hatch, weight: thin }
+      - { box: [107, 56, 6, 216], fill: shade, color: orange, opaque: true, weight: thin }
+      - { box: [105, 10, 10, 50], fill: shade, color: orange, opaque: true, weight: thin }
+      - { callout: [111, 20, 184, 20], label: 導体引出棒, side: right }
+      - { callout: [150, 75, 184, 66], label: がい管, side: right }
+      - { callout: [128, 105, 168, 105, 184, 96], label: 絶縁油, side: right }
+      - { callout: [116, 127, 184, 127], label: ケーブルの絶縁体, side: right }
+      - { callout: [125, 169, 184, 169], label: ストレスコーン, side: right }
+      - { callout: [152, 216, 184, 216], label: 下部金具, side: right }
+      - { callout: [120, 254, 184, 254], label: 遮へい層, side: right }
