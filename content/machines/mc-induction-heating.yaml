@@ -1,14 +1,53 @@
 title: 誘導加熱と誘電加熱
 basics: [mc-heat-quantity]
-figure: coil-and-electrodes
+prerequisites: [th-induction, th-magnetization, th-phasor]
 overview: |
-  **誘導加熱**は、交番磁界の中に置いた導体を渦電流のジュール熱で加熱する。強磁性体ではヒステリシス損も加わる。渦電流は表皮効果で表面に集まり、深さ $x$ での電流密度は $e^{-x/\delta}$ に比例して減る。表面の $1/e$ になる深さ $\delta$ が**浸透深さ**で、抵抗率を $\rho$、透磁率を $\mu$ とすると
-  $$\delta=\sqrt{\frac{2\rho}{\omega\mu}}=\sqrt{\frac{\rho}{\pi f\mu}}$$
-  である。歯車などの**表面焼入れ**には高い周波数を、太い材料を芯まで熱するには低い周波数を選ぶ。誘導炉では、溶けた金属が電磁力でかくはんされる。
-  **誘電加熱**は、高周波電界の中に置いた絶縁物を誘電損で内部から加熱する。平行板電極の損失 $\omega CV^2\tan\delta$ に $C=\varepsilon_0\varepsilon_rS/d$ と $V=Ed$ を入れ、体積 $Sd$ で割ると発熱密度になる。
+  導体を磁界で熱する誘導加熱と、絶縁物を電界で熱する誘電加熱は、どちらも被加熱物そのものを発熱させる。高い周波数を使うものを合わせて**高周波加熱**という。
+  ![誘導加熱と誘電加熱](coil-and-electrodes)
+  ## 誘導加熱と浸透深さ
+  **誘導加熱**（IH、Induction Heating）は、コイルが作る**交番磁界**の中に導体を置き、電磁誘導で流れる**渦電流**のジュール熱で加熱する。鉄などの**強磁性体**では、磁気ヒステリシスによる**ヒステリシス損**も加わる。
+  渦電流は内部の磁界を打ち消す向きに流れるので、電流は表面に集まる（**表皮効果**）。深さ $x$ での電流密度は $e^{-x/\delta}$ に比例し、表面の $1/e$ になる深さ $\delta$ を**浸透深さ**という。**抵抗率**を $\rho$、**透磁率**を $\mu$、周波数を $f$ とすると
+  $$\delta=\sqrt{\frac{\rho}{\pi f\mu}}$$
+  である。発熱密度は電流密度の2乗に比例するので、全発熱の約 86%（$1-e^{-2}$）がこの深さまでに生じる。全発熱は、渦電流の全体が厚さ $\delta$ の層を一様に流れるとした値に等しく、**表皮抵抗** $\rho/\delta$ と、コイルのアンペア回数の2乗とに比例する。銅やアルミニウムは表皮抵抗が小さく、加熱しにくい。
+  鋼は**キュリー点**（キュリー温度、約 770 ℃）を超えると**常磁性**になり、比透磁率がほぼ1に下がって浸透深さが急に増す。歯車などを**表面加熱**してから急冷し、表層だけを硬くする**高周波焼入れ**（表面焼き入れ）には高い周波数を、鍛造の前に芯まで熱する全体加熱には低い周波数を選ぶ。
+  加熱コイルは遅れ力率が低いので、コンデンサと共振させてインバータで駆動する。逆向きの電流どうしは向かい合う面に集まる（**近接効果**）ので、コイルに近い部分ほど強く熱せられる。コイルには水冷の銅管を、電磁調理器では絶縁した細線をより合わせた**リッツ線**を使う。
+  ## 誘導炉
+  ![るつぼ形誘導炉の断面](crucible-furnace)
+  **るつぼ形誘導炉**（無鉄心誘導炉）は、耐火物のるつぼの周りにコイルを巻く。外側の**継鉄**は磁束の帰り道となり、炉枠の過熱を防ぐ。溶けた金属（溶湯）は電磁力で中心へ押され、湯面が盛り上がって循環する。この**電磁かくはん**は、電力が同じなら周波数が低いほど強い。商用周波数のものを低周波誘導炉、それより高いものを高周波誘導炉ともいう。
+  ![溝形誘導炉の断面](channel-furnace)
+  **溝形誘導炉**は、閉じた鉄心に一次コイルを巻き、それを取り巻く溝の溶湯を1回巻きの二次回路とする。効率と力率は高いが、常に溶湯を残す必要があり、保温に向く。電流が過大になると、溶湯が自身の磁界で絞られて切れる（**ピンチ効果**）。
+  ## 誘電分極と誘電加熱
+  絶縁物（誘電体）に電界を加えると、電子やイオンなどの**荷電体**がわずかにずれ、正負の電荷の対である**電気双極子**が並ぶ。これが**誘電分極**で、次の種類がある。
+  | 種類 | 仕組み | 追従の上限 |
+  | **電子分極** | 電子雲がずれる | 紫外域 |
+  | **イオン分極** | 正負のイオンがずれる | 赤外域 |
+  | **配向分極** | 極性分子が回る | マイクロ波域 |
+  | **界面分極** | 境界に電荷がたまる | 低周波域 |
+  **誘電加熱**では、主に配向分極が**交番電界**の変化に遅れることで生じる**誘電損**を使う。分極が落ち着くまでの時間の目安を**緩和時間**といい、角周波数 $\omega$ がその逆数に近いと1周期当たりの損失が最大になる。
+  この遅れは、比誘電率を $\varepsilon_r'-j\varepsilon_r''$ とおく**複素誘電率**で表せる。電極間が真空のときの静電容量を $C_0$、電圧を $V$ とすると、電流は
+  $$\dot I=j\omega(\varepsilon_r'-j\varepsilon_r'')C_0V$$
+  $$\dot I=\omega\varepsilon_r''C_0V+j\omega\varepsilon_r'C_0V$$
+  となり、電圧と同相の第1項が熱を生む。電流の進みが 90° に足りない角 $\delta$ を**損失角**（誘電損角。浸透深さとは別の量）、二つの成分の比 $\tan\delta=\varepsilon_r''/\varepsilon_r'$ を**誘電正接**という。
+  ![誘電体の電流と損失角](loss-angle)
+  $\varepsilon_r'$ は通常の比誘電率 $\varepsilon_r$ のことで、$\varepsilon_r''=\varepsilon_r\tan\delta$ を**誘電損率**（損失係数）という。電極の面積を $S$、間隔を $d$、電界を $E$、真空の誘電率を $\varepsilon_0$ として、電力 $\omega\varepsilon_r''C_0V^2$ に $C_0=\varepsilon_0S/d$ と $V=Ed$ を入れ、体積 $Sd$ で割ると発熱密度になる。
   $$p=2\pi f\varepsilon_0\varepsilon_rE^2\tan\delta$$
-  こちらの $\delta$ は損失角で、$\varepsilon_r\tan\delta$ を**誘電損率**（損失係数）という。木材の乾燥や接着、塩化ビニルの溶着に使う。同じ原理で、電極を使わず電磁波を当てるのが**マイクロ波加熱**で、主に 2.45 GHz を用いる。
-  二種では比例関係に加え、発熱の分布や昇温時間まで計算する。
+  熱伝導に頼らない**内部加熱**で、誘電損率の大きい部分だけを熱する**選択加熱**もできる。木材の乾燥や接着、塩化ビニルやナイロンの溶着に使うが、極性のないポリエチレンはほとんど発熱しない。通信への妨害を避けるため、主に工業・科学・医療用の**ISM周波数**（13.56 MHz、27.12 MHz、40.68 MHz、2.45 GHz など）を使う。
+  ## マイクロ波加熱
+  ![マイクロ波加熱装置の構成](microwave-oven)
+  **マイクロ波加熱**も原理は誘電加熱と同じだが、電極で挟まず、主に 2.45 GHz の電磁波を当てる。**マグネトロン**で発振し、金属の管である**導波管**で加熱室（**アプリケータ**）へ送る。途中の**整合器**は反射を減らし、**アイソレータ**は戻ってきた反射波を吸収して発振管を守る。
+  加熱室には**定在波**が立ち、電界の強い所がおよそ半波長ごとにできる。この加熱むらは、金属の回転羽根（**スターラ**）やターンテーブルでならす。扉からの漏れは、4分の1波長の溝を使う**チョーク構造**で防ぐ。材料の中で電力密度が表面の半分になる**電力半減深度**は、$f\sqrt{\varepsilon_r}\tan\delta$ にほぼ反比例する。
+formulas:
+  - name: 電流の浸透深さ
+    tex: \delta=\sqrt{\frac{2\rho}{\omega\mu}}=\sqrt{\frac{\rho}{\pi f\mu}}
+    note: $\rho$ は抵抗率、$\mu$ は透磁率、$f$ は周波数、$\omega=2\pi f$。十分に厚い導体で、電流密度が表面の $1/e$ になる深さ。
+  - name: 誘電加熱の発熱密度
+    tex: p=2\pi f\varepsilon_0\varepsilon_rE^2\tan\delta
+    note: 単位体積当たりの電力。$f$ は周波数、$E$ は電界の実効値、$\varepsilon_0$ は真空の誘電率、$\varepsilon_r$ は比誘電率、$\delta$ は損失角。
+  - name: 複素比誘電率と誘電正接
+    tex: |
+      \dot\varepsilon_r=\varepsilon_r'-j\varepsilon_r''
+      \tan\delta=\frac{\varepsilon_r''}{\varepsilon_r'}
+    note: $\varepsilon_r'$ は通常の比誘電率、$\varepsilon_r''$ は誘電損率、$\delta$ は損失角。いずれも周波数と温度で変わる。
 pitfalls:
   - 浸透深さで $1/e$ になるのは電流密度である。発熱密度は電流密度の2乗に比例するので、同じ深さで $1/e^2$ まで下がる。
   - 抵抗率が低い金属ほど電流が深く入る、と考えやすい。実際は渦電流が磁界をよく打ち消すため、浸透深さは浅くなる。
@@ -145,6 +184,132 @@ questions:
         why: サイラトロンはスイッチとして働くガス入り放電管で、マイクロ波は発振しない。氷の誘電損率は水よりずっと小さい。
       - text: (ア) サイリスタ　(イ) 深い　(ウ) 融けた部分
         why: サイリスタは誘導炉の電源などに使う素子で、GHz 帯では動作しない。半減する深さは、損失が大きいほど浅くなる。
+terms:
+  - id: induction-heating
+    core: true
+    sentence: 交番磁界の中に置いた金属を、その中に流れる渦電流のジュール熱で非接触のまま昇温する方式を [[1]] という。
+    answer: 誘導加熱
+    aliases: [IH, 電磁誘導加熱, インダクションヒーティング]
+    distractors: [誘電加熱, 直接抵抗加熱, 間接抵抗加熱, マイクロ波加熱]
+  - id: dielectric-heating
+    core: true
+    sentence: 木材や樹脂を平行な電極で挟み、数 MHz から数十 MHz の電圧を加えて内部から発熱させる方式を [[1]] という。
+    answer: 誘電加熱
+    aliases: [高周波誘電加熱, RF加熱]
+    distractors: [誘導加熱, マイクロ波加熱, 間接抵抗加熱, 直接抵抗加熱]
+    note: マイクロ波加熱は原理が同じで、電極を使わず電磁波を当てる。
+  - id: skin-effect
+    core: true
+    sentence: 誘導加熱で、周波数が高いほど渦電流が導体の奥へ入りにくくなり、外周の薄い層に集まる現象を [[1]] という。
+    answer: 表皮効果
+    aliases: [スキンエフェクト, 表皮作用]
+    distractors: [近接効果, ピンチ効果, ホール効果, ペルチェ効果]
+  - id: penetration-depth
+    core: true
+    sentence: 誘導加熱される厚い導体で、渦電流の密度が表面の約 36.8% に下がる位置の、表面からの距離を [[1]] という。
+    answer: 浸透深さ
+    aliases: [電流浸透深さ, 表皮深さ, 表皮厚さ, スキンデプス]
+    distractors: [電力半減深度, 硬化層深さ, 拡散長, 平均自由行程]
+    note: 抵抗率の平方根に比例し、周波数と透磁率の積の平方根に反比例する。
+  - id: curie-point
+    core: true
+    sentence: 鋼を誘導加熱していくと、[[1]] を超えたところで比透磁率がほぼ1になり、渦電流が急に深くまで入るようになる。
+    answer: キュリー点
+    aliases: [キュリー温度, 磁気変態点]
+    distractors: [再結晶温度, ガラス転移点, 三重点, 軟化点]
+    note: 強磁性から常磁性に変わる温度で、鉄では約 770 ℃ である。
+  - id: induction-hardening
+    core: true
+    sentence: 鋼の歯車や軸の表層だけを渦電流で急速に熱してから急冷し、内部の粘り強さを残して硬くする処理を [[1]] という。
+    answer: 高周波焼入れ
+    aliases: [高周波焼き入れ, 誘導焼入れ, IH焼入れ]
+    distractors: [高周波焼戻し, 浸炭焼入れ, 高周波焼なまし, レーザ焼入れ]
+    note: 周波数が高いほど、硬くなる層は薄い。
+  - id: proximity-effect
+    sentence: 誘導加熱で、コイルの電流と被加熱物の渦電流が、互いの磁界のために向かい合う面へ偏る現象を [[1]] という。
+    answer: 近接効果
+    aliases: [プロキシミティ効果]
+    distractors: [ピンチ効果, ホール効果, ペルチェ効果, ゼーベック効果]
+    note: 表皮効果は、導体が一つだけでも起こる。
+  - id: litz-wire
+    sentence: 電磁調理器の加熱コイルに使う、互いに絶縁した多数の細い銅線をより合わせて高周波での損失を減らした電線を [[1]] という。
+    answer: リッツ線
+    aliases: [リッツワイヤ, litz wire]
+    distractors: [補償導線, 平角線, ニクロム線, 同軸ケーブル]
+  - id: crucible-furnace
+    core: true
+    sentence: 円筒形の耐火容器の外周に水冷コイルを巻き、閉じた鉄心を使わずに中の金属を溶かす炉を [[1]] という。
+    answer: るつぼ形誘導炉
+    aliases: [るつぼ型誘導炉, 無鉄心誘導炉, コアレス炉]
+    distractors: [溝形誘導炉, 直流アーク炉, 真空アーク炉, クリプトール炉]
+    note: 全量を出湯でき、材質の切替えがしやすい。
+  - id: channel-furnace
+    sentence: 閉じた鉄心を取り巻く環状の溶湯を変圧器の二次回路として発熱させ、主に溶湯の保温に使う炉を [[1]] という。
+    answer: 溝形誘導炉
+    aliases: [溝型誘導炉, チャネル炉, 有鉄心誘導炉]
+    distractors: [るつぼ形誘導炉, 塩浴炉, 直流アーク炉, 黒鉛化炉]
+    note: 二次回路を保つため、常に溶湯を残しておく。
+  - id: pinch-effect
+    sentence: 誘導炉の溶湯に過大な電流が流れたとき、その電流自身の磁界による力で断面が絞られる現象を [[1]] という。
+    answer: ピンチ効果
+    aliases: [磁気ピンチ効果, 電磁ピンチ効果]
+    distractors: [表皮効果, 近接効果, ペルチェ効果, 磁気吹き]
+  - id: orientation-polarization
+    core: true
+    sentence: 水のように永久双極子をもつ分子が、電界に従って回転することで生じ、誘電加熱の主な原因となる分極を [[1]] という。
+    answer: 配向分極
+    aliases: [双極子分極, 方位分極]
+    distractors: [電子分極, イオン分極, 界面分極, 自発分極]
+    note: 電子分極とイオン分極は速く、加熱に使う周波数ではほとんど遅れない。
+  - id: electronic-polarization
+    sentence: 誘電体の分極のうち、原子核とその周りの負電荷の中心がずれて生じ、光の周波数にも追従するものを [[1]] という。
+    answer: 電子分極
+    aliases: [electronic polarization]
+    distractors: [配向分極, イオン分極, 界面分極, 自発分極]
+  - id: loss-tangent
+    core: true
+    sentence: 誘電体に交流電圧を加えたとき、電圧と同相の電流を、電圧より 90° 進んだ電流で割った値を [[1]] という。
+    answer: 誘電正接
+    aliases: [tanδ, タンデルタ, タンデル, 損失正接]
+    distractors: [誘電損率, 比誘電率, 損失角, 電気感受率]
+    note: これに比誘電率を掛けたものが誘電損率である。
+  - id: loss-factor
+    core: true
+    sentence: 周波数と電界の強さが同じとき、誘電加熱の発熱密度は、複素比誘電率の虚部の大きさである [[1]] に比例する。
+    answer: 誘電損率
+    aliases: [損失係数, 誘電損失係数, 比誘電損率, ロスファクタ]
+    distractors: [誘電正接, 電気感受率, 比透磁率, 損失角]
+    note: 比誘電率と誘電正接の積に等しい。
+  - id: ism-frequency
+    sentence: 13.56 MHz や 2.45 GHz のように、加熱などの通信以外の用途のために国際的に指定された周波数を [[1]] という。
+    answer: ISM周波数
+    aliases: [ISMバンド, ISM帯, 産業科学医療用周波数]
+    distractors: [遮断周波数, 搬送周波数, サイクロトロン周波数, 中間周波数]
+    note: ISMは、Industrial, Scientific and Medical の略である。
+  - id: magnetron
+    core: true
+    sentence: 直交する電界と磁界の中で電子を旋回させて空胴共振器を励振する、加熱用のマイクロ波源に広く使われる電子管を [[1]] という。
+    answer: マグネトロン
+    aliases: [磁電管]
+    distractors: [クライストロン, サイラトロン, 進行波管, アイソレータ]
+  - id: waveguide
+    sentence: マイクロ波加熱装置で、発振器の電力を加熱室まで送る、中心導体のない中空の金属製の伝送路を [[1]] という。
+    answer: 導波管
+    aliases: [ウェーブガイド, 方形導波管]
+    distractors: [同軸管, 進行波管, ヒートパイプ, リッツ線]
+  - id: isolator
+    sentence: マイクロ波加熱装置で、進行波は通し、加熱室から戻る反射波だけを吸収して発振管を守る部品を [[1]] という。
+    answer: アイソレータ
+    aliases: [単向管]
+    distractors: [スターラ, 整合器, アプリケータ, マグネトロン]
+    note: 整合器は、反射そのものを減らす部品である。
+  - id: half-power-depth
+    core: true
+    sentence: マイクロ波加熱で、発熱密度が材料の表面の 50% に下がる位置までの距離を [[1]] といい、加熱できる厚さの目安にする。
+    answer: 電力半減深度
+    aliases: [電力半減深さ, 半減深度]
+    distractors: [浸透深さ, 管内波長, 平均自由行程, 有効硬化層深さ]
+    note: 誘電正接の大きい材料ほど浅い。
 figures:
   coil-and-electrodes:
     alt: 左は誘導加熱の断面で、コイルの中に置いた導体の表面付近が発熱する。右は誘電加熱で、高周波電源につないだ2枚の電極に挟んだ誘電体の全体が発熱する。
@@ -184,3 +349,87 @@ figures:
           - { curve: 'exp(-x)', domain: [0, 1], fillTo: '0', color: accent }
           - { curve: 'exp(-x)', color: accent }
           - { guide: [1, 0.368] }
+  crucible-furnace:
+    alt: るつぼ形誘導炉の断面。耐火物のるつぼの外周に水冷コイルが巻かれ、その外側に継鉄がある。溶湯は中ほどの高さで中心へ押されて上下に分かれて循環し、湯面の中央が盛り上がる。
+    draw:
+      - { path: 'M112 74Q130 72 142 62Q160 50 178 62Q190 72 208 74V186H112Z', fill: tint, color: orange, weight: thin }
+      - { path: 'M96 36H112V168Q112 184 128 184H192Q208 184 208 168V36H224V204H96Z', fill: hatch, opaque: true, weight: thin }
+      - { path: 'M100 32V24Q160 8 220 24V32Z', fill: hatch, mirror: true, weight: thin }
+      - group: [88, 76]
+        repeat: 8
+        step: [0, 14]
+        draw:
+          - { box: [-6, -6, 12, 12], fill: shade, color: accent, weight: thin }
+          - { circle: [0, 0, 3], fill: background, color: accent, weight: thin }
+          - { box: [138, -6, 12, 12], fill: shade, color: accent, weight: thin }
+          - { circle: [144, 0, 3], fill: background, color: accent, weight: thin }
+      - group: [160, 0]
+        symmetric: true
+        draw:
+          - { box: [82, 58, 11, 134], fill: shade, color: muted, weight: thin }
+          - { line: [64, 44, 99, 44, 99, 206, 0, 206], weight: thick }
+          - { arrow: [38, 120, 14, 116, 9, 92, 22, 80, 38, 90, 40, 110], smooth: true, color: orange }
+          - { arrow: [38, 132, 14, 136, 9, 160, 22, 173, 38, 163, 40, 142], smooth: true, color: orange }
+      - { callout: [190, 24, 270, 18], label: 炉ぶた }
+      - { callout: [248, 72, 272, 66], label: 継鉄 }
+      - { callout: [236, 132, 272, 132], label: '水冷<br>コイル' }
+      - { callout: [259, 198, 272, 198], label: 炉枠 }
+      - { callout: [104, 52, 50, 26], label: るつぼ, side: left }
+      - { callout: [160, 170, 160, 220], label: 溶湯 }
+  channel-furnace:
+    alt: 溝形誘導炉の断面。上部の湯だまりの下に環状の溝があり、溶湯が鉄心と一次コイルを取り巻いて1回巻きの二次回路を作る。鉄心は紙面に垂直に貫いている。
+    draw:
+      - { path: 'M76 34H244V112L222 130V188Q222 230 160 230Q98 230 98 188V130L76 112Z', fill: hatch, weight: thin }
+      - { box: [92, 34, 136, 26], fill: background, weight: thin }
+      - { path: 'M92 60H228V104L207 122V170A47 47 0 0 1 113 170V122L92 104Z', fill: tint, color: orange, opaque: true, weight: thin }
+      - { path: 'M80 30V22Q160 6 240 22V30Z', fill: hatch, mirror: true, weight: thin }
+      - { path: 'M127 170V152Q127 126 160 126Q193 126 193 152V170A33 33 0 0 1 127 170Z', fill: hatch, opaque: true, weight: thin }
+      - { circle: [160, 168, 24], fill: background, weight: thin }
+      - { circle: [160, 168, 21], fill: shade, color: accent, weight: thin }
+      - { circle: [160, 168, 15], fill: background, color: accent, weight: thin }
+      - { box: [151, 159, 18, 18], fill: shade, weight: thin }
+      - { path: 'M155.5 159V177M160 159V177M164.5 159V177', weight: thin }
+      - { path: 'M176 117Q200 124 200 152V170A40 40 0 0 1 120 170V152Q120 124 144 117', color: orange, dashed: true }
+      - { arrow: [144, 117, 176, 117], color: orange }
+      - { callout: [123, 137, 70, 132], label: 二次電流, side: left }
+      - { callout: [212, 76, 256, 70], label: 溶湯 }
+      - { callout: [84, 84, 64, 84], label: 耐火物 }
+      - { callout: [204, 150, 244, 144], label: 溝 }
+      - { callout: [177, 174, 238, 196], label: 一次コイル, side: right }
+      - { callout: [157, 168, 84, 168], label: 鉄心 }
+      - { callout: [220, 25, 256, 22], label: 炉ぶた }
+  loss-angle:
+    alt: 電圧Vを基準とするフェーザ図。電流Iは、電圧と同相の成分と90度進んだ成分の和で、90度進んだ向きから損失角δだけ電圧の側へ傾く。
+    draw:
+      - { arrow: [100, 140, 250, 140], label: '$V$', labelAt: 1, side: right }
+      - { arrow: [100, 140, 100, 24], color: blue, label: '$\omega\varepsilon_r^\prime C_0V$', side: left, labelAt: 0.8 }
+      - { arrow: [100, 140, 150, 140], color: orange, weight: thick, label: '$\omega\varepsilon_r^{\prime\prime}C_0V$', side: bottom }
+      - { arrow: [100, 140, 150, 24], color: accent, label: '$\dot I$', labelAt: 1, side: top-right }
+      - { line: [100, 24, 150, 24, 150, 140], dashed: true, weight: thin, color: muted }
+      - { arc: [100, 140, 56, 66.7, 90], label: '$\delta$' }
+  microwave-oven:
+    alt: マイクロ波加熱装置の断面。マグネトロンから出た電磁波が、導波管の途中のアイソレータと整合器を通って金属の加熱室に入る。天井のスターラが電磁波を散らし、ターンテーブルの上の被加熱物に当てる。
+    draw:
+      - { path: 'M190 60H14V78H190V160H310V40H190Z', fill: tint, color: muted, weight: thick }
+      - { box: [16, 80, 34, 34], fill: shade, color: accent, weight: thin }
+      - { path: 'M12 88H54M12 97H54M12 106H54', color: accent, weight: thin }
+      - { box: [30, 66, 6, 14], fill: solid, color: accent }
+      - { box: [72, 54, 32, 30], fill: shade, color: green, opaque: true, weight: thin }
+      - { arrow: [77, 69, 99, 69] }
+      - { path: 'M126 48V68M135 48V72M144 48V66', weight: thick, color: blue }
+      - { arrow: [160, 69, 214, 66], color: orange }
+      - { line: [250, 32, 250, 58] }
+      - { polygon: [226, 52, 274, 64, 274, 52, 226, 64], fill: shade, weight: thin }
+      - { arrow: [234, 70, 196, 102, 224, 126], color: orange, weight: thin }
+      - { arrow: [266, 70, 305, 100, 276, 126], color: orange, weight: thin }
+      - { arrow: [250, 72, 250, 112], color: orange, weight: thin }
+      - { box: [228, 118, 44, 26], radius: 8, fill: shade, color: orange, weight: thin }
+      - { path: 'M212 146H288M250 146V160', weight: thick }
+      - { callout: [34, 110, 42, 130], label: マグネトロン, side: bottom, small: true }
+      - { callout: [84, 57, 66, 34], label: アイソレータ, side: top, small: true }
+      - { callout: [135, 50, 138, 34], label: 整合器, side: top, small: true }
+      - { callout: [120, 78, 120, 98], label: 導波管, side: bottom, small: true }
+      - { callout: [268, 57, 280, 28], label: スターラ, side: top, small: true }
+      - { callout: [198, 138, 176, 138], label: 加熱室, side: left, small: true }
+      - { callout: [236, 134, 196, 174], label: 被加熱物, side: bottom, small: true }
+      - { callout: [278, 146, 278, 174], label: ターンテーブル, side: bottom, small: true }
