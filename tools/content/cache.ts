@@ -48,14 +48,16 @@ export function writeFileAtomically(file: string, data: string | Buffer): void {
   renameSync(temporaryFile, file);
 }
 
-/** Returns the value cached under `name` if it was computed for `hash`, and computes it otherwise. */
-export function withCache<Value>(name: string, hash: string, computeValue: () => Value): Value {
+/** Returns the value cached under `name` if it was computed for `hash`. */
+export function readCache<Value>(name: string, hash: string): Value | undefined {
   const file = `${CACHE_DIRECTORY}/${name}.json`;
   const cached = existsSync(file)
     ? (JSON.parse(readFileSync(file, 'utf8')) as { hash: string; value: Value })
     : null;
-  if (cached?.hash === hash) return cached.value;
-  const value = computeValue();
-  writeFileAtomically(file, JSON.stringify({ hash, value }));
+  return cached?.hash === hash ? cached.value : undefined;
+}
+
+export function writeCache<Value>(name: string, hash: string, value: Value): Value {
+  writeFileAtomically(`${CACHE_DIRECTORY}/${name}.json`, JSON.stringify({ hash, value }));
   return value;
 }

@@ -1,4 +1,5 @@
 import type { QuestionBody, TermBody, TopicBody } from '@/typesetting/bodies';
+import { indexKanaBlanks } from '@/typesetting/blanks';
 import { listChoices, listTermChoices } from './choices';
 import { listCitations } from './citations';
 import { mapCollectingErrors, withLocation } from './content-error';
@@ -12,7 +13,7 @@ import { verifySource } from './verify-source';
 function compileQuestion(question: QuestionSource, topic: Topic, context: CompileContext): QuestionBody {
   const choices = listChoices(question);
   return {
-    stem: compileText(question.stem, context),
+    stem: indexKanaBlanks(compileText(question.stem, context)),
     figureId: question.figure && qualifyId(topic, question.figure),
     choices: mapCollectingErrors(choices, ({ text }) => compileText(text, context)),
     reasons: mapCollectingErrors(choices, ({ why }) => compileText(why, context)),

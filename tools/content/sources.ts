@@ -28,6 +28,7 @@ export interface PassageEntry {
   id: string;
   subjectId: SubjectId;
   paperId: string;
+  paperIndex: number;
   file: string;
 }
 
@@ -91,11 +92,12 @@ export const papers: Paper[] = SUBJECT_IDS.flatMap((subjectId) =>
 );
 
 const passageEntries: PassageEntry[] = papers.flatMap(({ id: paperId, subjectId, passageIds }) =>
-  passageIds.map((id) => ({
+  passageIds.map((id, paperIndex) => ({
     kind: 'passage',
     id,
     subjectId,
     paperId,
+    paperIndex,
     file: `content/${subjectId}/passages/${id}.yaml`,
   })),
 );

@@ -17,7 +17,7 @@ void runCommand(async () => {
   if (existsSync(INPUT_HASH_FILE) && readFileSync(INPUT_HASH_FILE, 'utf8') === inputHash) return;
 
   console.log('Compiling content. Later builds reuse unchanged files.');
-  const compiledSources = loadSources([]);
+  const compiledSources = await loadSources([]);
   const sources = compiledSources.map(({ source }) => source);
   const catalog = buildCatalog(sources);
   const lock = readLock();
@@ -28,7 +28,7 @@ void runCommand(async () => {
     ...lintLockedProblems(lock, fingerprints),
     ...lintUnlockedProblems(lock, fingerprints),
   ]);
-  await writeBundle(compiledSources, catalog, [...lock.keys()]);
+  await writeBundle(compiledSources, catalog);
   writeFileAtomically(INPUT_HASH_FILE, inputHash);
   console.log(`Compiled ${describeCatalog(catalog)}.`);
 });

@@ -11,7 +11,7 @@ void runCommand(async () => {
     options: { only: { type: 'string', default: PROBLEM_KINDS.join() } },
     allowPositionals: true,
   });
-  const compiledSources = loadSources(positionals);
+  const compiledSources = await loadSources(positionals);
   const problems = compiledSources
     .flatMap(({ source }) => listBlindProblems(source))
     .filter(({ kind }) => values.only.split(',').includes(kind));

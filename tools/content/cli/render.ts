@@ -13,7 +13,7 @@ void runCommand(async () => {
     options: { figures: { type: 'boolean' }, only: { type: 'string', default: PANEL_KINDS.join() } },
     allowPositionals: true,
   });
-  const compiledSources = loadSources(positionals);
+  const compiledSources = await loadSources(positionals);
   const listSelectedPanels = (compiled: CompiledSource) =>
     listPanels(compiled).filter(({ kind }) => values.only.split(',').includes(kind));
   const figureIds = compiledSources

@@ -1,4 +1,5 @@
 import type { AbstractMmlTokenNode, MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js';
+import { zipObject } from 'es-toolkit';
 import { memoize } from '../memoize';
 import { hasGlyph } from '../text/font';
 import { convertToMathml } from './mathjax';
@@ -42,9 +43,12 @@ function groupTerm(text: string): string {
   return /^([\d.]+|[^\d][\d]?)$/.test(text) ? text : `(${text})`;
 }
 
+const SUPERSCRIPTS = zipObject([...'0123456789+−n°′″*∗'], [...'⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿ°′″**']);
+
 function writePower(base: string, exponent: string): string {
-  const superscript = { 2: '²', 3: '³', '°': '°', '′': '′', '″': '″' }[exponent];
-  return base + (superscript ?? `^${groupTerm(exponent)}`);
+  const superscripts = [...exponent].map((character) => SUPERSCRIPTS[character]);
+  if (superscripts.every(Boolean)) return base + superscripts.join('');
+  return base === 'e' ? `exp(${exponent})` : `${base}の${groupTerm(exponent)}乗`;
 }
 
 const PLAIN_NOTATION: Notation = {

@@ -39,7 +39,7 @@ function splitBefore(tex: string, breakTokens: string[]): string[] {
     if (depth === 0 && hasOperand && breakTokens.includes(token)) fragments.push('{}');
     if (OPENING_TOKENS.includes(token)) depth++;
     if (CLOSING_TOKENS.includes(token)) depth--;
-    if (token !== ' ' && token !== '{}') hasOperand = !BREAK_TOKENS.flat().includes(token);
+    if (token !== ' ' && token !== '{}') hasOperand = ![...BREAK_TOKENS.flat(), '_', '^'].includes(token);
     fragments[fragments.length - 1] += token;
   }
   return fragments;

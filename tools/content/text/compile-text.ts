@@ -20,10 +20,6 @@ export interface CompileContext {
   glyphs: GlyphTable;
 }
 
-function createBlank(label: string, blankIndex: number) {
-  return { text: `\u00a0${label}\u00a0`, style: 'blank' as const, blankIndex };
-}
-
 function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[] {
   if (kind === 'tex') {
     return splitTex(source).map((tex) => ({
@@ -31,13 +27,13 @@ function compileToken({ kind, source }: InlineToken, glyphs: GlyphTable): Span[]
       spoken: speakTex(tex),
     }));
   }
-  if (kind === 'blank') return [createBlank(`(${source})`, Number(source) - 1)];
+  if (kind === 'blank') return [{ text: `(${source})`, style: 'blank', blankIndex: Number(source) - 1 }];
   assertGlyphs(source);
   const text = source.replace(SPACE_BEFORE_UNIT, '\u00a0');
   if (kind === 'bold') return [{ text, style: 'bold' }];
   return text
     .split(KANA_BLANK)
-    .map((part, index) => (index % 2 === 0 ? { text: part } : createBlank(part, 'アイウ'.indexOf(part))))
+    .map((part, index) => (index % 2 === 0 ? { text: part } : { text: part, style: 'blank' as const }))
     .filter((span) => span.text !== '');
 }
 

@@ -40,12 +40,18 @@ export function outlineText(text: string, scale = 1): GlyphRun {
   );
 }
 
-/** Returns the width in em of each character that is not full width, in the bold weight, which is the wider. */
-export function measureCharacters(characters: string): Record<string, number> {
-  const boldFont = create(readFileSync(FONT_FILES.bold)) as Font;
+/** Returns the width in em of each character that is not full width, by character code. */
+export function measureCharacters(
+  characters: string,
+  weight: keyof typeof FONT_FILES,
+): Record<number, number> {
+  const weightFont = create(readFileSync(FONT_FILES[weight])) as Font;
   const widths = [...characters].map(
     (character) =>
-      [character, boldFont.glyphsForString(character)[0].advanceWidth / boldFont.unitsPerEm] as const,
+      [
+        character.charCodeAt(0),
+        weightFont.glyphsForString(character)[0].advanceWidth / weightFont.unitsPerEm,
+      ] as const,
   );
   return Object.fromEntries(widths.filter(([, width]) => width !== 1));
 }

@@ -3,11 +3,11 @@ import type { CompiledSource } from '../compile-source';
 
 const GLYPH_HASH = /(?<= )[0-9a-f]+(?=,)/g;
 
-/** Serializes each topic, and merges the glyph tables under short ids. */
-export function bundleTopics(compiledSources: CompiledSource[]) {
+/** Serializes each body, and merges the glyph tables under short ids. */
+export function bundleBodies(compiledSources: CompiledSource[]) {
   const glyphs: GlyphTable = {};
   const shortIds = new Map<string, string>();
-  const topics: Record<string, string> = {};
+  const bodies: Record<string, string> = {};
   for (const compiled of compiledSources) {
     const shortenId = (hash: string) => {
       const shortId = shortIds.get(hash) ?? shortIds.size.toString(36);
@@ -15,9 +15,9 @@ export function bundleTopics(compiledSources: CompiledSource[]) {
       glyphs[shortId] = compiled.glyphs[hash];
       return shortId;
     };
-    topics[compiled.source.id] = JSON.stringify(compiled.body, (key, value: unknown) =>
+    bodies[compiled.source.id] = JSON.stringify(compiled.body, (key, value: unknown) =>
       key === 'math' ? String(value).replace(GLYPH_HASH, shortenId) : value,
     );
   }
-  return { topics, glyphs };
+  return { bodies, glyphs };
 }
