@@ -1,14 +1,20 @@
-type BankText = typeof import('./bank-text');
+import { use } from 'react';
+
+export type BankText = typeof import('./bank-text');
 
 let bankText: BankText | undefined;
 let bankTextPromise: Promise<BankText> | undefined;
 
 export function loadBankText(): Promise<BankText> {
-  // Metro evaluates each export on first access. Copying them does that now, instead of during a tap.
-  return (bankTextPromise ??= import('./bank-text').then((loaded) => (bankText = { ...loaded })));
+  return (bankTextPromise ??= import('./bank-text').then((loaded) => (bankText = loaded)));
 }
 
-export function getBankText(): BankText {
-  if (!bankText) throw new Error('getBankText was called outside a BankTextBoundary');
-  return bankText;
+/** Lets the next use try again after a failed load. */
+export function resetBankLoader(): void {
+  bankTextPromise = undefined;
+}
+
+/** Returns the bank's text, suspending until it is loaded. */
+export function useBankText(): BankText {
+  return bankText ?? use(loadBankText());
 }

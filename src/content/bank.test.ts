@@ -1,7 +1,8 @@
+import { countBy } from 'es-toolkit';
 import { speakRichText } from '@/typesetting/rich-text';
 import { SUBJECT_IDS } from '@/rules/subjects';
-import { createQuestion, listIds } from '../../test/support/questions';
-import { getQuestionBody, getSearchDocuments } from './bank-text';
+import { createQuestion, listIds } from '../../test/support/problems';
+import { getQuestionBody, getSearchIndex } from './bank-text';
 import { catalog, excludeInvalidQuestions } from './catalog';
 
 /** The expected score of always taking one of the choices that `rateChoice` rates highest. */
@@ -9,9 +10,7 @@ function scoreStrategy(questions, rateChoice) {
   const scores = questions.map((question) => {
     const ratings = getQuestionBody(question).choices.map(speakRichText).map(rateChoice);
     const best = Math.max(...ratings);
-    return ratings[question.correctIndex] === best
-      ? 1 / ratings.filter((rating) => rating === best).length
-      : 0;
+    return ratings[question.keys[0]] === best ? 1 / ratings.filter((rating) => rating === best).length : 0;
   });
   return scores.reduce((sum, score) => sum + score) / questions.length;
 }
@@ -20,7 +19,7 @@ test.each(SUBJECT_IDS)('%s has 300 questions, 20 basics and 80 key points', (sub
   const countEntries = (entries, kind) =>
     entries.filter((entry) => entry.subjectId === subjectId && entry.kind === kind).length;
   expect([
-    countEntries(catalog.questions),
+    countEntries(catalog.questions, 'question'),
     countEntries(catalog.knowledge, 'basic'),
     countEntries(catalog.knowledge, 'keypoint'),
   ]).toEqual([300, 20, 80]);
@@ -48,23 +47,39 @@ test.each([
     catalog.questions,
     (_text, index) => Number(index === chosenIndex),
   ]),
-])('case 14: always taking %s scores 15–25%%', (_title, questions, rateChoice) => {
+])('always taking %s scores 15–25%%', (_title, questions, rateChoice) => {
   expect(Math.abs(scoreStrategy(questions, rateChoice) - 0.2)).toBeLessThan(0.05);
 });
 
 test('searchable text has no raw TeX', () => {
-  expect(listIds(getSearchDocuments().filter(({ text }) => /[$\\]/.test(text)))).toEqual([]);
+  expect(
+    getSearchIndex().excerptTexts.flatMap((text) => text.match(/.{0,9}([$\\]|\^[−-]?\d).{0,9}/g) ?? []),
+  ).toEqual([]);
 });
 
-test.each([{ choiceCount: 4 }, { correctIndex: 5 }, { correctIndex: -1 }])(
+test.each([{ choiceCount: 4 }, { keys: [5] }, { keys: [-1] }])(
   'a question with %p is excluded and logged',
   (fault) => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const { questions } = excludeInvalidQuestions({
-      questions: [createQuestion('valid'), createQuestion('broken', fault)],
+      questions: [createQuestion('valid'), createQuestion('invalid', fault)],
     });
     expect(listIds(questions)).toEqual(['valid']);
-    expect(warn).toHaveBeenCalledWith(expect.stringContaining('broken'));
+    expect(warn).toHaveBeenCalledWith(expect.stringContaining('invalid'));
     warn.mockRestore();
   },
 );
+
+test.each(SUBJECT_IDS)('%s has eight open papers and then four sealed ones', (subjectId) => {
+  const papers = catalog.papers.filter((paper) => paper.subjectId === subjectId);
+  expect(papers.map(({ sealed }) => Number(sealed)).join('')).toBe('000000001111');
+});
+
+test.each([
+  ['terms', 5],
+  ['passages', 15],
+])('the keys of the %s are spread over all %d positions', (kind, positionCount) => {
+  const keys = catalog[kind].flatMap((problem) => problem.keys);
+  const largestShare = Math.max(...Object.values(countBy(keys, String))) / keys.length;
+  expect(largestShare).toBeLessThan(1.3 / positionCount);
+});

@@ -1,4 +1,6 @@
 const DIGIT_COUNT = 12;
+/** Digits computed beyond the display, so that binary rounding errors do not lower a truncated result. */
+const GUARD_DIGIT_COUNT = 3;
 
 const OPERATIONS = {
   '+': (left: number, right: number) => left + right,
@@ -9,14 +11,17 @@ const OPERATIONS = {
 
 type Operator = keyof typeof OPERATIONS;
 type EntryKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.';
-export type CalculatorKey = EntryKey | Operator | '=' | '√' | '±' | 'C' | 'AC' | 'MC' | 'MR' | 'M+' | 'M−';
+export type CalculatorKey =
+  EntryKey | Operator | '=' | '√' | '±' | 'backspace' | 'C' | 'AC' | 'MC' | 'MR' | 'M+' | 'M−';
 
-/** A 12-digit desk calculator: each operator runs at once, without precedence. */
+/** A 12-digit desk calculator: each operator runs at once, without precedence, and results are truncated. */
 export interface CalculatorState {
   display: string;
   /** `typing` appends digits; `result` and `operator` start a new number, and `operator` has no operand yet. */
   phase: 'typing' | 'result' | 'operator' | 'error';
   pending: { left: number; operator: Operator } | null;
+  /** The last operation, which `=` repeats: the left operand of ×, and the right operand of the others. */
+  constant: { operand: number; operator: Operator } | null;
   memory: number;
 }
 
@@ -24,15 +29,18 @@ export const INITIAL_CALCULATOR: CalculatorState = {
   display: '0',
   phase: 'result',
   pending: null,
+  constant: null,
   memory: 0,
 };
 
 function showResult(state: CalculatorState, value: number): CalculatorState {
   if (!(Math.abs(value) < 10 ** DIGIT_COUNT))
-    return { ...state, display: 'E', phase: 'error', pending: null };
+    return { ...state, display: 'E', phase: 'error', pending: null, constant: null };
   const integerDigitCount = String(Math.trunc(Math.abs(value))).length;
-  const digits = value.toFixed(DIGIT_COUNT - integerDigitCount);
-  const trimmed = digits.includes('.') ? digits.replace(/\.?0+$/, '') : digits;
+  const digits = value
+    .toFixed(DIGIT_COUNT - integerDigitCount + GUARD_DIGIT_COUNT)
+    .slice(0, -GUARD_DIGIT_COUNT);
+  const trimmed = digits.replace(/\.?0*$/, '');
   return { ...state, display: trimmed === '-0' ? '0' : trimmed, phase: 'result' };
 }
 
@@ -47,10 +55,22 @@ function completeOperation(state: CalculatorState): CalculatorState {
   if (!state.pending) return showResult(state, Number(state.display));
   const { left, operator } = state.pending;
   const isReciprocal = operator === '÷' && state.phase === 'operator';
+  const constant = { operator, operand: operator === '×' ? left : Number(state.display) };
   return showResult(
-    { ...state, pending: null },
+    { ...state, pending: null, constant },
     OPERATIONS[operator](isReciprocal ? 1 : left, Number(state.display)),
   );
+}
+
+function pressEquals(state: CalculatorState): CalculatorState {
+  if (state.pending || !state.constant) return completeOperation(state);
+  const { operator, operand } = state.constant;
+  return showResult(state, OPERATIONS[operator](Number(state.display), operand));
+}
+
+function deleteDigit(state: CalculatorState): CalculatorState {
+  if (state.phase !== 'typing') return state;
+  return { ...state, display: state.display.slice(0, -1).replace(/^-?$/, '0') };
 }
 
 function chooseOperator(state: CalculatorState, operator: Operator): CalculatorState {
@@ -90,8 +110,10 @@ export function pressKey(state: CalculatorState, key: CalculatorKey): Calculator
       return showResult(state, Math.sqrt(Number(state.display)));
     case '±':
       return toggleSign(state);
+    case 'backspace':
+      return deleteDigit(state);
     case '=':
-      return completeOperation(state);
+      return pressEquals(state);
     case '+':
     case '−':
     case '×':

@@ -1,23 +1,12 @@
+import { sortBy } from 'es-toolkit/array';
+
 /** Returns a number in [0, 1), like `Math.random`. */
 export type Random = () => number;
 
-function compareKeys(first: number[], second: number[]): number {
-  for (let index = 0; index < first.length; index++) {
-    if (first[index] !== second[index]) return first[index] - second[index];
-  }
-  return 0;
-}
-
-/** Returns a stably sorted copy, ascending by each key in turn. Each key is computed once per item. */
-export function sortBy<Item>(items: readonly Item[], ...getKeys: ((item: Item) => number)[]): Item[] {
-  return items
-    .map((item) => ({ item, keys: getKeys.map((getKey) => getKey(item)) }))
-    .sort((first, second) => compareKeys(first.keys, second.keys))
-    .map(({ item }) => item);
-}
-
+/** Unlike the library's `shuffle`, this takes its random source. */
 export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
-  return sortBy(items, random);
+  const drawn = items.map((item) => ({ item, rank: random() }));
+  return sortBy(drawn, ['rank']).map(({ item }) => item);
 }
 
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {

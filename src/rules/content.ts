@@ -26,6 +26,8 @@ interface EntryFields {
 
 /** What the study rules need of a problem. Its typeset text loads on demand. */
 interface ProblemFields extends EntryFields {
+  /** The permanent number by which stored data refers to the problem. */
+  number: number;
   topicId: string;
   /** The stored index of the correct choice, for each response. */
   keys: number[];
@@ -45,6 +47,8 @@ export interface Passage extends ProblemFields {
   kind: 'passage';
   title: string;
   paperId: string;
+  /** The position in its paper, from 0. */
+  paperIndex: number;
   needsPaper: boolean;
   relatedKnowledgeIds: string[];
 }
@@ -59,6 +63,8 @@ export type Problem = Question | Passage | Term;
 export interface KnowledgeItem extends EntryFields {
   kind: KnowledgeKind;
   title: string;
+  formulaCount: number;
+  hasMnemonic: boolean;
   /** True for a topic that the exam asks often. */
   frequent: boolean;
   /** The basics of a key point, or the key points of a basic. */
@@ -85,6 +91,10 @@ export interface Catalog {
   terms: Term[];
   knowledge: KnowledgeItem[];
   papers: Paper[];
+  /** The ids of retired problems, by number. */
+  retiredIds: Record<number, string>;
+  /** The numbers of each kind's problems, in the order in which today's study introduces them. */
+  introductionOrders: Record<ProblemKind, number[]>;
   laws: { lawName: string; articles: string[]; edition: string }[];
 }
 

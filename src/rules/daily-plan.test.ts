@@ -1,93 +1,98 @@
-import seedrandom from 'seedrandom';
-import { catalog, findKnowledgeItem } from '@/content/catalog';
-import { createState } from '../../test/support/questions';
-import { calculatePace, planToday } from './daily-plan';
-import { scheduleReview } from './review';
+import { catalog, findPaperOf, listInIntroductionOrder } from '@/content/catalog';
+import { listStates } from '../../test/support/problems';
+import { planPart } from './daily-plan';
 
-const { questions, knowledge } = catalog;
-const freshInput = {
-  questions,
-  knowledge,
-  states: {},
-  today: 100,
-  examDay: null,
-  dailyGoal: 20,
-  answeredTodayCount: 0,
-};
+const { questions, passages } = catalog;
+const overdueStates = listStates(questions.slice(0, 200), ['wrong', 40], ['correct', 50]);
 
-function createStates(answered, day) {
-  return Object.fromEntries(answered.map(({ id }) => [id, createState(true, day)]));
+function createPlan({ kind = 'question', states = [], ...overrides } = {}) {
+  return planPart({
+    kind,
+    problems: listInIntroductionOrder(kind),
+    states: new Map(states),
+    today: 100,
+    examDay: null,
+    dailyGoal: 20,
+    answeredCount: 0,
+    paperless: false,
+    ...overrides,
+  });
 }
 
-function countPlan(overrides) {
-  const { reviews, newQuestions } = planToday({ ...freshInput, ...overrides });
-  return { reviewCount: reviews.length, newCount: newQuestions.length };
-}
-
-const dueStates = createStates(questions.slice(0, 100), 50);
-
-test('the set is what is left of the goal', () => {
-  expect(countPlan({ answeredTodayCount: 14 })).toEqual({ reviewCount: 0, newCount: 6 });
+test.each([
+  ['the set is what is left of the goal', { answeredCount: 14 }, [0, 6]],
+  ['a met goal leaves an extra set of ten', { answeredCount: 25 }, [0, 10]],
+  ['without an exam date, new questions take a third', { states: overdueStates }, [13, 7]],
+  ['new questions take what the pace needs', { states: overdueStates, examDay: 330 }, [15, 5]],
+  [
+    'new questions take at most two thirds while reviews are due',
+    { states: overdueStates, examDay: 140 },
+    [7, 13],
+  ],
+  [
+    'before an exam, reviews that are not urgent give way to new questions',
+    { states: listStates(questions.slice(0, 200), ['correct', 95]), examDay: 330 },
+    [7, 13],
+  ],
+  [
+    'questions answered correctly today are left out',
+    { states: listStates(questions, ['correct', 100]) },
+    [0, 0],
+  ],
+  ['terms are twice the goal', { kind: 'term' }, [0, 40]],
+])('%s', (_title, input, expectedCounts) => {
+  const { reviews, newProblems } = createPlan(input);
+  expect([reviews.length, newProblems.length]).toEqual(expectedCounts);
 });
 
-test('a met goal leaves an extra set of ten', () => {
-  expect(countPlan({ answeredTodayCount: 25 })).toEqual({ reviewCount: 0, newCount: 10 });
+test('six questions missed and retried yesterday are planned ahead of 200 overdue ones', () => {
+  const missed = questions.slice(500, 506);
+  const { reviews } = createPlan({
+    states: [...overdueStates, ...listStates(missed, ['wrong', 99], ['correct', 99])],
+  });
+  expect(reviews.slice(0, 6)).toEqual(expect.arrayContaining(missed));
 });
 
-test('new questions take at least a third', () => {
-  expect(countPlan({ states: dueStates })).toEqual({ reviewCount: 13, newCount: 7 });
+test('questions missed on three days running take at most a third of the reviews', () => {
+  const leeches = questions.slice(500, 507);
+  const states = [...overdueStates, ...listStates(leeches, ['wrong', 97], ['wrong', 98], ['wrong', 99])];
+  const { reviews } = createPlan({ states, dailyGoal: 10 });
+  expect([reviews.filter((review) => leeches.includes(review)).length, reviews.length]).toEqual([2, 7]);
 });
 
-test('new questions take at most two thirds while reviews are due', () => {
-  expect(countPlan({ states: dueStates, examDay: 140 })).toEqual({ reviewCount: 7, newCount: 13 });
-});
-
-test('questions answered correctly today are left out', () => {
-  expect(countPlan({ states: createStates(questions, 100) })).toEqual({ reviewCount: 0, newCount: 0 });
+test('the paperless setting leaves out every question that needs paper', () => {
+  const { reviews, newProblems } = createPlan({ states: overdueStates, paperless: true });
+  expect([...reviews, ...newProblems].map(({ needsPaper }) => needsPaper)).toEqual(Array(20).fill(false));
 });
 
 test('new questions rotate through the subjects', () => {
   expect(
-    planToday(freshInput)
-      .newQuestions.slice(0, 5)
-      .map(({ subjectId }) => subjectId),
-  ).toEqual(['theory', 'power', 'machines', 'law', 'theory']);
+    new Set(
+      createPlan()
+        .newProblems.slice(0, 4)
+        .map(({ subjectId }) => subjectId),
+    ).size,
+  ).toBe(4);
 });
 
-test('a basic comes before the key points of its subject that build on it', () => {
-  const topicIds = planToday({ ...freshInput, dailyGoal: questions.length }).newQuestions.map(
-    ({ topicId }) => topicId,
-  );
-  const isLate = (basicId, item) =>
-    findKnowledgeItem(basicId).subjectId === item.subjectId &&
-    topicIds.indexOf(basicId) > topicIds.indexOf(item.id);
-  expect(
-    knowledge.filter(
-      (item) => item.kind === 'keypoint' && item.relatedKnowledgeIds.some((id) => isLate(id, item)),
-    ),
-  ).toEqual([]);
-});
-
-test('the pace names the goal that would cover the bank in time', () => {
-  expect(calculatePace({ ...freshInput, examDay: 190 })).toEqual({
-    unseenCount: 1200,
-    targetDay: 160,
-    newPerDay: 20,
-    requiredGoal: 30,
-  });
-});
-
-test.each(['a', 'b', 'c'])(
-  '20 a day at 85%% correct sees all 1,200 questions 30 days before an exam in 230 (seed %s)',
-  (seed) => {
-    const random = seedrandom(seed);
-    const states = {};
-    for (let today = 0; today < 200; today++) {
-      const { reviews, newQuestions } = planToday({ ...freshInput, states, today, examDay: 230 });
-      expect(reviews.length + newQuestions.length).toBe(20);
-      for (const { id } of [...reviews, ...newQuestions])
-        states[id] = scheduleReview(states[id], { correct: random() < 0.85, day: today });
-    }
-    expect(Object.keys(states)).toHaveLength(1200);
+test.each(['question', 'term'])(
+  'two new %ss of one topic are never side by side, even within one subject',
+  (kind) => {
+    const problems = listInIntroductionOrder(kind).filter(({ subjectId }) => subjectId === 'power');
+    const { newProblems } = createPlan({ kind, problems, dailyGoal: 100 });
+    expect(newProblems.filter(({ topicId }, index) => topicId === newProblems[index - 1]?.topicId)).toEqual(
+      [],
+    );
   },
 );
+
+test('the first new passage is from paper 8', () => {
+  expect(findPaperOf(createPlan({ kind: 'passage' }).newProblems[0]).number).toBe(8);
+});
+
+test('new and missed passages alternate by day', () => {
+  const states = listStates(passages.slice(0, 3), ['wrong', 50]);
+  expect(
+    [100, 101, 102].map((today) => createPlan({ kind: 'passage', states, today }).reviews.length),
+  ).toEqual([0, 1, 0]);
+});

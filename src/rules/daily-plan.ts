@@ -1,87 +1,124 @@
-import { sortBy } from './collections';
-import type { KnowledgeItem, Question } from './content';
-import type { Day } from './day';
-import { sortByUrgency, type StudyContext } from './practice-pools';
-import { isDue, wasCorrectOn } from './review';
-import { isUpcoming } from './settings';
-import { SUBJECT_IDS } from './subjects';
+import { partition } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import type { Problem, ProblemKind } from './content';
+import { countNewPerDay, getNewCapacity } from './pace';
+import { wasCorrectOn } from './review';
+import { isDue, isLeech, isUrgent, sortByUrgency, type ReviewContext } from './review-queue';
 
-const FINAL_REVIEW_DAYS = 30;
-const MAX_EXTRA_SET_SIZE = 10;
+/** The parts of today's study, in the order in which they are offered. */
+export const PART_KINDS = ['question', 'term', 'passage'] as const;
+const EXTRA_SET_SIZES: Record<ProblemKind, number> = { question: 10, term: 20, passage: 1 };
+/** How far ahead in the order of introduction a problem of another subject is looked for. */
+const LOOKAHEAD_COUNT = 8;
 
-export interface PlanInput extends StudyContext {
-  knowledge: KnowledgeItem[];
-  examDay: Day | null;
+export interface PlanInput extends ReviewContext {
+  kind: ProblemKind;
+  /** The usable problems of `kind` in the subjects being studied, in order of introduction. */
+  problems: Problem[];
   dailyGoal: number;
-  answeredTodayCount: number;
+  /** Today's attempts on problems of `kind`. */
+  answeredCount: number;
+  paperless: boolean;
 }
 
-export interface Pace {
-  unseenCount: number;
-  /** The day before which every question should have been seen. */
-  targetDay: Day;
-  newPerDay: number;
-  /** The smallest daily goal whose share of new questions reaches `newPerDay`. */
-  requiredGoal: number;
+/** One part of today's study. */
+export interface PlanPart {
+  reviews: Problem[];
+  newProblems: Problem[];
 }
 
-export interface DailyPlan {
-  reviews: Question[];
-  newQuestions: Question[];
+export function getDailyTarget(kind: ProblemKind, dailyGoal: number): number {
+  return { question: dailyGoal, term: 2 * dailyGoal, passage: 1 }[kind];
 }
 
-/** Returns the pace that covers the bank 30 days before the exam, or by the exam once that has passed. */
-export function calculatePace({ questions, states, today, examDay }: PlanInput): Pace | null {
-  if (!isUpcoming(examDay, today)) return null;
-  const unseenCount = questions.filter(({ id }) => !states[id]).length;
-  const targetDay = examDay - FINAL_REVIEW_DAYS > today ? examDay - FINAL_REVIEW_DAYS : examDay;
-  const newPerDay = Math.ceil(unseenCount / Math.max(1, targetDay - today));
-  return { unseenCount, targetDay, newPerDay, requiredGoal: Math.ceil((newPerDay * 3) / 2) };
+export function needsPaper(problem: Problem): boolean {
+  return problem.kind !== 'term' && problem.needsPaper;
 }
 
-/** Lists unseen questions rotating through the subjects, each basic before the key points that build on it. */
-function listUnseenQuestions({ questions, states, knowledge }: PlanInput): Question[] {
-  const topicIds = new Set(
-    knowledge.flatMap((item) => (item.kind === 'basic' ? [item.id] : [...item.relatedKnowledgeIds, item.id])),
+function estimateSeconds(problem: Problem): number {
+  switch (problem.kind) {
+    case 'question':
+      return problem.needsPaper ? 150 : 60;
+    case 'passage':
+      return problem.needsPaper ? 720 : 300;
+    case 'term':
+      return 10;
+  }
+}
+
+export function estimateMinutes(problems: Problem[]): number {
+  return Math.ceil(sumBy(problems, estimateSeconds) / 60);
+}
+
+/** Takes `count` of `candidates` in order, passing over one that would repeat the topic or, briefly, the subject. */
+function takeAlternating(candidates: Problem[], count: number): Problem[] {
+  const remaining = [...candidates];
+  const taken: Problem[] = [];
+  while (taken.length < count && remaining.length > 0) {
+    const previous = taken.at(-1);
+    const otherSubjectIndex = remaining
+      .slice(0, LOOKAHEAD_COUNT)
+      .findIndex(({ subjectId }) => subjectId !== previous?.subjectId);
+    const index =
+      otherSubjectIndex >= 0
+        ? otherSubjectIndex
+        : remaining.findIndex(({ topicId }) => topicId !== previous?.topicId);
+    taken.push(...remaining.splice(Math.max(0, index), 1));
+  }
+  return taken;
+}
+
+/** Takes the first `count` of `queue`, of which leeches get a third unless nothing else is due. */
+function takeReviews(queue: Problem[], count: number, { states }: ReviewContext): Problem[] {
+  const [leeches, others] = partition(queue, ({ id }) => isLeech(states.get(id)));
+  const leechCount = Math.max(Math.floor(count / 3), count - others.length);
+  return [...leeches.slice(0, leechCount), ...others.slice(0, count)].slice(0, count);
+}
+
+/** Returns the share of the target that the pace needs for the questions and core terms. */
+function getNewShare(unseen: Problem[], target: number, { today, examDay }: ReviewContext): number {
+  if (examDay === null) return 1 / 3;
+  const requiredCount = unseen.filter((problem) => problem.kind !== 'term' || problem.core).length;
+  return Math.min(countNewPerDay(requiredCount, examDay - today, target), getNewCapacity(target)) / target;
+}
+
+/** New and due passages take turns by day; each stands in when the other has run out. */
+function planPassage(due: Problem[], unseen: Problem[], { today }: ReviewContext): PlanPart {
+  const isReviewDay = due.length > 0 && (today % 2 === 1 || unseen.length === 0);
+  return isReviewDay
+    ? { reviews: due.slice(0, 1), newProblems: [] }
+    : { reviews: [], newProblems: unseen.slice(0, 1) };
+}
+
+/** Plans what is left of today's target for one kind, or an extra set once the target is met. */
+export function planPart(input: PlanInput): PlanPart {
+  const { kind, problems, states, today, answeredCount } = input;
+  const keepPossible = (candidates: Problem[]) =>
+    input.paperless ? candidates.filter((problem) => !needsPaper(problem)) : candidates;
+  const [seen, unseen] = partition(problems, ({ id }) => states.has(id));
+  const [due, notYetDue] = partition(keepPossible(seen), (problem) => isDue(problem, input));
+  const queue = sortByUrgency(due, input);
+  if (kind === 'passage') return planPassage(queue, keepPossible(unseen), input);
+
+  const target = getDailyTarget(kind, input.dailyGoal);
+  const setSize = answeredCount < target ? target - answeredCount : Math.min(target, EXTRA_SET_SIZES[kind]);
+  const reservedCount = Math.round(setSize * getNewShare(unseen, target, input));
+  const urgentCount = queue.slice(0, setSize).filter((problem) => isUrgent(problem, input)).length;
+  // Meeting the questions ahead of the pace leaves more of the season for their reviews.
+  const advanceCount =
+    kind === 'question' && input.examDay !== null
+      ? Math.min(getNewCapacity(setSize), setSize - urgentCount)
+      : 0;
+  const newProblems = takeAlternating(
+    keepPossible(unseen),
+    Math.max(reservedCount, advanceCount, setSize - due.length),
   );
-  const topicRanks = Object.fromEntries([...topicIds].map((id, rank) => [id, rank]));
-  const turns = SUBJECT_IDS.flatMap((subjectId) => {
-    const subjectQuestions = questions.filter((question) => question.subjectId === subjectId);
-    const unseen = sortBy(
-      subjectQuestions.filter(({ id }) => !states[id]),
-      ({ topicId }) => topicRanks[topicId],
-    );
-    return unseen.map((question, round) => ({
-      question,
-      round,
-      seenCount: subjectQuestions.length - unseen.length,
-    }));
-  });
-  return sortBy(
-    turns,
-    ({ round }) => round,
-    ({ seenCount }) => seenCount,
-  ).map(({ question }) => question);
-}
-
-/** Reserves between a third and two thirds of the set, because reviews alone would starve new material. */
-function countReservedForNew(input: PlanInput, setSize: number): number {
-  const neededCount = Math.ceil(((calculatePace(input)?.newPerDay ?? 0) * setSize) / input.dailyGoal);
-  return Math.min(Math.max(neededCount, Math.ceil(setSize / 3)), Math.floor((2 * setSize) / 3));
-}
-
-/** Plans what is left of the daily goal, or an extra set once the goal is met. */
-export function planToday(input: PlanInput): DailyPlan {
-  const { questions, states, today, dailyGoal, answeredTodayCount } = input;
-  const setSize =
-    answeredTodayCount < dailyGoal ? dailyGoal - answeredTodayCount : Math.min(dailyGoal, MAX_EXTRA_SET_SIZE);
-  const reviewable = sortByUrgency(
-    questions.filter(({ id }) => states[id] && !wasCorrectOn(states[id], today)),
-    states,
-  );
-  const due = reviewable.filter(({ id }) => isDue(states[id], today));
-  const notYetDue = reviewable.filter(({ id }) => !isDue(states[id], today));
-  const newCount = Math.max(countReservedForNew(input, setSize), setSize - due.length);
-  const newQuestions = listUnseenQuestions(input).slice(0, newCount);
-  return { reviews: [...due, ...notYetDue].slice(0, setSize - newQuestions.length), newQuestions };
+  const reviews = takeReviews(queue, setSize - newProblems.length, input);
+  const spareCount = setSize - newProblems.length - reviews.length;
+  // Only questions count toward the goal, so only they are reviewed early to fill it.
+  if (kind === 'question' && spareCount > 0) {
+    const early = notYetDue.filter(({ id }) => !wasCorrectOn(states.get(id), today));
+    reviews.push(...sortByUrgency(early, input).slice(0, spareCount));
+  }
+  return { reviews, newProblems };
 }

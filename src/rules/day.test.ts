@@ -1,4 +1,4 @@
-import { parseTokyoTime } from '../../test/support/questions';
+import { parseTokyoTime } from '../../test/support/problems';
 import { listWeekDays, toDate, toDay } from './day';
 
 test('early morning belongs to the local date, not the UTC date', () => {

@@ -2,6 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
+
 /** A calendar date without a time zone, as the number of days since 1970-01-01. */
 export type Day = number;
 

@@ -1,8 +1,10 @@
-import { matchesSelection, shuffleItems, sortBy, type Random } from './collections';
-import type { Difficulty, Question } from './content';
-import type { Day } from './day';
-import { getStatus, isDue, wasCorrectOn, type QuestionStates } from './review';
-import { drawBalanced } from './sampling';
+import { sortBy } from 'es-toolkit/array';
+import { matchesSelection, shuffleItems, type Random } from './collections';
+import type { Difficulty, Problem, ProblemKind, Question } from './content';
+import { needsPaper } from './daily-plan';
+import { getStatus, wasCorrectOn, type ReviewStates } from './review';
+import { isDue, sortByUrgency, type ReviewContext } from './review-queue';
+import { drawBalanced, sortByLastAnswer } from './sampling';
 import type { SubjectId } from './subjects';
 
 const FOCUSED_SESSION_SIZE = 10;
@@ -10,75 +12,95 @@ const STATUS_PRIORITY = { wrong: 0, unanswered: 1, correct: 2 };
 
 export type PoolSource = 'due' | 'wrong' | 'weak' | 'unanswered' | 'bookmark' | 'subject';
 
-export interface StudyContext {
-  /** The usable questions, in syllabus order. */
-  questions: Question[];
-  states: QuestionStates;
-  today: Day;
+export interface PoolContext extends ReviewContext {
+  weakTags: string[];
+  bookmarkedIds: ReadonlySet<string>;
 }
 
 export interface SessionSetup {
+  kind: ProblemKind;
+  source: PoolSource;
   subjectIds: SubjectId[];
   fieldIds: string[];
   difficulties: Difficulty[];
-  paperless: boolean;
   count: number;
   order: 'shuffled' | 'fixed';
 }
 
-/** Sorts last-wrong questions first, then unanswered ones, each by due date. */
-export function sortByUrgency(questions: Question[], states: QuestionStates): Question[] {
-  return sortBy(
-    questions,
-    ({ id }) => STATUS_PRIORITY[getStatus(states[id])],
-    ({ id }) => states[id]?.dueDay ?? 0,
+function isTagCandidate(problem: Problem, tags: string[], { states, today }: ReviewContext): boolean {
+  return (
+    problem.kind === 'question' &&
+    problem.tags.some((tag) => tags.includes(tag)) &&
+    !wasCorrectOn(states.get(problem.id), today)
   );
 }
 
-function listTagQuestions(tags: string[], { questions, states, today }: StudyContext): Question[] {
-  return questions.filter(
-    (question) =>
-      question.tags.some((tag) => tags.includes(tag)) && !wasCorrectOn(states[question.id], today),
+/** Plans a session on one tag: last-wrong questions first, then unanswered ones, each least recent first. */
+export function planFocusedSession(tag: string, questions: Question[], context: ReviewContext): Question[] {
+  const candidates = sortByLastAnswer(
+    questions.filter((question) => isTagCandidate(question, [tag], context)),
+    context.states,
+  );
+  return sortBy(candidates, [({ id }) => STATUS_PRIORITY[getStatus(context.states.get(id))]]).slice(
+    0,
+    FOCUSED_SESSION_SIZE,
   );
 }
 
-export function planFocusedSession(tag: string, context: StudyContext): Question[] {
-  return sortByUrgency(listTagQuestions([tag], context), context.states).slice(0, FOCUSED_SESSION_SIZE);
+export function listPool<Item extends Problem>(
+  source: PoolSource,
+  problems: Item[],
+  context: PoolContext,
+): Item[] {
+  const { states, weakTags, bookmarkedIds } = context;
+  switch (source) {
+    case 'due':
+      return problems.filter((problem) => isDue(problem, context));
+    case 'wrong':
+    case 'unanswered':
+      return problems.filter(({ id }) => getStatus(states.get(id)) === source);
+    case 'weak':
+      return problems.filter((problem) => isTagCandidate(problem, weakTags, context));
+    case 'bookmark':
+      return problems.filter(({ id }) => bookmarkedIds.has(id));
+    case 'subject':
+      return problems;
+  }
 }
 
-export function buildPools(
-  context: StudyContext,
-  weakTags: string[],
-  bookmarkedIds: ReadonlySet<string>,
-): Record<PoolSource, Question[]> {
-  const { questions, states, today } = context;
-  return {
-    due: sortByUrgency(
-      questions.filter(({ id }) => isDue(states[id], today)),
-      states,
-    ),
-    wrong: questions.filter(({ id }) => getStatus(states[id]) === 'wrong'),
-    weak: listTagQuestions(weakTags, context),
-    unanswered: questions.filter(({ id }) => getStatus(states[id]) === 'unanswered'),
-    bookmark: questions.filter(({ id }) => bookmarkedIds.has(id)),
-    subject: questions,
-  };
+/** Lists the problems last answered wrongly, most often missed first. `includesRepeated` adds all that were missed twice. */
+export function listMistakes(
+  problems: Problem[],
+  states: ReviewStates,
+  includesRepeated: boolean,
+): Problem[] {
+  const countWrong = ({ id }: Problem) => states.get(id)?.wrongCount ?? 0;
+  const mistakes = problems.filter(
+    (problem) =>
+      getStatus(states.get(problem.id)) === 'wrong' || (includesRepeated && countWrong(problem) >= 2),
+  );
+  return sortBy(mistakes, [(problem) => -countWrong(problem)]);
 }
 
-export function filterPool(pool: Question[], setup: SessionSetup): Question[] {
+export function filterPool(pool: Problem[], setup: SessionSetup, paperless: boolean): Problem[] {
   return pool.filter(
-    (question) =>
-      matchesSelection(setup.subjectIds, question.subjectId) &&
-      matchesSelection(setup.fieldIds, question.fieldId) &&
-      matchesSelection(setup.difficulties, question.difficulty) &&
-      !(setup.paperless && question.needsPaper),
+    (problem) =>
+      matchesSelection(setup.subjectIds, problem.subjectId) &&
+      matchesSelection(setup.fieldIds, problem.fieldId) &&
+      (problem.kind !== 'question' || matchesSelection(setup.difficulties, problem.difficulty)) &&
+      !(paperless && needsPaper(problem)),
   );
 }
 
+/** A fixed order takes the most urgent due reviews, or else the least recently answered, so that the next set moves on. */
 export function drawPracticeSet(
-  pool: Question[],
-  { count, order }: Pick<SessionSetup, 'count' | 'order'>,
+  pool: Problem[],
+  { source, count, order }: SessionSetup,
+  context: ReviewContext,
   random: Random,
-): Question[] {
-  return order === 'fixed' ? pool.slice(0, count) : drawBalanced(shuffleItems(pool, random), count, random);
+): Problem[] {
+  if (order === 'shuffled') return drawBalanced(shuffleItems(pool, random), count, random);
+  if (source === 'due') return sortByUrgency(pool, context).slice(0, count);
+  const drawn = new Set(sortByLastAnswer(pool, context.states).slice(0, count));
+  return pool.filter((problem) => drawn.has(problem));
 }

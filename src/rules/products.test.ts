@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createQuestion } from '../../test/support/questions';
+import { createQuestion } from '../../test/support/problems';
 import { getOwnership, getUnlockedScopes, isUsable, PRODUCTS } from './products';
 import { SUBJECT_IDS } from './subjects';
 

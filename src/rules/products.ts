@@ -1,5 +1,5 @@
-import { isQuestion, type KnowledgeItem, type Question } from './content';
-import { SUBJECT_IDS, type SubjectId } from './subjects';
+import type { Entry } from './content';
+import { mapSubjects, SUBJECT_IDS, type SubjectId } from './subjects';
 
 export const CONTENT_KINDS = ['questions', 'knowledge'] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
@@ -17,12 +17,24 @@ export interface Product {
   unlocks: Scope[];
 }
 
+const SCOPES = mapSubjects((id): Record<ContentKind, Scope> => ({
+  questions: `questions.${id}`,
+  knowledge: `knowledge.${id}`,
+}));
+
 function listScopes(kind: ContentKind): Scope[] {
-  return SUBJECT_IDS.map((subjectId): Scope => `${kind}.${subjectId}`);
+  return SUBJECT_IDS.map((subjectId) => SCOPES[subjectId][kind]);
 }
 
+export const COMPLETE_PACK: Product = {
+  id: 'shoatsu.complete',
+  kind: 'complete',
+  subjectId: null,
+  unlocks: CONTENT_KINDS.flatMap(listScopes),
+};
+
 export const PRODUCTS: Product[] = [
-  { id: 'shoatsu.complete', kind: 'complete', subjectId: null, unlocks: CONTENT_KINDS.flatMap(listScopes) },
+  COMPLETE_PACK,
   { id: 'shoatsu.questions.all', kind: 'q_all', subjectId: null, unlocks: listScopes('questions') },
   { id: 'shoatsu.knowledge.all', kind: 'k_all', subjectId: null, unlocks: listScopes('knowledge') },
   ...SUBJECT_IDS.flatMap((subjectId): Product[] => [
@@ -45,11 +57,12 @@ export function getUnlockedScopes(ownedProductIds: string[]): ReadonlySet<Scope>
   return new Set(PRODUCTS.filter(({ id }) => ownedProductIds.includes(id)).flatMap(({ unlocks }) => unlocks));
 }
 
-export function getScope(entry: Question | KnowledgeItem): Scope {
-  return `${isQuestion(entry) ? 'questions' : 'knowledge'}.${entry.subjectId}`;
+/** Passages are sold with the questions, and terms with the knowledge items. */
+export function getScope({ kind, subjectId }: Pick<Entry, 'kind' | 'subjectId'>): Scope {
+  return SCOPES[subjectId][kind === 'question' || kind === 'passage' ? 'questions' : 'knowledge'];
 }
 
-export function isUsable(entry: Question | KnowledgeItem, unlockedScopes: ReadonlySet<Scope>): boolean {
+export function isUsable(entry: Entry, unlockedScopes: ReadonlySet<Scope>): boolean {
   return entry.trialFree || unlockedScopes.has(getScope(entry));
 }
 

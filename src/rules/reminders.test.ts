@@ -1,4 +1,4 @@
-import { parseTokyoTime } from '../../test/support/questions';
+import { parseTokyoTime } from '../../test/support/problems';
 import { listReminderDates } from './reminders';
 
 test.each([

@@ -1,11 +1,11 @@
 import seedrandom from 'seedrandom';
 import { catalog } from '@/content/catalog';
-import { createState } from '../../test/support/questions';
+import { listIds, listStates } from '../../test/support/problems';
 import { drawPracticeSet } from './practice-pools';
 import { drawMockExam } from './sampling';
 import { SUBJECT_IDS } from './subjects';
 
-const SEEDS = Array.from({ length: 25 }, (_, index) => String(index));
+const SEEDS = Array.from({ length: 25 }, (_, index) => `seed-${index}`);
 
 function countDistinct(questions, key) {
   return new Set(questions.map((question) => question[key])).size;
@@ -24,7 +24,7 @@ function measureImbalance(drawn, pool, key) {
 
 describe.each(SUBJECT_IDS)('%s', (subjectId) => {
   const pool = catalog.questions.filter((question) => question.subjectId === subjectId);
-  const exams = SEEDS.map((seed) => drawMockExam(pool, {}, seedrandom(seed)));
+  const exams = SEEDS.map((seed) => drawMockExam(pool, new Map(), seedrandom(seed)));
 
   test('a mock exam has 20 questions of different topics', () => {
     for (const exam of exams) expect([exam.length, countDistinct(exam, 'topicId')]).toEqual([20, 20]);
@@ -34,14 +34,18 @@ describe.each(SUBJECT_IDS)('%s', (subjectId) => {
     for (const exam of exams) expect(measureImbalance(exam, pool, key)).toBeLessThan(1);
   });
 
-  test('a mock exam avoids the questions of the one before', () => {
-    const states = Object.fromEntries(exams[0].map(({ id }) => [id, createState(true, 1)]));
-    expect(drawMockExam(pool, states, seedrandom('0')).filter(({ id }) => states[id])).toEqual([]);
+  test('each seed draws another mock exam', () => {
+    expect(new Set(exams.map((exam) => listIds(exam).join())).size).toBe(SEEDS.length);
   });
 
-  test('case 16: 15 shuffled questions spread over fields and topics', () => {
+  test('a mock exam avoids the questions of the one before', () => {
+    const states = new Map(listStates(exams[0], ['correct', 1]));
+    expect(drawMockExam(pool, states, seedrandom('0')).filter(({ id }) => states.has(id))).toEqual([]);
+  });
+
+  test('15 shuffled questions spread over fields and topics', () => {
     for (const seed of SEEDS) {
-      const drawn = drawPracticeSet(pool, { count: 15, order: 'shuffled' }, seedrandom(seed));
+      const drawn = drawPracticeSet(pool, { count: 15, order: 'shuffled' }, {}, seedrandom(seed));
       expect(countDistinct(drawn, 'topicId')).toBe(15);
       expect(measureImbalance(drawn, pool, 'fieldId')).toBeLessThan(1);
     }

@@ -1,6 +1,7 @@
-import { shuffleItems, sortBy, type Random } from './collections';
-import type { Question } from './content';
-import type { QuestionStates } from './review';
+import { sortBy } from 'es-toolkit/array';
+import { shuffleItems, type Random } from './collections';
+import type { Problem, Question } from './content';
+import type { ReviewStates } from './review';
 
 export const MOCK_QUESTION_COUNT = 20;
 
@@ -14,45 +15,65 @@ function allocateQuotas(keys: string[], count: number, random: Random): Record<s
   return quotas;
 }
 
+function getDifficultyKey(problem: Problem): string {
+  return problem.kind === 'question' ? String(problem.difficulty) : '';
+}
+
 /**
- * Draws `count` questions in proportion to the fields and difficulties of `candidates`, with one per
+ * Draws `count` problems in proportion to the fields and difficulties of `candidates`, with one per
  * topic where possible. Among equally suitable candidates, the earliest wins.
  */
-export function drawBalanced(candidates: Question[], count: number, random: Random): Question[] {
+export function drawBalanced<Item extends Problem>(
+  candidates: Item[],
+  count: number,
+  random: Random,
+): Item[] {
   if (candidates.length <= count) return candidates;
   const fieldQuotas = allocateQuotas(
     candidates.map(({ fieldId }) => fieldId),
     count,
     random,
   );
-  const difficultyQuotas = allocateQuotas(
-    candidates.map(({ difficulty }) => String(difficulty)),
-    count,
-    random,
-  );
+  const difficultyQuotas = allocateQuotas(candidates.map(getDifficultyKey), count, random);
   const drawnTopicIds = new Set<string>();
   // The weights rank the constraints: topic, then field, then difficulty.
-  const getPenalty = ({ topicId, fieldId, difficulty }: Question) =>
-    (drawnTopicIds.has(topicId) ? 4 : 0) +
-    (fieldQuotas[fieldId] > 0 ? 0 : 2) +
-    (difficultyQuotas[difficulty] > 0 ? 0 : 1);
+  const getPenalty = (problem: Problem) =>
+    (drawnTopicIds.has(problem.topicId) ? 4 : 0) +
+    (fieldQuotas[problem.fieldId] > 0 ? 0 : 2) +
+    (difficultyQuotas[getDifficultyKey(problem)] > 0 ? 0 : 1);
 
   const remaining = [...candidates];
-  const drawn: Question[] = [];
+  const drawn: Item[] = [];
+  // Drawing never lowers a penalty, so the accepted penalty only has to rise.
+  let acceptedPenalty = 0;
   while (drawn.length < count) {
-    const penalties = remaining.map(getPenalty);
-    const [question] = remaining.splice(penalties.indexOf(Math.min(...penalties)), 1);
-    drawn.push(question);
-    drawnTopicIds.add(question.topicId);
-    fieldQuotas[question.fieldId]--;
-    difficultyQuotas[question.difficulty]--;
+    const index = remaining.findIndex((problem) => getPenalty(problem) <= acceptedPenalty);
+    if (index < 0) {
+      acceptedPenalty++;
+      continue;
+    }
+    const [problem] = remaining.splice(index, 1);
+    drawn.push(problem);
+    drawnTopicIds.add(problem.topicId);
+    fieldQuotas[problem.fieldId]--;
+    difficultyQuotas[getDifficultyKey(problem)]--;
   }
   return drawn;
 }
 
+/** Sorts unanswered problems first, then by the day of the last answer and the number of attempts. */
+export function sortByLastAnswer<Item extends Problem>(problems: Item[], states: ReviewStates): Item[] {
+  const rows = problems.map((problem) => {
+    const { lastDay = 0, attemptCount = 0 } = states.get(problem.id) ?? {};
+    return { problem, lastDay, attemptCount };
+  });
+  return sortBy(rows, ['lastDay', 'attemptCount']).map(({ problem }) => problem);
+}
+
 /** Draws a mock exam, preferring the least recently answered questions, and returns it in syllabus order. */
-export function drawMockExam(pool: Question[], states: QuestionStates, random: Random): Question[] {
-  const leastRecentFirst = sortBy(shuffleItems(pool, random), ({ id }) => states[id]?.lastAnsweredAt ?? 0);
-  const drawn = new Set(drawBalanced(leastRecentFirst, MOCK_QUESTION_COUNT, random));
+export function drawMockExam(pool: Question[], states: ReviewStates, random: Random): Question[] {
+  const drawn = new Set(
+    drawBalanced(sortByLastAnswer(shuffleItems(pool, random), states), MOCK_QUESTION_COUNT, random),
+  );
   return pool.filter((question) => drawn.has(question));
 }

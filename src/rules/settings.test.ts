@@ -4,6 +4,8 @@ import {
   DEFAULT_SETTINGS,
   getLastExemptYear,
   listActiveSubjects,
+  listPassYears,
+  suggestExamDay,
   parseDailyGoal,
   parseRestoreCode,
 } from './settings';
@@ -60,6 +62,11 @@ describe('a subject passed in 2026', () => {
     ).toBeNull();
   });
 
+  test('is studied again after the 2028 exam day', () => {
+    const examDay = toDay(new Date(2028, 7, 20));
+    expect(listActiveSubjects({ ...settings, examDay }, examDay + 1)).toContain('law');
+  });
+
   test('is not an active subject in 2027', () => {
     expect(listActiveSubjects(settings, toDay(new Date(2027, 0, 8)))).toEqual([
       'theory',
@@ -67,4 +74,22 @@ describe('a subject passed in 2026', () => {
       'machines',
     ]);
   });
+});
+
+const january2027 = toDay(new Date(2027, 0, 8));
+
+test('a pass cannot be recorded for an exam that has not been held', () => {
+  expect(listPassYears(DEFAULT_SETTINGS, january2027)).toEqual([2025, 2026]);
+});
+
+test('with all four subjects passed, all four are studied', () => {
+  const passYears = { theory: 2026, power: 2026, machines: 2026, law: 2026 };
+  expect(listActiveSubjects({ ...DEFAULT_SETTINGS, passYears }, january2027)).toHaveLength(4);
+});
+
+test.each([
+  [0, 2027],
+  [9, 2028],
+])('in month index %d of 2027 the date picker opens on August %d', (monthIndex, year) => {
+  expect(suggestExamDay(null, toDay(new Date(2027, monthIndex, 8)))).toBe(toDay(new Date(year, 7, 20)));
 });

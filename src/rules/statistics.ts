@@ -1,79 +1,103 @@
-import type { Question } from './content';
+import type { Problem, ProblemKind } from './content';
 import { listDays, type Day } from './day';
-import { scheduleReview, type QuestionStates } from './review';
-import type { Score } from './score';
+import { REVIEW_STEPS, scheduleReview, type Outcome, type ReviewStates } from './review';
+import { sumScores, type Score } from './score';
 import { mapSubjects, type SubjectId } from './subjects';
-import type { Attempt } from './user-data';
+import type { Attempt, Session } from './user-data';
 
-const TAG_WINDOW_SIZE = 20;
 const ACCURACY_WINDOW_DAYS = 90;
 
-export interface TagHistory {
-  attemptCount: number;
-  recentOutcomes: boolean[];
+export interface DayRecord {
+  attemptCounts: Record<ProblemKind, number>;
+  hasGradedPaper: boolean;
+  /** Of questions only. */
+  scores: Record<SubjectId, Score>;
 }
 
-export type AnswerCounts = Partial<Record<Day, number>>;
+/** Has an entry for each day with an attempt. */
+export type DayRecords = ReadonlyMap<Day, DayRecord>;
 
-/** Everything derived from the attempt history. It is never stored. */
+/** What is derived from the whole history and updated with each answer. It is never stored. */
 export interface Statistics {
-  questionStates: QuestionStates;
-  answerCounts: AnswerCounts;
-  dailyScores: Record<SubjectId, Partial<Record<Day, Score>>>;
-  tagHistories: Record<string, TagHistory>;
+  states: ReviewStates;
+  /** By problem id, in the order of answering. */
+  firstAttempts: ReadonlyMap<string, Attempt>;
+  dayRecords: DayRecords;
+  gradedPaperIds: ReadonlySet<string>;
 }
 
 export const EMPTY_STATISTICS: Statistics = {
-  questionStates: {},
-  answerCounts: {},
-  dailyScores: mapSubjects(() => ({})),
-  tagHistories: {},
+  states: new Map(),
+  firstAttempts: new Map(),
+  dayRecords: new Map(),
+  gradedPaperIds: new Set(),
 };
 
-function addToScore(score: Score | undefined, correct: boolean): Score {
+export const EMPTY_DAY_RECORD: DayRecord = {
+  attemptCounts: { question: 0, passage: 0, term: 0 },
+  hasGradedPaper: false,
+  scores: mapSubjects(() => ({ earned: 0, total: 0 })),
+};
+
+function copyDayRecord({ attemptCounts, hasGradedPaper, scores } = EMPTY_DAY_RECORD): DayRecord {
   return {
-    correctCount: (score?.correctCount ?? 0) + Number(correct),
-    totalCount: (score?.totalCount ?? 0) + 1,
+    attemptCounts: { ...attemptCounts },
+    hasGradedPaper,
+    scores: mapSubjects((id) => ({ ...scores[id] })),
   };
 }
 
-function addToTagHistory(history: TagHistory | undefined, correct: boolean): TagHistory {
-  const recentOutcomes = history?.recentOutcomes.slice(1 - TAG_WINDOW_SIZE) ?? [];
-  recentOutcomes.push(correct);
-  return { attemptCount: (history?.attemptCount ?? 0) + 1, recentOutcomes };
+function getOutcome({ correct, unsure }: Attempt): Outcome {
+  if (!correct) return 'wrong';
+  return unsure ? 'unsure' : 'correct';
 }
 
-/** An attempt on a question that the bank no longer has counts only toward its day. */
+/** Returns `previous` with the attempts of `sessions`. One on a problem that the bank no longer has only keeps the streak. */
 export function addAttempts(
   previous: Statistics,
-  attempts: Attempt[],
-  findQuestion: (id: string) => Question | undefined,
+  sessions: Pick<Session, 'mode' | 'attempts'>[],
+  problemsById: ReadonlyMap<string, Problem>,
 ): Statistics {
-  const questionStates = { ...previous.questionStates };
-  const answerCounts = { ...previous.answerCounts };
-  const dailyScores = mapSubjects((subjectId) => ({ ...previous.dailyScores[subjectId] }));
-  const tagHistories = { ...previous.tagHistories };
+  const states = new Map(previous.states);
+  const firstAttempts = new Map(previous.firstAttempts);
+  const dayRecords = new Map(previous.dayRecords);
+  let { gradedPaperIds } = previous;
+  // A copy of the record of `recordDay`, which the loop may change in place.
+  let record = EMPTY_DAY_RECORD;
+  let recordDay: Day | undefined;
 
-  for (const attempt of attempts) {
-    const { questionId, day, correct } = attempt;
-    answerCounts[day] = (answerCounts[day] ?? 0) + 1;
-    const question = findQuestion(questionId);
-    if (!question) continue;
-    questionStates[question.id] = scheduleReview(questionStates[question.id], attempt);
-    const subjectScores = dailyScores[question.subjectId];
-    subjectScores[day] = addToScore(subjectScores[day], correct);
-    for (const tag of question.tags) tagHistories[tag] = addToTagHistory(tagHistories[tag], correct);
+  for (const { mode, attempts } of sessions) {
+    for (const attempt of attempts) {
+      const { problemId, day } = attempt;
+      if (day !== recordDay) {
+        recordDay = day;
+        record = copyDayRecord(dayRecords.get(day));
+        dayRecords.set(day, record);
+      }
+      const problem = problemsById.get(problemId);
+      if (!problem) continue;
+      const state = states.get(problemId);
+      if (!state) firstAttempts.set(problemId, attempt);
+      states.set(problemId, scheduleReview(state, getOutcome(attempt), day, REVIEW_STEPS[problem.kind]));
+      record.attemptCounts[problem.kind]++;
+      if (problem.kind === 'question') {
+        const score = record.scores[problem.subjectId];
+        score.total++;
+        if (attempt.correct) score.earned++;
+      } else if (problem.kind === 'passage' && mode === 'paper') {
+        record.hasGradedPaper = true;
+        gradedPaperIds = new Set(gradedPaperIds).add(problem.paperId);
+      }
+    }
   }
   // Immer skips frozen objects instead of walking them after each answer.
-  return Object.freeze({ questionStates, answerCounts, dailyScores, tagHistories });
+  return Object.freeze({ states, firstAttempts, dayRecords, gradedPaperIds });
 }
 
 /** Returns each subject's score over the last 90 days. */
-export function getSubjectScores({ dailyScores }: Statistics, today: Day): Record<SubjectId, Score> {
-  const days = listDays(today - ACCURACY_WINDOW_DAYS + 1, ACCURACY_WINDOW_DAYS);
-  return mapSubjects((subjectId) => {
-    const sumOverDays = (field: keyof Score) =>
-      days.reduce((sum, day) => sum + (dailyScores[subjectId][day]?.[field] ?? 0), 0);
-    return { correctCount: sumOverDays('correctCount'), totalCount: sumOverDays('totalCount') };
-  });
+export function getSubjectScores(dayRecords: DayRecords, today: Day): Record<SubjectId, Score> {
+  const records = listDays(today - ACCURACY_WINDOW_DAYS + 1, ACCURACY_WINDOW_DAYS).flatMap(
+    (day) => dayRecords.get(day) ?? [],
+  );
+  return mapSubjects((subjectId) => sumScores(records.map(({ scores }) => scores[subjectId])));
 }

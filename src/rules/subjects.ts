@@ -9,3 +9,7 @@ export function mapSubjects<Value>(getValue: (subjectId: SubjectId) => Value): R
     law: getValue('law'),
   };
 }
+
+export function findSubjectId(value: unknown): SubjectId | undefined {
+  return SUBJECT_IDS.find((subjectId) => subjectId === value);
+}

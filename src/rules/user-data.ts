@@ -1,107 +1,117 @@
-import * as v from 'valibot';
-import { CHOICE_COUNT } from './content';
-import { SUBJECT_IDS } from './subjects';
+import type { Day } from './day';
+import type { SubjectId } from './subjects';
 
 export const MASTERY_LEVELS = ['new', 'learning', 'mastered'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const TEXT_SIZES = ['small', 'medium', 'large', 'extraLarge'] as const;
-export const MIN_DAILY_GOAL = 5;
-export const MAX_DAILY_GOAL = 200;
 
-const LAST_DAY_OF_9999 = 2_932_896;
-export const MS_PER_DAY = 86_400_000;
+export type Mastery = (typeof MASTERY_LEVELS)[number];
 
-function defineInteger(minimum: number, maximum = Number.MAX_SAFE_INTEGER) {
-  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+/** The stored index of each chosen choice, or null where none was chosen. A passage has five, other problems one. */
+export type Responses = readonly (number | null)[];
+
+/** An answer that can still be changed. */
+export interface Draft {
+  responses: Responses;
+  flagged: boolean;
+  /** The time spent on the problem. It is measured in papers only, and is 0 elsewhere. */
+  elapsedMs: number;
 }
 
-const day = defineInteger(0, LAST_DAY_OF_9999);
-const epochMs = defineInteger(0, LAST_DAY_OF_9999 * MS_PER_DAY);
-const contentId = v.pipe(v.string(), v.regex(/^[a-z]+-[a-z0-9.-]+$/));
-const choiceIndex = defineInteger(0, CHOICE_COUNT - 1);
+/** A graded answer. Its id is its session's id with its index in that session. */
+export interface Attempt extends Draft {
+  problemId: string;
+  correct: boolean;
+  /** True if the learner chose 自信なし after a correct answer. */
+  unsure: boolean;
+  /** The order in which the choices were shown; see `getChoiceOrder`. */
+  permutation: number;
+  answeredAt: number;
+  day: Day;
+}
 
-/** An attempt's id is its session's id with its index in that session. */
-const attemptSchema = v.object({
-  questionId: contentId,
-  /** The index in stored order, or null for わからない and for a blank in a mock exam. */
-  chosenIndex: v.nullable(choiceIndex),
-  correct: v.boolean(),
-  answeredAt: epochMs,
-  day,
-});
+export type SessionMode = 'practice' | 'retry' | 'mock' | 'paper';
+export type SessionSource =
+  'today' | 'due' | 'wrong' | 'weak' | 'unanswered' | 'bookmark' | 'subject' | 'knowledge' | 'search';
 
-export const sessionSchema = v.object({
-  id: v.string(),
-  mode: v.picklist(['practice', 'mock', 'retry']),
-  source: v.picklist([
-    'today',
-    'due',
-    'wrong',
-    'weak',
-    'unanswered',
-    'bookmark',
-    'subject',
-    'knowledge',
-    'search',
-  ]),
-  startedAt: epochMs,
-  endedAt: epochMs,
-  elapsedMs: defineInteger(0),
-  attempts: v.pipe(v.array(attemptSchema), v.nonEmpty()),
-});
+interface SessionFields {
+  id: string;
+  mode: SessionMode;
+  source: SessionSource;
+  startedAt: number;
+  elapsedMs: number;
+  attempts: Attempt[];
+}
 
-const activeSessionSchema = v.object({
-  ...v.omit(sessionSchema, ['endedAt']).entries,
-  attempts: v.array(attemptSchema),
-  questionIds: v.array(contentId),
-  currentIndex: defineInteger(0),
-  /** Stored indexes in display order, for the questions whose choices are reshuffled. */
-  choiceOrders: v.record(contentId, v.array(choiceIndex)),
-  /** Mock exam answers, which become attempts only when the exam is marked. */
-  draftChoices: v.record(contentId, choiceIndex),
-  flaggedIds: v.array(contentId),
-});
+export interface Session extends SessionFields {
+  endedAt: number;
+  /** How many problems were left without an attempt when the learner ended it. */
+  skippedCount: number;
+}
 
-export const settingsSchema = v.object({
-  examDay: v.nullable(day),
-  reminderOn: v.boolean(),
-  reminderTime: v.pipe(v.string(), v.isoTime()),
-  dailyGoal: defineInteger(MIN_DAILY_GOAL, MAX_DAILY_GOAL),
-  theme: v.picklist(THEME_PREFERENCES),
-  textSize: v.picklist(TEXT_SIZES),
-  passYears: v.record(v.picklist(SUBJECT_IDS), v.optional(defineInteger(0))),
-  restoreCode: v.string(),
-});
+/** The part of an active session that is fixed when it starts. */
+export interface SessionPlan {
+  problemIds: string[];
+  /** The permutation of each problem whose choices are reshuffled. */
+  permutations: Partial<Record<string, number>>;
+}
 
-export const progressSchema = v.object({
-  sessions: v.array(sessionSchema),
-  bookmarkedIds: v.array(contentId),
-  knowledgeStates: v.record(contentId, v.object({ mastery: v.picklist(MASTERY_LEVELS), updatedAt: epochMs })),
-});
+export interface ActiveSession extends SessionFields {
+  plan: SessionPlan;
+  currentIndex: number;
+  drafts: Partial<Record<string, Draft>>;
+  /** Which of a paper's problems 7 and 8 the learner has chosen. */
+  electiveId: string | null;
+}
 
-const entitlementSchema = v.object({
-  productId: v.string(),
-  purchasedAt: v.number(),
-  verified: v.boolean(),
-  paymentRef: v.string(),
-});
+export interface Settings {
+  examDay: Day | null;
+  reminderOn: boolean;
+  reminderTime: string;
+  dailyGoal: number;
+  theme: (typeof THEME_PREFERENCES)[number];
+  textSize: (typeof TEXT_SIZES)[number];
+  passYears: Partial<Record<SubjectId, number>>;
+  paperless: boolean;
+  /** The index of the next step of the onboarding card, or null once it is finished or dismissed. */
+  onboardingStep: number | null;
+  /** The subjects whose end-of-trial summary has been dismissed. */
+  dismissedTrialSummaries: SubjectId[];
+  restoreCode: string;
+}
 
-export const userDataSchema = v.object({
-  ...progressSchema.entries,
-  activeSession: v.nullable(activeSessionSchema),
-  settings: settingsSchema,
-  entitlements: v.array(entitlementSchema),
-  recentSearches: v.array(v.string()),
-});
+export interface Progress {
+  sessions: Session[];
+  bookmarkedIds: string[];
+  knowledgeStates: Partial<Record<string, { mastery: Mastery; updatedAt: number }>>;
+}
 
-export type Attempt = v.InferOutput<typeof attemptSchema>;
-export type Session = v.InferOutput<typeof sessionSchema>;
-export type ActiveSession = v.InferOutput<typeof activeSessionSchema>;
-export type SessionSource = Session['source'];
-export type Settings = v.InferOutput<typeof settingsSchema>;
-export type Progress = v.InferOutput<typeof progressSchema>;
-export type Mastery = (typeof MASTERY_LEVELS)[number];
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
-export type UserData = v.InferOutput<typeof userDataSchema>;
+export interface Payment {
+  productId: string;
+  /** Empty for an Ask to Buy request, which StoreKit neither identifies nor lists. */
+  paymentRef: string;
+  purchasedAt: number;
+}
+
+export interface Entitlement extends Payment {
+  verified: boolean;
+  /** The run of successful listings that omitted this purchase, up to the latest one. */
+  absence?: { since: number; listingCount: number };
+}
+
+export interface Purchases {
+  entitlements: Entitlement[];
+  pendingPayments: Payment[];
+  /** Products that were removed, until the learner has acknowledged it. */
+  revokedProductIds: string[];
+}
+
+export interface UserData extends Progress {
+  activeSession: ActiveSession | null;
+  settings: Settings;
+  purchases: Purchases;
+  recentSearches: string[];
+}
 
 export const EMPTY_PROGRESS: Progress = { sessions: [], bookmarkedIds: [], knowledgeStates: {} };
+export const NO_PURCHASES: Purchases = { entitlements: [], pendingPayments: [], revokedProductIds: [] };

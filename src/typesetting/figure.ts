@@ -78,3 +78,12 @@ export function listFigurePaths(
   }));
   return [...shapes, ...labels];
 }
+
+const MAX_RASTER_SCALE = 2;
+/** 32 MB at four bytes a pixel. Android draws an SVG into one bitmap of its layout size, and throws above 100 MiB. */
+const MAX_BITMAP_PIXELS = 8_000_000;
+
+/** Returns how much larger than `width` by `height` points a zoomable figure may be laid out. */
+export function getRasterScale(width: number, height: number, pixelRatio: number): number {
+  return Math.min(MAX_RASTER_SCALE, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)) / pixelRatio);
+}

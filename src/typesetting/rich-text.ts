@@ -34,20 +34,20 @@ export function isFormula(span: Span): span is Formula {
 }
 
 export function measureFormula(math: string) {
-  const [width, ascent, depth] = math.split(' ', 1)[0].split(',').map(Number);
-  return { width, ascent, depth };
+  const sizes = math.split(',', 3);
+  return { width: Number(sizes[0]), ascent: Number(sizes[1]), depth: parseInt(sizes[2], 10) };
 }
 
-/** Returns one SVG path with its origin at the left end of the baseline. */
-export function buildFormulaPath(math: string, glyphs: GlyphTable): string {
-  return math
-    .split(' ')
-    .slice(1)
-    .map((placement) => {
-      const [glyphId, x, y] = placement.split(',');
-      return `M${x} ${y}${glyphs[glyphId]}`;
-    })
-    .join('');
+/** Returns one SVG path, with the left end of the baseline at `originX`, `originY`. */
+export function buildFormulaPath(math: string, glyphs: GlyphTable, originX = 0, originY = 0): string {
+  const values = math.split(/[ ,]/);
+  let path = '';
+  for (let index = 3; index < values.length; index += 3) {
+    const x = Math.round(originX) + Number(values[index + 1]);
+    const y = Math.round(originY) + Number(values[index + 2]);
+    path += `M${x} ${y}${glyphs[values[index]]}`;
+  }
+  return path;
 }
 
 function speakSpan(span: Span): string {
@@ -73,4 +73,10 @@ export function listSpans(text: RichText): Span[] {
 
 export function listFigureIds(text: RichText): string[] {
   return text.flatMap((block) => (block.kind === 'figure' ? block.figureId : []));
+}
+
+/** Splits a lesson into sections, each of which but the first starts with its heading. */
+export function splitAtHeadings(text: RichText): RichText[] {
+  const starts = [...text.keys()].filter((index) => index === 0 || text[index].kind === 'heading');
+  return starts.map((start, index) => text.slice(start, starts[index + 1]));
 }

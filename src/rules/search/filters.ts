@@ -1,6 +1,6 @@
 import { matchesSelection } from '../collections';
-import { isQuestion, type Difficulty, type KnowledgeItem, type Question } from '../content';
-import { getStatus, type QuestionStates } from '../review';
+import { isKnowledgeItem, type Difficulty, type Entry } from '../content';
+import { getStatus, type ReviewStates } from '../review';
 import type { SubjectId } from '../subjects';
 
 export const STUDY_STATES = ['unanswered', 'correct', 'wrong', 'bookmarked'] as const;
@@ -19,20 +19,24 @@ export function countFilters(filters: SearchFilters): number {
   return Object.values(filters).flat().length;
 }
 
-/** Only questions have a difficulty, tags and a study state, so those filters exclude knowledge items. */
-export function matchesFilters(
-  entry: Question | KnowledgeItem,
+/** A filter excludes the entries that lack its property. The bookmark narrows the other study states, which are alternatives. */
+export function createEntryFilter(
   filters: SearchFilters,
-  states: QuestionStates,
+  states: ReviewStates,
   bookmarkedIds: ReadonlySet<string>,
-): boolean {
+): (entry: Entry) => boolean {
   const { subjectIds, difficulties, studyStates, tags } = filters;
-  if (!matchesSelection(subjectIds, entry.subjectId)) return false;
-  if (!isQuestion(entry)) return countFilters(filters) === subjectIds.length;
-  return (
+  const statuses = studyStates.filter((state) => state !== 'bookmarked');
+  const matchesStudyState = (entry: Entry) =>
+    !isKnowledgeItem(entry) &&
+    matchesSelection(statuses, getStatus(states.get(entry.id))) &&
+    (!studyStates.includes('bookmarked') || bookmarkedIds.has(entry.id));
+  const matchesQuestionFields = (entry: Entry) =>
+    entry.kind === 'question' &&
     matchesSelection(difficulties, entry.difficulty) &&
-    entry.tags.some((tag) => matchesSelection(tags, tag)) &&
-    (matchesSelection(studyStates, getStatus(states[entry.id])) ||
-      (studyStates.includes('bookmarked') && bookmarkedIds.has(entry.id)))
-  );
+    entry.tags.some((tag) => matchesSelection(tags, tag));
+  return (entry) =>
+    matchesSelection(subjectIds, entry.subjectId) &&
+    (studyStates.length === 0 || matchesStudyState(entry)) &&
+    (difficulties.length + tags.length === 0 || matchesQuestionFields(entry));
 }

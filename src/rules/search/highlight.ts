@@ -1,9 +1,8 @@
-import { sortBy } from '../collections';
+import { sortBy } from 'es-toolkit/array';
 import { findSourceIndex, foldText } from './fold';
-import type { SearchDocument } from './search-documents';
-import type { TermMatcher } from './term-matcher';
+import { findSpelling, type SearchIndex } from './search-index';
 
-const EXCERPT_LEAD_LENGTH = 10;
+const EXCERPT_LEAD_LENGTH = 12;
 const EXCERPT_LENGTH = 56;
 
 export interface TextSegment {
@@ -11,18 +10,34 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-/** Splits `text` around the first match of each term. */
-export function highlightMatches(text: string, matchers: TermMatcher[]): TextSegment[] {
+/** Returns where `text` has the first of the folded `spellings` that it contains. */
+export function findWord(text: string, spellings: string[]): { start: number; end: number } | undefined {
+  for (const spelling of spellings) {
+    const start = findSpelling(text, spelling);
+    if (start >= 0) return { start, end: start + spelling.length };
+  }
   const foldedText = foldText(text);
-  const ranges = sortBy(
-    matchers.flatMap((matchTerm) => matchTerm(foldedText) ?? []),
-    ({ start }) => start,
-  );
+  for (const spelling of spellings) {
+    const start = findSpelling(foldedText, spelling);
+    if (start >= 0)
+      return {
+        start: findSourceIndex(text, start),
+        end: findSourceIndex(text, start + spelling.length - 1) + 1,
+      };
+  }
+  return undefined;
+}
+
+/** Splits `text` around the first match of each word. */
+export function highlightMatches(text: string, words: string[][]): TextSegment[] {
   const segments: TextSegment[] = [];
   let cursor = 0;
-  for (const range of ranges) {
-    const start = Math.max(cursor, findSourceIndex(text, range.start));
-    const end = Math.max(cursor, findSourceIndex(text, range.end - 1) + 1);
+  for (const range of sortBy(
+    words.flatMap((spellings) => findWord(text, spellings) ?? []),
+    ['start'],
+  )) {
+    const start = Math.max(cursor, range.start);
+    const end = Math.max(start, range.end);
     segments.push(
       { text: text.slice(cursor, start), isMatch: false },
       { text: text.slice(start, end), isMatch: true },
@@ -32,10 +47,27 @@ export function highlightMatches(text: string, matchers: TermMatcher[]): TextSeg
   return [...segments, { text: text.slice(cursor), isMatch: false }].filter((segment) => segment.text !== '');
 }
 
-/** Returns the part of a document's text around its first match, or its opening. */
-export function getExcerpt({ text, foldedText }: SearchDocument, matchers: TermMatcher[]): string {
-  const [match] = matchers.flatMap((matchTerm) => matchTerm(foldedText) ?? []);
-  const start = match ? Math.max(0, findSourceIndex(text, match.start) - EXCERPT_LEAD_LENGTH) : 0;
+/** Returns the part of a document's text around `spellings`, or undefined if they are only in text that is never quoted. */
+export function getExcerpt(
+  { bodies, excerptTexts }: SearchIndex,
+  documentIndex: number,
+  spellings: string[],
+): string | undefined {
+  const body = bodies.text.slice(bodies.starts[documentIndex] + 1, bodies.starts[documentIndex + 1]);
+  const position = Math.min(
+    ...spellings.map((spelling) => findSpelling(body, spelling)).filter((found) => found >= 0),
+  );
+  // Folding keeps line breaks, so the match is on the same line of the text as written.
+  const lineIndex = body.slice(0, position).split('\n').length - 1;
+  const sentence = excerptTexts[documentIndex].split('\n', lineIndex + 1)[lineIndex];
+  if (!sentence) return undefined;
+  const start = Math.max(
+    0,
+    Math.min(
+      (findWord(sentence, spellings)?.start ?? 0) - EXCERPT_LEAD_LENGTH,
+      sentence.length - EXCERPT_LENGTH,
+    ),
+  );
   const end = start + EXCERPT_LENGTH;
-  return `${start > 0 ? '…' : ''}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
+  return `${start > 0 ? '…' : ''}${sentence.slice(start, end)}${end < sentence.length ? '…' : ''}`;
 }

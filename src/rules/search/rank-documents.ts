@@ -1,0 +1,128 @@
+import {
+  findDocumentAt,
+  findSpelling,
+  type Corpus,
+  type DocumentKind,
+  type SearchIndex,
+} from './search-index';
+
+/** A match costs less the better it is. Any match in a name is better than one in a body. */
+const EXACT_NAME_COST = 1;
+const PARTIAL_NAME_COST = 10;
+/** A title with the word is about it, whereas a longer term names something else. */
+const TITLE_CHARACTERS_PER_COST = 3;
+const OTHER_TERM_COST = 4;
+const INSIDE_WORD_COST = 40;
+const BODY_COSTS: Record<DocumentKind, number> = {
+  lesson: 200,
+  term: 260,
+  formula: 260,
+  question: 300,
+  passage: 300,
+};
+const VARIANT_SPELLING_COST = 3;
+const KEYWORD_COST = 100;
+/** Each repeat of a word in a lesson lowers its cost, up to this many. */
+const MAX_COUNTED_REPEATS = 8;
+const REPEAT_DISCOUNT = 5;
+
+export interface Hit {
+  documentIndex: number;
+  /** True if one of the words is in a name of the document. */
+  isNameMatch: boolean;
+}
+
+/** Calls `visitMatch` with the first position of `spelling` in each document that has it. */
+function visitFirstMatches(
+  corpus: Corpus,
+  spelling: string,
+  visitMatch: (documentIndex: number, position: number) => void,
+): void {
+  let documentIndex = 0;
+  for (
+    let position = findSpelling(corpus.text, spelling);
+    position >= 0;
+    position = findSpelling(corpus.text, spelling, corpus.starts[documentIndex + 1])
+  ) {
+    documentIndex = findDocumentAt(corpus, position, documentIndex);
+    visitMatch(documentIndex, position);
+  }
+}
+
+/** A partial match costs more the longer the name is, and more again inside a longer katakana word. */
+function rateNameMatch(
+  { names, kinds }: SearchIndex,
+  spelling: string,
+  documentIndex: number,
+  position: number,
+): number {
+  if (
+    names.text.slice(names.starts[documentIndex], names.starts[documentIndex + 1]).includes(`\n${spelling}\n`)
+  )
+    return EXACT_NAME_COST;
+  const extraLength =
+    names.text.indexOf('\n', position) - names.text.lastIndexOf('\n', position) - 1 - spelling.length;
+  const startsInsideWord = /^[ァ-ヶー]{2}$/.test(names.text.slice(position - 1, position + 1));
+  const lengthCost =
+    kinds[documentIndex] === 'lesson'
+      ? Math.floor(extraLength / TITLE_CHARACTERS_PER_COST)
+      : OTHER_TERM_COST + extraLength;
+  return PARTIAL_NAME_COST + lengthCost + (startsInsideWord ? INSIDE_WORD_COST : 0);
+}
+
+function rateBodyMatch(
+  { bodies, kinds, excerptTexts }: SearchIndex,
+  spelling: string,
+  documentIndex: number,
+  position: number,
+): number {
+  const kind = kinds[documentIndex];
+  if (kind === 'lesson') {
+    const repeatCount = bodies.text
+      .slice(position, bodies.starts[documentIndex + 1])
+      .split(spelling, MAX_COUNTED_REPEATS).length;
+    return BODY_COSTS.lesson - repeatCount * REPEAT_DISCOUNT;
+  }
+  return (
+    BODY_COSTS[kind] +
+    (position - bodies.starts[documentIndex] > excerptTexts[documentIndex].length ? KEYWORD_COST : 0)
+  );
+}
+
+/** Returns the lowest cost of any of `spellings` in each document that has one. */
+function rateWord(index: SearchIndex, spellings: string[]): Map<number, number> {
+  const costs = new Map<number, number>();
+  spellings.forEach((spelling, spellingIndex) => {
+    for (const [corpus, rateMatch] of [
+      [index.names, rateNameMatch],
+      [index.bodies, rateBodyMatch],
+    ] as const) {
+      visitFirstMatches(corpus, spelling, (documentIndex, position) => {
+        const cost =
+          rateMatch(index, spelling, documentIndex, position) +
+          (spellingIndex > 0 ? VARIANT_SPELLING_COST : 0);
+        if (cost < (costs.get(documentIndex) ?? Infinity)) costs.set(documentIndex, cost);
+      });
+    }
+  });
+  return costs;
+}
+
+/** Returns the documents that contain a spelling of every word, best first. */
+export function rankDocuments(index: SearchIndex, words: string[][]): Hit[] {
+  const [firstCosts, ...otherCosts] = words.map((spellings) => rateWord(index, spellings));
+  // Costs are small integers, so grouping by cost sorts the hits.
+  const hitsByCost: Hit[][] = [];
+  firstCosts?.forEach((firstCost, documentIndex) => {
+    let totalCost = firstCost;
+    let lowestCost = firstCost;
+    for (const costs of otherCosts) {
+      const cost = costs.get(documentIndex);
+      if (cost === undefined) return;
+      totalCost += cost;
+      lowestCost = Math.min(lowestCost, cost);
+    }
+    (hitsByCost[totalCost] ??= []).push({ documentIndex, isNameMatch: lowestCost < KEYWORD_COST });
+  });
+  return hitsByCost.flat();
+}
