@@ -1,9 +1,9 @@
 import { createRef, useImperativeHandle, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { getProductName } from '@/features/shop/product-text';
+import { getProductName } from '@/content/titles';
 import type { Product } from '@/rules/products';
-import { FAKE_PRICES, type PaymentOutcome } from './fake-billing';
+import { getFakePrice, type PaymentOutcome } from './fake-billing';
 
 interface PaymentRequest {
   product: Product;
@@ -13,6 +13,7 @@ interface PaymentRequest {
 const OTHER_OUTCOMES: [PaymentOutcome, string][] = [
   ['slow', '3秒後に承認'],
   ['pending', '支払い待ちにする'],
+  ['askToBuy', '承認と購入のリクエスト'],
   ['unverified', '未確認のまま承認'],
   ['declined', '決済を拒否'],
 ];
@@ -39,7 +40,7 @@ export function PaymentSheet() {
       icon="flask"
       tone="caution"
       title="テスト購入"
-      message={`${getProductName(request.product)} ${FAKE_PRICES[request.product.kind]}\n開発用の画面です。請求は発生しません。`}
+      message={`${getProductName(request.product)} ${getFakePrice(request.product)}\n開発用の画面です。請求は発生しません。`}
       confirmLabel="承認する"
       onConfirm={() => finishPayment('approved')}
       onCancel={() => finishPayment('cancelled')}

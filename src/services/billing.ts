@@ -1,4 +1,13 @@
-const BILLING_FAILURES = ['offline', 'cancelled', 'declined', 'unavailable'] as const;
+import type { Purchase } from '@/rules/entitlements';
+
+const BILLING_FAILURES = [
+  'offline',
+  'cancelled',
+  'declined',
+  'alreadyOwned',
+  'timeout',
+  'unavailable',
+] as const;
 export type BillingFailure = (typeof BILLING_FAILURES)[number];
 
 export class BillingError extends Error {
@@ -17,19 +26,16 @@ export interface Listing {
   productId: string;
   /** Formatted by the store in the account's currency. */
   price: string;
+  amount: number;
+  /** The ISO 4217 code. */
+  currency: string;
   owned: boolean;
-}
-
-export interface Purchase {
-  productId: string;
-  paymentRef: string;
-  purchasedAt: number;
-  /** True while payment is outstanding (konbini, Ask to Buy). */
-  pending: boolean;
 }
 
 /** Every call rejects with a `BillingFailure` code when the store cannot be reached. */
 export interface Billing {
+  /** True if the store lists a refunded purchase as revoked. Otherwise it only stops listing it. */
+  readonly listsRevocations: boolean;
   listProducts(): Promise<Listing[]>;
   purchase(productId: string): Promise<Purchase>;
   /** May prompt for the store account, so call it only after a tap. */
@@ -38,6 +44,6 @@ export interface Billing {
   listPurchases(): Promise<Purchase[]>;
   /** Confirms a purchase and tells the store that it was delivered. */
   verify(paymentRef: string): Promise<boolean>;
-  /** Calls `listener` when purchases change outside the app. Returns the unsubscribe function. */
+  /** Calls `listener` when purchases change outside the app or connectivity changes. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }

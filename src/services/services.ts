@@ -1,4 +1,3 @@
-import type { PickedFile } from '@/rules/backup';
 import type { Billing } from './billing';
 
 /** The part of AsyncStorage that the app uses. */
@@ -24,6 +23,11 @@ export interface Reminders {
   replaceSchedule(reminders: Reminder[]): Promise<void>;
 }
 
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
 export interface BackupFiles {
   shareFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null if the picker is dismissed. */
@@ -35,6 +39,8 @@ export interface Services {
   billing: Billing;
   reminders: Reminders;
   storage: KeyValueStorage;
+  /** Resolves once no other instance of the app uses `storage`. It calls `onWait` if one does. */
+  acquireStorageLock(onWait: () => void): Promise<void>;
   backupFiles: BackupFiles;
   createUuid(): string;
 }

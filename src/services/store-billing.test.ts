@@ -1,30 +1,46 @@
-import { getNetworkStateAsync } from 'expo-network';
+import { FakeNetwork } from '../../test/support/fake-network';
 import { getBillingFailure } from './billing';
 import { createStoreBilling } from './store-billing';
 
-jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+const purchase = { productId: 'shoatsu.complete', paymentRef: 'token', purchasedAt: 1, state: 'purchased' };
+const price = { productId: purchase.productId, price: '¥6,000', amount: 6000, currency: 'JPY' };
 
-const purchase = { productId: 'shoatsu.complete', paymentRef: 'token', purchasedAt: 1, pending: false };
-
-function createBilling(overrides = {}) {
-  return createStoreBilling({
-    queryPrices: async () => [{ productId: purchase.productId, price: '¥6,000' }],
-    queryPurchases: async () => [purchase],
-    ...overrides,
-  });
+function createBilling(overrides = {}, network = new FakeNetwork()) {
+  return createStoreBilling(
+    { queryPrices: async () => [price], queryPurchases: async () => [purchase], ...overrides },
+    network,
+  );
 }
 
-beforeEach(() => getNetworkStateAsync.mockResolvedValue({ isConnected: true }));
+beforeEach(() => jest.useFakeTimers());
 
 describe.each(['listProducts', 'purchase', 'restore', 'listPurchases', 'verify'])('%s', (method) => {
   test('rejects as offline without a network', async () => {
-    getNetworkStateAsync.mockResolvedValue({ isConnected: false });
-    await expect(createBilling()[method]('x')).rejects.toMatchObject({ code: 'offline' });
+    const network = new FakeNetwork();
+    network.setConnected(false);
+    await expect(createBilling({}, network)[method]('x')).rejects.toMatchObject({ code: 'offline' });
   });
 
   test('rejects as unavailable without a store', async () => {
-    await expect(createStoreBilling(null)[method]('x')).rejects.toMatchObject({ code: 'unavailable' });
+    await expect(createStoreBilling(null, new FakeNetwork())[method]('x')).rejects.toMatchObject({
+      code: 'unavailable',
+    });
   });
+
+  test('times out within 15 seconds if the store never answers', async () => {
+    const failure = createBilling({ queryPrices: () => new Promise(() => {}) })
+      [method]('x')
+      .catch(getBillingFailure);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(await failure).toBe('timeout');
+  });
+});
+
+test('a payment sheet may stay open for longer than the timeout', async () => {
+  const launchPurchase = () => new Promise((resolve) => setTimeout(resolve, 600_000, [purchase]));
+  const result = createBilling({ launchPurchase }).purchase(purchase.productId);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(await result).toBe(purchase);
 });
 
 test('a store that lists no prices is not trusted about ownership', async () => {
@@ -33,15 +49,14 @@ test('a store that lists no prices is not trusted about ownership', async () => 
   });
 });
 
-test.each([true, false])(
-  'a product whose purchase has pending=%p is listed with its price',
-  async (pending) => {
-    const billing = createBilling({ queryPurchases: async () => [{ ...purchase, pending }] });
-    expect(await billing.listProducts()).toEqual([
-      { productId: purchase.productId, price: '¥6,000', owned: !pending },
-    ]);
-  },
-);
+test.each([
+  ['purchased', true],
+  ['pending', false],
+  ['revoked', false],
+])('a %s product is listed with owned=%p', async (state, owned) => {
+  const billing = createBilling({ queryPurchases: async () => [{ ...purchase, state }] });
+  expect(await billing.listProducts()).toEqual([{ ...price, owned }]);
+});
 
 test('a purchase is picked out of the results by its product', async () => {
   const billing = createBilling({

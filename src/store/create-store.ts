@@ -2,10 +2,11 @@ import { combineSlices, configureStore, type ThunkAction, type UnknownAction } f
 import { createRestoreCode } from '@/rules/settings';
 import type { UserData } from '@/rules/user-data';
 import type { Services } from '@/services/services';
-import { deviceSlice, storageProblemsChanged } from './device-slice';
+import { dataLossReported, deviceSlice } from './device-slice';
 import { Repository } from './persistence/repository';
-import { createProgressState, progressSlice } from './progress-slice';
-import { saveUserData } from './progress-thunks';
+import { progressSlice } from './progress-slice';
+import { createProgressState } from './progress-state';
+import { reconcileActiveSession, saveUserData } from './progress-thunks';
 import { purchasesSlice } from './purchases-slice';
 import { recentSearchesSlice } from './recent-searches-slice';
 import { selectUserData } from './selectors';
@@ -32,7 +33,7 @@ function restoreState(data: UserData): Partial<RootState> {
   return {
     progress: createProgressState(data, data.activeSession),
     settings: data.settings,
-    purchases: { entitlements: data.entitlements, pendingPurchases: [] },
+    purchases: data.purchases,
     recentSearches: data.recentSearches,
   };
 }
@@ -40,7 +41,7 @@ function restoreState(data: UserData): Partial<RootState> {
 /** Loads user data into a store that saves every change. If the load rejects, no store exists to overwrite it. */
 export async function createAppStore(services: Services) {
   const repository = new Repository(services);
-  const { data, hasDamage } = await repository.loadData();
+  const { data, loss } = await repository.loadData();
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: data ? restoreState(data) : undefined,
@@ -61,7 +62,10 @@ export async function createAppStore(services: Services) {
     void store.dispatch(saveUserData());
   });
 
-  if (hasDamage) store.dispatch(storageProblemsChanged({ damaged: true }));
-  if (!data) store.dispatch(settingsChanged({ restoreCode: createRestoreCode(services.createUuid()) }));
+  if (loss) store.dispatch(dataLossReported(loss));
+  if (!data?.settings.restoreCode)
+    store.dispatch(settingsChanged({ restoreCode: createRestoreCode(services.createUuid()) }));
+  else if (repository.needsSave()) void store.dispatch(saveUserData());
+  store.dispatch(reconcileActiveSession());
   return store;
 }

@@ -1,127 +1,99 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { findQuestion } from '@/content/catalog';
+import { createSlice, current, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 import { toggleItem } from '@/rules/collections';
-import { appendSession, createAttempt, findAttempt, getElapsedMs } from '@/rules/session';
-import { addAttempts, EMPTY_STATISTICS, type Statistics } from '@/rules/statistics';
 import {
   EMPTY_PROGRESS,
   type ActiveSession,
   type Mastery,
   type Progress,
+  type Responses,
   type Settings,
 } from '@/rules/user-data';
-
-export interface ProgressState extends Progress {
-  activeSession: ActiveSession | null;
-  /** When the session timer last resumed, or null while it is paused. It is not stored. */
-  runningSince: number | null;
-  statistics: Statistics;
-}
+import {
+  advanceTimer,
+  changeResponses,
+  closeSession,
+  createProgressState,
+  gradeSession,
+  openProblem,
+  submitDraft,
+  toggleFlag,
+  toggleUnsure,
+  updateSession,
+  type ActiveState,
+  type ProgressState,
+} from './progress-state';
 
 export interface ProgressReplacement {
   progress: Progress;
   settings?: Partial<Settings>;
 }
 
-type TimedAction<Payload = unknown> = PayloadAction<Payload & { now: number }>;
-
-export function createProgressState(
-  { sessions, bookmarkedIds, knowledgeStates }: Progress,
-  activeSession: ActiveSession | null = null,
-): ProgressState {
-  const attempts = (activeSession ? [...sessions, activeSession] : sessions).flatMap(
-    (session) => session.attempts,
-  );
-  const statistics = addAttempts(EMPTY_STATISTICS, attempts, findQuestion);
-  return { sessions, bookmarkedIds, knowledgeStates, activeSession, runningSince: null, statistics };
+interface ClockReading {
+  now: number;
+  /** Durations use this clock, which changing the device's date does not move. */
+  monotonicMs: number;
 }
 
-function checkpointTimer(state: ProgressState, now: number): void {
-  if (!state.activeSession || state.runningSince === null) return;
-  state.activeSession.elapsedMs = getElapsedMs(state.activeSession.elapsedMs, state.runningSince, now);
-  state.runningSince = now;
+interface Answer {
+  problemId: string;
+  responses: Responses;
 }
 
-/** Records at most one attempt per question and session, so that repeated taps count once. */
-function recordAttempts(
-  state: ProgressState,
-  choices: [questionId: string, chosenIndex: number | null][],
-  now: number,
-): void {
-  const session = state.activeSession;
-  if (!session) return;
-  const attempts = choices.flatMap(([questionId, chosenIndex]) => {
-    const question = findQuestion(questionId);
-    return question && !findAttempt(session, questionId) ? [createAttempt(question, chosenIndex, now)] : [];
-  });
-  session.attempts.push(...attempts);
-  state.statistics = addAttempts(current(state.statistics), attempts, findQuestion);
-}
-
-function closeSession(state: ProgressState, now: number): void {
-  if (!state.activeSession) return;
-  checkpointTimer(state, now);
-  // Reading the history through its draft would create a proxy for every session.
-  state.sessions = appendSession(current(state.sessions), current(state.activeSession), now);
-  state.activeSession = null;
-  state.runningSince = null;
+/** Defines an action on the active session. It reads the clocks when it is created, and brings the timer up to date first. */
+function defineSessionAction<Payload = void>(
+  reduce: (state: ActiveState, payload: Payload, clock: ClockReading) => ProgressState,
+) {
+  return {
+    prepare: (payload: Payload) => ({
+      payload,
+      meta: { now: Date.now(), monotonicMs: Math.round(performance.now()) },
+    }),
+    reducer(draft: Draft<ProgressState>, { payload, meta }: PayloadAction<Payload, string, ClockReading>) {
+      const state: ProgressState = current(draft);
+      const { activeSession } = state;
+      return activeSession
+        ? reduce(advanceTimer({ ...state, activeSession }, meta.monotonicMs), payload, meta)
+        : state;
+    },
+  };
 }
 
 export const progressSlice = createSlice({
   name: 'progress',
   initialState: () => createProgressState(EMPTY_PROGRESS),
   reducers: {
-    sessionStarted(state, { payload: session }: PayloadAction<ActiveSession>) {
-      closeSession(state, session.startedAt);
-      state.activeSession = session;
+    sessionStarted: (state, { payload: activeSession }: PayloadAction<ActiveSession>) => ({
+      ...closeSession(current(state), activeSession.startedAt),
+      activeSession,
+    }),
+    sessionReplanned: defineSessionAction<Pick<ActiveSession, 'plan' | 'currentIndex'>>(updateSession),
+    timerToggled: defineSessionAction((state, isRunning: boolean, { monotonicMs }) => ({
+      ...state,
+      timerCheckpointMs: isRunning ? monotonicMs : null,
+    })),
+    timerTicked: defineSessionAction<void>((state) => state),
+    draftChanged: defineSessionAction((state, { problemId, responses }: Answer) =>
+      changeResponses(state, problemId, responses),
+    ),
+    /** With deferred feedback, the answer stays a draft. */
+    answerSubmitted: defineSessionAction((state, { problemId, responses }: Answer, { now }) =>
+      submitDraft(changeResponses(state, problemId, responses), problemId, now),
+    ),
+    unsureToggled: defineSessionAction<void>(toggleUnsure),
+    problemOpened: defineSessionAction(openProblem),
+    flagToggled: defineSessionAction(toggleFlag),
+    electiveChosen: defineSessionAction((state, electiveId: string) => updateSession(state, { electiveId })),
+    sessionGraded: defineSessionAction((state, _payload: void, { now }) => gradeSession(state, now)),
+    sessionClosed: defineSessionAction((state, _payload: void, { now }) => closeSession(state, now)),
+    bookmarkToggled(state, { payload: problemId }: PayloadAction<string>) {
+      state.bookmarkedIds = toggleItem(state.bookmarkedIds, problemId);
     },
-    timerToggled(state, { payload }: TimedAction<{ isRunning: boolean }>) {
-      checkpointTimer(state, payload.now);
-      state.runningSince = payload.isRunning ? payload.now : null;
+    masteryChanged(state, { payload }: PayloadAction<{ itemId: string; mastery: Mastery; now: number }>) {
+      state.knowledgeStates[payload.itemId] = { mastery: payload.mastery, updatedAt: payload.now };
     },
-    choiceSelected(
-      state,
-      {
-        payload: { questionId, chosenIndex, now },
-      }: TimedAction<{ questionId: string; chosenIndex: number | null }>,
-    ) {
-      const session = state.activeSession;
-      checkpointTimer(state, now);
-      if (session?.mode !== 'mock') recordAttempts(state, [[questionId, chosenIndex]], now);
-      else if (chosenIndex === null) delete session.draftChoices[questionId];
-      else session.draftChoices[questionId] = chosenIndex;
-    },
-    questionOpened(state, { payload }: TimedAction<{ questionId: string }>) {
-      const session = state.activeSession;
-      checkpointTimer(state, payload.now);
-      if (session) session.currentIndex = Math.max(0, session.questionIds.indexOf(payload.questionId));
-    },
-    flagToggled({ activeSession }, { payload: questionId }: PayloadAction<string>) {
-      if (activeSession) activeSession.flaggedIds = toggleItem(activeSession.flaggedIds, questionId);
-    },
-    /** Records the whole mock exam in one state change, and therefore in one write. */
-    mockMarked(state, { payload: { questionIds, now } }: TimedAction<{ questionIds: string[] }>) {
-      const session = state.activeSession;
-      if (session?.mode !== 'mock') return;
-      recordAttempts(
-        state,
-        questionIds.map((id) => [id, session.draftChoices[id] ?? null]),
-        now,
-      );
-      closeSession(state, now);
-    },
-    /** Ends a practice session, or discards a mock exam, which has no attempts yet. */
-    sessionClosed(state, { payload }: TimedAction) {
-      closeSession(state, payload.now);
-    },
-    bookmarkToggled(state, { payload: questionId }: PayloadAction<string>) {
-      state.bookmarkedIds = toggleItem(state.bookmarkedIds, questionId);
-    },
-    masteryChanged(
-      state,
-      { payload: { itemId, mastery, now } }: TimedAction<{ itemId: string; mastery: Mastery }>,
-    ) {
-      state.knowledgeStates[itemId] = { mastery, updatedAt: now };
+    lessonOpened(state, { payload: { itemId, now } }: PayloadAction<{ itemId: string; now: number }>) {
+      const mastery = state.knowledgeStates[itemId]?.mastery ?? 'new';
+      if (mastery === 'new') state.knowledgeStates[itemId] = { mastery: 'learning', updatedAt: now };
     },
     progressReplaced: (_state, { payload }: PayloadAction<ProgressReplacement>) =>
       createProgressState(payload.progress),
@@ -130,13 +102,19 @@ export const progressSlice = createSlice({
 
 export const {
   sessionStarted,
+  sessionReplanned,
   timerToggled,
-  choiceSelected,
-  questionOpened,
+  timerTicked,
+  draftChanged,
+  answerSubmitted,
+  unsureToggled,
+  problemOpened,
   flagToggled,
-  mockMarked,
+  electiveChosen,
+  sessionGraded,
   sessionClosed,
   bookmarkToggled,
   masteryChanged,
+  lessonOpened,
   progressReplaced,
 } = progressSlice.actions;

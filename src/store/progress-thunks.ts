@@ -1,12 +1,21 @@
-import { createSession, type SessionRequest } from '@/rules/session';
+import { catalog, findKnowledgeItem, findProblem, listTopicProblems } from '@/content/catalog';
+import { getSourceId } from '@/rules/content';
+import { isUsable, type Scope } from '@/rules/products';
+import { createSession, getPolicy, reconcileSession, type SessionRequest } from '@/rules/session';
 import type { AppThunk } from './create-store';
-import { storageProblemsChanged } from './device-slice';
-import { progressReplaced, sessionStarted, type ProgressReplacement } from './progress-slice';
-import { selectQuestionStates, selectUserData } from './selectors';
+import { examDiscardReported, saveFailureChanged } from './device-slice';
+import {
+  progressReplaced,
+  sessionClosed,
+  sessionReplanned,
+  sessionStarted,
+  type ProgressReplacement,
+} from './progress-slice';
+import { selectActiveSession, selectReviewStates, selectUnlockedScopes, selectUserData } from './selectors';
 
 export function startSession(request: SessionRequest): AppThunk {
   return (dispatch, getState, { createUuid }) => {
-    const states = selectQuestionStates(getState());
+    const states = selectReviewStates(getState());
     dispatch(
       sessionStarted(
         createSession(request, { id: createUuid(), now: Date.now(), states, random: Math.random }),
@@ -15,15 +24,58 @@ export function startSession(request: SessionRequest): AppThunk {
   };
 }
 
-/** Each save holds the whole state, so a successful one also recovers every failed one before it. */
+/** Finds a question to stand in for the retired `questionId`, from its topic if possible. */
+function findSubstituteId(
+  questionId: string,
+  usedIds: ReadonlySet<string>,
+  scopes: ReadonlySet<Scope>,
+): string | undefined {
+  const topic = findKnowledgeItem(getSourceId(questionId));
+  return [...listTopicProblems(getSourceId(questionId)), ...catalog.questions].find(
+    (problem) =>
+      problem.kind === 'question' &&
+      problem.subjectId === topic?.subjectId &&
+      !usedIds.has(problem.id) &&
+      isUsable(problem, scopes),
+  )?.id;
+}
+
+/** Adapts the active session to the problems that an update retired or a refund locked. */
+export function reconcileActiveSession(): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectActiveSession(getState());
+    if (!session) return;
+    const scopes = selectUnlockedScopes(getState());
+    const isExam = getPolicy(session).feedback === 'deferred';
+    const usedIds = new Set(session.plan.problemIds);
+    const reconciled = reconcileSession(session, (id) => {
+      const problem = findProblem(id);
+      if (problem) return isUsable(problem, scopes) ? id : null;
+      const substituteId = isExam ? findSubstituteId(id, usedIds, scopes) : undefined;
+      if (substituteId) usedIds.add(substituteId);
+      return substituteId ?? null;
+    });
+    if (reconciled === session) return;
+    if (reconciled)
+      return void dispatch(
+        sessionReplanned({ plan: reconciled.plan, currentIndex: reconciled.currentIndex }),
+      );
+    dispatch(sessionClosed());
+    if (isExam) dispatch(examDiscardReported(true));
+  };
+}
+
+/** Each save holds whatever differs from the last committed one, so a successful one also recovers every failed one before it. */
 export function saveUserData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository }) => {
-    const saveFailed = await repository.saveData(selectUserData(getState())).then(
-      () => false,
-      () => true,
-    );
-    if (saveFailed !== getState().device.storageProblems.saveFailed)
-      dispatch(storageProblemsChanged({ saveFailed }));
+    let hasFailed = false;
+    try {
+      await repository.saveData(selectUserData(getState()));
+    } catch (error) {
+      console.warn('Could not save user data', error);
+      hasFailed = true;
+    }
+    if (hasFailed !== getState().device.hasSaveFailed) dispatch(saveFailureChanged(hasFailed));
   };
 }
 

@@ -1,46 +1,27 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Entitlement } from '@/rules/user-data';
-import type { Purchase } from '@/services/billing';
-
-interface PurchasesState {
-  entitlements: Entitlement[];
-  pendingPurchases: Purchase[];
-}
-
-const initialState: PurchasesState = { entitlements: [], pendingPurchases: [] };
-
-function addPurchase(state: PurchasesState, purchase: Purchase): void {
-  const { productId, paymentRef, purchasedAt } = purchase;
-  state.pendingPurchases = state.pendingPurchases.filter((other) => other.productId !== productId);
-  if (purchase.pending) state.pendingPurchases.push(purchase);
-  else if (!state.entitlements.some((owned) => owned.paymentRef === paymentRef)) {
-    state.entitlements.push({ productId, paymentRef, purchasedAt, verified: false });
-  }
-}
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit/predicate';
+import { addPurchase, applyListing, type Purchase, type PurchaseListing } from '@/rules/entitlements';
+import { NO_PURCHASES } from '@/rules/user-data';
 
 export const purchasesSlice = createSlice({
   name: 'purchases',
-  initialState,
+  initialState: NO_PURCHASES,
   reducers: {
-    purchaseReceived: (state, { payload }: PayloadAction<Purchase>) => addPurchase(state, payload),
-    /**
-     * Applies the store's full list. Only the `queriedRefs`, held when the query began, can be revoked,
-     * so that a stale answer never removes a purchase made meanwhile.
-     */
-    ownershipReported(state, { payload }: PayloadAction<{ purchases: Purchase[]; queriedRefs: string[] }>) {
-      const listedRefs = payload.purchases.map(({ paymentRef }) => paymentRef);
-      state.entitlements = state.entitlements.filter(
-        ({ paymentRef }) => listedRefs.includes(paymentRef) || !payload.queriedRefs.includes(paymentRef),
-      );
-      // StoreKit neither lists an Ask to Buy request nor gives it a reference.
-      state.pendingPurchases = state.pendingPurchases.filter(({ paymentRef }) => paymentRef === '');
-      for (const purchase of payload.purchases) addPurchase(state, purchase);
+    purchaseReceived: (state, { payload }: PayloadAction<Purchase>) => addPurchase(current(state), payload),
+    listingReceived(state, { payload }: PayloadAction<PurchaseListing>) {
+      const purchases = applyListing(current(state), payload);
+      // Most listings change nothing, and must not cause a save or recompute every lock.
+      return isEqual(purchases, current(state)) ? state : purchases;
     },
     entitlementVerified(state, { payload: paymentRef }: PayloadAction<string>) {
-      const entitlement = state.entitlements.find((owned) => owned.paymentRef === paymentRef);
-      if (entitlement) entitlement.verified = true;
+      for (const entitlement of state.entitlements)
+        if (entitlement.paymentRef === paymentRef) entitlement.verified = true;
+    },
+    revocationsAcknowledged(state) {
+      state.revokedProductIds = [];
     },
   },
 });
 
-export const { purchaseReceived, ownershipReported, entitlementVerified } = purchasesSlice.actions;
+export const { purchaseReceived, listingReceived, entitlementVerified, revocationsAcknowledged } =
+  purchasesSlice.actions;

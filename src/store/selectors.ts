@@ -1,42 +1,47 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { catalog, findQuestion } from '@/content/catalog';
-import { calculatePace, planToday, type PlanInput } from '@/rules/daily-plan';
-import { buildPools, type StudyContext } from '@/rules/practice-pools';
-import { getUnlockedScopes, isUsable } from '@/rules/products';
-import { forecastReviews } from '@/rules/review';
-import { restrictSession } from '@/rules/session';
-import { listActiveSubjects } from '@/rules/settings';
-import { getSubjectScores } from '@/rules/statistics';
-import { getStreak } from '@/rules/streak';
+import type { History } from '@/rules/history';
+import { getUnlockedScopes } from '@/rules/products';
+import { isUpcoming, listActiveSubjects } from '@/rules/settings';
+import { EMPTY_DAY_RECORD } from '@/rules/statistics';
+import type { ReviewContext } from '@/rules/review-queue';
 import type { UserData } from '@/rules/user-data';
-import { findWeakTags } from '@/rules/weak-tags';
 import type { RootState } from './create-store';
 
 export const selectToday = (state: RootState) => state.device.today;
 export const selectIsForeground = (state: RootState) => state.device.isForeground;
+export const selectStoreOperation = (state: RootState) => state.device.storeOperation;
 export const selectSettings = (state: RootState) => state.settings;
-export const selectSessions = (state: RootState) => state.progress.sessions;
-export const selectKnowledgeStates = (state: RootState) => state.progress.knowledgeStates;
-export const selectEntitlements = (state: RootState) => state.purchases.entitlements;
+export const selectPurchases = (state: RootState) => state.purchases;
 export const selectRecentSearches = (state: RootState) => state.recentSearches;
-export const selectQuestionStates = (state: RootState) => state.progress.statistics.questionStates;
-export const selectAnswerCounts = (state: RootState) => state.progress.statistics.answerCounts;
-export const selectAnsweredTodayCount = (state: RootState) =>
-  selectAnswerCounts(state)[selectToday(state)] ?? 0;
-export const selectIsGoalMet = (state: RootState) =>
-  selectAnsweredTodayCount(state) >= state.settings.dailyGoal;
-const selectStatistics = (state: RootState) => state.progress.statistics;
-const selectStoredSession = (state: RootState) => state.progress.activeSession;
+export const selectSessions = (state: RootState) => state.progress.sessions;
+export const selectActiveSession = (state: RootState) => state.progress.activeSession;
+export const selectKnowledgeStates = (state: RootState) => state.progress.knowledgeStates;
+export const selectReviewStates = (state: RootState) => state.progress.statistics.states;
+export const selectFirstAttempts = (state: RootState) => state.progress.statistics.firstAttempts;
+export const selectDayRecords = (state: RootState) => state.progress.statistics.dayRecords;
+export const selectGradedPaperIds = (state: RootState) => state.progress.statistics.gradedPaperIds;
+export const selectTodayRecord = (state: RootState) =>
+  selectDayRecords(state).get(selectToday(state)) ?? EMPTY_DAY_RECORD;
+const selectEntitlements = (state: RootState) => state.purchases.entitlements;
 const selectBookmarkList = (state: RootState) => state.progress.bookmarkedIds;
+
+export function selectUpcomingExamDay({ settings, device }: RootState) {
+  return isUpcoming(settings.examDay, device.today) ? settings.examDay : null;
+}
+
+export function selectIsGoalMet(state: RootState): boolean {
+  const { attemptCounts, hasGradedPaper } = selectTodayRecord(state);
+  return hasGradedPaper || attemptCounts.question >= state.settings.dailyGoal;
+}
 
 export const selectUserData = createSelector(
   [
     selectSessions,
-    selectStoredSession,
+    selectActiveSession,
     selectBookmarkList,
     selectKnowledgeStates,
     selectSettings,
-    selectEntitlements,
+    selectPurchases,
     selectRecentSearches,
   ],
   (
@@ -45,7 +50,7 @@ export const selectUserData = createSelector(
     bookmarkedIds,
     knowledgeStates,
     settings,
-    entitlements,
+    purchases,
     recentSearches,
   ): UserData => ({
     sessions,
@@ -53,75 +58,24 @@ export const selectUserData = createSelector(
     bookmarkedIds,
     knowledgeStates,
     settings,
-    entitlements,
+    purchases,
     recentSearches,
   }),
 );
 
+export const selectHistory = createSelector(
+  [selectSessions, selectActiveSession],
+  (sessions, active): History => (active ? [...sessions, active] : sessions),
+);
 export const selectBookmarkedIds = createSelector(
   [selectBookmarkList],
   (ids): ReadonlySet<string> => new Set(ids),
 );
 export const selectActiveSubjects = createSelector([selectSettings, selectToday], listActiveSubjects);
-export const selectStreak = createSelector([selectAnswerCounts, selectToday], getStreak);
-export const selectSubjectScores = createSelector([selectStatistics, selectToday], getSubjectScores);
-export const selectWeakTags = createSelector([selectStatistics], ({ tagHistories }) =>
-  findWeakTags(tagHistories),
-);
-
 export const selectUnlockedScopes = createSelector([selectEntitlements], (entitlements) =>
   getUnlockedScopes(entitlements.map(({ productId }) => productId)),
 );
-
-/** The session in progress, limited to its usable questions, or null if none is left. */
-export const selectActiveSession = createSelector(
-  [selectStoredSession, selectUnlockedScopes],
-  (session, scopes) => {
-    if (!session) return null;
-    const restricted = restrictSession(session, (questionId) => {
-      const question = findQuestion(questionId);
-      return question !== undefined && isUsable(question, scopes);
-    });
-    return restricted.questionIds.length > 0 ? restricted : null;
-  },
-);
-
-const selectUsableQuestions = createSelector([selectUnlockedScopes], (scopes) =>
-  catalog.questions.filter((question) => isUsable(question, scopes)),
-);
-
-export const selectStudyContext = createSelector(
-  [selectUsableQuestions, selectQuestionStates, selectToday],
-  (questions, states, today): StudyContext => ({ questions, states, today }),
-);
-
-export const selectPools = createSelector(
-  [selectStudyContext, selectWeakTags, selectBookmarkedIds],
-  (context, weakTags, bookmarkedIds) =>
-    buildPools(
-      context,
-      weakTags.map(({ tag }) => tag),
-      bookmarkedIds,
-    ),
-);
-
-const selectPlanInput = createSelector(
-  [selectStudyContext, selectActiveSubjects, selectSettings, selectAnsweredTodayCount],
-  (context, subjectIds, { examDay, dailyGoal }, answeredTodayCount): PlanInput => ({
-    ...context,
-    questions: context.questions.filter(({ subjectId }) => subjectIds.includes(subjectId)),
-    knowledge: catalog.knowledge,
-    examDay,
-    dailyGoal,
-    answeredTodayCount,
-  }),
-);
-
-export const selectDailyPlan = createSelector([selectPlanInput], planToday);
-export const selectPace = createSelector([selectPlanInput], calculatePace);
-export const selectReviewForecast = createSelector([selectPlanInput], ({ questions, states, today }) =>
-  forecastReviews(
-    questions.flatMap(({ id }) => states[id] ?? []),
-    today,
-  ),
+export const selectReviewContext = createSelector(
+  [selectReviewStates, selectToday, selectUpcomingExamDay],
+  (states, today, examDay): ReviewContext => ({ states, today, examDay }),
 );

@@ -1,194 +1,136 @@
-import { sortBy } from '@/rules/collections';
-import { tryParse, tryParseJson } from '@/rules/parsing';
 import { createTaskQueue } from '@/rules/task-queue';
-import type { Session, UserData } from '@/rules/user-data';
+import type { UserData } from '@/rules/user-data';
 import type { Services } from '@/services/services';
-import { parseHead, STORAGE_VERSION, type Head } from './head';
-import { decodeSession, encodedSessionsSchema, encodeSession, type EncodedSession } from './session-codec';
+import { LOG_START, takeSegments } from './attempt-log';
+import { HEAD_KEYS, readStoredData, type DataLoss, type Manifest } from './load-data';
+import { createRecord, planSave, splitSections, type SavedState } from './plan-save';
+import {
+  getRecordKey,
+  KEY_PREFIX,
+  listReferencedKeys,
+  SECTION_NAMES,
+  segmentsSchema,
+  type Sections,
+} from './version-2';
 
-const HEAD_KEYS = ['shoatsu/head/0', 'shoatsu/head/1'];
-const ATTEMPTS_PER_CHUNK = 500;
 /** Android stores a value of over 2 MB but cannot read it back. */
-const MAX_VALUE_LENGTH = 1_500_000;
-
-/** The sealed part of the history. A reset or an import starts a new one under a new `historyId`. */
-interface Archive {
-  historyId: string;
-  chunkCount: number;
-  sessionCount: number;
-  lastSession?: Session;
-}
-
-export interface LoadResult {
-  data: UserData | null;
-  hasDamage: boolean;
-}
+const MAX_VALUE_BYTES = 1_000_000;
 
 function logCleanupFailure(error: unknown): void {
-  console.warn('Could not remove unreferenced chunks', error);
+  console.warn('Storage cleanup failed', error);
 }
 
 /**
  * Stores user data so that a save interrupted at any point leaves the old state or the new one.
- * Chunks are immutable and written first; the head commits them, alternating between two keys.
+ * Changed records are written first, under new keys. The head commits them, alternating between two keys.
  */
 export class Repository {
   private revision = 0;
-  private installId: string;
-  private archive: Archive;
-  private questionIndexes = new Map<string, number>();
+  private saved: SavedState | null = null;
+  /** What the older head refers to. */
+  private spareManifest: Manifest | null = null;
+  private corruptValues = new Map<string, string | null>();
+  private version1Keys: string[] = [];
+  /** True while a record may exist that neither head needs after the next save. */
+  private hasGarbage = true;
   private readonly enqueueSave = createTaskQueue();
 
-  constructor(private readonly services: Pick<Services, 'storage' | 'createUuid'>) {
-    this.installId = services.createUuid();
-    this.archive = this.createArchive();
+  constructor(private readonly services: Pick<Services, 'storage' | 'createUuid'>) {}
+
+  /** Rejects if storage cannot be read. A value that reads but does not parse is skipped and reported in `loss`. */
+  async loadData(): Promise<{ data: UserData | null; loss: DataLoss | null }> {
+    const stored = await readStoredData(this.services.storage);
+    if (!stored) return { data: null, loss: null };
+    const { data, loss, manifest, corruptValues } = stored;
+    this.revision = stored.revision;
+    this.spareManifest = stored.spareManifest;
+    this.corruptValues = corruptValues;
+    this.version1Keys = stored.version1Keys;
+    if (manifest) {
+      const sections: Partial<Sections> = splitSections(data);
+      for (const name of SECTION_NAMES)
+        if (corruptValues.has(getRecordKey(name, manifest.sections[name]))) delete sections[name];
+      const sealedEnd = takeSegments(data, LOG_START, stored.sealedAttemptCount).end;
+      const isOpenChunkCorrupt = corruptValues.has(getRecordKey('open', manifest.log.openRevision));
+      const openEnd = isOpenChunkCorrupt ? null : takeSegments(data, sealedEnd, stored.openAttemptCount).end;
+      this.saved = { manifest, sections, sealedEnd, openEnd };
+    }
+    return { data, loss };
   }
 
-  /** Rejects if storage cannot be read. A value that reads but does not parse is kept and skipped. */
-  async loadData(): Promise<LoadResult> {
-    const slots = await Promise.all(HEAD_KEYS.map((key) => this.readHead(key)));
-    const [head] = sortBy(
-      slots.flatMap((slot) => slot.head ?? []),
-      ({ revision }) => -revision,
-    );
-    const hasDamagedHead = slots.some(({ isDamaged }) => isDamaged);
-    if (!head) return { data: null, hasDamage: hasDamagedHead };
-
-    const { historyId, chunkCount, questionIds } = head;
-    this.revision = head.revision;
-    this.installId = head.installId;
-    this.questionIndexes = new Map(questionIds.map((id, index) => [id, index]));
-    const decodeSessions = (sessions: EncodedSession[]) =>
-      sessions.map((session) => decodeSession(session, questionIds));
-    const chunks = await Promise.all(
-      Array.from({ length: chunkCount }, (_, index) => this.readChunk(historyId, index)),
-    );
-    const sealed = chunks.flatMap((chunk) => decodeSessions(chunk ?? []));
-    this.archive = {
-      historyId,
-      chunkCount,
-      sessionCount: sealed.length,
-      lastSession: sealed[sealed.length - 1],
-    };
-    return {
-      data: { ...head.data, sessions: [...sealed, ...decodeSessions(head.recentSessions)] },
-      hasDamage: hasDamagedHead || chunks.includes(undefined),
-    };
+  /** True if what was loaded still has to be migrated or repaired by a save. */
+  needsSave(): boolean {
+    return !this.saved || this.corruptValues.size > 0 || this.version1Keys.length > 0;
   }
 
   /** Saves after every earlier call has settled. */
   saveData(data: UserData): Promise<void> {
-    return this.enqueueSave(() => this.writeData(data));
+    return this.enqueueSave(async () => {
+      await this.quarantineCorruptValues().catch(logCleanupFailure);
+      const previousLogId = this.saved?.manifest.log.id;
+      await this.commitData(data);
+      if (this.saved?.manifest.log.id !== previousLogId || this.version1Keys.length > 0)
+        await this.discardReplacedData(data).catch(logCleanupFailure);
+    });
   }
 
-  private createArchive(): Archive {
-    return { historyId: this.services.createUuid(), chunkCount: 0, sessionCount: 0 };
-  }
-
-  private getChunkPrefix(): string {
-    return `shoatsu/chunk/${this.installId}/`;
-  }
-
-  private getChunkKey(historyId: string, index: number): string {
-    return `${this.getChunkPrefix()}${historyId}/${index}`;
-  }
-
-  private async readHead(key: string): Promise<{ head: Head | null; isDamaged: boolean }> {
+  /** Keeps a copy of each corrupt value, and clears the original so that its loss is reported only once. */
+  private async quarantineCorruptValues(): Promise<void> {
     const { storage, createUuid } = this.services;
-    const text = await storage.getItem(key);
-    if (text === null) return { head: null, isDamaged: false };
-    const head = parseHead(text);
-    if (!head) {
-      await storage.setItem(`shoatsu/unreadable/${createUuid()}`, text);
-      await storage.removeItem(key);
+    for (const [key, text] of this.corruptValues) {
+      this.corruptValues.delete(key);
+      if (text !== null) await storage.setItem(`shoatsu/unreadable/${createUuid()}`, text);
+      if (key.startsWith(`${KEY_PREFIX}sealed/`))
+        await storage.setItem(...createRecord(key, segmentsSchema, []));
+      if (key === HEAD_KEYS[this.revision % HEAD_KEYS.length]) await storage.removeItem(key);
     }
-    return { head, isDamaged: !head };
   }
 
-  private async readChunk(historyId: string, index: number): Promise<EncodedSession[] | undefined> {
-    const text = await this.services.storage.getItem(this.getChunkKey(historyId, index));
-    return tryParse(encodedSessionsSchema, tryParseJson(text ?? ''));
+  /** Overwrites the older head too, so that neither refers to a replaced or migrated history, and frees that history. */
+  private async discardReplacedData(data: UserData): Promise<void> {
+    await this.commitData(data);
+    for (const key of this.version1Keys) await this.services.storage.removeItem(key);
+    this.version1Keys = [];
   }
 
-  private async writeData(data: UserData): Promise<void> {
-    const extendsArchive = data.sessions[this.archive.sessionCount - 1] === this.archive.lastSession;
+  private async commitData(data: UserData): Promise<void> {
+    const revision = this.revision + 1;
+    const { records, headText, saved } = planSave(data, this.saved, revision);
     try {
-      await this.commitData(data, extendsArchive ? this.archive : this.createArchive());
+      for (const [key, text] of records) await this.writeValue(key, text);
+      await this.writeHead(HEAD_KEYS[revision % HEAD_KEYS.length], headText);
     } catch (error) {
-      await this.rollBackSave().catch(logCleanupFailure);
+      await this.removeUnreferencedRecords().catch(logCleanupFailure);
       throw error;
     }
-    if (!extendsArchive) await this.discardOldHistory(data).catch(logCleanupFailure);
+    this.revision = revision;
+    this.spareManifest = this.saved?.manifest ?? null;
+    this.saved = saved;
+    if (this.hasGarbage) await this.removeUnreferencedRecords().catch(logCleanupFailure);
+    this.hasGarbage = records.length > 0;
   }
 
-  private getNextHeadKey(): string {
-    return HEAD_KEYS[(this.revision + 1) % HEAD_KEYS.length];
-  }
-
-  /** The head goes first, because a write that reported failure may still have stored it. */
-  private async rollBackSave(): Promise<void> {
-    await this.services.storage.removeItem(this.getNextHeadKey());
-    await this.removeUnreferencedChunks();
-  }
-
-  private async writeValue(key: string, value: unknown): Promise<void> {
-    const text = JSON.stringify(value);
-    if (text.length > MAX_VALUE_LENGTH)
-      throw new Error(`${key} has ${text.length} characters; the limit is ${MAX_VALUE_LENGTH}`);
+  private async writeValue(key: string, text: string): Promise<void> {
+    const byteCount = new TextEncoder().encode(text).length;
+    if (byteCount > MAX_VALUE_BYTES)
+      throw new Error(`${key} has ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`);
     await this.services.storage.setItem(key, text);
   }
 
-  /** Overwrites the older head too, so that neither refers to the chunks that are then removed. */
-  private async discardOldHistory(data: UserData): Promise<void> {
-    await this.commitData(data, this.archive);
-    await this.removeUnreferencedChunks();
+  /** A write that reports a failure may still have stored the head, and then the save has committed. */
+  private async writeHead(key: string, text: string): Promise<void> {
+    try {
+      await this.writeValue(key, text);
+    } catch (error) {
+      if ((await this.services.storage.getItem(key)) !== text) throw error;
+    }
   }
 
-  /** Frees the chunks of a replaced history and those of a save that never committed. */
-  private async removeUnreferencedChunks(): Promise<void> {
-    const { historyId, chunkCount } = this.archive;
-    const referenced = new Set(
-      Array.from({ length: chunkCount }, (_, index) => this.getChunkKey(historyId, index)),
-    );
+  private async removeUnreferencedRecords(): Promise<void> {
+    const manifests = [this.saved?.manifest, this.spareManifest].flatMap((manifest) => manifest ?? []);
+    const referencedKeys = new Set(manifests.flatMap(listReferencedKeys));
     for (const key of await this.services.storage.getAllKeys()) {
-      if (key.startsWith(this.getChunkPrefix()) && !referenced.has(key))
-        await this.services.storage.removeItem(key);
+      if (key.startsWith(KEY_PREFIX) && !referencedKeys.has(key)) await this.services.storage.removeItem(key);
     }
-  }
-
-  private async commitData({ sessions, ...data }: UserData, baseArchive: Archive): Promise<void> {
-    const { archive, recentSessions } = await this.sealChunks(sessions, baseArchive);
-    const revision = this.revision + 1;
-    const head: Head = {
-      version: STORAGE_VERSION,
-      revision,
-      installId: this.installId,
-      historyId: archive.historyId,
-      chunkCount: archive.chunkCount,
-      questionIds: [...this.questionIndexes.keys()],
-      recentSessions,
-      data,
-    };
-    await this.writeValue(this.getNextHeadKey(), head);
-    this.revision = revision;
-    this.archive = archive;
-  }
-
-  private async sealChunks(sessions: Session[], baseArchive: Archive) {
-    const archive = { ...baseArchive };
-    let recentSessions: EncodedSession[] = [];
-    let attemptCount = 0;
-    for (const session of sessions.slice(baseArchive.sessionCount)) {
-      recentSessions.push(encodeSession(session, this.questionIndexes));
-      attemptCount += session.attempts.length;
-      if (attemptCount < ATTEMPTS_PER_CHUNK) continue;
-      await this.writeValue(this.getChunkKey(archive.historyId, archive.chunkCount), recentSessions);
-      archive.chunkCount++;
-      archive.sessionCount += recentSessions.length;
-      archive.lastSession = session;
-      recentSessions = [];
-      attemptCount = 0;
-    }
-    return { archive, recentSessions };
   }
 }

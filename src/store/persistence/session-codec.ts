@@ -1,66 +1,154 @@
-import * as v from 'valibot';
-import { MS_PER_DAY, sessionSchema, type Attempt, type Session } from '@/rules/user-data';
+import { catalog, findProblem, findProblemByNumber } from '@/content/catalog';
+import { MS_PER_DAY } from '@/rules/day';
+import type { ActiveSession, Attempt, Responses, Session, SessionPlan } from '@/rules/user-data';
+import {
+  FLAG_BITS,
+  NO_CHOICE,
+  PERMUTATION_SHIFT,
+  VALUES_PER_ATTEMPT,
+  type AttemptValue,
+  type Cursor,
+  type EncodedResponses,
+  type ProblemRef,
+  type Segment,
+} from './version-2';
 
-const VALUES_PER_ATTEMPT = 5;
-const NO_CHOICE = -1;
+/** Names a number that only a later release knows, so that its progress is kept. */
+const UNKNOWN_ID_PREFIX = 'unknown-problem.';
+/** Shared by all attempts with one response, indexed from `NO_CHOICE`. */
+const SINGLE_RESPONSES: Responses[] = [[null], [0], [1], [2], [3], [4]];
 
-const { id, mode, source, startedAt, endedAt, elapsedMs } = sessionSchema.entries;
-
-/** A per-item schema would dominate startup at 100,000 attempts. */
-const attemptValuesSchema = v.custom<number[]>(
-  (values) =>
-    Array.isArray(values) && values.length % VALUES_PER_ATTEMPT === 0 && values.every(Number.isInteger),
-);
-
-export const encodedSessionsSchema = v.array(
-  v.tuple([id, mode, source, startedAt, endedAt, elapsedMs, attemptValuesSchema]),
-);
-
-export type EncodedSession = v.InferOutput<typeof encodedSessionsSchema>[number];
-
-function getUtcDay(instant: number): number {
-  return Math.floor(instant / MS_PER_DAY);
+function encodeProblemId(id: string): ProblemRef {
+  return id.startsWith(UNKNOWN_ID_PREFIX)
+    ? Number(id.slice(UNKNOWN_ID_PREFIX.length))
+    : (findProblem(id)?.number ?? id);
 }
 
-/** Encodes a session as described in docs/data-formats.md, adding unseen question ids to `questionIndexes`. */
-export function encodeSession(session: Session, questionIndexes: Map<string, number>): EncodedSession {
-  const values = session.attempts.flatMap(({ questionId, chosenIndex, correct, answeredAt, day }, index) => {
-    const questionIndex = questionIndexes.get(questionId) ?? questionIndexes.size;
-    questionIndexes.set(questionId, questionIndex);
-    const previousTime = session.attempts[index - 1]?.answeredAt ?? session.startedAt;
-    return [
-      questionIndex,
-      chosenIndex ?? NO_CHOICE,
-      Number(correct),
+function decodeProblemId(ref: ProblemRef): string {
+  if (typeof ref === 'string') return ref;
+  return findProblemByNumber(ref)?.id ?? catalog.retiredIds[ref] ?? `${UNKNOWN_ID_PREFIX}${ref}`;
+}
+
+function encodeResponses(responses: Responses): EncodedResponses {
+  return responses.length === 1 ? (responses[0] ?? NO_CHOICE) : responses.map((index) => index ?? NO_CHOICE);
+}
+
+function decodeResponses(encoded: EncodedResponses): Responses {
+  return typeof encoded === 'number'
+    ? SINGLE_RESPONSES[encoded - NO_CHOICE]
+    : encoded.map((index) => (index === NO_CHOICE ? null : index));
+}
+
+function encodeFlags({ correct, unsure, flagged, permutation }: Attempt): number {
+  return (
+    (correct ? FLAG_BITS.correct : 0) |
+    (unsure ? FLAG_BITS.unsure : 0) |
+    (flagged ? FLAG_BITS.flagged : 0) |
+    (permutation << PERMUTATION_SHIFT)
+  );
+}
+
+export function encodeSegment({
+  id,
+  mode,
+  source,
+  startedAt,
+  endedAt,
+  elapsedMs,
+  skippedCount,
+  attempts,
+}: Session): Segment {
+  const values: AttemptValue[] = [];
+  let previousTime = startedAt;
+  for (const attempt of attempts) {
+    const { problemId, responses, answeredAt, day } = attempt;
+    values.push(
+      encodeProblemId(problemId),
+      encodeResponses(responses),
+      encodeFlags(attempt),
       answeredAt - previousTime,
-      day - getUtcDay(answeredAt),
-    ];
-  });
+      day - Math.floor(answeredAt / MS_PER_DAY),
+    );
+    previousTime = answeredAt;
+  }
+  const times = attempts.map((attempt) => attempt.elapsedMs);
   return [
-    session.id,
-    session.mode,
-    session.source,
-    session.startedAt,
-    session.endedAt,
-    session.elapsedMs,
+    id,
+    mode,
+    source,
+    startedAt,
+    endedAt,
+    elapsedMs,
+    skippedCount,
     values,
+    times.some(Boolean) ? times : [],
   ];
 }
 
-export function decodeSession(encoded: EncodedSession, questionIds: string[]): Session {
-  const [id, mode, source, startedAt, endedAt, elapsedMs, values] = encoded;
+export function decodeSegment([
+  id,
+  mode,
+  source,
+  startedAt,
+  endedAt,
+  elapsedMs,
+  skippedCount,
+  values,
+  times,
+]: Segment): Session {
   const attempts: Attempt[] = [];
   let answeredAt = startedAt;
   for (let offset = 0; offset < values.length; offset += VALUES_PER_ATTEMPT) {
-    answeredAt += values[offset + 3];
+    const flags = values[offset + 2] as number;
+    answeredAt += values[offset + 3] as number;
     attempts.push({
-      questionId: questionIds[values[offset]],
-      chosenIndex: values[offset + 1] === NO_CHOICE ? null : values[offset + 1],
-      correct: values[offset + 2] === 1,
+      problemId: decodeProblemId(values[offset] as ProblemRef),
+      responses: decodeResponses(values[offset + 1] as EncodedResponses),
+      correct: (flags & FLAG_BITS.correct) !== 0,
+      unsure: (flags & FLAG_BITS.unsure) !== 0,
+      flagged: (flags & FLAG_BITS.flagged) !== 0,
+      permutation: flags >> PERMUTATION_SHIFT,
+      elapsedMs: attempts.length < times.length ? times[attempts.length] : 0,
       answeredAt,
-      day: getUtcDay(answeredAt) + values[offset + 4],
+      day: Math.floor(answeredAt / MS_PER_DAY) + (values[offset + 4] as number),
     });
   }
   // Immer skips frozen objects, so the first answer does not walk the whole history.
-  return Object.freeze({ id, mode, source, startedAt, endedAt, elapsedMs, attempts });
+  return Object.freeze({ id, mode, source, startedAt, endedAt, elapsedMs, skippedCount, attempts });
+}
+
+/** Joins the adjacent segments of each session. The last one has the session's final fields. */
+export function joinSegments(segments: Session[]): Session[] {
+  const sessions: Session[] = [];
+  for (const segment of segments) {
+    const previous = sessions.at(-1);
+    if (previous?.id === segment.id)
+      sessions[sessions.length - 1] = Object.freeze({
+        ...segment,
+        attempts: [...previous.attempts, ...segment.attempts],
+      });
+    else sessions.push(segment);
+  }
+  return sessions;
+}
+
+export function encodeCursor({ plan: _plan, attempts: _attempts, drafts, ...fields }: ActiveSession): Cursor {
+  return {
+    ...fields,
+    drafts: Object.entries(drafts).flatMap(([id, draft]) =>
+      draft ? [[encodeProblemId(id), encodeResponses(draft.responses), draft.flagged, draft.elapsedMs]] : [],
+    ),
+  };
+}
+
+export function decodeCursor(
+  { drafts, ...fields }: Cursor,
+  plan: SessionPlan,
+  attempts: Attempt[],
+): ActiveSession {
+  const entries = drafts.map(
+    ([ref, responses, flagged, elapsedMs]) =>
+      [decodeProblemId(ref), { responses: decodeResponses(responses), flagged, elapsedMs }] as const,
+  );
+  return { ...fields, plan, attempts, drafts: Object.fromEntries(entries) };
 }

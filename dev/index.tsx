@@ -1,15 +1,16 @@
 import { startApp } from '@/start-app';
-import { getNetworkStateAsync } from 'expo-network';
+import * as Network from 'expo-network';
 import { Platform } from 'react-native';
 import { deviceServices } from '@/services/device-services';
+import { createStoreBilling } from '@/services/store-billing';
+import { DevTools } from './dev-tools';
 import { FakeBilling } from './fake-billing';
 import { FakeReminders } from './fake-reminders';
-import { PaymentSheet, showPaymentSheet } from './payment-sheet';
+import { showPaymentSheet } from './payment-sheet';
 
 const fakeBilling = new FakeBilling({
   storage: deviceServices.storage,
   choosePaymentOutcome: showPaymentSheet,
-  isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
 });
 const fakeReminders = new FakeReminders();
 
@@ -19,8 +20,8 @@ Object.assign(globalThis, { fakeBilling, fakeReminders });
 startApp({
   services: {
     ...deviceServices,
-    billing: fakeBilling,
+    billing: createStoreBilling(fakeBilling, Network),
     reminders: Platform.OS === 'web' ? fakeReminders : deviceServices.reminders,
   },
-  Overlay: PaymentSheet,
+  Overlay: () => <DevTools fakeBilling={fakeBilling} />,
 });
