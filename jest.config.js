@@ -33,6 +33,8 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
+      // Looking up a global through the sandbox dominates the simulations.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set'],
       roots: ['<rootDir>/src'],
       moduleNameMapper,
       transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },

@@ -27,6 +27,7 @@ export const LIGHT_COLORS = {
   machinesTint: '#CFFAFE',
   law: '#A21CAF',
   lawTint: '#FAE8FF',
+  recallSheet: '#E5484D',
   gradientInset: 'rgba(0, 0, 0, 0.2)',
   scrim: 'rgba(8, 7, 20, 0.6)',
 };
@@ -63,6 +64,7 @@ export const DARK_COLORS: Colors = {
   machinesTint: '#103545',
   law: '#F0ABFC',
   lawTint: '#411C4D',
+  recallSheet: '#B8434E',
 };
 
 /** Top and bottom stops. Both themes use them, under white text. */

@@ -1,57 +1,70 @@
-import { router } from 'expo-router';
-import { openStore } from '@/components/ui/navigation';
+import { openLesson, openStore } from '@/components/ui/navigation';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { getBankText } from '@/content/bank-loader';
-import { getFieldName } from '@/content/catalog';
-import type { KnowledgeItem, Question } from '@/rules/content';
+import { useBankText } from '@/content/bank-loader';
+import { getFieldName, getTopicTitle, listTopicProblems } from '@/content/catalog';
+import type { KnowledgeItem, Problem } from '@/rules/content';
+import { getMastery } from '@/rules/mastery';
 import { getScope, isUsable } from '@/rules/products';
 import { getStatus } from '@/rules/review';
 import type { SessionSource } from '@/rules/user-data';
 import {
   selectBookmarkedIds,
   selectKnowledgeStates,
-  selectQuestionStates,
+  selectReviewStates,
   selectUnlockedScopes,
 } from '@/store/selectors';
 import { useStartSession } from './use-start-session';
-import { useAppSelector, useScreenSelector } from './use-store';
+import { useAppSelector } from './use-store';
 
-/** Returns a function that gives a knowledge item's `EntryRow` props. A locked row opens the Store. */
-export function useKnowledgeRows() {
+/** Returns a function that tells whether a lesson is locked, and opens it or else the Store. */
+export function useLessonLinks() {
   const scopes = useAppSelector(selectUnlockedScopes);
-  const knowledgeStates = useAppSelector(selectKnowledgeStates);
   return (item: KnowledgeItem) => {
     const isLocked = !isUsable(item, scopes);
-    return {
-      subjectId: item.subjectId,
-      title: item.title,
-      caption: `${getFieldName(item.fieldId)}｜${COMMON_TEXT.knowledgeKinds[item.kind]}`,
-      state: knowledgeStates[item.id]?.mastery ?? 'new',
-      isLocked,
-      onPress: () => (isLocked ? openStore(getScope(item)) : router.navigate(`/knowledge/${item.id}`)),
-    };
+    return { isLocked, onPress: () => (isLocked ? openStore(getScope(item)) : openLesson(item.id)) };
   };
 }
 
-/** Returns a function that gives a question's `EntryRow` props. A usable row starts a one-question session. */
-export function useQuestionRows(source: SessionSource) {
+/** Returns a function that gives a knowledge item's `EntryRow` props. */
+export function useKnowledgeRows() {
+  const getLessonLink = useLessonLinks();
+  const knowledgeStates = useAppSelector(selectKnowledgeStates);
+  const states = useAppSelector(selectReviewStates);
+  return (item: KnowledgeItem) => ({
+    subjectId: item.subjectId,
+    title: item.title,
+    hasBoldTitle: true,
+    caption: COMMON_TEXT.joinFacts(getFieldName(item.fieldId), COMMON_TEXT.knowledgeKinds[item.kind]),
+    state: getMastery(knowledgeStates[item.id], listTopicProblems(item.id), states),
+    ...getLessonLink(item),
+  });
+}
+
+/** Returns a function that gives a problem's `EntryRow` props. A usable row starts a one-problem session. */
+export function useProblemRows(source: SessionSource) {
+  const bankText = useBankText();
   const scopes = useAppSelector(selectUnlockedScopes);
-  const states = useScreenSelector(selectQuestionStates);
-  const bookmarkedIds = useScreenSelector(selectBookmarkedIds);
+  const states = useAppSelector(selectReviewStates);
+  const bookmarkedIds = useAppSelector(selectBookmarkedIds);
   const startSession = useStartSession();
-  return (question: Question) => {
-    const isLocked = !isUsable(question, scopes);
+  return (problem: Problem) => {
+    const isLocked = !isUsable(problem, scopes);
+    const level =
+      problem.kind === 'question'
+        ? COMMON_TEXT.difficulties[problem.difficulty]
+        : COMMON_TEXT.problemKinds[problem.kind];
     return {
-      subjectId: question.subjectId,
-      title: getBankText().openings[question.id],
-      caption: `${getFieldName(question.fieldId)}｜${COMMON_TEXT.difficulties[question.difficulty]}`,
-      state: getStatus(states[question.id]),
+      subjectId: problem.subjectId,
+      title: problem.kind === 'passage' ? problem.title : bankText.getRowTitle(problem),
+      hasBoldTitle: problem.kind !== 'question',
+      caption: COMMON_TEXT.joinFacts(getTopicTitle(problem), level),
+      state: getStatus(states.get(problem.id)),
       isLocked,
-      isBookmarked: bookmarkedIds.has(question.id),
+      isBookmarked: bookmarkedIds.has(problem.id),
       onPress: () =>
         isLocked
-          ? openStore(getScope(question))
-          : startSession({ mode: 'practice', source, questions: [question] }),
+          ? openStore(getScope(problem))
+          : startSession({ mode: 'practice', source, problems: [problem] }),
     };
   };
 }

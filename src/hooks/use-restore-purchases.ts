@@ -1,16 +1,13 @@
-import { useTransition } from 'react';
 import { SHOP_TEXT } from '@/constants/strings/shop';
 import { toastShown } from '@/store/device-slice';
-import { synchronizePurchases } from '@/store/purchase-thunks';
+import { restorePurchases } from '@/store/purchase-thunks';
 import { useAppDispatch } from './use-store';
 
+/** Returns a function that restores purchases, adopting `restoreCode` if given, and shows the outcome. */
 export function useRestorePurchases() {
   const dispatch = useAppDispatch();
-  const [isRestoring, startTransition] = useTransition();
-  const restorePurchases = () =>
-    startTransition(async () => {
-      const outcome = await dispatch(synchronizePurchases('restore'));
-      dispatch(toastShown(SHOP_TEXT.outcomes[outcome]));
-    });
-  return { isRestoring, restorePurchases };
+  return async (restoreCode?: string) => {
+    const outcome = await dispatch(restorePurchases(restoreCode));
+    dispatch(toastShown(SHOP_TEXT.outcomes[outcome]));
+  };
 }

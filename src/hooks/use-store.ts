@@ -1,19 +1,18 @@
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useDispatch, useStore } from 'react-redux';
 import type { AppStore, RootState } from '@/store/create-store';
 
+export type StateSource = Pick<AppStore, 'getState' | 'subscribe'>;
+
+/** A screen's view of the store, which stands still while the screen is covered. */
+export const ScreenStateContext = createContext<StateSource | null>(null);
+
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
-export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppStore = useStore.withTypes<AppStore>();
 
-const skipSubscription = () => () => undefined;
-
-/** Subscribes only while the screen is focused, so that an answer does not re-render the screens beneath the quiz. */
-export function useScreenSelector<Value>(selectValue: (state: RootState) => Value): Value {
+/** Inside a screen it follows the store only while that screen is focused, so that an answer costs the screens beneath nothing. */
+export function useAppSelector<Value>(selectValue: (state: RootState) => Value): Value {
   const store = useAppStore();
-  const isFocused = useIsFocused();
-  return useSyncExternalStore(isFocused ? store.subscribe : skipSubscription, () =>
-    selectValue(store.getState()),
-  );
+  const { subscribe, getState } = use(ScreenStateContext) ?? store;
+  return useSyncExternalStore(subscribe, () => selectValue(getState()));
 }

@@ -1,6 +1,6 @@
 import { openings } from '@/content/bank-text';
 import { catalog } from '@/content/catalog';
-import { parseTokyoTime } from '../support/questions';
+import { parseTokyoTime } from '../support/problems';
 import { createHistory } from '../support/sample-data';
 import { COMPLETE_PACK, expect, test } from './app';
 

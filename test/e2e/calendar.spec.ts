@@ -1,7 +1,7 @@
 import { catalog } from '@/content/catalog';
 import { toDay } from '@/rules/day';
 import { PHONE_CONTEXT } from '../support/browser';
-import { parseTokyoTime } from '../support/questions';
+import { parseTokyoTime } from '../support/problems';
 import { createRecordedSession } from '../support/sample-data';
 import { App, expect, test } from './app';
 

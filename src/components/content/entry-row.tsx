@@ -3,7 +3,7 @@ import type { Tone } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { QuestionStatus } from '@/rules/review';
+import type { ProblemStatus } from '@/rules/review';
 import type { SubjectId } from '@/rules/subjects';
 import type { Mastery } from '@/rules/user-data';
 import { AppText } from '@/components/ui/app-text';
@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/touchable';
 
 const { studyStates, masteryLevels } = COMMON_TEXT;
 
-const BADGES: Record<QuestionStatus | Mastery | 'locked', { label: string; tone: Tone; icon?: IconName }> = {
+const BADGES: Record<ProblemStatus | Mastery | 'locked', { label: string; tone: Tone; icon?: IconName }> = {
   locked: { label: COMMON_TEXT.locked, tone: 'neutral', icon: 'lock-closed' },
   unanswered: { label: studyStates.unanswered, tone: 'accent' },
   correct: { label: studyStates.correct, tone: 'right', icon: 'ellipse-outline' },
@@ -29,13 +29,16 @@ export interface EntryRowProps {
   title: ReactNode;
   caption: string;
   excerpt?: ReactNode;
-  state: QuestionStatus | Mastery;
+  state: ProblemStatus | Mastery;
   isLocked: boolean;
   isBookmarked?: boolean;
+  /** True for a title, and false for the opening of a stem. */
+  hasBoldTitle?: boolean;
+  isFlagged?: boolean;
   onPress: () => void;
 }
 
-/** A list row for a question or a knowledge item. */
+/** A list row for a problem or a knowledge item. */
 export function EntryRow({
   subjectId,
   title,
@@ -44,10 +47,11 @@ export function EntryRow({
   state,
   isLocked,
   isBookmarked,
+  hasBoldTitle,
+  isFlagged,
   onPress,
 }: EntryRowProps) {
   const styles = useStyles();
-  const isKnowledge = state in masteryLevels;
   return (
     <Touchable testID="entry-row" style={styles.row} onPress={onPress}>
       <Row gap={6}>
@@ -57,13 +61,14 @@ export function EntryRow({
           </AppText>
           {`  ${caption}`}
         </AppText>
+        {isFlagged && <Badge icon="flag" tone="caution" label={COMMON_TEXT.flag} />}
         {isBookmarked && <Icon name="bookmark" color="accent" size={16} />}
         <Badge {...BADGES[isLocked ? 'locked' : state]} />
       </Row>
       <AppText
-        variant={isKnowledge ? 'body' : 'detail'}
+        variant={hasBoldTitle ? 'body' : 'detail'}
         color={isLocked ? 'inkSoft' : 'ink'}
-        bold={isKnowledge}
+        bold={hasBoldTitle}
       >
         {title}
       </AppText>

@@ -1,22 +1,22 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getFigurePalette } from '@/constants/colors';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { getBankText } from '@/content/bank-loader';
+import { useBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
 import { listFigurePaths, type Figure } from '@/typesetting/figure';
-import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
+import { openFigures } from '@/components/ui/navigation';
+import { useCardWidth } from '@/components/ui/use-content-width';
 import { Touchable } from '@/components/ui/touchable';
 
 /** The body text size at which a figure is drawn at its authored size. */
-const AUTHORED_FONT_SIZE = 14;
+const AUTHORED_FONT_SIZE = 15;
 
 /** Fills its parent. */
 export function FigureView({ figure }: { figure: Figure }) {
   const { colors } = useTheme();
+  const bankText = useBankText();
   return (
     <Svg
       width="100%"
@@ -25,39 +25,43 @@ export function FigureView({ figure }: { figure: Figure }) {
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {listFigurePaths(figure, getBankText().glyphs, getFigurePalette(colors)).map((attributes, index) => (
+      {listFigurePaths(figure, bankText.getGlyphs(), getFigurePalette(colors)).map((attributes, index) => (
         <Path key={index} {...attributes} />
       ))}
     </Svg>
   );
 }
 
+/** A figure at its authored size, scaled with the text. */
+export function SizedFigure({ figureId }: { figureId: string }) {
+  const { fontSize } = useTheme().getTextMetrics('body');
+  const figure = useBankText().getFigure(figureId);
+  const [, , width, height] = figure.viewBox;
+  const shownWidth = Math.min(useCardWidth(), (width * fontSize) / AUTHORED_FONT_SIZE);
+  return (
+    <View
+      role="img"
+      aria-label={figure.alt}
+      style={[styles.frame, { width: shownWidth, height: (shownWidth * height) / width }]}
+    >
+      <FigureView figure={figure} />
+    </View>
+  );
+}
+
 /** A figure in running text, which opens full screen when tapped. */
 export function InlineFigure({ figureId }: { figureId: string }) {
-  const { fontSize } = useTheme().getTextMetrics('body');
-  const figure = getBankText().getFigure(figureId);
-  const [, , width, height] = figure.viewBox;
+  const { alt } = useBankText().getFigure(figureId);
   return (
     <Touchable
-      aria-label={COMMON_TEXT.formatEnlargeFigure(figure.alt)}
-      onPress={() => router.navigate({ pathname: '/diagram', params: { figureId } })}
+      aria-label={COMMON_TEXT.formatEnlargeFigure(alt)}
+      style={styles.target}
+      onPress={() => openFigures([figureId])}
     >
-      <View style={[styles.frame, { maxWidth: (width * fontSize) / AUTHORED_FONT_SIZE }]}>
-        <View style={{ aspectRatio: width / height }}>
-          <FigureView figure={figure} />
-        </View>
-      </View>
-      <Row gap={4} style={styles.hint}>
-        <Icon name="expand-outline" color="inkMuted" size={14} />
-        <AppText variant="caption" color="inkMuted">
-          {COMMON_TEXT.enlarge}
-        </AppText>
-      </Row>
+      <SizedFigure figureId={figureId} />
+      <Icon name="expand-outline" color="inkMuted" size={16} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { width: '100%', alignSelf: 'center' },
-  hint: { alignSelf: 'flex-end' },
-});
+const styles = StyleSheet.create({ target: { alignItems: 'flex-end' }, frame: { alignSelf: 'center' } });

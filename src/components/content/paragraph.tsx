@@ -1,15 +1,22 @@
+import { use } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { TextVariant } from '@/constants/typography';
-import { useTheme } from '@/hooks/use-theme';
-import { breakLines } from '@/typesetting/line-breaking';
-import { isFormula, speakSpans, type Span } from '@/typesetting/rich-text';
+import Svg, { Path } from 'react-native-svg';
 import { useTextStyle } from '@/components/ui/app-text';
-import { FormulaView } from './formula-view';
+import { FONT_FAMILIES, type TextVariant } from '@/constants/typography';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { layOutParagraphs } from '@/typesetting/paragraph-layout';
+import { isFormula, speakSpans, type Span, type TextSpan } from '@/typesetting/rich-text';
+import { BlankStateContext, BlankView } from './blank-view';
 import { HorizontalScroll } from './horizontal-scroll';
-import { measureSpans } from './text-metrics';
+import { useFontMetrics } from './use-font-metrics';
+
+const EQUATION_GAP = 6;
+/** A run's lines are broken already. The spare width keeps a platform that measures them wider from breaking them again. */
+const RUN_SPARE_WIDTH = 14;
 
 interface ParagraphProps {
-  spans: Span[];
+  /** Several only for a block of equations. */
+  paragraphs: Span[][];
   variant: TextVariant;
   /** The available width in pixels. */
   width: number;
@@ -17,60 +24,90 @@ interface ParagraphProps {
   isEquation?: boolean;
 }
 
-/** Text with formulas is broken into one row per line, because a line of native `Text` does not grow for a tall view. */
-export function Paragraph({ spans, variant, width, bold, isEquation }: ParagraphProps) {
-  const { colors, getTextMetrics } = useTheme();
-  const { fontSize } = getTextMetrics(variant);
-  const spanStyles = {
-    plain: useTextStyle({ variant, bold }),
-    bold: useTextStyle({ variant, bold: true }),
-    blank: [useTextStyle({ variant, bold: true, color: 'accent' }), { backgroundColor: colors.accentTint }],
-  };
+function isPlainText(span: Span): span is TextSpan {
+  return !isFormula(span) && span.blankIndex === undefined;
+}
 
-  const renderSpan = (span: Span, key: number) =>
-    isFormula(span) ? (
-      <FormulaView key={key} math={span.math} fontSize={fontSize} color={colors.ink} />
-    ) : (
-      <Text key={key} allowFontScaling={false} style={spanStyles[span.style ?? 'plain']}>
-        {span.text}
+function renderSpans(spans: TextSpan[], spanStyles: ReturnType<typeof useSpanStyles>) {
+  return spans.map(({ text, style }, index) =>
+    style ? (
+      <Text key={index} style={spanStyles[style]}>
+        {text}
       </Text>
-    );
-
-  const renderLine = (line: Span[], key: number) => {
-    if (measureSpans(line, fontSize) > width)
-      return <HorizontalScroll key={key}>{line.map(renderSpan)}</HorizontalScroll>;
-    return line.length === 1 ? (
-      renderSpan(line[0], key)
     ) : (
-      <View key={key} style={styles.line}>
-        {line.map(renderSpan)}
-      </View>
-    );
-  };
-
-  if (!spans.some(isFormula)) {
-    return spans.length === 1 ? (
-      renderSpan(spans[0], 0)
-    ) : (
-      <Text allowFontScaling={false} style={spanStyles.plain}>
-        {spans.map(renderSpan)}
-      </Text>
-    );
-  }
-  return (
-    <View
-      accessible
-      role="math"
-      aria-label={speakSpans(spans)}
-      style={[styles.paragraph, isEquation && styles.equation]}
-    >
-      {breakLines(spans, width, (piece) => measureSpans(piece, fontSize)).map(renderLine)}
-    </View>
+      text
+    ),
   );
 }
 
-const styles = StyleSheet.create({
-  paragraph: { maxWidth: '100%' },
-  equation: { alignItems: 'center', gap: 4 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-});
+/** Positions its text itself, because a line of native `Text` does not grow around a tall view. All its formulas are one SVG path. */
+function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: ParagraphProps) {
+  const { colors } = useTheme();
+  const textStyle = useTextStyle({ variant, bold });
+  const spanStyles = useSpanStyles();
+  const getBlankState = use(BlankStateContext);
+  const isConcealed = (blankIndex: number | undefined) =>
+    blankIndex !== undefined && getBlankState(blankIndex).appearance === 'concealed';
+  const layout = layOutParagraphs(paragraphs, useFontMetrics(variant, bold), {
+    width,
+    centered: isEquation,
+    gap: isEquation ? EQUATION_GAP : 0,
+    isConcealed,
+  });
+  const size = { width: layout.width, height: layout.height };
+  const spokenText = paragraphs
+    .map((spans) => speakSpans(spans.filter(({ blankIndex }) => !isConcealed(blankIndex))))
+    .join(' ');
+
+  let content = (
+    <View accessible role="math" aria-label={spokenText} style={[styles.content, size]}>
+      {layout.runs.map(({ x, y, width: runWidth, spans }, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[textStyle, styles.run, { left: x, top: y, width: runWidth + RUN_SPARE_WIDTH }]}
+        >
+          {renderSpans(spans, spanStyles)}
+        </Text>
+      ))}
+      {layout.path !== '' && (
+        <Svg
+          {...size}
+          viewBox={`0 0 ${layout.width / layout.pixelsPerUnit} ${layout.height / layout.pixelsPerUnit}`}
+        >
+          <Path d={layout.path} fill={colors.ink} />
+        </Svg>
+      )}
+    </View>
+  );
+  if (layout.blankBoxes.length > 0) {
+    content = (
+      <View style={size}>
+        {layout.blankBoxes.map((box, index) => (
+          <BlankView key={index} box={box} state={getBlankState(box.blankIndex)} />
+        ))}
+        {content}
+      </View>
+    );
+  }
+  return layout.width > Math.ceil(width) ? <HorizontalScroll>{content}</HorizontalScroll> : content;
+}
+
+export function Paragraph(props: ParagraphProps) {
+  const textStyle = useTextStyle(props);
+  const spanStyles = useSpanStyles();
+  const [spans] = props.paragraphs;
+  if (!spans.every(isPlainText)) return <TypesetParagraph {...props} />;
+  return (
+    <Text allowFontScaling={false} style={textStyle}>
+      {renderSpans(spans, spanStyles)}
+    </Text>
+  );
+}
+
+const useSpanStyles = createThemedStyles(({ colors }) => ({
+  bold: { fontFamily: FONT_FAMILIES.bold },
+  blank: { fontFamily: FONT_FAMILIES.bold, color: colors.accent },
+}));
+
+const styles = StyleSheet.create({ content: { pointerEvents: 'none' }, run: { position: 'absolute' } });

@@ -1,84 +1,122 @@
-import { use } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { CARD_PADDING, RADII } from '@/constants/layout';
+import { AppText } from '@/components/ui/app-text';
+import { useCardWidth } from '@/components/ui/use-content-width';
+import { RADII } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { Block, RichText } from '@/typesetting/rich-text';
-import { AppText } from '@/components/ui/app-text';
-import { ContentWidthContext } from '@/components/ui/scroll-body';
+import { InlineFigure } from './figure-view';
 import { Paragraph } from './paragraph';
 import { Table } from './table';
 
 const EQUATION_PADDING = 4;
+const HEADING_INDENT = 12;
 const MARKER_WIDTH_EM = 1.25;
 
 interface RichTextViewProps {
   text: RichText;
   variant?: TextVariant;
-  /** How much narrower the text is than the inside of a card in the enclosing `ScrollBody`. */
-  inset?: number;
+  /** The available width, where the caller knows it. Without it the text measures its container. */
+  width?: number;
 }
 
-export function RichTextView({ text, variant = 'body', inset = 0 }: RichTextViewProps) {
+function BlockView({ block, variant, width }: { block: Block; variant: TextVariant; width: number }) {
   const styles = useStyles();
-  const markerWidth = useTheme().getTextMetrics(variant).fontSize * MARKER_WIDTH_EM;
-  const width = use(ContentWidthContext) - 2 * CARD_PADDING - inset;
-
-  const renderBlock = (block: Block, key: number) => {
-    switch (block.kind) {
-      case 'paragraph':
-        return <Paragraph key={key} spans={block.spans} variant={variant} width={width} />;
-      case 'equations':
-        return (
-          <View key={key} style={styles.equations}>
-            {block.parts.map((spans, index) => (
-              <Paragraph
-                key={index}
-                spans={spans}
-                variant={variant}
-                width={width - 2 * EQUATION_PADDING}
-                isEquation
-              />
-            ))}
-          </View>
-        );
-      case 'blankAnswers':
-        return (
-          <View key={key} style={styles.blankAnswers}>
-            {block.parts.map((spans, index) => (
-              <Paragraph key={index} spans={spans} variant={variant} width={width} />
-            ))}
-          </View>
-        );
-      case 'item':
-        return (
-          <View key={key} style={styles.item}>
-            <AppText variant={variant} color="accent" bold style={{ width: markerWidth }}>
-              {block.marker}
-            </AppText>
-            <View style={styles.itemText}>
-              <Paragraph spans={block.spans} variant={variant} width={width - markerWidth} />
+  const { getTextMetrics } = useTheme();
+  switch (block.kind) {
+    case 'paragraph':
+      return <Paragraph paragraphs={[block.spans]} variant={variant} width={width} />;
+    case 'heading':
+      return (
+        <View role="heading" style={styles.heading}>
+          <Paragraph paragraphs={[block.spans]} variant={variant} width={width - HEADING_INDENT} bold />
+        </View>
+      );
+    case 'figure':
+      return (
+        <View>
+          <InlineFigure figureId={block.figureId} />
+          {block.spans.length > 0 && (
+            <View style={styles.caption}>
+              <Paragraph paragraphs={[block.spans]} variant="caption" width={width} bold />
             </View>
-          </View>
-        );
-      case 'table':
-        return <Table key={key} rows={block.rows} width={width} />;
+          )}
+        </View>
+      );
+    case 'equations':
+      return (
+        <View style={styles.equations}>
+          <Paragraph
+            paragraphs={block.parts}
+            variant={variant}
+            width={width - 2 * EQUATION_PADDING}
+            isEquation
+          />
+        </View>
+      );
+    case 'blankAnswers':
+      return (
+        <View style={styles.blankAnswers}>
+          {block.parts.map((spans, index) => (
+            <Paragraph key={index} paragraphs={[spans]} variant={variant} width={width} />
+          ))}
+        </View>
+      );
+    case 'item': {
+      const markerWidth = getTextMetrics(variant).fontSize * MARKER_WIDTH_EM;
+      return (
+        <View style={styles.item}>
+          <AppText variant={variant} color="accent" bold style={[styles.marker, { width: markerWidth }]}>
+            {block.marker}
+          </AppText>
+          <Paragraph paragraphs={[block.spans]} variant={variant} width={width - markerWidth} />
+        </View>
+      );
     }
-  };
+    case 'table':
+      return <Table rows={block.rows} width={width} />;
+  }
+}
 
-  return <View style={styles.blocks}>{text.map(renderBlock)}</View>;
+function MeasuredRichText(props: RichTextViewProps) {
+  const estimatedWidth = useCardWidth();
+  const [width, setWidth] = useState(estimatedWidth);
+  // A covered screen reports a width of zero in a browser.
+  return (
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}>
+      <RichTextView {...props} width={width} />
+    </View>
+  );
+}
+
+export function RichTextView({ text, variant = 'body', width }: RichTextViewProps) {
+  const styles = useStyles();
+  if (width === undefined) return <MeasuredRichText text={text} variant={variant} />;
+  const blocks = text.map((block, index) => (
+    <BlockView key={index} block={block} variant={variant} width={width} />
+  ));
+  return blocks.length === 1 ? blocks[0] : <View style={styles.blocks}>{blocks}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  blocks: { gap: 8 },
+  blocks: { gap: 8, flexShrink: 1 },
+  heading: { marginTop: 8, paddingLeft: HEADING_INDENT - 4, borderLeftWidth: 4, borderColor: colors.accent },
+  caption: { alignItems: 'center', paddingBottom: 4 },
   equations: {
-    gap: 8,
     paddingHorizontal: EQUATION_PADDING,
-    paddingVertical: 10,
+    paddingVertical: 8,
     borderRadius: RADII.cell,
     backgroundColor: colors.inset,
   },
-  blankAnswers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 2 },
+  blankAnswers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: 14,
+    rowGap: 2,
+  },
   item: { flexDirection: 'row' },
-  itemText: { flex: 1 },
+  marker: { flexShrink: 0 },
 }));

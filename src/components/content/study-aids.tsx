@@ -5,25 +5,31 @@ import { Card } from '@/components/ui/card';
 import { RichTextView } from './rich-text-view';
 import { Column } from '@/components/ui/stack';
 
-/** The mnemonic and legal basis that follow an explanation or a knowledge item. */
-export function StudyAids({ mnemonic, citations }: { mnemonic?: Mnemonic; citations: Citation[] }) {
+export function MnemonicText({ mnemonic }: { mnemonic: Mnemonic }) {
   return (
     <>
-      {mnemonic && (
-        <Card title={COMMON_TEXT.mnemonic} icon="musical-notes" tone="accent">
-          <RichTextView text={mnemonic.phrase} variant="heading" />
-          <RichTextView text={mnemonic.meaning} />
-        </Card>
-      )}
-      {citations.length > 0 && (
-        <Card title={COMMON_TEXT.citations} icon="library">
-          {citations.map((citation, index) => (
-            <CitationText key={index} {...citation} />
-          ))}
-        </Card>
-      )}
+      <RichTextView text={mnemonic.phrase} variant="heading" />
+      <RichTextView text={mnemonic.meaning} />
     </>
   );
+}
+
+/** Lists the cards for the mnemonic and the legal basis that follow an explanation or a lesson. */
+export function listStudyAids(mnemonic: Mnemonic | undefined, citations: Citation[]) {
+  return [
+    mnemonic && (
+      <Card key="mnemonic" title={COMMON_TEXT.mnemonic} icon="musical-notes" tone="accent">
+        <MnemonicText mnemonic={mnemonic} />
+      </Card>
+    ),
+    citations.length > 0 && (
+      <Card key="citations" title={COMMON_TEXT.citations} icon="library">
+        {citations.map((citation, index) => (
+          <CitationText key={index} {...citation} />
+        ))}
+      </Card>
+    ),
+  ].filter(Boolean);
 }
 
 export function CitationText({ lawName, articles, edition }: Citation) {

@@ -1,31 +1,31 @@
 import { View } from 'react-native';
 import { RADII } from '@/constants/layout';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { splitAtBreaks } from '@/typesetting/line-breaking';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { measureWidth, type FontMetrics } from '@/typesetting/paragraph-layout';
 import type { Span } from '@/typesetting/rich-text';
 import { HorizontalScroll } from './horizontal-scroll';
 import { Paragraph } from './paragraph';
-import { measureSpans } from './text-metrics';
+import { useFontMetrics } from './use-font-metrics';
 
 const CELL_PADDING = 6;
 const BORDER_WIDTH = 1;
 const MIN_WRAPPED_WIDTH_EM = 4.2;
 
 /** A column is at least as wide as its widest unbreakable piece, and takes spare width by the length of its text. */
-function measureColumn(cells: Span[][], fontSize: number) {
-  const fullWidth = Math.max(...cells.map((cell) => measureSpans(cell, fontSize)));
-  const pieceWidths = cells.flatMap(splitAtBreaks).map((piece) => measureSpans(piece, fontSize));
-  const minimumWidth = Math.max(Math.min(fullWidth, MIN_WRAPPED_WIDTH_EM * fontSize), ...pieceWidths);
-  return { minimumWidth: Math.ceil(minimumWidth), weight: 1 + Math.sqrt(fullWidth - minimumWidth) };
+function measureColumn(cells: Span[][], font: FontMetrics) {
+  const fullWidth = Math.max(...cells.map((cell) => measureWidth(cell, font)));
+  const pieceWidths = cells.map((cell) => measureWidth(cell, font, 0));
+  const minimumWidth = Math.max(Math.min(fullWidth, MIN_WRAPPED_WIDTH_EM * font.fontSize), ...pieceWidths);
+  return { minimumWidth: Math.ceil(minimumWidth) + 1, weight: 1 + Math.sqrt(fullWidth - minimumWidth) };
 }
 
 export function Table({ rows, width }: { rows: Span[][][]; width: number }) {
   const styles = useStyles();
-  const { fontSize } = useTheme().getTextMetrics('detail');
+  const font = useFontMetrics('detail', true);
   const columns = rows[0].map((_, columnIndex) =>
     measureColumn(
       rows.map((row) => row[columnIndex]),
-      fontSize,
+      font,
     ),
   );
   const spareWidth = columns.reduce(
@@ -47,7 +47,7 @@ export function Table({ rows, width }: { rows: Span[][][]; width: number }) {
               style={[styles.cell, { width: textWidths[columnIndex] + 2 * CELL_PADDING }]}
             >
               <Paragraph
-                spans={cell}
+                paragraphs={[cell]}
                 variant="detail"
                 width={textWidths[columnIndex]}
                 bold={rowIndex === 0}

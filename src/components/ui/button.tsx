@@ -13,6 +13,7 @@ const VARIANTS = {
   neutral: { background: 'inset', foreground: 'inkSoft' },
   danger: { background: 'wrong', foreground: 'surface' },
   onGradient: { background: 'onAction', foreground: 'action' },
+  gradientInset: { background: 'gradientInset', foreground: 'onAction' },
   plain: { background: null, foreground: 'accent' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
@@ -24,6 +25,7 @@ interface ButtonProps extends TouchableProps {
   compact?: boolean;
   /** Shares a row with its siblings. */
   fill?: boolean;
+  minWidth?: `${number}%`;
   busy?: boolean;
 }
 
@@ -34,6 +36,7 @@ export function Button({
   variant = 'primary',
   compact,
   fill,
+  minWidth,
   busy,
   disabled,
   ...touchableProps
@@ -48,6 +51,7 @@ export function Button({
         styles.button,
         compact ? styles.compact : styles.regular,
         fill && styles.fill,
+        minWidth && { minWidth },
         background && { backgroundColor: colors[background] },
       ]}
       {...touchableProps}

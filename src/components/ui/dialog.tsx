@@ -18,6 +18,9 @@ export interface DialogProps {
   message?: string;
   confirmLabel?: string;
   cancelLabel?: string;
+  /** Shows that the confirmed action is running, and takes no tap meanwhile. */
+  busy?: boolean;
+  onShow?: () => void;
   onConfirm?: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -30,6 +33,8 @@ export function Dialog({
   message,
   confirmLabel,
   cancelLabel,
+  busy,
+  onShow,
   onConfirm,
   onCancel,
   children,
@@ -41,8 +46,9 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={onShow}
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={() => !busy && onCancel()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
@@ -60,12 +66,19 @@ export function Dialog({
             )}
             {children}
             <Row wrap>
-              <Button label={cancelLabel ?? COMMON_TEXT.cancel} variant="neutral" fill onPress={onCancel} />
+              <Button
+                label={cancelLabel ?? COMMON_TEXT.cancel}
+                variant="neutral"
+                fill
+                disabled={busy}
+                onPress={onCancel}
+              />
               {onConfirm && (
                 <Button
                   label={confirmLabel ?? COMMON_TEXT.save}
                   variant={tone === 'wrong' ? 'danger' : 'primary'}
                   fill
+                  busy={busy}
                   onPress={onConfirm}
                 />
               )}

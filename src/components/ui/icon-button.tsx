@@ -8,10 +8,11 @@ interface IconButtonProps {
   label: string;
   /** Makes the button a toggle. */
   checked?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, checked, onPress }: IconButtonProps) {
+export function IconButton({ icon, label, checked, repeatable, onPress }: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -19,6 +20,7 @@ export function IconButton({ icon, label, checked, onPress }: IconButtonProps) {
       aria-label={label}
       aria-checked={checked}
       style={[styles.button, checked && styles.checked]}
+      repeatable={repeatable}
       onPress={onPress}
     >
       <Icon name={icon} color={checked ? 'accent' : 'inkSoft'} size={22} />

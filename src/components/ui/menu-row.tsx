@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
+import { Card } from './card';
 import { Icon, IconSquare, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Touchable, type TouchableProps } from './touchable';
@@ -53,4 +54,15 @@ export function MenuRow({
   return touchableProps.onPress ? <Touchable {...touchableProps}>{content}</Touchable> : content;
 }
 
-const styles = StyleSheet.create({ title: { maxWidth: '100%', paddingRight: 8 } });
+export function MenuCard(props: MenuRowProps) {
+  return (
+    <Card style={styles.card}>
+      <MenuRow {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10 },
+  title: { maxWidth: '100%', paddingRight: 8 },
+});

@@ -8,15 +8,15 @@ import { openStore } from './navigation';
 import { Screen, StackHeader, TabHeader } from './screen';
 import { ScrollBody } from './scroll-body';
 
-interface MessageScreenProps extends EmptyStateProps {
+export interface MessageScreenProps extends EmptyStateProps {
   canGoBack?: boolean;
-  actionLabel: string;
-  onAction: () => void;
+  actionLabel?: string;
+  onAction?: () => void;
 }
 
 export function MessageScreen({ canGoBack, actionLabel, onAction, ...emptyStateProps }: MessageScreenProps) {
   return (
-    <Screen footer={<Button label={actionLabel} onPress={onAction} />}>
+    <Screen footer={actionLabel && <Button label={actionLabel} onPress={onAction} />}>
       {canGoBack ? <StackHeader title={COMMON_TEXT.appName} /> : <TabHeader title={COMMON_TEXT.appName} />}
       <ScrollBody>
         <EmptyState {...emptyStateProps} />

@@ -6,6 +6,7 @@ import { AppText } from './app-text';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
+import { useAnnouncement } from './use-announcement';
 
 interface IconLineProps {
   icon: IconName;
@@ -28,6 +29,7 @@ export function Notice({
   tone = 'caution',
   children,
 }: Partial<IconLineProps> & { message: string; children?: ReactNode }) {
+  useAnnouncement(message);
   return (
     <Card role="alert" tone={tone} style={styles.notice}>
       <IconLine icon={icon} tone={tone} message={message} />

@@ -8,10 +8,13 @@ export function ProgressBar({
   fraction,
   color = 'accent',
   height = 8,
+  threshold,
 }: {
   fraction: number;
   color?: ColorName;
   height?: number;
+  /** Draws a tick at this fraction. */
+  threshold?: number;
 }) {
   const { colors } = useTheme();
   return (
@@ -27,8 +30,14 @@ export function ProgressBar({
           { height, width: `${Math.min(fraction, 1) * 100}%`, backgroundColor: colors[color] },
         ]}
       />
+      {threshold !== undefined && (
+        <View style={[styles.tick, { left: `${threshold * 100}%`, backgroundColor: colors[color] }]} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rounded: { borderRadius: RADII.pill } });
+const styles = StyleSheet.create({
+  rounded: { borderRadius: RADII.pill },
+  tick: { position: 'absolute', top: -5, bottom: -5, width: 2 },
+});

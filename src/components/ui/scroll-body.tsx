@@ -1,28 +1,90 @@
-import { createContext, useState, type Ref } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
-import { CONTENT_COLUMN, GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
 
-/** The width between the gutters, which text with formulas needs before it can break its lines. */
-export const ContentWidthContext = createContext(0);
+/** How far below the screen content is kept mounted: little at rest, and a window's height once the learner scrolls. */
+const RESTING_MARGIN_PX = 40;
+/** A revealed view has at least this much of what follows it in view. */
+const REVEAL_MARGIN_PX = 30;
 
-export function ScrollBody({ children, ...scrollProps }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  const windowWidth = useWindowDimensions().width;
-  const [columnWidth, setColumnWidth] = useState(Math.floor(Math.min(windowWidth, MAX_CONTENT_WIDTH)));
+export interface ScrollBodyHandle {
+  scrollTo(y: number): void;
+  /** Scrolls the first of `views` to the middle, unless one of them is in view. */
+  revealAny(views: View[]): void;
+}
 
-  const updateColumnWidth = (width: number) => {
-    // A hidden screen reports a width of zero.
-    if (width > 0) setColumnWidth(Math.floor(width));
+interface ScrollBodyProps {
+  ref?: Ref<ScrollBodyHandle>;
+  testID?: string;
+  children: ReactNode;
+  /** Keyed elements after `children`, each of which mounts only as the screen nears it. */
+  laterSections?: ReactNode[];
+}
+
+function measureVerticalExtent(
+  view: Pick<View, 'measureInWindow'>,
+): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) =>
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+}
+
+export function ScrollBody({ ref, testID, children, laterSections = [] }: ScrollBodyProps) {
+  const windowHeight = useWindowDimensions().height;
+  const scrollRef = useRef<ScrollView>(null);
+  const metrics = useRef({ contentHeight: 0, offset: 0, restingOffset: 0 });
+  const [mountedCount, setMountedCount] = useState(0);
+
+  const mountNextSection = () => {
+    const { contentHeight, offset, restingOffset } = metrics.current;
+    const requiredHeight =
+      offset > restingOffset + 1
+        ? offset + 2 * windowHeight
+        : restingOffset + windowHeight + RESTING_MARGIN_PX;
+    if (contentHeight < requiredHeight && mountedCount < laterSections.length)
+      setMountedCount(mountedCount + 1);
   };
+
+  useImperativeHandle(ref, () => ({
+    scrollTo(y) {
+      metrics.current.restingOffset = Math.max(0, y);
+      mountNextSection();
+      if (y !== metrics.current.offset) scrollRef.current?.scrollTo({ y });
+    },
+    async revealAny(views) {
+      const scrollView = scrollRef.current?.getNativeScrollRef();
+      if (!scrollView || views.length === 0) return;
+      const [viewport, ...extents] = await Promise.all([scrollView, ...views].map(measureVerticalExtent));
+      if (
+        extents.some(({ top, bottom }) => top >= viewport.top && bottom <= viewport.bottom - REVEAL_MARGIN_PX)
+      )
+        return;
+      const distance = (extents[0].top + extents[0].bottom - viewport.top - viewport.bottom) / 2;
+      scrollRef.current?.scrollTo({ y: Math.max(0, metrics.current.offset + distance) });
+    },
+  }));
 
   return (
     <ScrollView
+      ref={scrollRef}
+      testID={testID}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onContentSizeChange={updateColumnWidth}
-      {...scrollProps}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        metrics.current.offset = nativeEvent.contentOffset.y;
+        mountNextSection();
+      }}
+      onContentSizeChange={(_width, height) => {
+        // A covered screen reports a height of zero in a browser.
+        if (height === 0) return;
+        metrics.current.contentHeight = height;
+        mountNextSection();
+      }}
     >
-      <ContentWidthContext value={columnWidth - 2 * GUTTER}>{children}</ContentWidthContext>
+      {children}
+      {laterSections.slice(0, mountedCount)}
     </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, GUTTER, RADII } from '@/constants/layout';
@@ -9,12 +9,17 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Row } from './stack';
+import { useSingleTap } from './use-single-tap';
 
 interface SheetProps {
   title: string;
   /** Stays in view while the content scrolls. */
   footer: ReactNode;
+  /** False dismisses the sheet. */
+  visible?: boolean;
   onClose: () => void;
+  /** Called once the sheet has gone, which is when iOS can present another modal. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -27,11 +32,19 @@ function SheetBackground() {
 }
 
 /** A bottom sheet in a modal, so that it covers the tab bar and system Back closes it. */
-export function Sheet({ title, footer, onClose, children }: SheetProps) {
+export function Sheet({ title, footer, visible = true, onClose, onDismiss, children }: SheetProps) {
+  const pressBackdrop = useSingleTap(onClose);
+  // Android dismisses a modal at once and sends no event.
+  const reportDismissal = useEffectEvent(() => onDismiss?.());
+  useEffect(() => {
+    if (!visible && Platform.OS === 'android') reportDismissal();
+  }, [visible]);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={visible}
+      onDismiss={onDismiss}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -40,7 +53,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
     >
       <GestureHandlerRootView style={[styles.scrim, { paddingTop: top + GUTTER }]}>
         <View style={styles.sheetArea}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={pressBackdrop} />
           <BottomSheet
             enablePanDownToClose
             accessible={false}

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Row } from './stack';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -32,6 +34,7 @@ export function TextField({ label, leading, trailing, ...inputProps }: TextField
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="detail" color="wrong">
       {message}

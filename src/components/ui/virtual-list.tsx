@@ -1,11 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
-
-const DRAW_DISTANCE_PX = 100;
-const ROWS_PER_SCREEN = 6;
+import { ListFrame } from './list-frame';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top whenever this value changes. */
@@ -21,11 +18,9 @@ export function VirtualList<Item>({ resetKey, ...listProps }: VirtualListProps<I
   useEffect(() => {
     if (listRef.current?.getAbsoluteLastScrollOffset()) listRef.current.scrollToTop();
   }, [resetKey]);
-  // A browser gives a covered screen no size. Measuring rows of zero height would mount the whole list.
-  const isCollapsed = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={styles.column}>
-      <Activity mode={isCollapsed ? 'hidden' : 'visible'}>
+      <ListFrame>
         <FlashList
           ref={listRef}
           contentContainerStyle={styles.content}
@@ -33,13 +28,10 @@ export function VirtualList<Item>({ resetKey, ...listProps }: VirtualListProps<I
           ListHeaderComponentStyle={styles.header}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          drawDistance={DRAW_DISTANCE_PX}
-          maxItemsInRecyclePool={1}
-          overrideProps={{ initialDrawBatchSize: ROWS_PER_SCREEN }}
           maintainVisibleContentPosition={{ disabled: true }}
           {...listProps}
         />
-      </Activity>
+      </ListFrame>
     </View>
   );
 }

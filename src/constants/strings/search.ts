@@ -7,9 +7,11 @@ export const SEARCH_TEXT = {
   clearRecent: '履歴を消去',
   introTitle: '問題と知識をまとめて検索',
   introMessage: 'ひらがなの読みでも見つかります。空白で区切ると、すべての語を含む項目に絞れます。',
-  examples: ['りきりつ', '変圧器 効率', '影像法', '電技 接地'],
+  examples: ['りきりつ', '変圧器 効率', 'VCB', '解釈17条', 'たるみ 公式'],
   subjectFilter: '科目（選ぶとタグも選べます）',
   tag: 'タグ',
-  formatPractise: (count: number) => `${count}問を解く`,
+  matchPrefixes: { term: '用語：', formula: '公式：' },
+  matchInChoices: '選択肢またはタグに含まれます',
+  formatCorrection: (word: string) => `もしかして「${word}」？ この語で検索しました。`,
   formatTooLong: (limit: number) => `キーワードは${limit}文字以内で入力してください`,
 };

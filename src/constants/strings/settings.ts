@@ -9,12 +9,14 @@ export const SETTINGS_TEXT = {
   },
   notSet: '未設定',
   dailyGoal: '1日の目標',
+  goalHint: '今日の学習は、この数の問題と、その2倍の用語、本番形式1題です。',
   formatGoalLabel: (min: number, max: number) => `問題数（${min}〜${max}）`,
   formatGoalError: (min: number, max: number) => `${min}から${max}までの整数で入力してください`,
   passes: {
     title: '科目合格',
     none: 'なし',
     hint: '合格した科目は、申請により翌年と翌々年の試験が免除されます。免除中の科目は「今日の学習」から外れますが、演習はできます。',
+    allExempt: '4科目とも科目合格になっているため、今日の学習には4科目すべてから出題します。',
     formatYear: (year: number) => `${year}年`,
   },
   reminder: {
@@ -57,13 +59,26 @@ export const SETTINGS_TEXT = {
       notJson: 'UTF-8のJSONとして読めません。ファイルが途中で切れているか、別の形式です。',
       foreign: '昇圧ドリルのバックアップではありません。',
       newer: '新しいバージョンで作られたファイルです。アプリを更新してください。',
-      damaged: 'ファイルの内容が壊れています。',
+      corrupt: 'ファイルの内容が壊れています。',
       unreadable: 'ファイルを開けませんでした。',
     },
-    formatSummary: (attemptCount: number, bookmarkCount: number) =>
-      `解答 ${attemptCount}件・ブックマーク ${bookmarkCount}件`,
-    formatComparison: (current: string, incoming: string, date: string) =>
-      `この端末の記録\n${current}\n\n${date}のバックアップ\n${incoming}\n\n習得状況と設定も置き換わり、途中の学習は終了します。購入は変わりません。`,
+    settingNames: {
+      examDay: '試験日',
+      reminderOn: 'リマインダー',
+      reminderTime: '通知時刻',
+      dailyGoal: '1日の目標',
+      theme: 'テーマ',
+      textSize: '文字サイズ',
+      passYears: '科目合格',
+      paperless: '紙とペン不要',
+    },
+    formatSummary: (attemptCount: number, bookmarkCount: number, masteryCount: number) =>
+      `解答 ${attemptCount}件・ブックマーク ${bookmarkCount}件・習得状況 ${masteryCount}件`,
+    formatComparison: (current: string, incoming: string, date: string, skippedNames: string[]) =>
+      `この端末の記録\n${current}\n\n${date}のバックアップ\n${incoming}\n\n設定も置き換わり、途中の学習は終了します。購入は変わりません。` +
+      (skippedNames.length > 0
+        ? `\n\n${skippedNames.join('、')}の設定は読み取れないため、今のままにします。`
+        : ''),
   },
   reset: {
     label: '学習記録をリセット',
@@ -87,7 +102,7 @@ export const SETTINGS_TEXT = {
     ],
     lawsTitle: '照合した法令の版',
     lawsNotice:
-      '試験には、その年の4月1日に施行されている法令が使われます。技術基準の解釈は大部分が2018年版との照合なので、最新の条文も確かめてください。',
+      '試験には、その年の4月1日に施行されている法令が使われます。2026年に成立した電気事業法の改正は段階的に施行されるので、最新の条文も確かめてください。',
     licencesTitle: 'オープンソースライセンス',
   },
 };

@@ -1,9 +1,16 @@
 export const SHOP_TEXT = {
   title: 'ストア',
-  heroTitle: 'お支払いは一度だけ',
-  heroSubtitle: '買い切りで、月額料金はなし',
-  facts: ['期限なし', '回数制限なし', 'オフライン対応'],
-  suggested: 'この内容を使える商品',
+  completeSubtitle: '4科目のすべてを、買い切りで',
+  contentNotice:
+    '内容はすべてオリジナルで、過去問題ではありません。AIモデルが執筆し、AIモデルが検証しています。月額料金や利用期限はありません。',
+  samples: '無料で試す',
+  oneLesson: '1項目',
+  nextSteps: {
+    back: '開こうとした内容に戻る',
+    knowledge: '知識を読み始める',
+    subject: 'この科目を始める',
+    today: '今日の学習へ進む',
+  },
   packs: '4科目パック',
   singles: '科目ごと',
   buy: '購入する',
@@ -12,28 +19,38 @@ export const SHOP_TEXT = {
   pending: '支払い待ち',
   loading: '価格を確認しています',
   noPrice: '—',
-  pendingHint: '支払いが確認されると使えます。支払い後は3日以内にこのアプリを開いてください。',
-  unverifiedHint: 'ストアで確認中です。このまま使えます。',
-  partialHint: '購入済みの内容を一部含みます。重なる分の値引きはありません。',
+  warnings: {
+    pending: '支払いが確認されると使えます。支払い後は3日以内にこのアプリを開いてください。',
+    approvalRequested:
+      '支払い待ち：購入の承認を依頼済みです。却下された場合に限り、もう一度購入してください。',
+    unverified: 'ストアで確認中です。このまま使えます。',
+    overlapsOwned: '購入済みの内容を一部含みます。重なる分の値引きはありません。',
+    overlapsPending: '支払い待ちの商品と内容が重なります。両方を購入すると、二重の支払いになります。',
+  },
   accountNotice:
     '購入は Apple または Google のアカウントに記録されます。同じアカウントなら機種変更後も復元できますが、iPhone と Android の間では引き継げません。',
   packNames: { complete: 'コンプリートパック', q_all: '全問題パック', k_all: '全知識パック' },
-  allSubjects: '4科目',
   outcomes: {
     purchased: '購入が完了しました',
     pending: '支払いの完了を待っています',
     restored: '購入を復元しました',
     nothingToRestore: 'このアカウントに、復元できる購入はありません',
     offline: '購入・復元にはインターネット接続が必要です',
+    busy: '別の手続きが進行中です',
+    timeout: 'ストアから応答がありません。通信状態を確かめて、もう一度お試しください',
+    alreadyOwned: 'この商品は購入済みです。しばらくしてから「購入を復元」をお試しください',
     cancelled: '手続きをキャンセルしました',
     declined: '決済が承認されませんでした。支払い方法を確認してください',
     unavailable: 'ストアを利用できません。App Store または Google Play に接続できる端末でお試しください',
   },
   formatSubjectProduct: (subject: string, isQuestions: boolean) =>
     `${subject}の${isQuestions ? '問題' : '知識'}`,
-  formatScope: {
-    questions: (subject: string, count: number) => `${subject}の問題 ${count}問と、全選択肢の解説`,
-    knowledge: (subject: string, count: number) => `${subject}の知識 ${count}項目と例題`,
+  formatContents: {
+    questions: (count: number) => `五択 ${count}問と、全選択肢の解説`,
+    papers: (count: number) => `本番形式の模試 ${count}回分`,
+    lessons: (count: number) => `知識 ${count}項目と公式集`,
+    terms: (count: number) => `用語ドリル ${count}語`,
   },
+  formatSaving: (amount: string) => `科目ごとに買うより${amount}お得`,
   formatBuy: (productName: string) => `${productName}を購入する`,
 };

@@ -2,22 +2,27 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { MenuCard } from '@/components/ui/menu-row';
 import { openStore } from '@/components/ui/navigation';
 import { HeaderBar, Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { useHasSettled } from '@/hooks/use-has-settled';
+import { useResumeRow } from '@/hooks/use-resume-row';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectPace } from '@/store/study-selectors';
 import { AccuracyCard } from './accuracy-card';
-import { ForecastCard } from './forecast-card';
-import { PaceCard } from './pace-card';
+import { OnboardingCard } from './onboarding-card';
+import { needsAttention, PaceCard } from './pace-card';
 import { StreakCard } from './streak-card';
 import { TodayCard } from './today-card';
+import { TrialSummaryCard } from './trial-summary-card';
 import { WeakTagsCard } from './weak-tags-card';
 
 export function HomeScreen() {
-  // The last cards start below the screen, so they mount after the first frame.
-  const hasSettled = useHasSettled();
+  const resumeRow = useResumeRow();
+  const pace = useAppSelector(selectPace);
+  const onboardingStep = useAppSelector((state) => state.settings.onboardingStep);
   return (
     <Screen isTab>
       <HeaderBar>
@@ -33,16 +38,14 @@ export function HomeScreen() {
         <IconButton icon="bag-handle-outline" label={COMMON_TEXT.viewStore} onPress={() => openStore()} />
       </HeaderBar>
       <ScrollBody>
+        {resumeRow && <MenuCard {...resumeRow} />}
         <TodayCard />
+        {onboardingStep !== null && <OnboardingCard stepIndex={onboardingStep} />}
+        <TrialSummaryCard />
         <StreakCard />
         <AccuracyCard />
-        {hasSettled && (
-          <>
-            <WeakTagsCard />
-            <ForecastCard />
-            <PaceCard />
-          </>
-        )}
+        <WeakTagsCard />
+        {needsAttention(pace) && <PaceCard pace={pace} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,40 +1,75 @@
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
+import { catalog, findKnowledgeItem } from '@/content/catalog';
 import { useSettings } from '@/hooks/use-settings';
-import { useScreenSelector } from '@/hooks/use-store';
+import { useStartSession } from '@/hooks/use-start-session';
+import { useAppSelector } from '@/hooks/use-store';
 import { toDate } from '@/rules/day';
-import { MAX_DAILY_GOAL } from '@/rules/user-data';
-import { selectPace } from '@/store/selectors';
+import type { Pace } from '@/rules/pace';
+import { isUsable } from '@/rules/products';
+import { selectReviewStates, selectUnlockedScopes } from '@/store/selectors';
+import { selectPlannedProblems } from '@/store/study-selectors';
 
-export function PaceCard() {
-  const pace = useScreenSelector(selectPace);
+const TEXT = HOME_TEXT.pace;
+
+function describePace(pace: Pace, lockedCount: number): string {
+  switch (pace.status) {
+    case 'covered':
+      return lockedCount > 0 ? TEXT.formatTrialCovered(lockedCount) : TEXT.covered;
+    case 'unreachable':
+      return TEXT.formatUnreachable(pace.unseenCount);
+    case 'onTrack':
+      return TEXT.formatOnTrack(
+        pace.unseenCount,
+        pace.newPerDay,
+        COMMON_TEXT.formatMonthDay(toDate(pace.finishDay)),
+      );
+    case 'behind':
+      return TEXT.formatBehind(
+        pace.unseenCount,
+        pace.requiredGoal,
+        COMMON_TEXT.formatMonthDay(toDate(pace.finishDay)),
+      );
+  }
+}
+
+export function needsAttention(pace: Pace | null): pace is Pace {
+  return pace?.status === 'behind' || pace?.status === 'unreachable';
+}
+
+export function PaceCard({ pace }: { pace: Pace }) {
   const [{ dailyGoal }, updateSettings] = useSettings();
-  if (!pace) return null;
-
-  const { unseenCount, newPerDay, targetDay, requiredGoal } = pace;
+  const startSession = useStartSession();
+  const scopes = useAppSelector(selectUnlockedScopes);
+  const states = useAppSelector(selectReviewStates);
+  const frequentQuestions = useAppSelector((state) => selectPlannedProblems(state, 'question'))
+    .filter(({ id, topicId }) => !states.has(id) && findKnowledgeItem(topicId)?.frequent)
+    .slice(0, dailyGoal);
   return (
-    <Card title={HOME_TEXT.pace} icon="speedometer">
-      {unseenCount > 0 && <AppText variant="title">{HOME_TEXT.formatNewPerDay(newPerDay)}</AppText>}
-      <AppText variant="detail" color="inkSoft">
-        {unseenCount > 0
-          ? HOME_TEXT.formatPace(unseenCount, COMMON_TEXT.formatMonthDay(toDate(targetDay)))
-          : HOME_TEXT.allSeen}
+    <Card testID="pace" title={TEXT.title} icon="speedometer">
+      <AppText variant="detail">
+        {describePace(pace, catalog.questions.filter((question) => !isUsable(question, scopes)).length)}
       </AppText>
-      {requiredGoal > dailyGoal && (
-        <Notice message={HOME_TEXT.formatRequiredGoal(requiredGoal)}>
-          {requiredGoal <= MAX_DAILY_GOAL && (
-            <Button
-              label={HOME_TEXT.formatRaiseGoal(requiredGoal)}
-              variant="plain"
-              compact
-              onPress={() => updateSettings({ dailyGoal: requiredGoal })}
-            />
-          )}
-        </Notice>
+      {pace.status === 'behind' && (
+        <Button
+          label={TEXT.formatRaiseGoal(pace.requiredGoal)}
+          variant="tinted"
+          compact
+          onPress={() => updateSettings({ dailyGoal: pace.requiredGoal })}
+        />
+      )}
+      {needsAttention(pace) && frequentQuestions.length > 0 && (
+        <Button
+          label={TEXT.practiseFrequent}
+          variant="tinted"
+          compact
+          onPress={() =>
+            startSession({ mode: 'practice', source: 'unanswered', problems: frequentQuestions })
+          }
+        />
       )}
     </Card>
   );

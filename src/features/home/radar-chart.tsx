@@ -1,6 +1,6 @@
 import Svg, { Circle, Path, Polygon } from 'react-native-svg';
 import { useTheme } from '@/hooks/use-theme';
-import { PASS_MARK_PERCENT, toPercent, type Score } from '@/rules/score';
+import { PASSING_PERCENT, toPercent, type Score } from '@/rules/score';
 import { SUBJECT_IDS, type SubjectId } from '@/rules/subjects';
 
 const GRID_PERCENTS = [20, 40, 80, 100];
@@ -15,7 +15,7 @@ function formatPoints(getPercent: (subjectId: SubjectId) => number): string {
   return SUBJECT_IDS.map((id) => `${AXES[id].x * getPercent(id)},${AXES[id].y * getPercent(id)}`).join(' ');
 }
 
-/** One unit is one percent. The dashed ring is the pass mark. */
+/** One unit is one percent. The dashed ring is the passing score. */
 export function RadarChart({ scores }: { scores: Record<SubjectId, Score> }) {
   const { colors } = useTheme();
   const getPercent = (subjectId: SubjectId) => toPercent(scores[subjectId]);
@@ -32,7 +32,7 @@ export function RadarChart({ scores }: { scores: Record<SubjectId, Score> }) {
       ))}
       <Path d="M-100 0H100M0 -100V100" stroke={colors.hairline} strokeWidth={1.5} />
       <Polygon
-        points={formatPoints(() => PASS_MARK_PERCENT)}
+        points={formatPoints(() => PASSING_PERCENT)}
         fill="none"
         stroke={colors.outline}
         strokeDasharray="4 4"
@@ -51,7 +51,7 @@ export function RadarChart({ scores }: { scores: Record<SubjectId, Score> }) {
           cx={AXES[id].x * getPercent(id)}
           cy={AXES[id].y * getPercent(id)}
           r={5}
-          fill={scores[id].totalCount > 0 ? colors[id] : colors.outline}
+          fill={scores[id].total > 0 ? colors[id] : colors.outline}
         />
       ))}
     </Svg>

@@ -8,16 +8,17 @@ import { Column, Row } from '@/components/ui/stack';
 import { RADII } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
-import { useScreenSelector } from '@/hooks/use-store';
+import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { listWeekDays, toDate } from '@/rules/day';
-import { selectAnswerCounts, selectStreak, selectToday } from '@/store/selectors';
+import { selectDayRecords, selectToday } from '@/store/selectors';
+import { selectStreak } from '@/store/study-selectors';
 
 export function StreakCard() {
   const styles = useStyles();
-  const today = useScreenSelector(selectToday);
-  const answerCounts = useScreenSelector(selectAnswerCounts);
-  const { current, best } = useScreenSelector(selectStreak);
+  const today = useAppSelector(selectToday);
+  const dayRecords = useAppSelector(selectDayRecords);
+  const { current, best } = useAppSelector(selectStreak);
   return (
     <Card>
       <Row wrap spread>
@@ -30,7 +31,7 @@ export function StreakCard() {
       <Row gap={0} spread>
         {listWeekDays(today).map((day) => {
           const weekday = COMMON_TEXT.weekdays[toDate(day).getDay()];
-          const isStudied = Boolean(answerCounts[day]);
+          const isStudied = dayRecords.has(day);
           return (
             <Column
               key={day}

@@ -1,42 +1,24 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { GradientCard } from '@/components/ui/gradient-card';
-import { openQuiz } from '@/components/ui/navigation';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { getSessionTitle } from '@/components/content/session-title';
 import { Column, Row } from '@/components/ui/stack';
+import { SwitchIndicator } from '@/components/ui/switch-indicator';
+import { Touchable } from '@/components/ui/touchable';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
-import { useStartSession } from '@/hooks/use-start-session';
-import { useScreenSelector } from '@/hooks/use-store';
-import { countAnswered } from '@/rules/session';
-import {
-  selectActiveSession,
-  selectAnsweredTodayCount,
-  selectDailyPlan,
-  selectIsGoalMet,
-  selectSettings,
-} from '@/store/selectors';
+import { useSettings } from '@/hooks/use-settings';
+import { useAppSelector } from '@/hooks/use-store';
+import { useTodayPart } from '@/hooks/use-today-part';
+import { selectIsGoalMet, selectTodayRecord } from '@/store/selectors';
+import { selectStreak } from '@/store/study-selectors';
 import { Countdown } from './countdown';
 
-function StudyButton({ isGoalMet }: { isGoalMet: boolean }) {
-  const startSession = useStartSession();
-  const session = useScreenSelector(selectActiveSession);
-  const { reviews, newQuestions } = useScreenSelector(selectDailyPlan);
-  const questions = [...reviews, ...newQuestions];
-
-  if (session) {
-    const detail = HOME_TEXT.formatResume(
-      getSessionTitle(session),
-      countAnswered(session),
-      session.questionIds.length,
-    );
-    return (
-      <Button variant="onGradient" icon="play" label={HOME_TEXT.resume} detail={detail} onPress={openQuiz} />
-    );
-  }
-  if (questions.length === 0) {
+function QuestionsButton() {
+  const { isDone, isEmpty, reviewCount, newCount, duration, startPart } = useTodayPart('question');
+  if (isEmpty) {
     return (
       <Button
         variant="onGradient"
@@ -51,34 +33,77 @@ function StudyButton({ isGoalMet }: { isGoalMet: boolean }) {
     <Button
       variant="onGradient"
       icon="play"
-      label={isGoalMet ? HOME_TEXT.startExtra : HOME_TEXT.startToday}
-      detail={HOME_TEXT.formatPlan(reviews.length, newQuestions.length)}
-      onPress={() => startSession({ mode: 'practice', source: 'today', questions })}
+      label={isDone ? HOME_TEXT.startExtra : HOME_TEXT.startToday}
+      detail={HOME_TEXT.formatPlan(reviewCount, newCount, duration)}
+      onPress={startPart}
+    />
+  );
+}
+
+function PartButton({ kind }: { kind: 'term' | 'passage' }) {
+  const { isDone, isEmpty, size, duration, startPart } = useTodayPart(kind);
+  const openDetail = isDone ? HOME_TEXT.partExtra : `${size}・${duration}`;
+  const emptyDetail = isDone ? HOME_TEXT.partDone : HOME_TEXT.partEmpty;
+  return (
+    <Button
+      variant="gradientInset"
+      icon={isDone || isEmpty ? 'checkmark-circle' : 'play'}
+      label={COMMON_TEXT.problemKinds[kind]}
+      detail={isEmpty ? emptyDetail : openDetail}
+      fill
+      onPress={isEmpty ? () => router.navigate('/practice') : startPart}
     />
   );
 }
 
 export function TodayCard() {
-  const { dailyGoal } = useScreenSelector(selectSettings);
-  const answeredCount = useScreenSelector(selectAnsweredTodayCount);
-  const isGoalMet = useScreenSelector(selectIsGoalMet);
+  const [{ dailyGoal, paperless }, updateSettings] = useSettings();
+  const answeredCount = useAppSelector(selectTodayRecord).attemptCounts.question;
+  const isGoalMet = useAppSelector(selectIsGoalMet);
+  const { isAfterBreak } = useAppSelector(selectStreak);
+  const isMetByPaper = isGoalMet && answeredCount < dailyGoal;
   return (
-    <GradientCard>
+    <GradientCard style={styles.card}>
       <Countdown />
+      {isAfterBreak && (
+        <AppText variant="detail" color="onAction">
+          {HOME_TEXT.welcomeBack}
+        </AppText>
+      )}
       <Column gap={6}>
         <Row spread>
           <AppText variant="label" color="onAction">
             {isGoalMet ? HOME_TEXT.goalMet : HOME_TEXT.dailyGoal}
           </AppText>
-          <AppText
-            testID="goal-progress"
-            variant="label"
-            color="onAction"
-          >{`${answeredCount} / ${COMMON_TEXT.formatQuestionCount(dailyGoal)}`}</AppText>
+          <AppText testID="goal-progress" variant="label" color="onAction">
+            {isMetByPaper
+              ? HOME_TEXT.metByPaper
+              : `${answeredCount} / ${COMMON_TEXT.formatQuestionCount(dailyGoal)}`}
+          </AppText>
         </Row>
-        <ProgressBar fraction={answeredCount / dailyGoal} color="onAction" />
+        <ProgressBar fraction={isGoalMet ? 1 : answeredCount / dailyGoal} color="onAction" />
       </Column>
-      <StudyButton isGoalMet={isGoalMet} />
+      <Column gap={8}>
+        <QuestionsButton />
+        <Row wrap style={styles.parts}>
+          <PartButton kind="term" />
+          <PartButton kind="passage" />
+        </Row>
+        <Touchable
+          role="switch"
+          aria-checked={paperless}
+          onPress={() => updateSettings({ paperless: !paperless })}
+        >
+          <Row spread>
+            <AppText variant="label" color="onAction">
+              {COMMON_TEXT.paperless}
+            </AppText>
+            <SwitchIndicator isOn={paperless} onGradient />
+          </Row>
+        </Touchable>
+      </Column>
     </GradientCard>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 14, paddingBottom: 8 }, parts: { alignItems: 'stretch' } });

@@ -1,30 +1,30 @@
 import { AppText } from '@/components/ui/app-text';
 import { Card, Divider } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { LinkRow } from '@/components/ui/link-row';
 import { MenuRow } from '@/components/ui/menu-row';
-import { Column, Row } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Column } from '@/components/ui/stack';
 import { HOME_TEXT } from '@/constants/strings/home';
 import { findKnowledgeItem } from '@/content/catalog';
-import { useKnowledgeRows } from '@/hooks/use-entry-rows';
+import { useLessonLinks } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
-import { useAppDispatch, useScreenSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { planFocusedSession } from '@/rules/practice-pools';
-import { findTopicToReread, type WeakTag } from '@/rules/weak-tags';
+import { findWeakestTopicId, type WeakTag } from '@/rules/weak-tags';
 import { toastShown } from '@/store/device-slice';
-import { selectStudyContext, selectWeakTags } from '@/store/selectors';
+import { selectReviewContext } from '@/store/selectors';
+import { selectStudiedQuestions, selectWeakTags } from '@/store/study-selectors';
 
 function WeakTagRow({ tag, percent }: WeakTag) {
   const dispatch = useAppDispatch();
   const startSession = useStartSession();
-  const getKnowledgeRow = useKnowledgeRows();
-  const context = useScreenSelector(selectStudyContext);
-  const item = findKnowledgeItem(findTopicToReread(tag, context.questions, context.states) ?? '');
-  const link = item && getKnowledgeRow(item);
+  const getLessonLink = useLessonLinks();
+  const context = useAppSelector(selectReviewContext);
+  const questions = useAppSelector(selectStudiedQuestions);
+  const item = findKnowledgeItem(findWeakestTopicId(tag, questions, context.states) ?? '');
 
   const startFocusedSession = () => {
-    const questions = planFocusedSession(tag, context);
-    if (questions.length > 0) startSession({ mode: 'practice', source: 'weak', questions });
+    const problems = planFocusedSession(tag, questions, context);
+    if (problems.length > 0) startSession({ mode: 'practice', source: 'weak', problems });
     else dispatch(toastShown(HOME_TEXT.tagDoneToday));
   };
 
@@ -39,23 +39,14 @@ function WeakTagRow({ tag, percent }: WeakTag) {
           hint={HOME_TEXT.formatTagAccuracy(percent)}
           onPress={startFocusedSession}
         />
-        {link && (
-          <Touchable onPress={link.onPress}>
-            <Row>
-              <Icon name={link.isLocked ? 'lock-closed' : 'book-outline'} color="accent" size={16} />
-              <AppText variant="detail" color="accent">
-                {HOME_TEXT.formatReread(link.title)}
-              </AppText>
-            </Row>
-          </Touchable>
-        )}
+        {item && <LinkRow label={HOME_TEXT.formatLessonLink(item.title)} {...getLessonLink(item)} />}
       </Column>
     </>
   );
 }
 
 export function WeakTagsCard() {
-  const weakTags = useScreenSelector(selectWeakTags);
+  const weakTags = useAppSelector(selectWeakTags);
   return (
     <Card title={HOME_TEXT.weakAreas} icon="locate">
       {weakTags.length === 0 && (

@@ -1,5 +1,8 @@
+import { partition } from 'es-toolkit/array';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip';
 import { NoMatches } from '@/components/ui/empty-state';
 import { EntryRow } from '@/components/content/entry-row';
@@ -8,13 +11,13 @@ import { SubjectChips } from '@/components/content/filter-chips';
 import { FilterSheet } from '@/components/ui/filter-sheet';
 import { Screen, TabHeader } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
 import { catalog } from '@/content/catalog';
 import { useKnowledgeRows } from '@/hooks/use-entry-rows';
-import { matchesSelection, sortBy } from '@/rules/collections';
+import { matchesSelection } from '@/rules/collections';
 import type { KnowledgeKind } from '@/rules/content';
 import type { SubjectId } from '@/rules/subjects';
 import { MASTERY_LEVELS, type Mastery } from '@/rules/user-data';
@@ -44,10 +47,28 @@ export function KnowledgeScreen() {
     )
     .map(getKnowledgeRow)
     .filter(({ state }) => matchesSelection(filters.masteryLevels, state));
-  const rows = sortBy(matchingRows, ({ isLocked }) => Number(isLocked));
+  const rows = partition(matchingRows, ({ isLocked }) => !isLocked).flat();
 
   const header = (
     <Column gap={8}>
+      <Row wrap>
+        <Button
+          label={KNOWLEDGE_TEXT.formulaSheet}
+          icon="infinite"
+          variant="tinted"
+          compact
+          fill
+          onPress={() => router.navigate('/formulas')}
+        />
+        <Button
+          label={COMMON_TEXT.mnemonic}
+          icon="musical-notes"
+          variant="tinted"
+          compact
+          fill
+          onPress={() => router.navigate('/mnemonics')}
+        />
+      </Row>
       <SegmentedControl
         title={KNOWLEDGE_TEXT.kind}
         hideTitle

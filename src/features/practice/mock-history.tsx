@@ -1,37 +1,37 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { BarChart } from '@/components/ui/bar-chart';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
+import { openResult } from '@/components/ui/navigation';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { PRACTICE_TEXT } from '@/constants/strings/practice';
-import { listQuestions } from '@/content/catalog';
-import { useScreenSelector } from '@/hooks/use-store';
+import { MOCK_TEXT } from '@/constants/strings/mock';
+import { findProblem, listProblems } from '@/content/catalog';
+import { useAppSelector } from '@/hooks/use-store';
 import { toDate } from '@/rules/day';
-import { PASS_MARK_PERCENT, scoreAttempts, toPercent } from '@/rules/score';
+import { PASSING_PERCENT, toPercent } from '@/rules/score';
+import { scoreSession } from '@/rules/session';
 import type { SubjectId } from '@/rules/subjects';
 import { selectSessions } from '@/store/selectors';
 
-const TEXT = PRACTICE_TEXT.mock;
+const TEXT = MOCK_TEXT.mock;
 const RECENT_COUNT = 6;
 
 export function MockHistory({ subjectId }: { subjectId: SubjectId }) {
-  const sessions = useScreenSelector(selectSessions);
+  const sessions = useAppSelector(selectSessions);
   const [showsAll, setShowsAll] = useState(false);
   const results = sessions
     .filter(
       ({ mode, attempts }) =>
         mode === 'mock' &&
-        listQuestions(attempts.map(({ questionId }) => questionId))[0]?.subjectId === subjectId,
+        listProblems(attempts.map(({ problemId }) => problemId))[0]?.subjectId === subjectId,
     )
-    .map(({ id, attempts, elapsedMs }) => ({
-      id,
-      elapsedMs,
-      date: toDate(attempts[0].day),
-      percent: toPercent(scoreAttempts(attempts)),
+    .map((session) => ({
+      ...session,
+      date: toDate(session.attempts[0].day),
+      percent: toPercent(scoreSession(session, findProblem)),
     }));
   const recentResults = results.slice(-RECENT_COUNT);
   const listedResults = [...(showsAll ? results : recentResults)].reverse();
@@ -50,12 +50,12 @@ export function MockHistory({ subjectId }: { subjectId: SubjectId }) {
               value: percent,
             }))}
             maximum={100}
-            threshold={PASS_MARK_PERCENT}
+            threshold={PASSING_PERCENT}
             color={subjectId}
             formatSpokenValue={(percent) => `${percent}%`}
           />
           <AppText variant="caption" color="inkMuted" centered>
-            {TEXT.formatTrendLegend(PASS_MARK_PERCENT)}
+            {TEXT.formatTrendLegend(PASSING_PERCENT)}
           </AppText>
         </>
       )}
@@ -67,7 +67,7 @@ export function MockHistory({ subjectId }: { subjectId: SubjectId }) {
           title={COMMON_TEXT.formatDate(date)}
           value={`${percent}%`}
           hint={COMMON_TEXT.formatElapsed(elapsedMs)}
-          onPress={() => router.navigate({ pathname: '/result', params: { sessionId: id } })}
+          onPress={() => openResult(id)}
         />
       ))}
       {listedResults.length < results.length && (

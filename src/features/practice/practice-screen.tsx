@@ -1,84 +1,81 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { AppText } from '@/components/ui/app-text';
+import { StyleSheet } from 'react-native';
 import { Card, Divider, SectionTitle } from '@/components/ui/card';
-import { IconSquare, type IconName } from '@/components/ui/icon';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuCard, MenuRow } from '@/components/ui/menu-row';
 import { Screen, TabHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Row } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
-import type { Tone } from '@/constants/colors';
+import { TileGrid } from '@/components/ui/tile-grid';
 import { COMMON_TEXT } from '@/constants/strings/common';
+import { GUIDE_TEXT } from '@/constants/strings/guide';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
-import { useScreenSelector } from '@/hooks/use-store';
-import { createThemedStyles } from '@/hooks/use-theme';
-import type { PoolSource } from '@/rules/practice-pools';
-import { MOCK_QUESTION_COUNT } from '@/rules/sampling';
+import { useResumeRow } from '@/hooks/use-resume-row';
+import { useAppSelector } from '@/hooks/use-store';
+import { listPool, type PoolSource } from '@/rules/practice-pools';
 import { SUBJECT_IDS } from '@/rules/subjects';
-import { selectActiveSubjects, selectPools } from '@/store/selectors';
-import { SetupSheet } from './setup-sheet';
+import { selectActiveSubjects, selectIsGoalMet } from '@/store/selectors';
+import {
+  selectAvailableProblems,
+  selectPlanPart,
+  selectPoolContext,
+  selectStudiedQuestions,
+} from '@/store/study-selectors';
+import { SetupSheet, type SetupPreset } from './setup-sheet';
 import { SubjectCard } from './subject-card';
 
-/** The longest tile title, in characters. */
-const TILE_TITLE_LENGTH = 6;
-
-interface PurposeTileProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  value: string;
-  onPress: () => void;
-}
-
-function PurposeTile({ icon, tone, title, value, onPress }: PurposeTileProps) {
-  const styles = useStyles();
-  return (
-    <Touchable style={styles.tile} onPress={onPress}>
-      <IconSquare name={icon} tone={tone} />
-      <AppText variant="caption" bold centered style={styles.tileTitle}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="inkMuted">
-        {value}
-      </AppText>
-    </Touchable>
-  );
-}
-
 export function PracticeScreen() {
-  const styles = useStyles();
-  const pools = useScreenSelector(selectPools);
-  const activeSubjects = useScreenSelector(selectActiveSubjects);
-  const [setupSource, setSetupSource] = useState<PoolSource | null>(null);
+  const resumeRow = useResumeRow();
+  const questions = useAppSelector(selectStudiedQuestions);
+  const passages = useAppSelector((state) => selectAvailableProblems(state, 'passage'));
+  const context = useAppSelector(selectPoolContext);
+  const subjectIds = useAppSelector(selectActiveSubjects);
+  const todayReviewCount = useAppSelector((state) =>
+    selectIsGoalMet(state) ? 0 : selectPlanPart(state, 'question').reviews.length,
+  );
+  const [preset, setPreset] = useState<SetupPreset | null>(null);
+  const dueCount = listPool('due', questions, context).length;
 
-  const describeSource = (source: PoolSource) => ({
+  const describeSource = (source: PoolSource, count = listPool(source, questions, context).length) => ({
     title: COMMON_TEXT.sources[source],
-    value: COMMON_TEXT.formatQuestionCount(
-      pools[source].filter(({ subjectId }) => activeSubjects.includes(subjectId)).length,
-    ),
-    onPress: () => setSetupSource(source),
+    value: COMMON_TEXT.formatQuestionCount(count),
+    onPress: () => setPreset({ source, subjectIds }),
+  });
+  const describeKind = (kind: 'passage' | 'term') => ({
+    title: PRACTICE_TEXT.kindTitles[kind],
+    hint: PRACTICE_TEXT.kindHints[kind],
+    onPress: () => setPreset({ kind, subjectIds }),
   });
 
   return (
     <Screen isTab>
       <TabHeader title={COMMON_TEXT.tabs.practice} />
       <ScrollBody>
+        {resumeRow && <MenuCard {...resumeRow} />}
         <Card style={styles.tiles}>
-          <Row gap={0} style={styles.tilePair}>
-            <PurposeTile icon="alarm" tone="accent" {...describeSource('due')} />
-            <PurposeTile icon="close-circle" tone="wrong" {...describeSource('wrong')} />
-          </Row>
-          <Row gap={0} style={styles.tilePair}>
-            <PurposeTile icon="locate" tone="caution" {...describeSource('weak')} />
-            <PurposeTile
-              icon="stopwatch"
-              tone="right"
-              title={COMMON_TEXT.modes.mock}
-              value={COMMON_TEXT.formatQuestionCount(MOCK_QUESTION_COUNT)}
-              onPress={() => router.navigate('/mock')}
-            />
-          </Row>
+          <TileGrid
+            tiles={[
+              {
+                icon: 'alarm',
+                tone: 'accent',
+                ...describeSource('due', Math.min(todayReviewCount, dueCount)),
+              },
+              { icon: 'close-circle', tone: 'wrong', ...describeSource('wrong') },
+              { icon: 'locate', tone: 'caution', ...describeSource('weak') },
+              {
+                icon: 'stopwatch',
+                tone: 'right',
+                title: COMMON_TEXT.modes.mock,
+                value: PRACTICE_TEXT.mockFormats,
+                onPress: () => router.navigate('/mock'),
+              },
+            ]}
+          />
+        </Card>
+        <Card style={styles.menu}>
+          <MenuRow icon="document-text" tone="theory" {...describeKind('passage')} />
+          <Divider />
+          <MenuRow icon="flash" tone="caution" {...describeKind('term')} />
         </Card>
         <SectionTitle>{PRACTICE_TEXT.bySubject}</SectionTitle>
         <Row gap={12} wrap style={styles.subjects}>
@@ -86,27 +83,38 @@ export function PracticeScreen() {
             <SubjectCard key={subjectId} subjectId={subjectId} />
           ))}
         </Row>
-        <Card>
+        <Card style={styles.menu}>
           <MenuRow icon="sparkles" tone="theory" {...describeSource('unanswered')} />
           <Divider />
-          <MenuRow icon="bookmark" {...describeSource('bookmark')} />
+          <MenuRow
+            icon="bookmark"
+            {...describeSource('bookmark', listPool('bookmark', [...questions, ...passages], context).length)}
+          />
+          <Divider />
+          <MenuRow icon="alarm" {...describeSource('due', dueCount)} title={PRACTICE_TEXT.allDue} />
+          <Divider />
+          <MenuRow
+            icon="list"
+            tone="wrong"
+            title={PRACTICE_TEXT.mistakes.title}
+            onPress={() => router.navigate('/mistakes')}
+          />
+          <Divider />
+          <MenuRow
+            icon="school"
+            tone="right"
+            title={GUIDE_TEXT.title}
+            onPress={() => router.navigate('/guide')}
+          />
         </Card>
       </ScrollBody>
-      {setupSource && (
-        <SetupSheet
-          source={setupSource}
-          initialSubjectIds={activeSubjects}
-          onClose={() => setSetupSource(null)}
-        />
-      )}
+      {preset && <SetupSheet preset={preset} onClose={() => setPreset(null)} />}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ getTextMetrics }) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: 8 },
-  tilePair: { flexGrow: 1, flexBasis: 2 * TILE_TITLE_LENGTH * getTextMetrics('caption').fontSize + 8 },
-  tile: { flex: 1, alignItems: 'center' },
-  tileTitle: { marginTop: 6 },
+const styles = StyleSheet.create({
+  tiles: { paddingHorizontal: 8 },
+  menu: { gap: 8, paddingVertical: 12 },
   subjects: { alignItems: 'stretch' },
-}));
+});

@@ -1,73 +1,142 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { FieldChips } from '@/components/content/field-chips';
 import { DifficultyChips, SubjectChips } from '@/components/content/filter-chips';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { LinkRow } from '@/components/ui/link-row';
+import { MenuRow } from '@/components/ui/menu-row';
+import { openStore } from '@/components/ui/navigation';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { SwitchIndicator } from '@/components/ui/switch-indicator';
+import { useSheetDismissal } from '@/components/ui/use-sheet-dismissal';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
+import { useSettings } from '@/hooks/use-settings';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppSelector } from '@/hooks/use-store';
-import { drawPracticeSet, filterPool, type PoolSource, type SessionSetup } from '@/rules/practice-pools';
-import { SUBJECT_IDS, type SubjectId } from '@/rules/subjects';
-import { selectPools } from '@/store/selectors';
+import { PROBLEM_KINDS, type ProblemKind } from '@/rules/content';
+import { drawPracticeSet, type PoolSource, type SessionSetup } from '@/rules/practice-pools';
+import { SUBJECT_IDS } from '@/rules/subjects';
+import { selectReviewContext } from '@/store/selectors';
+import { useSetupPool } from './use-setup-pool';
 
-const COUNTS = [10, 20, 50, Infinity];
+const COUNTS: Record<ProblemKind, number[]> = {
+  question: [10, 20, 50, Infinity],
+  passage: [1, 3, 5, Infinity],
+  term: [20, 50, 100, Infinity],
+};
+const KINDS_BY_SOURCE: Partial<Record<PoolSource, ProblemKind[]>> = {
+  weak: ['question'],
+  bookmark: ['question', 'passage'],
+};
+const SOURCES = ['subject', 'unanswered', 'due', 'wrong'] as const;
 const ORDERS = ['shuffled', 'fixed'] as const;
 
-interface SetupSheetProps {
-  source: PoolSource;
-  initialSubjectIds: SubjectId[];
-  initialFieldIds?: string[];
-  onClose: () => void;
+/** The sheet lets the learner choose the source if `kind` is preset, and the kind otherwise. */
+export type SetupPreset = Partial<Pick<SessionSetup, 'kind' | 'source' | 'fieldIds'>> &
+  Pick<SessionSetup, 'subjectIds'>;
+
+function createSetup({
+  kind = 'question',
+  source = 'subject',
+  subjectIds,
+  fieldIds = [],
+}: SetupPreset): SessionSetup {
+  return {
+    kind,
+    source,
+    subjectIds: subjectIds.length === SUBJECT_IDS.length ? [] : subjectIds,
+    fieldIds,
+    difficulties: [],
+    count: COUNTS[kind][0],
+    order: 'shuffled',
+  };
 }
 
-export function SetupSheet({ source, initialSubjectIds, initialFieldIds = [], onClose }: SetupSheetProps) {
+export function SetupSheet({ preset, onClose }: { preset: SetupPreset; onClose: () => void }) {
   const startSession = useStartSession();
-  const sourcePool = useAppSelector(selectPools)[source];
-  const [setup, setSetup] = useState<SessionSetup>({
-    subjectIds: initialSubjectIds.length === SUBJECT_IDS.length ? [] : initialSubjectIds,
-    fieldIds: initialFieldIds,
-    difficulties: [],
-    paperless: false,
-    count: COUNTS[0],
-    order: 'shuffled',
-  });
-  const pool = filterPool(sourcePool, setup);
+  const context = useAppSelector(selectReviewContext);
+  const [{ paperless }, updateSettings] = useSettings();
+  const [setup, setSetup] = useState(createSetup(preset));
+  const { sheetProps, dismissThen } = useSheetDismissal(onClose);
+  const { pool, emptyCause, lockedScope } = useSetupPool(setup, paperless);
+  const { kind, source } = setup;
+  const kinds = KINDS_BY_SOURCE[source] ?? PROBLEM_KINDS;
   const updateSetup = (changes: Partial<SessionSetup>) => setSetup({ ...setup, ...changes });
+  const formatCount = (count: number) => COMMON_TEXT.formatProblemCount(kind, count);
 
-  const startPractice = () => {
-    onClose();
-    startSession({ mode: 'practice', source, questions: drawPracticeSet(pool, setup, Math.random) });
-  };
+  const startPractice = () =>
+    startSession({ mode: 'practice', source, problems: drawPracticeSet(pool, setup, context, Math.random) });
 
   const footer = (
     <>
       <AppText variant="label" centered>
-        {pool.length > 0
-          ? PRACTICE_TEXT.formatPoolSize(pool.length, Math.min(pool.length, setup.count))
-          : COMMON_TEXT.emptyPool}
+        {emptyCause
+          ? COMMON_TEXT.emptyPool
+          : PRACTICE_TEXT.formatPoolSize(
+              formatCount(pool.length),
+              formatCount(Math.min(pool.length, setup.count)),
+            )}
       </AppText>
-      {pool.length === 0 && (
+      {emptyCause && (
         <AppText variant="caption" color="inkMuted" centered>
-          {sourcePool.length > 0 ? PRACTICE_TEXT.filteredOutHint : PRACTICE_TEXT.emptyHints[source]}
+          {PRACTICE_TEXT.emptyCauses[emptyCause]}
         </AppText>
       )}
-      <Button label={COMMON_TEXT.start} disabled={pool.length === 0} onPress={startPractice} />
+      {lockedScope && (
+        <Button
+          label={COMMON_TEXT.viewStore}
+          variant="tinted"
+          compact
+          onPress={() => dismissThen(() => openStore(lockedScope))}
+        />
+      )}
+      <Button
+        label={COMMON_TEXT.start}
+        disabled={pool.length === 0}
+        onPress={() => dismissThen(startPractice)}
+      />
     </>
   );
 
   return (
-    <Sheet title={COMMON_TEXT.sources[source]} footer={footer} onClose={onClose}>
+    <Sheet
+      title={preset.kind ? PRACTICE_TEXT.kindTitles[kind] : COMMON_TEXT.sources[source]}
+      footer={footer}
+      {...sheetProps}
+    >
+      {preset.source === 'wrong' && (
+        <LinkRow
+          icon="list"
+          label={PRACTICE_TEXT.mistakes.open}
+          onPress={() => dismissThen(() => router.navigate('/mistakes'))}
+        />
+      )}
+      {preset.kind ? (
+        <SegmentedControl
+          title={PRACTICE_TEXT.source}
+          values={SOURCES}
+          getLabel={(value) => PRACTICE_TEXT.sourceChoices[value]}
+          selected={SOURCES.find((value) => value === source) ?? 'subject'}
+          onChange={(value) => updateSetup({ source: value })}
+        />
+      ) : (
+        kinds.length > 1 && (
+          <SegmentedControl
+            title={PRACTICE_TEXT.kind}
+            values={kinds}
+            getLabel={(value) => COMMON_TEXT.problemKinds[value]}
+            selected={kind}
+            onChange={(value) => updateSetup({ kind: value, count: COUNTS[value][0] })}
+          />
+        )
+      )}
       <SegmentedControl
         title={PRACTICE_TEXT.count}
-        values={COUNTS}
-        getLabel={(count) =>
-          count === Infinity ? PRACTICE_TEXT.allQuestions : COMMON_TEXT.formatQuestionCount(count)
-        }
+        values={COUNTS[kind]}
+        getLabel={(count) => (count === Infinity ? PRACTICE_TEXT.allQuestions : formatCount(count))}
         selected={setup.count}
         onChange={(count) => updateSetup({ count })}
       />
@@ -90,20 +159,23 @@ export function SetupSheet({ source, initialSubjectIds, initialFieldIds = [], on
           onChange={(fieldIds) => updateSetup({ fieldIds })}
         />
       )}
-      <DifficultyChips
-        selection={setup.difficulties}
-        onChange={(difficulties) => updateSetup({ difficulties })}
-      />
-      <Row>
-        <Chip
-          label={PRACTICE_TEXT.paperless}
-          checked={setup.paperless}
-          onPress={() => updateSetup({ paperless: !setup.paperless })}
+      {kind === 'question' && (
+        <DifficultyChips
+          selection={setup.difficulties}
+          onChange={(difficulties) => updateSetup({ difficulties })}
         />
-        <AppText variant="caption" color="inkMuted">
-          {PRACTICE_TEXT.paperlessHint}
-        </AppText>
-      </Row>
+      )}
+      {kind !== 'term' && (
+        <MenuRow
+          role="switch"
+          aria-checked={paperless}
+          icon="train"
+          title={COMMON_TEXT.paperless}
+          hint={PRACTICE_TEXT.paperlessHint}
+          accessory={<SwitchIndicator isOn={paperless} />}
+          onPress={() => updateSettings({ paperless: !paperless })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,22 +1,24 @@
-import { catalog } from '@/content/catalog';
-import { useScreenSelector } from '@/hooks/use-store';
+import { listSubjectQuestions } from '@/content/catalog';
+import { useAppSelector } from '@/hooks/use-store';
 import { toPercent } from '@/rules/score';
 import { getLastExemptYear } from '@/rules/settings';
 import type { SubjectId } from '@/rules/subjects';
-import { selectSettings, selectStudyContext, selectSubjectScores } from '@/store/selectors';
+import { selectReviewContext, selectSettings, selectUnlockedScopes } from '@/store/selectors';
+import { selectSubjectScores } from '@/store/study-selectors';
 
 export function useSubjectSummary(subjectId: SubjectId) {
-  const { questions, states, today } = useScreenSelector(selectStudyContext);
-  const score = useScreenSelector(selectSubjectScores)[subjectId];
-  const settings = useScreenSelector(selectSettings);
-  const allQuestions = catalog.questions.filter((question) => question.subjectId === subjectId);
-  const usableQuestions = questions.filter((question) => question.subjectId === subjectId);
+  const { states, today } = useAppSelector(selectReviewContext);
+  const score = useAppSelector(selectSubjectScores)[subjectId];
+  const settings = useAppSelector(selectSettings);
+  const isUnlocked = useAppSelector(selectUnlockedScopes).has(`questions.${subjectId}`);
+  const allQuestions = listSubjectQuestions(subjectId);
+  const usableQuestions = isUnlocked ? allQuestions : allQuestions.filter(({ trialFree }) => trialFree);
   return {
     allQuestions,
     usableQuestions,
     lockedCount: allQuestions.length - usableQuestions.length,
-    answeredCount: allQuestions.filter(({ id }) => states[id]).length,
-    accuracyPercent: score.totalCount > 0 ? toPercent(score) : null,
+    answeredCount: allQuestions.filter(({ id }) => states.has(id)).length,
+    accuracyPercent: score.total > 0 ? toPercent(score) : null,
     lastExemptYear: getLastExemptYear(settings, subjectId, today),
   };
 }

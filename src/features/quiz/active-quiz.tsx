@@ -1,87 +1,104 @@
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { AppText } from '@/components/ui/app-text';
+import { Platform } from 'react-native';
 import { Dialog } from '@/components/ui/dialog';
-import { IconButton } from '@/components/ui/icon-button';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { HeaderBar, Screen } from '@/components/ui/screen';
-import { getSessionTitle } from '@/components/content/session-title';
-import { Column } from '@/components/ui/stack';
+import { Screen } from '@/components/ui/screen';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { countAnswered } from '@/rules/session';
-import type { ActiveSession } from '@/rules/user-data';
-import { sessionClosed, timerToggled } from '@/store/progress-slice';
+import type { Problem } from '@/rules/content';
+import { findAttempt, getPolicy, isPartlyDone } from '@/rules/session';
+import type { ActiveSession, Responses } from '@/rules/user-data';
+import { answerSubmitted, draftChanged, sessionClosed, timerToggled } from '@/store/progress-slice';
 import { selectIsForeground } from '@/store/selectors';
-import { Chip } from '@/components/ui/chip';
-import { BookmarkButton } from './bookmark-button';
 import { Calculator } from './calculator';
-import { MockFooter } from './mock-footer';
+import { ExamControls } from './exam-controls';
+import { ExamFooter } from './exam-footer';
 import { PracticeFooter } from './practice-footer';
-import { QuestionPager } from './question-pager';
-import { Timer } from './timer';
+import { ProblemPage } from './problem-page';
+import { QuizHeader } from './quiz-header';
 
-export function ActiveQuiz({ session }: { session: ActiveSession }) {
+type Panel = 'calculator' | 'palette';
+
+/** On Android, `selectionAsync` would run the vibration motor for 50 ms. */
+function playSelectionHaptic(): void {
+  void (Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync());
+}
+
+export function ActiveQuiz({ session, problem }: { session: ActiveSession; problem: Problem }) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const isTimerRunning = useAppSelector(selectIsForeground);
-  const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  const isForeground = useAppSelector(selectIsForeground);
+  const [panel, setPanel] = useState<Panel | null>(null);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const { questionIds, currentIndex } = session;
-  const isMock = session.mode === 'mock';
+  const isExam = getPolicy(session).feedback === 'deferred';
+  const attempt = findAttempt(session, problem.id);
 
-  const closeSession = () => dispatch(sessionClosed({ now: Date.now() }));
-  const requestExit = () => (isMock ? setIsConfirmingExit(true) : closeSession());
+  const closeSession = () => dispatch(sessionClosed());
+  const requestExit = () => (isExam || isPartlyDone(session) ? setIsConfirmingExit(true) : closeSession());
+  const togglePanel = (toggled: Panel) => setPanel(panel === toggled ? null : toggled);
   usePreventRemove(isFocused, requestExit);
+  // Auto-lock would stop the timer while the learner works on paper.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
-    if (!isTimerRunning) return;
-    dispatch(timerToggled({ isRunning: true, now: Date.now() }));
-    return () => void dispatch(timerToggled({ isRunning: false, now: Date.now() }));
-  }, [dispatch, isTimerRunning]);
+    if (!isForeground) return;
+    dispatch(timerToggled(true));
+    return () => void dispatch(timerToggled(false));
+  }, [dispatch, isForeground]);
+
+  const recordResponses = (responses: Responses) => {
+    // A passage is submitted by its own button.
+    const createAction = problem.kind === 'passage' ? draftChanged : answerSubmitted;
+    dispatch(createAction({ problemId: problem.id, responses }));
+    setPanel(null);
+    playSelectionHaptic();
+  };
 
   const footer = (
     <>
-      <Calculator isOpen={isCalculatorOpen} />
-      {isMock ? <MockFooter session={session} /> : <PracticeFooter session={session} />}
+      <Calculator isOpen={panel === 'calculator'} problemId={problem.id} />
+      {isExam ? (
+        <ExamFooter
+          session={session}
+          isPaletteOpen={panel === 'palette'}
+          onTogglePalette={() => togglePanel('palette')}
+        />
+      ) : (
+        <PracticeFooter session={session} problem={problem} attempt={attempt} onRespond={recordResponses} />
+      )}
     </>
   );
 
   return (
     <Screen footer={footer}>
-      <HeaderBar>
-        <Chip label={QUIZ_TEXT.end} onPress={requestExit} />
-        <Column fill>
-          <AppText variant="caption" color="inkMuted" centered>
-            {getSessionTitle(session)}
-          </AppText>
-          <AppText testID="position" role="heading" variant="label" centered>
-            {QUIZ_TEXT.formatPosition(currentIndex + 1, questionIds.length)}
-          </AppText>
-        </Column>
-        {isMock ? (
-          <Timer elapsedMs={session.elapsedMs} />
-        ) : (
-          <BookmarkButton questionId={questionIds[currentIndex]} />
-        )}
-        <IconButton
-          icon="calculator-outline"
-          label={QUIZ_TEXT.calculator.title}
-          checked={isCalculatorOpen}
-          onPress={() => setIsCalculatorOpen(!isCalculatorOpen)}
-        />
-      </HeaderBar>
-      <ProgressBar fraction={countAnswered(session) / questionIds.length} height={3} />
-      <QuestionPager session={session} onAnswer={() => setIsCalculatorOpen(false)} />
+      <QuizHeader
+        session={session}
+        problem={problem}
+        isCalculatorOpen={panel === 'calculator'}
+        onToggleCalculator={() => togglePanel('calculator')}
+        onExit={requestExit}
+      />
+      <ProblemPage
+        problem={problem}
+        context={isExam ? 'exam' : 'practice'}
+        responses={(attempt ?? session.drafts[problem.id])?.responses}
+        isGraded={attempt !== undefined}
+        permutation={session.plan.permutations[problem.id] ?? 0}
+        isCompact={panel !== null}
+        onRespond={recordResponses}
+      >
+        {isExam && <ExamControls problemId={problem.id} />}
+      </ProblemPage>
       {isConfirmingExit && (
         <Dialog
           icon="exit"
-          tone="wrong"
-          title={QUIZ_TEXT.leaveMock.title}
-          message={QUIZ_TEXT.leaveMock.message}
-          confirmLabel={QUIZ_TEXT.leaveMock.confirm}
-          cancelLabel={QUIZ_TEXT.leaveMock.cancel}
+          tone={isExam ? 'wrong' : 'accent'}
+          {...QUIZ_TEXT.exitDialogs[isExam ? 'exam' : 'practice']}
           onConfirm={closeSession}
           onCancel={() => setIsConfirmingExit(false)}
         />

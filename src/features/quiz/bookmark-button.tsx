@@ -4,15 +4,15 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { bookmarkToggled } from '@/store/progress-slice';
 import { selectBookmarkedIds } from '@/store/selectors';
 
-export function BookmarkButton({ questionId }: { questionId: string }) {
+export function BookmarkButton({ problemId }: { problemId: string }) {
   const dispatch = useAppDispatch();
-  const isBookmarked = useAppSelector(selectBookmarkedIds).has(questionId);
+  const isBookmarked = useAppSelector(selectBookmarkedIds).has(problemId);
   return (
     <IconButton
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       label={QUIZ_TEXT.bookmark}
       checked={isBookmarked}
-      onPress={() => dispatch(bookmarkToggled(questionId))}
+      onPress={() => dispatch(bookmarkToggled(problemId))}
     />
   );
 }

@@ -1,7 +1,9 @@
-import { useReducer } from 'react';
+import { useState } from 'react';
 import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -16,21 +18,32 @@ const KEY_ROWS: CalculatorKey[][] = [
 ];
 const KEY_NAMES: Partial<Record<CalculatorKey, string>> = QUIZ_TEXT.calculator.keyNames;
 
-/** Stays mounted while closed, which keeps its display and memory. */
-export function Calculator({ isOpen }: { isOpen: boolean }) {
+/** Stays mounted while closed, which keeps its display. Another problem clears everything but the memory. */
+export function Calculator({ isOpen, problemId }: { isOpen: boolean; problemId: string }) {
   const styles = useStyles();
-  const [{ display, memory, pending }, dispatchKey] = useReducer(pressKey, INITIAL_CALCULATOR);
+  const [saved, setSaved] = useState({ problemId, state: INITIAL_CALCULATOR });
+  const state = saved.problemId === problemId ? saved.state : pressKey(saved.state, 'AC');
+  const { display, memory, pending } = state;
+  const dispatchKey = (key: CalculatorKey) => setSaved({ problemId, state: pressKey(state, key) });
+  useAnnouncement(isOpen ? display : undefined);
   if (!isOpen) return null;
   return (
     <Column gap={4}>
-      <Row spread style={styles.display}>
+      <Row style={styles.display}>
         <AppText
           variant="label"
           color="inkMuted"
+          style={styles.indicators}
         >{`${memory === 0 ? '' : 'M '}${pending?.operator ?? ''}`}</AppText>
-        <AppText testID="calculator-display" aria-live="polite" variant="title">
+        <AppText testID="calculator-display" aria-live="polite" variant="heading">
           {display}
         </AppText>
+        <IconButton
+          icon="backspace-outline"
+          label={QUIZ_TEXT.calculator.backspace}
+          repeatable
+          onPress={() => dispatchKey('backspace')}
+        />
       </Row>
       {KEY_ROWS.map((keys) => (
         <Row key={keys[0]} gap={4}>
@@ -39,6 +52,7 @@ export function Calculator({ isOpen }: { isOpen: boolean }) {
             return (
               <Touchable
                 key={key}
+                repeatable
                 aria-label={KEY_NAMES[key]}
                 style={[styles.key, isEntryKey && styles.entryKey]}
                 onPress={() => dispatchKey(key)}
@@ -56,7 +70,8 @@ export function Calculator({ isOpen }: { isOpen: boolean }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  display: { paddingHorizontal: 8 },
+  display: { paddingLeft: 8, marginTop: -6 },
+  indicators: { flexGrow: 1 },
   key: { flex: 1, borderRadius: RADII.cell, backgroundColor: colors.accentTint },
   entryKey: { backgroundColor: colors.inset },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/app-text';
+import { ContentPressContext } from '@/components/content/horizontal-scroll';
 import { RichTextView } from '@/components/content/rich-text-view';
-import { Column, Row } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
@@ -10,80 +10,124 @@ import { speakRichText, type RichText } from '@/typesetting/rich-text';
 
 export type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
 
-const NUMBER_GAP = 10;
-const NUMBER_COLORS = { idle: 'inset', selected: 'accent', right: 'right', wrong: 'wrong' } as const;
+const LABEL_GAP = 10;
+const LABEL_PADDING = 8;
+/** The border and padding on both sides. */
+const CARD_INSET = 28;
+const LABEL_COLORS = { idle: 'inset', selected: 'accent', right: 'right', wrong: 'wrong' } as const;
 
-interface ChoiceLineProps {
-  position: number;
-  text: RichText;
-  state: ChoiceState;
+export function getChoiceState(
+  index: number,
+  chosenIndex: number | null | undefined,
+  revealedKey: number | undefined,
+): ChoiceState {
+  if (index === revealedKey) return 'right';
+  if (index !== chosenIndex) return 'idle';
+  return revealedKey === undefined ? 'selected' : 'wrong';
 }
 
-export function ChoiceLine({ position, text, state }: ChoiceLineProps) {
+interface ChoiceProps {
+  /** The choice's number or kana. */
+  label: string;
+  text: RichText;
+  state: ChoiceState;
+  width: number;
+}
+
+function ChoiceContent({ label, text, state, width }: ChoiceProps) {
   const { colors, getTextMetrics } = useTheme();
   const styles = useStyles();
-  const numberSize = getTextMetrics('label').lineHeight + 8;
   return (
-    <Row gap={NUMBER_GAP}>
-      <View
-        style={[
-          styles.number,
-          { width: numberSize, height: numberSize, backgroundColor: colors[NUMBER_COLORS[state]] },
-        ]}
+    <>
+      <AppText
+        variant="label"
+        color={state === 'idle' ? 'inkSoft' : 'surface'}
+        style={[styles.label, { backgroundColor: colors[LABEL_COLORS[state]] }]}
       >
-        <AppText variant="label" color={state === 'idle' ? 'inkSoft' : 'surface'}>
-          {position}
-        </AppText>
-      </View>
-      <Column fill>
-        <RichTextView text={text} inset={numberSize + NUMBER_GAP} />
-      </Column>
-    </Row>
+        {label}
+      </AppText>
+      <RichTextView
+        text={text}
+        width={width - getTextMetrics('label').lineHeight - LABEL_PADDING - LABEL_GAP}
+      />
+    </>
   );
 }
 
-interface ChoiceCardProps extends ChoiceLineProps {
-  index: number;
-  isLocked: boolean;
-  onSelect: (index: number) => void;
+/** A choice followed by its reason. */
+export function ChoiceReason({ reason, ...choiceProps }: ChoiceProps & { reason: RichText }) {
+  return (
+    <>
+      <View style={useStyles().line}>
+        <ChoiceContent {...choiceProps} />
+      </View>
+      <RichTextView text={reason} width={choiceProps.width} />
+    </>
+  );
 }
 
 /** The verdict sits on the border, so that revealing it moves no text. */
-export function ChoiceCard({ index, position, text, state, isLocked, onSelect }: ChoiceCardProps) {
+export function ChoiceCard({
+  index,
+  onSelect,
+  width,
+  ...choiceProps
+}: ChoiceProps & { index: number; onSelect: (index: number) => void }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { label, text, state } = choiceProps;
   const verdict = state === 'right' || state === 'wrong' ? QUIZ_TEXT[state] : '';
+  const selectChoice = () => onSelect(index);
   return (
     <Touchable
       testID="choice"
       role="radio"
       aria-checked={state === 'selected'}
-      aria-label={`${position} ${speakRichText(text)} ${verdict}`}
-      style={[styles.card, styles[state]]}
-      onPress={isLocked ? undefined : () => onSelect(index)}
+      aria-label={`${label} ${speakRichText(text)} ${verdict}`}
+      style={[styles.line, styles.card, styles[state]]}
+      onPress={selectChoice}
     >
-      <ChoiceLine position={position} text={text} state={state} />
+      <ContentPressContext value={selectChoice}>
+        <ChoiceContent {...choiceProps} width={width - CARD_INSET} />
+      </ContentPressContext>
       {verdict !== '' && (
-        <View style={[styles.verdict, { backgroundColor: colors[NUMBER_COLORS[state]] }]}>
-          <AppText variant="caption" color="surface" bold>
-            {verdict}
-          </AppText>
-        </View>
+        <AppText
+          variant="caption"
+          color="surface"
+          bold
+          style={[styles.verdict, { backgroundColor: colors[LABEL_COLORS[state]] }]}
+        >
+          {verdict}
+        </AppText>
       )}
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.control, borderWidth: 2 },
-  idle: { borderColor: colors.hairline, backgroundColor: colors.surface },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  right: { borderColor: colors.right, backgroundColor: colors.rightTint },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
-  number: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
-  verdict: { position: 'absolute', top: -10, right: 12, paddingHorizontal: 8, borderRadius: RADII.pill },
-}));
+const useStyles = createThemedStyles(({ colors, getTextMetrics }) => {
+  const labelSize = getTextMetrics('label').lineHeight + LABEL_PADDING;
+  return {
+    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: LABEL_GAP },
+    card: { paddingHorizontal: 12, paddingVertical: 9, borderRadius: RADII.control, borderWidth: 2 },
+    idle: { borderColor: colors.hairline, backgroundColor: colors.surface },
+    selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+    right: { borderColor: colors.right, backgroundColor: colors.rightTint },
+    wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
+    label: {
+      flexShrink: 0,
+      width: labelSize,
+      lineHeight: labelSize,
+      borderRadius: labelSize / 2,
+      overflow: 'hidden',
+      textAlign: 'center',
+    },
+    verdict: {
+      position: 'absolute',
+      top: -10,
+      right: 12,
+      paddingHorizontal: 8,
+      borderRadius: RADII.cell,
+      overflow: 'hidden',
+    },
+  };
+});

@@ -1,42 +1,61 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
+import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { LockedScreen, NotFoundScreen } from '@/components/ui/message-screen';
 import { goBack } from '@/components/ui/navigation';
 import { HeaderBar, Screen } from '@/components/ui/screen';
-import { Column } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getBankText } from '@/content/bank-loader';
-import { findKnowledgeItem, listQuestions } from '@/content/catalog';
+import { useBankText, type BankText } from '@/content/bank-loader';
+import { findKnowledgeItem, findProblem, listTopicProblems } from '@/content/catalog';
 import { useAppSelector } from '@/hooks/use-store';
-import { getTopicId, type KnowledgeItem, type Question } from '@/rules/content';
+import { getSourceId, type Entry } from '@/rules/content';
 import { getScope, isUsable } from '@/rules/products';
-import { selectUnlockedScopes } from '@/store/selectors';
+import { selectActiveSession, selectUnlockedScopes } from '@/store/selectors';
+import { selectSealedIds } from '@/store/study-selectors';
+import { listFigureIds } from '@/typesetting/rich-text';
 import { clampZoom, ZoomableFigure } from './zoomable-figure';
 
 const ZOOM_STEP = 1.5;
 
-function listFigureOwners(figureId: string): (KnowledgeItem | Question)[] {
-  const item = findKnowledgeItem(getTopicId(figureId));
+function listFigureOwners(figureId: string, bankText: BankText): Entry[] {
+  const sourceId = getSourceId(figureId);
+  const passage = findProblem(sourceId);
+  if (passage?.kind === 'passage')
+    return figureId in bankText.getPassageBody(passage).figures ? [passage] : [];
+  const item = findKnowledgeItem(sourceId);
   if (!item) return [];
-  const questions = listQuestions(item.relatedQuestionIds).filter(
-    (question) => getBankText().getQuestionBody(question).figureId === figureId,
+  const questions = listTopicProblems(item.id).filter(
+    (problem) => problem.kind === 'question' && bankText.getQuestionBody(problem).figureId === figureId,
   );
-  return getBankText().getTopicBody(item.id).figureId === figureId ? [item, ...questions] : questions;
+  return listFigureIds(bankText.getTopicBody(item.id).overview).includes(figureId)
+    ? [item, ...questions]
+    : questions;
 }
 
-function DiagramViewer({ figureId }: { figureId: string }) {
+function DiagramViewer({ figureIds }: { figureIds: string[] }) {
+  const bankText = useBankText();
   const { width, height } = useWindowDimensions();
-  const [orientation, setOrientation] = useState<'all' | 'landscape' | 'portrait_up'>('all');
+  // `default` follows the device's rotation lock, which `all` ignores on Android.
+  const [orientation, setOrientation] = useState<'default' | 'landscape' | 'portrait_up'>('default');
+  const [figureIndex, setFigureIndex] = useState(0);
   const [zoom, setZoom] = useState(1);
   return (
     <Screen>
       <Stack.Screen options={{ orientation }} />
       <HeaderBar>
         <IconButton icon="close" label={COMMON_TEXT.close} onPress={goBack} />
-        <Column fill />
+        <Row fill>
+          {figureIds.length > 1 && (
+            <Chip
+              label={QUIZ_TEXT.diagram.nextFigure}
+              onPress={() => setFigureIndex((figureIndex + 1) % figureIds.length)}
+            />
+          )}
+        </Row>
         <IconButton
           icon="remove"
           label={QUIZ_TEXT.diagram.zoomOut}
@@ -55,16 +74,29 @@ function DiagramViewer({ figureId }: { figureId: string }) {
           />
         )}
       </HeaderBar>
-      <ZoomableFigure figure={getBankText().getFigure(figureId)} zoom={zoom} onZoomChange={setZoom} />
+      <ZoomableFigure
+        figure={bankText.getFigure(figureIds[figureIndex])}
+        zoom={zoom}
+        onZoomChange={setZoom}
+      />
     </Screen>
   );
 }
 
 export function DiagramScreen() {
-  const figureId = String(useLocalSearchParams().figureId);
+  const bankText = useBankText();
+  const figureIds = String(useLocalSearchParams().figureId).split(',');
   const scopes = useAppSelector(selectUnlockedScopes);
-  const owners = listFigureOwners(figureId);
-  if (owners.length === 0) return <NotFoundScreen />;
-  if (!owners.some((owner) => isUsable(owner, scopes))) return <LockedScreen scope={getScope(owners[0])} />;
-  return <DiagramViewer figureId={figureId} />;
+  const sealedIds = useAppSelector(selectSealedIds);
+  const sessionIds = useAppSelector((state) => selectActiveSession(state)?.plan.problemIds);
+  const ownerLists = figureIds.map((figureId) =>
+    listFigureOwners(figureId, bankText).filter(({ id }) => !sealedIds.has(id) || sessionIds?.includes(id)),
+  );
+  if (ownerLists.some((owners) => owners.length === 0)) return <NotFoundScreen />;
+  const lockedOwners = ownerLists.find((owners) => !owners.some((owner) => isUsable(owner, scopes)));
+  return lockedOwners ? (
+    <LockedScreen scope={getScope(lockedOwners[0])} />
+  ) : (
+    <DiagramViewer figureIds={figureIds} />
+  );
 }

@@ -1,111 +1,102 @@
-import { Fragment, useDeferredValue } from 'react';
-import { Card, Divider, SectionTitle } from '@/components/ui/card';
-import { EntryRow } from '@/components/content/entry-row';
-import { IconLine } from '@/components/ui/notice';
+import { Fragment } from 'react';
+import { BlankStateContext } from '@/components/content/blank-view';
 import { RichTextView } from '@/components/content/rich-text-view';
-import { Column } from '@/components/ui/stack';
-import { StudyAids } from '@/components/content/study-aids';
-import { COMMON_TEXT } from '@/constants/strings/common';
+import { Card, Divider } from '@/components/ui/card';
+import { useCardWidth } from '@/components/ui/use-content-width';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getBankText } from '@/content/bank-loader';
-import { listKnowledgeItems } from '@/content/catalog';
-import { useKnowledgeRows } from '@/hooks/use-entry-rows';
-import { useAppSelector } from '@/hooks/use-store';
+import { useBankText } from '@/content/bank-loader';
+import { getChoiceOrder } from '@/rules/choice-order';
 import type { Question } from '@/rules/content';
-import { toDate } from '@/rules/day';
-import { selectQuestionStates } from '@/store/selectors';
-import { ChoiceLine, type ChoiceState } from './choice-card';
-import { Prerendered } from './prerendered';
+import { areSameSpans, fillBlanks, splitBlankAnswers } from '@/typesetting/blanks';
+import { listSpans } from '@/typesetting/rich-text';
+import { ChoiceReason, getChoiceState } from './choice-card';
+import { LessonLink } from './lesson-link';
+import { ReviewStatus } from './review-status';
 
 const TEXT = QUIZ_TEXT.explanation;
 
-interface ReasonProps {
+interface AnswerProps {
   question: Question;
-  choiceOrder: number[];
-  index: number;
-  state: ChoiceState;
+  permutation: number;
+  chosenIndex: number | null | undefined;
 }
 
-function Reason({ question, choiceOrder, index, state }: ReasonProps) {
-  const { choices, reasons } = getBankText().getQuestionBody(question);
+function Reason({ question, permutation, chosenIndex, index }: AnswerProps & { index: number }) {
+  const { choices, reasons } = useBankText().getQuestionBody(question);
   return (
-    <Column gap={8}>
-      <ChoiceLine position={choiceOrder.indexOf(index) + 1} text={choices[index]} state={state} />
-      <RichTextView text={reasons[index]} />
-    </Column>
-  );
-}
-
-function KnowledgeLinks({ itemIds }: { itemIds: string[] }) {
-  const getKnowledgeRow = useKnowledgeRows();
-  return (
-    <Column gap={8}>
-      <SectionTitle>{TEXT.knowledge}</SectionTitle>
-      {listKnowledgeItems(itemIds).map((item) => (
-        <EntryRow key={item.id} {...getKnowledgeRow(item)} />
-      ))}
-    </Column>
-  );
-}
-
-function NextReview({ questionId }: { questionId: string }) {
-  const dueDay = useAppSelector((state) => selectQuestionStates(state)[questionId]?.dueDay);
-  if (dueDay === undefined) return null;
-  return (
-    <IconLine
-      icon="alarm-outline"
-      tone="accent"
-      message={QUIZ_TEXT.formatNextReview(COMMON_TEXT.formatMonthDay(toDate(dueDay)))}
+    <ChoiceReason
+      label={String(getChoiceOrder(permutation).indexOf(index) + 1)}
+      text={choices[index]}
+      reason={reasons[index]}
+      state={getChoiceState(index, chosenIndex, question.keys[0])}
+      width={useCardWidth()}
     />
   );
 }
 
-interface ExplanationProps extends Pick<ReasonProps, 'question' | 'choiceOrder'> {
-  /** Undefined while the explanation is prerendered. */
-  chosenIndex: number | null | undefined;
-}
-
-function LaterSections({ question, choiceOrder, chosenIndex }: ExplanationProps) {
-  const otherIndexes = choiceOrder.filter(
-    (index) => index !== question.correctIndex && index !== chosenIndex,
+/** The paragraphs that have blanks, filled with the key. A blank that the learner got wrong has a ×. */
+function CompletedSentence({ question, chosenIndex }: Omit<AnswerProps, 'permutation'>) {
+  const { stem, choices } = useBankText().getQuestionBody(question);
+  const width = useCardWidth();
+  const [key] = question.keys;
+  const chosenParts = splitBlankAnswers(choices[chosenIndex ?? key]);
+  const keyParts = splitBlankAnswers(choices[key]);
+  const wrongFlags = keyParts.map((spans, index) => !areSameSpans(spans, chosenParts[index] ?? []));
+  const contents = keyParts.map((spans, index) =>
+    wrongFlags[index] ? [...spans, { text: TEXT.missedBlank, style: 'bold' as const }] : spans,
+  );
+  const paragraphs = stem.filter((block) =>
+    listSpans([block]).some(({ blankIndex }) => blankIndex !== undefined),
   );
   return (
-    <Prerendered isVisible={chosenIndex !== undefined}>
-      <Column gap={16}>
-        <Card title={TEXT.others} icon="git-branch">
-          {otherIndexes.map((index) => (
-            <Fragment key={index}>
-              <Divider />
-              <Reason question={question} choiceOrder={choiceOrder} index={index} state="idle" />
-            </Fragment>
-          ))}
-        </Card>
-        <StudyAids
-          mnemonic={getBankText().getTopicBody(question.topicId).mnemonic}
-          citations={getBankText().getQuestionBody(question).citations}
-        />
-        <KnowledgeLinks itemIds={question.relatedKnowledgeIds} />
-        <NextReview questionId={question.id} />
-      </Column>
-    </Prerendered>
+    <Card testID="completed-sentence" title={TEXT.completed} icon="checkmark-done">
+      <BlankStateContext
+        value={(index) => ({
+          appearance: wrongFlags[index] ? 'wrong' : 'right',
+          isSelected: wrongFlags[index],
+        })}
+      >
+        <RichTextView text={fillBlanks(paragraphs, contents, true)} width={width} />
+      </BlankStateContext>
+    </Card>
   );
 }
 
-export function Explanation({ question, choiceOrder, chosenIndex }: ExplanationProps) {
-  const { correctIndex } = question;
-  // The sections after the working start below the screen, so they appear a frame later.
-  const settledIndex = useDeferredValue(chosenIndex);
+export function Explanation({ offersUnsure, ...answer }: AnswerProps & { offersUnsure: boolean }) {
+  const { question, chosenIndex } = answer;
+  const [key] = question.keys;
   return (
     <>
-      {typeof chosenIndex === 'number' && chosenIndex !== correctIndex && (
+      <ReviewStatus problem={question} offersUnsure={offersUnsure} />
+      {question.form === 'blanks' && <CompletedSentence question={question} chosenIndex={chosenIndex} />}
+      {typeof chosenIndex === 'number' && chosenIndex !== key && (
         <Card title={TEXT.chosen} icon="close-circle" tone="wrong">
-          <Reason question={question} choiceOrder={choiceOrder} index={chosenIndex} state="wrong" />
+          <Reason {...answer} index={chosenIndex} />
         </Card>
       )}
       <Card title={TEXT.working} icon="bulb">
-        <Reason question={question} choiceOrder={choiceOrder} index={correctIndex} state="right" />
+        <Reason {...answer} index={key} />
+        {question.relatedKnowledgeIds.map((itemId) => (
+          <LessonLink key={itemId} itemId={itemId} prefix={TEXT.lessonPrefix} />
+        ))}
       </Card>
-      <LaterSections question={question} choiceOrder={choiceOrder} chosenIndex={settledIndex} />
     </>
+  );
+}
+
+export function OtherReasons(answer: AnswerProps) {
+  const { question, permutation, chosenIndex } = answer;
+  const otherIndexes = getChoiceOrder(permutation).filter(
+    (index) => index !== question.keys[0] && index !== chosenIndex,
+  );
+  return (
+    <Card title={TEXT.others} icon="git-branch">
+      {otherIndexes.map((index) => (
+        <Fragment key={index}>
+          <Divider />
+          <Reason {...answer} index={index} />
+        </Fragment>
+      ))}
+    </Card>
   );
 }

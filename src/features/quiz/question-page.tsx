@@ -1,117 +1,98 @@
-import { memo, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { FieldBadge } from '@/components/content/field-badge';
 import { InlineFigure } from '@/components/content/figure-view';
 import { RichTextView } from '@/components/content/rich-text-view';
-import { ScrollBody } from '@/components/ui/scroll-body';
+import { listStudyAids } from '@/components/content/study-aids';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ScrollBody, type ScrollBodyHandle } from '@/components/ui/scroll-body';
 import { Column, Row } from '@/components/ui/stack';
+import { useCardWidth } from '@/components/ui/use-content-width';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { getBankText } from '@/content/bank-loader';
+import { useBankText } from '@/content/bank-loader';
 import type { Question } from '@/rules/content';
-import { STORED_CHOICE_ORDER } from '@/rules/session';
-import { ChoiceCard, type ChoiceState } from './choice-card';
-import { Explanation } from './explanation';
-import { Prerendered } from './prerendered';
+import { ChoiceList } from './choice-list';
+import { Explanation, OtherReasons } from './explanation';
+import { NewTopicLink } from './new-topic-link';
+import type { PageProps } from './page-props';
 
 /** After an answer, the explanation starts this far down the window, below the last choices. */
-const EXPLANATION_OFFSET_FRACTION = 0.35;
+const EXPLANATION_OFFSET_FRACTION = 0.25;
 
-interface QuestionPageProps {
-  question: Question;
-  mode: 'practice' | 'mock' | 'review';
-  choiceOrder?: number[];
-  /** The stored index; null for わからない, and undefined before an answer. */
-  chosenIndex: number | null | undefined;
-  onChoose?: (questionId: string, chosenIndex: number | null) => void;
-  /** Controls beside the badges. */
-  children?: ReactNode;
-}
-
-export const QuestionPage = memo(function QuestionPage({
-  question,
-  mode,
-  choiceOrder = STORED_CHOICE_ORDER,
-  chosenIndex,
-  onChoose,
+export function QuestionPage({
+  problem: question,
+  context,
+  responses,
+  isGraded,
+  permutation,
+  isCompact,
+  onRespond,
   children,
-}: QuestionPageProps) {
+}: PageProps<Question>) {
+  const bankText = useBankText();
+  const cardWidth = useCardWidth();
   const { height: windowHeight } = useWindowDimensions();
-  const scrollRef = useRef<ScrollView>(null);
-  const isScrollPending = useRef(false);
-  const { stem, figureId, choices } = getBankText().getQuestionBody(question);
-  const isRevealed = mode !== 'mock' && chosenIndex !== undefined;
-
-  const getChoiceState = (index: number): ChoiceState => {
-    if (isRevealed && index === question.correctIndex) return 'right';
-    if (index !== chosenIndex) return 'idle';
-    return isRevealed ? 'wrong' : 'selected';
-  };
-
-  const selectChoice = (index: number | null) => {
-    isScrollPending.current = true;
-    onChoose?.(question.id, index);
-  };
+  const scrollRef = useRef<ScrollBodyHandle>(null);
+  const isScrollPending = useRef(!isGraded);
+  const { stem, figureId, choices, citations } = bankText.getQuestionBody(question);
+  const chosenIndex = responses?.[0];
 
   const scrollToExplanation = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (!isScrollPending.current || layout.height === 0) return;
+    if (!isScrollPending.current) return;
     isScrollPending.current = false;
-    scrollRef.current?.scrollTo({ y: layout.y - windowHeight * EXPLANATION_OFFSET_FRACTION });
+    scrollRef.current?.scrollTo(layout.y - windowHeight * EXPLANATION_OFFSET_FRACTION);
   };
 
+  const laterSections = isGraded
+    ? [
+        <OtherReasons key="others" question={question} permutation={permutation} chosenIndex={chosenIndex} />,
+        ...listStudyAids(bankText.getTopicBody(question.topicId).mnemonic, citations),
+      ]
+    : undefined;
+
   return (
-    <ScrollBody ref={scrollRef} testID={`question:${question.id}`}>
-      <Row style={styles.badges}>
-        <Row gap={6} wrap fill>
-          <FieldBadge entry={question} />
-          {mode !== 'mock' && <Badge tone="accent" label={COMMON_TEXT.difficulties[question.difficulty]} />}
+    <ScrollBody ref={scrollRef} testID={`problem:${question.id}`} laterSections={laterSections}>
+      {!isCompact && (
+        <Row style={styles.topRow}>
+          <Row gap={6} wrap fill>
+            <FieldBadge entry={question} />
+            {context !== 'exam' && (
+              <Badge tone="accent" label={COMMON_TEXT.difficulties[question.difficulty]} />
+            )}
+          </Row>
+          {context === 'practice' && <NewTopicLink problem={question} />}
+          {children}
         </Row>
-        {children}
-      </Row>
+      )}
       <Card>
-        <RichTextView text={stem} variant="stem" />
+        <RichTextView text={stem} variant="stem" width={cardWidth} />
         {figureId && <InlineFigure figureId={figureId} />}
       </Card>
-      <Column gap={10}>
-        {choiceOrder.map((index, displayIndex) => (
-          <ChoiceCard
-            key={index}
-            index={index}
-            position={displayIndex + 1}
-            text={choices[index]}
-            state={getChoiceState(index)}
-            isLocked={isRevealed}
-            onSelect={selectChoice}
+      <ChoiceList
+        choices={choices}
+        permutation={permutation}
+        chosenIndex={chosenIndex}
+        revealedKey={isGraded ? question.keys[0] : undefined}
+        onRespond={onRespond}
+      />
+      {context === 'exam' && typeof chosenIndex === 'number' && (
+        <Button label={QUIZ_TEXT.clearAnswer} variant="plain" compact onPress={() => onRespond?.([null])} />
+      )}
+      {isGraded && (
+        <Column testID="explanation" gap={12} onLayout={scrollToExplanation}>
+          <Explanation
+            question={question}
+            permutation={permutation}
+            chosenIndex={chosenIndex}
+            offersUnsure={context === 'practice'}
           />
-        ))}
-        {!isRevealed && (
-          <Button
-            label={mode === 'mock' ? QUIZ_TEXT.clearAnswer : QUIZ_TEXT.unknown}
-            variant="plain"
-            compact
-            onPress={() => selectChoice(null)}
-          />
-        )}
-      </Column>
-      {mode !== 'mock' && (
-        <Prerendered
-          isVisible={isRevealed}
-          style={!isRevealed && styles.collapsed}
-          onLayout={scrollToExplanation}
-        >
-          <Column testID="explanation" gap={16}>
-            <Explanation question={question} choiceOrder={choiceOrder} chosenIndex={chosenIndex} />
-          </Column>
-        </Prerendered>
+        </Column>
       )}
     </ScrollBody>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  collapsed: { height: 0, overflow: 'hidden' },
-  badges: { marginTop: 8, marginBottom: -4 },
-});
+const styles = StyleSheet.create({ topRow: { minHeight: 36, marginTop: 2, marginBottom: -10 } });

@@ -1,13 +1,16 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { goBack } from '@/components/ui/navigation';
-import { useAppSelector, useScreenSelector } from '@/hooks/use-store';
+import { findProblem } from '@/content/catalog';
+import { useAppSelector } from '@/hooks/use-store';
 import { selectActiveSession, selectSessions } from '@/store/selectors';
 import { ActiveQuiz } from './active-quiz';
 
 /** Moves on to the result of the closed session, or back if it recorded nothing. */
 function QuizExit({ sessionId }: { sessionId?: string }) {
-  const isRecorded = useAppSelector(selectSessions).some(({ id }) => id === sessionId);
+  const isRecorded = useAppSelector(
+    (state) => sessionId !== undefined && selectSessions(state).at(-1)?.id === sessionId,
+  );
   useFocusEffect(
     useCallback(() => {
       if (isRecorded) router.replace({ pathname: '/result', params: { sessionId } });
@@ -18,8 +21,13 @@ function QuizExit({ sessionId }: { sessionId?: string }) {
 }
 
 export function QuizScreen() {
-  const session = useScreenSelector(selectActiveSession);
+  const session = useAppSelector(selectActiveSession);
   const [lastSessionId, setLastSessionId] = useState(session?.id);
   if (session && session.id !== lastSessionId) setLastSessionId(session.id);
-  return session ? <ActiveQuiz key={session.id} session={session} /> : <QuizExit sessionId={lastSessionId} />;
+  const problem = session && findProblem(session.plan.problemIds[session.currentIndex]);
+  return problem ? (
+    <ActiveQuiz key={session.id} session={session} problem={problem} />
+  ) : (
+    <QuizExit sessionId={lastSessionId} />
+  );
 }

@@ -1,74 +1,96 @@
-import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { HeroCard } from '@/components/ui/gradient-card';
+import { openSubject } from '@/components/ui/navigation';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Quantity } from '@/components/ui/quantity';
-import { getSessionTitle } from '@/components/content/session-title';
-import { Column, Row } from '@/components/ui/stack';
+import { ScoreBar } from '@/components/ui/score-bar';
+import { Column } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { catalog } from '@/content/catalog';
-import { countShortOfPassMark, PASS_MARK_PERCENT, scoreAttempts, toPercent, type Score } from '@/rules/score';
+import { catalog, findProblem } from '@/content/catalog';
+import { getSessionTitle } from '@/content/titles';
+import {
+  getPassingScore,
+  getShortfall,
+  PASSING_PERCENT,
+  sumScores,
+  toPercent,
+  type Score,
+} from '@/rules/score';
+import { getPolicy, scoreSession } from '@/rules/session';
 import type { Session } from '@/rules/user-data';
 import type { Answer } from './use-recorded-session';
 
 const TEXT = QUIZ_TEXT.result;
 
-function describeScore(score: Score, isMock: boolean): string {
-  if (!isMock) return score.correctCount === score.totalCount ? TEXT.perfect : TEXT.reviewNotice;
-  const shortfall = countShortOfPassMark(score);
-  return shortfall > 0
-    ? TEXT.formatBelowMark(PASS_MARK_PERCENT, shortfall)
-    : TEXT.formatReachedMark(PASS_MARK_PERCENT);
+function describeScore(session: Session, score: Score): string {
+  const { feedback, followsExamRules } = getPolicy(session);
+  if (feedback === 'immediate') {
+    if (session.skippedCount > 0)
+      return TEXT.formatEndedEarly(score.total, score.total + session.skippedCount);
+    return score.earned === score.total ? TEXT.perfect : TEXT.reviewNotice;
+  }
+  const threshold = followsExamRules
+    ? COMMON_TEXT.formatPoints(getPassingScore(score.total))
+    : `${PASSING_PERCENT}%`;
+  const formatShortfall = followsExamRules ? COMMON_TEXT.formatPoints : COMMON_TEXT.formatQuestionCount;
+  return getShortfall(score) > 0
+    ? TEXT.formatBelowThreshold(threshold, formatShortfall(getShortfall(score)))
+    : TEXT.formatReachedThreshold(threshold);
 }
 
-function FieldScores({ answers }: { answers: Answer[] }) {
+export function ResultHero({ session, answers }: { session: Session; answers: Answer[] }) {
+  const { feedback, followsExamRules } = getPolicy(session);
+  const score = scoreSession(session, findProblem);
+  const problem = answers.at(0)?.problem;
   return (
-    <Card title={TEXT.byField} icon="bar-chart">
-      {catalog.fields.map(({ id, name, subjectId }) => {
-        const { correctCount, totalCount } = scoreAttempts(
-          answers.filter(({ question }) => question.fieldId === id),
-        );
-        return totalCount === 0 ? null : (
-          <Column key={id} gap={4}>
-            <Row spread>
-              <Column fill>
-                <AppText variant="detail">{name}</AppText>
-              </Column>
-              <AppText variant="label">{`${correctCount} / ${totalCount}`}</AppText>
-            </Row>
-            <ProgressBar fraction={correctCount / totalCount} color={subjectId} height={6} />
-          </Column>
-        );
-      })}
-    </Card>
+    <HeroCard
+      gradient={feedback === 'deferred' ? problem?.subjectId : 'accent'}
+      icon={getShortfall(score) > 0 || session.skippedCount > 0 ? 'clipboard' : 'trophy'}
+      title={getSessionTitle(session, problem)}
+      subtitle={describeScore(session, score)}
+      facts={[
+        (followsExamRules ? TEXT.formatPointRate : PRACTICE_TEXT.formatAccuracy)(toPercent(score)),
+        COMMON_TEXT.formatElapsed(session.elapsedMs),
+      ]}
+    >
+      <Column gap={8}>
+        <Quantity
+          testID="score"
+          value={score.earned}
+          unit={(followsExamRules ? TEXT.formatTotalPoints : TEXT.formatTotal)(score.total)}
+          color="onAction"
+        />
+        <ProgressBar
+          fraction={score.earned / score.total}
+          threshold={feedback === 'deferred' ? PASSING_PERCENT / 100 : undefined}
+          color="onAction"
+        />
+      </Column>
+    </HeroCard>
   );
 }
 
-export function ResultSummary({ session, answers }: { session: Session; answers: Answer[] }) {
-  const score = scoreAttempts(session.attempts);
-  const isMock = session.mode === 'mock';
+export function FieldScores({ answers }: { answers: Answer[] }) {
   return (
-    <Column gap={16}>
-      <HeroCard
-        gradient={isMock ? answers[0]?.question.subjectId : 'accent'}
-        icon={countShortOfPassMark(score) > 0 ? 'clipboard' : 'trophy'}
-        title={getSessionTitle(session)}
-        subtitle={describeScore(score, isMock)}
-        facts={[PRACTICE_TEXT.formatAccuracy(toPercent(score)), COMMON_TEXT.formatElapsed(session.elapsedMs)]}
-      >
-        <Column gap={8}>
-          <Quantity
-            testID="score"
-            value={score.correctCount}
-            unit={TEXT.formatTotal(score.totalCount)}
-            color="onAction"
-          />
-          <ProgressBar fraction={score.correctCount / score.totalCount} color="onAction" />
-        </Column>
-      </HeroCard>
-      {isMock && <FieldScores answers={answers} />}
-    </Column>
+    <Card title={TEXT.byField} icon="bar-chart" style={{ gap: 4 }}>
+      {catalog.fields.map(({ id, name, subjectId }) => {
+        const score = sumScores(
+          answers.filter(({ problem }) => problem.fieldId === id).map((answer) => answer.score),
+        );
+        return (
+          score.total > 0 && (
+            <ScoreBar
+              key={id}
+              label={name}
+              score={score}
+              color={subjectId}
+              onPress={() => openSubject(subjectId, id)}
+            />
+          )
+        );
+      })}
+    </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,9 +8,8 @@ import { FigureView } from '@/components/content/figure-view';
 import { GUTTER } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Figure } from '@/typesetting/figure';
+import { getRasterScale, type Figure } from '@/typesetting/figure';
 
-/** Android draws an `Svg` into one bitmap of its layout size, which limits how large it may be. */
 const MAX_ZOOM = 3;
 const DOUBLE_TAP_ZOOM = 2;
 
@@ -32,7 +31,7 @@ interface ZoomableFigureProps {
   onZoomChange: (zoom: number) => void;
 }
 
-/** A pinch scales the view. When it ends, the figure is laid out again at `zoom`, so that it stays sharp. */
+/** The figure is laid out once, larger than it first appears so that it stays sharp. Zooming changes only its transform. */
 export function ZoomableFigure({ figure, zoom, onZoomChange }: ZoomableFigureProps) {
   const styles = useStyles();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
@@ -44,6 +43,7 @@ export function ZoomableFigure({ figure, zoom, onZoomChange }: ZoomableFigurePro
     Math.min((viewport.width - 2 * GUTTER) / figureWidth, (viewport.height - 2 * GUTTER) / figureHeight),
   );
   const [width, height] = [figureWidth * fitScale, figureHeight * fitScale];
+  const rasterScale = getRasterScale(width, height, PixelRatio.get());
 
   useEffect(() => liveZoom.set(zoom), [liveZoom, zoom]);
 
@@ -85,7 +85,7 @@ export function ZoomableFigure({ figure, zoom, onZoomChange }: ZoomableFigurePro
     transform: [
       { translateX: visibleOffset.get().x },
       { translateY: visibleOffset.get().y },
-      { scale: liveZoom.get() / zoom },
+      { scale: liveZoom.get() / rasterScale },
     ],
   }));
 
@@ -102,7 +102,11 @@ export function ZoomableFigure({ figure, zoom, onZoomChange }: ZoomableFigurePro
             accessible
             role="img"
             aria-label={figure.alt}
-            style={[{ width: width * zoom, height: height * zoom }, animatedStyle]}
+            style={[
+              styles.figure,
+              { width: width * rasterScale, height: height * rasterScale },
+              animatedStyle,
+            ]}
           >
             <FigureView figure={figure} />
           </Animated.View>
@@ -118,5 +122,6 @@ export function ZoomableFigure({ figure, zoom, onZoomChange }: ZoomableFigurePro
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.surface },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  figure: { position: 'absolute' },
   hint: { padding: 8 },
 }));

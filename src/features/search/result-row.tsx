@@ -1,24 +1,33 @@
 import { Text } from 'react-native';
 import { EntryRow, type EntryRowProps } from '@/components/content/entry-row';
+import { SEARCH_TEXT } from '@/constants/strings/search';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useBankText } from '@/content/bank-loader';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { foldText } from '@/rules/search/fold';
-import { getExcerpt, highlightMatches } from '@/rules/search/highlight';
-import type { SearchResult } from './use-search-results';
+import { findWord, getExcerpt, highlightMatches } from '@/rules/search/highlight';
+import type { SearchIndex } from '@/rules/search/search-index';
 
 interface ResultRowProps extends EntryRowProps {
   title: string;
-  match: SearchResult['match'];
+  documentIndex: number | undefined;
+  words: string[][];
+}
+
+function describeMatch(index: SearchIndex, documentIndex: number, spellings: string[]): string {
+  const kind = index.kinds[documentIndex];
+  if (kind === 'term' || kind === 'formula')
+    return SEARCH_TEXT.matchPrefixes[kind] + index.displayNames[documentIndex].split('\n')[0];
+  return getExcerpt(index, documentIndex, spellings) ?? SEARCH_TEXT.matchInChoices;
 }
 
 /** A match outside the title adds an excerpt, except on a locked row, which shows nothing beyond its title. */
-export function ResultRow({ match, title, ...rowProps }: ResultRowProps) {
+export function ResultRow({ documentIndex, words, title, ...rowProps }: ResultRowProps) {
   const styles = useStyles();
-  if (!match) return <EntryRow title={title} {...rowProps} />;
+  const bankText = useBankText();
+  if (documentIndex === undefined) return <EntryRow title={title} {...rowProps} />;
 
-  const { document, matchers } = match;
   const renderHighlighted = (text: string) =>
-    highlightMatches(text, matchers).map((segment, index) =>
+    highlightMatches(text, words).map((segment, index) =>
       segment.isMatch ? (
         <Text key={index} testID="match" style={styles.match}>
           {segment.text}
@@ -27,13 +36,14 @@ export function ResultRow({ match, title, ...rowProps }: ResultRowProps) {
         segment.text
       ),
     );
-  const unshownMatchers = matchers.filter((matchTerm) => !matchTerm(foldText(title)));
-  const hasExcerpt = !rowProps.isLocked && unshownMatchers.length > 0;
+  const unshownWord = rowProps.isLocked ? undefined : words.find((spellings) => !findWord(title, spellings));
   return (
     <EntryRow
       {...rowProps}
       title={renderHighlighted(title)}
-      excerpt={hasExcerpt && renderHighlighted(getExcerpt(document, unshownMatchers))}
+      excerpt={
+        unshownWord && renderHighlighted(describeMatch(bankText.getSearchIndex(), documentIndex, unshownWord))
+      }
     />
   );
 }

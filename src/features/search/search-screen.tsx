@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { NoMatches } from '@/components/ui/empty-state';
@@ -12,37 +12,40 @@ import { Touchable } from '@/components/ui/touchable';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SEARCH_TEXT } from '@/constants/strings/search';
-import { getBankText } from '@/content/bank-loader';
-import { useKnowledgeRows, useQuestionRows } from '@/hooks/use-entry-rows';
+import { useBankText } from '@/content/bank-loader';
+import { useKnowledgeRows, useProblemRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { isQuestion } from '@/rules/content';
-import { isUsable } from '@/rules/products';
+import { useAppDispatch } from '@/hooks/use-store';
+import { isKnowledgeItem } from '@/rules/content';
 import { countFilters, NO_FILTERS } from '@/rules/search/filters';
-import { MAX_QUERY_LENGTH, splitQuery } from '@/rules/search/search-documents';
+import { MAX_QUERY_LENGTH, splitQuery } from '@/rules/search/query';
 import { searchRecorded } from '@/store/recent-searches-slice';
-import { selectUnlockedScopes } from '@/store/selectors';
+import { AnswerCard } from './answer-card';
+import type { SearchResult } from './find-results';
 import { ResultRow } from './result-row';
 import { SearchFilterSheet, SearchSubjectChips } from './search-filter-sheet';
 import { SearchSuggestions } from './search-suggestions';
-import { useSearchResults, type SearchResult } from './use-search-results';
+import { useSearchResults } from './use-search-results';
 
 export function SearchScreen() {
   const dispatch = useAppDispatch();
   const startSession = useStartSession();
-  const scopes = useAppSelector(selectUnlockedScopes);
+  const bankText = useBankText();
+  const inputRef = useRef<TextInput>(null);
   const getKnowledgeRow = useKnowledgeRows();
-  const getQuestionRow = useQuestionRows('search');
+  const getProblemRow = useProblemRows('search');
   const [query, setQuery] = useState('');
-  // The field is uncontrolled, so setting its text from here remounts it under a new key.
+  // The field is uncontrolled, so filling in a suggestion remounts it under a new key.
   const [preset, setPreset] = useState({ key: 0, text: '' });
   const [filters, setFilters] = useState(NO_FILTERS);
 
   const isTooLong = query.length > MAX_QUERY_LENGTH;
   const isSearching = !isTooLong && (splitQuery(query).length > 0 || countFilters(filters) > 0);
-  const results = useSearchResults(isTooLong ? '' : query, filters);
-  const usableEntries = results.map(({ entry }) => entry).filter((entry) => isUsable(entry, scopes));
-  const questions = usableEntries.filter(isQuestion);
+  const { results, words, answers, correction, lockedCount, usableQuestions } = useSearchResults(
+    query,
+    filters,
+    isSearching,
+  );
 
   const replaceQuery = (text: string) => {
     setQuery(text);
@@ -56,35 +59,44 @@ export function SearchScreen() {
 
   const practiseResults = () => {
     recordQuery();
-    startSession({ mode: 'practice', source: 'search', questions });
+    startSession({ mode: 'practice', source: 'search', problems: usableQuestions });
+  };
+
+  const clearQuery = () => {
+    inputRef.current?.clear();
+    setQuery('');
   };
 
   const clearSearch = () => {
-    replaceQuery('');
+    clearQuery();
     setFilters(NO_FILTERS);
   };
 
-  const renderResult = ({ entry, match }: SearchResult) => {
-    const row = isQuestion(entry) ? getQuestionRow(entry) : getKnowledgeRow(entry);
+  const renderResult = ({ entry, documentIndex }: SearchResult) => {
+    const row = isKnowledgeItem(entry) ? getKnowledgeRow(entry) : getProblemRow(entry);
     const openResult = () => {
       recordQuery();
       row.onPress();
     };
-    return <ResultRow {...row} match={match} onPress={openResult} />;
+    return <ResultRow {...row} documentIndex={documentIndex} words={words} onPress={openResult} />;
   };
 
   const header = (
-    <Column gap={4}>
+    <Column gap={6}>
       <SearchSubjectChips filters={filters} onChange={setFilters} />
       {isTooLong && <Notice message={SEARCH_TEXT.formatTooLong(MAX_QUERY_LENGTH)} />}
+      {correction && <Notice tone="accent" icon="bulb" message={SEARCH_TEXT.formatCorrection(correction)} />}
+      {answers.map((answer) => (
+        <AnswerCard key={answer.kind} {...answer} />
+      ))}
       {isSearching && (
         <Row spread>
           <AppText testID="result-count" variant="caption" color="inkMuted">
-            {COMMON_TEXT.formatResultCount(results.length, results.length - usableEntries.length)}
+            {COMMON_TEXT.formatResultCount(results.length, lockedCount)}
           </AppText>
-          {questions.length > 0 && (
+          {usableQuestions.length > 0 && (
             <Button
-              label={SEARCH_TEXT.formatPractise(questions.length)}
+              label={COMMON_TEXT.formatPractise(COMMON_TEXT.formatQuestionCount(usableQuestions.length))}
               icon="play"
               variant="tinted"
               compact
@@ -116,14 +128,14 @@ export function SearchScreen() {
                 <Touchable
                   aria-label={SEARCH_TEXT.clearQuery}
                   style={styles.clearButton}
-                  onPress={() => replaceQuery('')}
+                  onPress={clearQuery}
                 >
                   <Icon name="close-circle" color="inkMuted" />
                 </Touchable>
               )
             }
-            // Loads the documents before the first keystroke.
-            onFocus={getBankText().getSearchDocuments}
+            // Loads the index before the first keystroke.
+            onFocus={() => [bankText.getSearchIndex(), bankText.getLexicon()]}
             onChangeText={setQuery}
             onSubmitEditing={recordQuery}
           />

@@ -1,31 +1,32 @@
-import { catalog, findKnowledgeItem, findQuestion } from '@/content/catalog';
-import { getBankText } from '@/content/bank-loader';
-import { useScreenSelector } from '@/hooks/use-store';
-import type { KnowledgeItem, Question } from '@/rules/content';
-import { matchesFilters, type SearchFilters } from '@/rules/search/filters';
-import { searchDocuments, splitQuery, type SearchDocument } from '@/rules/search/search-documents';
-import type { TermMatcher } from '@/rules/search/term-matcher';
-import { selectBookmarkedIds, selectQuestionStates } from '@/store/selectors';
+import { partition } from 'es-toolkit/array';
+import { useBankText } from '@/content/bank-loader';
+import { useAppSelector } from '@/hooks/use-store';
+import { isUsable } from '@/rules/products';
+import { createEntryFilter, type SearchFilters } from '@/rules/search/filters';
+import { selectBookmarkedIds, selectReviewStates, selectUnlockedScopes } from '@/store/selectors';
+import { selectSealedIds } from '@/store/study-selectors';
+import { findResults, type SearchOutcome } from './find-results';
 
-export interface SearchResult {
-  entry: Question | KnowledgeItem;
-  /** Present when the query has terms. */
-  match?: { document: SearchDocument; matchers: TermMatcher[] };
-}
+const NO_OUTCOME: SearchOutcome = { words: [], results: [], answers: [] };
 
-function findMatches(query: string): SearchResult[] {
-  const terms = splitQuery(query);
-  if (terms.length === 0) return [...catalog.knowledge, ...catalog.questions].map((entry) => ({ entry }));
-  const { getSearchDocuments, lexicon } = getBankText();
-  const { documents, matchers } = searchDocuments(getSearchDocuments(), terms, lexicon);
-  return documents.flatMap((document) => {
-    const entry = findQuestion(document.id) ?? findKnowledgeItem(document.id);
-    return entry ? [{ entry, match: { document, matchers } }] : [];
-  });
-}
-
-export function useSearchResults(query: string, filters: SearchFilters): SearchResult[] {
-  const states = useScreenSelector(selectQuestionStates);
-  const bookmarkedIds = useScreenSelector(selectBookmarkedIds);
-  return findMatches(query).filter(({ entry }) => matchesFilters(entry, filters, states, bookmarkedIds));
+/** Searches while `isSearching`. Usable results come before locked ones. */
+export function useSearchResults(query: string, filters: SearchFilters, isSearching: boolean) {
+  const bankText = useBankText();
+  const scopes = useAppSelector(selectUnlockedScopes);
+  const sealedIds = useAppSelector(selectSealedIds);
+  const matchesFilters = createEntryFilter(
+    filters,
+    useAppSelector(selectReviewStates),
+    useAppSelector(selectBookmarkedIds),
+  );
+  const outcome = isSearching
+    ? findResults(query, (entry) => matchesFilters(entry) && !sealedIds.has(entry.id), bankText)
+    : NO_OUTCOME;
+  const [usable, locked] = partition(outcome.results, ({ entry }) => isUsable(entry, scopes));
+  return {
+    ...outcome,
+    results: [...usable, ...locked],
+    lockedCount: locked.length,
+    usableQuestions: usable.map(({ entry }) => entry).filter((entry) => entry.kind === 'question'),
+  };
 }

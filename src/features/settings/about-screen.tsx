@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Card, SectionTitle } from '@/components/ui/card';
-import { Dialog } from '@/components/ui/dialog';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
 import { MenuRow } from '@/components/ui/menu-row';
 import { IconLine } from '@/components/ui/notice';
 import { Screen, StackHeader } from '@/components/ui/screen';
@@ -10,7 +11,7 @@ import { CitationText } from '@/components/content/study-aids';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
-import { getBankText } from '@/content/bank-loader';
+import { useBankText } from '@/content/bank-loader';
 import { catalog } from '@/content/catalog';
 import type { Licence } from '@/rules/content';
 
@@ -18,6 +19,8 @@ const TEXT = SETTINGS_TEXT.about;
 
 export function AboutScreen() {
   const [openLicence, setOpenLicence] = useState<Licence | null>(null);
+  const licences = useBankText().getLicences();
+  const closeLicence = () => setOpenLicence(null);
   const header = (
     <Column gap={16}>
       <Card title={TEXT.disclaimerTitle} icon="shield-checkmark">
@@ -40,7 +43,7 @@ export function AboutScreen() {
     <Screen>
       <StackHeader title={TEXT.title} />
       <VirtualList
-        data={getBankText().getLicences()}
+        data={licences}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <MenuRow
@@ -52,13 +55,15 @@ export function AboutScreen() {
         )}
       />
       {openLicence && (
-        <Dialog
-          icon="code-slash"
+        <Sheet
           title={openLicence.packageName}
-          message={openLicence.text}
-          cancelLabel={COMMON_TEXT.close}
-          onCancel={() => setOpenLicence(null)}
-        />
+          footer={<Button label={COMMON_TEXT.close} variant="tinted" onPress={closeLicence} />}
+          onClose={closeLicence}
+        >
+          <AppText variant="caption" color="inkSoft">
+            {openLicence.text}
+          </AppText>
+        </Sheet>
       )}
     </Screen>
   );

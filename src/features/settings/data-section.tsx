@@ -5,42 +5,57 @@ import { Dialog, type DialogProps } from '@/components/ui/dialog';
 import { MenuRow } from '@/components/ui/menu-row';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
+import { useEnableReminder } from '@/hooks/use-enable-reminder';
 import { useServices } from '@/hooks/use-services';
 import { useAppStore } from '@/hooks/use-store';
-import { createBackup, readBackup } from '@/rules/backup';
-import { countAttempts } from '@/rules/session';
+import { countAttempts } from '@/rules/history';
+import { appendSession } from '@/rules/session';
 import { EMPTY_PROGRESS, type Progress } from '@/rules/user-data';
 import { toastShown } from '@/store/device-slice';
+import { createBackupText, readBackup } from '@/store/persistence/backup';
 import type { ProgressReplacement } from '@/store/progress-slice';
 import { replaceProgress } from '@/store/progress-thunks';
 import { selectUserData } from '@/store/selectors';
 
 const { backup: BACKUP_TEXT, reset: RESET_TEXT } = SETTINGS_TEXT;
 
-function summarizeProgress({ sessions, bookmarkedIds }: Progress): string {
-  return BACKUP_TEXT.formatSummary(countAttempts(sessions), bookmarkedIds.length);
+function summarizeProgress({ sessions, bookmarkedIds, knowledgeStates }: Progress): string {
+  const masteryCount = Object.values(knowledgeStates).filter((state) => state?.mastery !== 'new').length;
+  return BACKUP_TEXT.formatSummary(countAttempts(sessions), bookmarkedIds.length, masteryCount);
 }
 
 export function DataSection() {
   const { dispatch, getState } = useAppStore();
   const { backupFiles } = useServices();
   const [dialog, setDialog] = useState<Omit<DialogProps, 'onCancel'> | null>(null);
-  const createCurrentBackup = () => createBackup(selectUserData(getState()), Date.now());
+  const [isReplacing, setIsReplacing] = useState(false);
+  const enableReminder = useEnableReminder();
 
   const applyReplacement = async (replacement: ProgressReplacement, successMessage: string) => {
-    const message = await dispatch(replaceProgress(replacement)).then(
-      () => successMessage,
-      () => SETTINGS_TEXT.replaceFailed,
+    setIsReplacing(true);
+    // Encoding a large history blocks the thread, so the busy dialog is painted first.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    const wasReplaced = await dispatch(replaceProgress(replacement)).then(
+      () => true,
+      (error: unknown) => void console.warn('Could not replace the progress', error),
     );
     setDialog(null);
-    dispatch(toastShown(message));
+    setIsReplacing(false);
+    dispatch(toastShown(wasReplaced ? successMessage : SETTINGS_TEXT.replaceFailed));
+    return wasReplaced;
   };
 
-  const exportBackup = () => {
-    const backup = createCurrentBackup();
-    backupFiles
-      .shareFile(`shoatsu-${lightFormat(backup.exportedAt, 'yyyy-MM-dd')}.json`, JSON.stringify(backup))
-      .catch(() => dispatch(toastShown(BACKUP_TEXT.exportFailed)));
+  const exportBackup = async () => {
+    const now = Date.now();
+    try {
+      await backupFiles.shareFile(
+        `shoatsu-${lightFormat(now, 'yyyy-MM-dd')}.json`,
+        createBackupText(selectUserData(getState()), now),
+      );
+    } catch (error) {
+      console.warn('Could not export the backup', error);
+      dispatch(toastShown(BACKUP_TEXT.exportFailed));
+    }
   };
 
   const importBackup = async () => {
@@ -60,18 +75,32 @@ export function DataSection() {
       });
       return;
     }
-    const { progress, settings, exportedAt } = result.backup;
+    const {
+      progress,
+      settings: { reminderOn, ...settings },
+      skippedSettings,
+      exportedAt,
+    } = result.backup;
+    const data = selectUserData(getState());
+    const applyBackup = async () => {
+      const wasReplaced = await applyReplacement({ progress, settings }, BACKUP_TEXT.imported);
+      if (wasReplaced && reminderOn) await enableReminder();
+    };
     setDialog({
       icon: 'download',
       tone: 'wrong',
       title: BACKUP_TEXT.confirmTitle,
       message: BACKUP_TEXT.formatComparison(
-        summarizeProgress(createCurrentBackup().progress),
+        summarizeProgress({
+          ...data,
+          sessions: appendSession(data.sessions, data.activeSession, Date.now()),
+        }),
         summarizeProgress(progress),
         COMMON_TEXT.formatDate(new Date(exportedAt)),
+        skippedSettings.map((name) => BACKUP_TEXT.settingNames[name]),
       ),
       confirmLabel: BACKUP_TEXT.confirm,
-      onConfirm: () => applyReplacement({ progress, settings }, BACKUP_TEXT.imported),
+      onConfirm: applyBackup,
     });
   };
 
@@ -104,7 +133,7 @@ export function DataSection() {
       />
       <Divider />
       <MenuRow icon="trash" tone="wrong" title={RESET_TEXT.label} onPress={confirmReset} />
-      {dialog && <Dialog {...dialog} onCancel={() => setDialog(null)} />}
+      {dialog && <Dialog {...dialog} busy={isReplacing} onCancel={() => setDialog(null)} />}
     </Card>
   );
 }

@@ -6,21 +6,22 @@ import { openStore } from '@/components/ui/navigation';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { SHOP_TEXT } from '@/constants/strings/shop';
 import { useRestorePurchases } from '@/hooks/use-restore-purchases';
-import { useSettings } from '@/hooks/use-settings';
+import { useAppSelector } from '@/hooks/use-store';
 import { parseRestoreCode } from '@/rules/settings';
-import { InputDialog } from './input-dialog';
+import { selectSettings, selectStoreOperation } from '@/store/selectors';
+import { InputDialog } from '@/components/ui/input-dialog';
 
 const TEXT = SETTINGS_TEXT.restoreCode;
 
 export function PurchaseSection() {
-  const [settings, updateSettings] = useSettings();
-  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const settings = useAppSelector(selectSettings);
+  const isStoreBusy = useAppSelector(selectStoreOperation) !== null;
+  const restorePurchases = useRestorePurchases();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
 
-  const adoptCode = (restoreCode: string) => {
+  const submitCode = (restoreCode: string) => {
     setIsEnteringCode(false);
-    updateSettings({ restoreCode });
-    restorePurchases();
+    void restorePurchases(restoreCode);
   };
 
   return (
@@ -31,8 +32,8 @@ export function PurchaseSection() {
         icon="refresh"
         tone="machines"
         title={SHOP_TEXT.restore}
-        disabled={isRestoring}
-        onPress={restorePurchases}
+        disabled={isStoreBusy}
+        onPress={() => restorePurchases()}
       />
       <Divider />
       <MenuRow icon="key" tone="law" title={TEXT.label} value={settings.restoreCode} />
@@ -41,7 +42,7 @@ export function PurchaseSection() {
         icon="keypad"
         tone="law"
         title={TEXT.enter}
-        disabled={isRestoring}
+        disabled={isStoreBusy}
         onPress={() => setIsEnteringCode(true)}
       />
       <AppText variant="caption" color="inkMuted">
@@ -62,7 +63,7 @@ export function PurchaseSection() {
           }}
           parseInput={parseRestoreCode}
           errorMessage={TEXT.malformed}
-          onSubmit={adoptCode}
+          onSubmit={submitCode}
           onCancel={() => setIsEnteringCode(false)}
         />
       )}

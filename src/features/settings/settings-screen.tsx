@@ -5,6 +5,7 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { Screen, TabHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { COMMON_TEXT } from '@/constants/strings/common';
+import { PRIVACY_TEXT } from '@/constants/strings/privacy';
 import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { DataSection } from './data-section';
 import { DisplaySection } from './display-section';
@@ -28,6 +29,13 @@ export function SettingsScreen() {
             tone="neutral"
             title={SETTINGS_TEXT.about.title}
             onPress={() => router.navigate('/about')}
+          />
+          <Divider />
+          <MenuRow
+            icon="lock-closed"
+            tone="neutral"
+            title={PRIVACY_TEXT.title}
+            onPress={() => router.navigate('/privacy')}
           />
           <Divider />
           <MenuRow

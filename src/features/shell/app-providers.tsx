@@ -3,29 +3,22 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { MessageScreen } from '@/components/ui/message-screen';
+import { MessageScreen, type MessageScreenProps } from '@/components/ui/message-screen';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 import { ServicesContext } from '@/hooks/use-services';
 import { DEFAULT_SETTINGS } from '@/rules/settings';
 import type { Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/create-store';
-import { NewerVersionError } from '@/store/persistence/head';
+import { NewerVersionError } from '@/store/persistence/load-data';
 import { FONTS } from './fonts';
 import { StoredThemeProvider, ThemeProvider } from './theme-provider';
 
-function LoadFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { title, message, newerVersion } = SHELL_TEXT.loadFailed;
+function StartupMessage(props: MessageScreenProps) {
   return (
     <SafeAreaProvider>
       <ThemeProvider settings={DEFAULT_SETTINGS}>
-        <MessageScreen
-          icon="alert-circle"
-          title={title}
-          message={error instanceof NewerVersionError ? newerVersion : message}
-          actionLabel={COMMON_TEXT.retry}
-          onAction={onRetry}
-        />
+        <MessageScreen {...props} />
       </ThemeProvider>
     </SafeAreaProvider>
   );
@@ -40,15 +33,23 @@ export interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps) {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [retryCount, setRetryCount] = useState(0);
-  const [result, setResult] = useState<{ store?: AppStore; error?: unknown }>();
+  const [result, setResult] = useState<{ store?: AppStore; error?: unknown; isOpenElsewhere?: boolean }>();
+  const [storageLock] = useState(() =>
+    services.acquireStorageLock(() => setResult({ isOpenElsewhere: true })),
+  );
   const isReady = result !== undefined && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    createAppStore(services).then(
-      (store) => setResult({ store }),
-      (error: unknown) => setResult({ error }),
-    );
-  }, [services, retryCount]);
+    storageLock
+      .then(() => createAppStore(services))
+      .then(
+        (store) => setResult({ store }),
+        (error: unknown) => {
+          console.warn('Could not load user data', error);
+          setResult({ error });
+        },
+      );
+  }, [services, storageLock, retryCount]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -60,7 +61,19 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   };
 
   if (!isReady) return null;
-  if (!result.store) return <LoadFailureScreen error={result.error} onRetry={retryLoad} />;
+  if (result.isOpenElsewhere) return <StartupMessage icon="copy" {...SHELL_TEXT.openElsewhere} />;
+  if (!result.store) {
+    const { title, message, newerVersion } = SHELL_TEXT.loadFailed;
+    return (
+      <StartupMessage
+        icon="alert-circle"
+        title={title}
+        message={result.error instanceof NewerVersionError ? newerVersion : message}
+        actionLabel={COMMON_TEXT.retry}
+        onAction={retryLoad}
+      />
+    );
+  }
   return (
     <Provider store={result.store}>
       <ServicesContext value={services}>

@@ -2,6 +2,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { openQuiz } from '@/components/ui/navigation';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { getPolicy } from '@/rules/session';
 import { requestDeferred } from '@/store/device-slice';
 import { startSession } from '@/store/progress-thunks';
 
@@ -10,7 +11,10 @@ const TEXT = SHELL_TEXT.replaceSession;
 export function ReplaceSessionDialog() {
   const dispatch = useAppDispatch();
   const request = useAppSelector((state) => state.device.deferredRequest);
-  const isMock = useAppSelector((state) => state.progress.activeSession?.mode === 'mock');
+  const isExam = useAppSelector(
+    ({ progress: { activeSession } }) =>
+      activeSession !== null && getPolicy(activeSession).feedback === 'deferred',
+  );
   if (!request) return null;
 
   const closeDialog = () => dispatch(requestDeferred(null));
@@ -23,9 +27,9 @@ export function ReplaceSessionDialog() {
   return (
     <Dialog
       icon="swap-horizontal"
-      tone={isMock ? 'wrong' : 'accent'}
+      tone={isExam ? 'wrong' : 'accent'}
       title={TEXT.title}
-      message={isMock ? TEXT.mock : TEXT.practice}
+      message={isExam ? TEXT.exam : TEXT.practice}
       confirmLabel={TEXT.confirm}
       onConfirm={replaceSession}
       onCancel={closeDialog}

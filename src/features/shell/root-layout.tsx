@@ -2,9 +2,10 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { loadBankText } from '@/content/bank-loader';
 import { useTheme } from '@/hooks/use-theme';
-import { BankTextBoundary } from './bank-text-boundary';
-import { Notifications } from './notifications';
+import { BannerFrame } from './banner-frame';
 import { ReplaceSessionDialog } from './replace-session-dialog';
+import { ScreenBoundary } from './screen-boundary';
+import { Toast } from './toast';
 import { useClock } from './use-clock';
 import { usePurchaseSync } from './use-purchase-sync';
 import { useReminderSync } from './use-reminder-sync';
@@ -14,7 +15,7 @@ function BackgroundTasks() {
   useClock();
   usePurchaseSync();
   useReminderSync();
-  // A failure surfaces in the `BankTextBoundary` of the first screen that needs the text.
+  // A failure surfaces on the first screen that needs the text.
   useEffect(() => void loadBankText().catch(() => undefined), []);
   return null;
 }
@@ -23,26 +24,32 @@ export function RootLayout() {
   const { colors } = useTheme();
   return (
     <>
-      <Stack
-        screenLayout={({ route, children }) =>
-          route.name === '(tabs)' ? children : <BankTextBoundary>{children}</BankTextBoundary>
-        }
-        screenOptions={{
-          headerShown: false,
-          orientation: 'portrait_up',
-          contentStyle: { backgroundColor: colors.canvas },
-        }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="(study)/quiz" options={{ gestureEnabled: false }} />
-        <Stack.Screen
-          name="(study)/diagram"
-          options={{ orientation: 'all', animation: 'fade', gestureEnabled: false }}
-        />
-      </Stack>
+      <BannerFrame>
+        <Stack
+          screenLayout={({ route, navigation, children }) =>
+            route.name === '(tabs)' ? (
+              children
+            ) : (
+              <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
+            )
+          }
+          screenOptions={{
+            headerShown: false,
+            orientation: 'portrait_up',
+            contentStyle: { backgroundColor: colors.canvas },
+          }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(study)/quiz" options={{ gestureEnabled: false }} />
+          <Stack.Screen
+            name="(study)/diagram"
+            options={{ orientation: 'default', animation: 'fade', gestureEnabled: false }}
+          />
+        </Stack>
+      </BannerFrame>
       <BackgroundTasks />
       <ReplaceSessionDialog />
-      <Notifications />
+      <Toast />
     </>
   );
 }

@@ -5,9 +5,8 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { CONTENT_COLUMN } from '@/constants/layout';
 import { COMMON_TEXT } from '@/constants/strings/common';
-import { useHasSettled } from '@/hooks/use-has-settled';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { BankTextBoundary } from './bank-text-boundary';
+import { ScreenBoundary } from './screen-boundary';
 
 const TABS = [
   { name: 'index', label: COMMON_TEXT.tabs.home, icon: 'home' },
@@ -47,14 +46,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabLayout() {
-  // The other tabs mount at low priority once the first one is on screen.
-  const lazy = !useHasSettled();
   return (
     <Tabs
-      screenLayout={({ route, children }) =>
-        route.name === 'search' ? <BankTextBoundary>{children}</BankTextBoundary> : children
-      }
-      screenOptions={{ headerShown: false, lazy }}
+      screenLayout={({ navigation, children }) => (
+        <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
+      )}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name }) => (

@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { ThemeContext } from '@/hooks/use-theme';
 import { TEXT_SIZES, type Settings } from '@/rules/user-data';
 import { selectSettings } from '@/store/selectors';
+import { setNativeColorScheme } from './native-color-scheme';
 
 export function ThemeProvider({ settings, children }: { settings: Settings; children: ReactNode }) {
   const systemScheme = useColorScheme();
@@ -21,6 +22,7 @@ export function ThemeProvider({ settings, children }: { settings: Settings; chil
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.canvas);
   }, [theme]);
+  useEffect(() => setNativeColorScheme(settings.theme), [settings.theme]);
 
   return (
     <ThemeContext value={theme}>

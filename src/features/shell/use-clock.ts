@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch } from '@/hooks/use-store';
+import { MS_PER_MINUTE } from '@/rules/day';
 import { clockTicked, foregroundChanged } from '@/store/device-slice';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Keeps the current day right: on each minute boundary, midnight included, and on return to the foreground. */
 export function useClock(): void {

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/use-services';
 import { synchronizePurchases } from '@/store/purchase-thunks';
 import { selectIsForeground } from '@/store/selectors';
 
-/** Picks up confirmed payments, refunds and failed verifications: at launch, on resume and on store events. */
+/** Picks up confirmed payments, refunds and failed verifications: at launch, on resume, on store events and when the network returns. */
 export function usePurchaseSync(): void {
   const dispatch = useAppDispatch();
   const { billing } = useServices();

@@ -8,7 +8,7 @@ import { toastShown } from '@/store/device-slice';
 import { selectIsForeground, selectIsGoalMet, selectSettings, selectToday } from '@/store/selectors';
 import { settingsChanged } from '@/store/settings-slice';
 
-/** Rebuilds the reminder queue when its inputs change, and turns reminders off if the permission is gone. */
+/** Rebuilds the reminder queue when its inputs change, and turns reminders off if that fails or the permission is gone. */
 export function useReminderSync(): void {
   const dispatch = useAppDispatch();
   const { reminders } = useServices();
@@ -20,18 +20,20 @@ export function useReminderSync(): void {
   useEffect(() => {
     if (!isForeground) return;
     const { body, problems } = SETTINGS_TEXT.reminder;
-    const checkPermission = async () => {
-      const permission = reminderOn ? await reminders.getPermission() : 'granted';
-      if (permission !== 'granted') {
-        dispatch(settingsChanged({ reminderOn: false }));
-        dispatch(toastShown(problems[permission]));
-      }
+    const turnOff = (problem: keyof typeof problems) => {
+      if (!reminderOn) return;
+      dispatch(settingsChanged({ reminderOn: false }));
+      dispatch(toastShown(problems[problem]));
     };
-    const dates = reminderOn ? listReminderDates(reminderTime, isGoalMet, Date.now()) : [];
-    const schedule = dates.map((date) => ({ date, title: COMMON_TEXT.appName, body }));
-    void reminders
-      .replaceSchedule(schedule)
-      .catch(() => dispatch(toastShown(problems.failed)))
-      .then(checkPermission);
+    const updateSchedule = async () => {
+      const permission = reminderOn ? await reminders.getPermission() : 'granted';
+      if (permission !== 'granted') return turnOff(permission);
+      const dates = reminderOn ? listReminderDates(reminderTime, isGoalMet, Date.now()) : [];
+      await reminders.replaceSchedule(dates.map((date) => ({ date, title: COMMON_TEXT.appName, body })));
+    };
+    updateSchedule().catch((error: unknown) => {
+      console.warn('Could not schedule reminders', error);
+      turnOff('failed');
+    });
   }, [dispatch, reminders, reminderOn, reminderTime, isGoalMet, isForeground, today]);
 }

@@ -1,0 +1,1 @@
+export { FormulasScreen as default } from '@/features/knowledge/reference-screens';

@@ -1,0 +1,1 @@
+export { QuestionListScreen as default } from '@/features/practice/question-list-screen';

@@ -1,0 +1,75 @@
+import type { BlankState } from '@/components/content/blank-view';
+import { AppText } from '@/components/ui/app-text';
+import { openFigures } from '@/components/ui/navigation';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { CONTENT_COLUMN, GUTTER, RADII } from '@/constants/layout';
+import { QUIZ_TEXT } from '@/constants/strings/quiz';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { PASSAGE_CHOICE_LABELS } from '@/rules/content';
+import type { Responses } from '@/rules/user-data';
+
+const TEXT = QUIZ_TEXT.passage;
+
+interface BlankTabsProps {
+  states: BlankState[];
+  responses: Responses;
+  figureIds: string[];
+}
+
+/** One tab per blank, with its chosen label or its verdict, and a button for the passage's figures. */
+export function BlankTabs({ states, responses, figureIds }: BlankTabsProps) {
+  const styles = useStyles();
+  return (
+    <Row gap={4} style={styles.bar}>
+      <Row role="tablist" gap={4} fill>
+        {states.map(({ appearance, isSelected, label, onPress }, index) => {
+          const verdict = appearance === 'right' || appearance === 'wrong' ? appearance : undefined;
+          const sign = verdict
+            ? TEXT.verdictSigns[verdict].trim()
+            : (PASSAGE_CHOICE_LABELS[responses[index] ?? -1] ?? '');
+          return (
+            <Touchable
+              key={index}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={label}
+              style={[styles.tab, verdict && styles[verdict], isSelected && styles.selected]}
+              onPress={onPress}
+            >
+              <AppText variant="caption" color={verdict ?? (isSelected ? 'accent' : 'inkSoft')} bold centered>
+                {`(${index + 1})${sign}`}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+      {figureIds.length > 0 && (
+        <Touchable
+          aria-label={TEXT.showFigure}
+          style={styles.figureButton}
+          onPress={() => openFigures(figureIds)}
+        >
+          <AppText variant="label" color="accent" centered>
+            {QUIZ_TEXT.diagram.title}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  tab: {
+    flex: 1,
+    borderRadius: RADII.icon,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.inset,
+  },
+  right: { backgroundColor: colors.rightTint },
+  wrong: { backgroundColor: colors.wrongTint },
+  selected: { borderColor: colors.accent },
+  figureButton: { borderRadius: RADII.icon, backgroundColor: colors.accentTint },
+}));
