@@ -1,15 +1,39 @@
 title: 系統用の電力貯蔵
 basics: [pw-generation-mix, pw-renewables]
-figure: discharge-duration
+prerequisites: [mc-redox]
 overview: |
-  貯蔵装置は、出し入れできる電力（kW）と、蓄えられる電力量（kW·h）の二つで選ぶ。余剰電力を別の時間帯へ移すには数時間分の容量が、周波数の調整や瞬時電圧低下の補償には速い応答が要る。
-  - **ナトリウム・硫黄（NAS）電池**：負極がナトリウム、正極が硫黄、電解質が固体のベータアルミナで、約 300 ℃ に保って使う。
-  - **レドックスフロー電池**：バナジウムイオンの電解液をポンプで循環させる。出力はセル、容量はタンクで別々に決められる。
-  - **リチウムイオン電池**：エネルギー密度と効率が高い。電解液が可燃性で、過充電と温度の監視が欠かせない。
-  - **フライホイール**：回転体に $J\omega^2/2$ を蓄える。頻繁な充放電に強い。
-  - **超電導磁気エネルギー貯蔵**（SMES）：コイルに直流を流し続けて $LI^2/2$ を蓄える。
-  - **圧縮空気貯蔵**（CAES）：地下の空洞などにためた空気を、発電時にガスタービンの燃焼器へ送る。
+  **電力貯蔵装置**は、出し入れできる電力（kW）と、蓄えられる電力量（kW·h）の二つで選ぶ。軽負荷時に充電して重負荷時に放電する**負荷平準化**（ロードレベリング）や、太陽光の余剰の吸収には、数時間分の容量が要る。周波数の調整、風力などの出力変動の緩和、瞬時電圧低下の補償には、速い応答が要る。
+  ![貯蔵方式と放電時間の目安](discharge-duration)
+  ## 蓄電池の状態と性能の表し方
+  充電して繰り返し使える電池を**二次電池**（蓄電池）という。
+  - **SOC**（State of Charge：充電率）：満充電の容量に対する**残存容量**の割合。充電と放電の両方に備えるには、中間の値で待機する。
+  - **DOD**（Depth of Discharge：放電深度）：容量に対する放電した量の割合。一般に、深い放電を繰り返すほど、使える回数である**サイクル寿命**は短くなる。
+  - **SOH**（State of Health：健全度）：新品のときに対する、現在の満充電の容量の割合。
+  - **Cレート**：電流 [A] を定格容量 [A·h] で割った値。1 C は全容量を1時間で、0.5 C は2時間で放電する電流である。電圧を一定とみなせば、電力を定格の電力量で割っても同じ値になる。
+  - **自己放電**：外へ電流を流さなくても、内部の反応で残存容量が減る現象。高温ほど速い。
   取り出した電力量を、蓄えるのに使った電力量で割った値が**充放電効率**である。交流側で見ると、変換器の損失は充電と放電で2回かかり、保温や冷却などの補機の電力も加わる。
+  ## ナトリウム・硫黄電池
+  ![ナトリウム・硫黄電池の単電池の断面](sodium-sulfur-section)
+  **ナトリウム・硫黄電池**（**NAS電池**）は、負極の活物質がナトリウム、正極が硫黄で、ナトリウムイオンだけを通す固体電解質の**ベータアルミナ**で両者を隔てる。放電ではイオンが正極へ移り、多硫化ナトリウムができる。起電力は約 2.1 V である。活物質を溶融させ、イオンを通りやすくするため、断熱容器とヒータで約 300 ℃ に保つ。エネルギー密度は鉛蓄電池の約3倍で、自己放電はほとんどない。安全管は、電解質が割れたときに硫黄と直接反応するナトリウムの量を制限する。ナトリウムは水と激しく反応するので、消火に水は使えない。
+  ## レドックスフロー電池
+  ![レドックスフロー電池の構成](redox-flow-section)
+  **レドックスフロー電池**は、**バナジウム**イオンを溶かした硫酸水溶液をタンクからセルへポンプで循環させ、イオンの価数の変化（還元と酸化）で充放電する。充電すると、正極では4価が5価に、負極では3価が2価になる。出力はセルを積み重ねた**セルスタック**で、容量はタンクの液量で別々に決められる。常温で動き、電極が溶解や析出をしないのでサイクル寿命が長く、運転中も電解液の起電力からSOCを測れる。反面、エネルギー密度は低く、ポンプの動力と、配管の電解液を伝わる漏れ電流（シャント電流）が損失になる。
+  ## その他の二次電池
+  **リチウムイオン電池**は、リチウムを含む金属酸化物などの正極と黒鉛などの負極の間を、リチウムイオンが行き来する。電圧は代表的なもので約 3.7 V と高く、エネルギー密度と効率に優れる。有機電解液は可燃性で、過充電や内部短絡から、発熱がさらに反応を進める**熱暴走**に至るおそれがある。このため**BMS**（Battery Management System）で各セルの電圧と温度を監視し、セル間の充電状態をそろえる。
+  **鉛蓄電池**（鉛電池、約 2 V）は安価で実績が多いが、重い。**ニッケル水素電池**（約 1.2 V）は、負極に水素吸蔵合金、電解液にアルカリ水溶液を使い、大電流の充放電に向く。
+  ## 化学反応によらない貯蔵
+  - **フライホイール**：慣性モーメント $J$ の回転体を角速度 $\omega$ で回し、$J\omega^2/2$ を蓄える。頻繁な充放電に強いが、待機中も回転の損失が続く。
+  - **超電導磁気エネルギー貯蔵**（**SMES**）：インダクタンス $L$ の超電導コイルに直流 $I$ を流し続け、$LI^2/2$ を蓄える。応答が速いが、冷凍機が要る。
+  - **電気二重層キャパシタ**（**EDLC**）：活性炭と電解液の界面にイオンを集めて電荷を蓄える。寿命は長いが、放電につれて電圧が下がる。
+  - **圧縮空気貯蔵**（**CAES**）：余剰電力で地下の空洞などに空気をため、発電時にガスタービンの燃焼器へ送る。圧縮機を回さずに済む分、燃料が減る。
+  容量が最も大きいのは揚水発電である。余剰電力で水を電気分解し、水素にして蓄える方法（パワーツーガス）もある。
+formulas:
+  - name: 交流側で見た充放電効率
+    tex: \eta=\eta_B\eta_C^2
+    note: $\eta_B$ は電池の往復の効率、$\eta_C$ は変換器の片道の効率。補機の電力は含まない。
+  - name: フライホイールから取り出せるエネルギー
+    tex: W=\frac{1}{2}J(\omega_1^2-\omega_2^2)
+    note: 慣性モーメント $J$ [kg·m²] の回転体が、角速度 $\omega_1$ から $\omega_2$ [rad/s] まで減速する間に放出するエネルギー [J]。
 pitfalls:
   - 変換器の効率は往復で2回掛ける。電池の充放電効率は既に往復の値なので、2乗しない。
   - SMESのコイルは抵抗が零でも、冷凍機と変換器が電力を使う。装置全体が無損失になるわけではない。
@@ -110,6 +134,86 @@ questions:
         why: 真空容器や磁気軸受を使っても回転の損失が続くので、秒から分の単位の充放電に使う。
       - text: 揚水発電は、停止状態から全出力に達するまでの時間が蓄電池より短い。
         why: 揚水発電は水車の始動と並列に数分を要する。変換器で制御する蓄電池のほうがはるかに速い。
+terms:
+  - id: load-levelling
+    core: true
+    sentence: 需要の少ない時間帯に蓄えた電力を需要の多い時間帯に放出し、1日の需要の山と谷の差を縮めることを [[1]] という。
+    answer: 負荷平準化
+    aliases: [ロードレベリング]
+    distractors: [負荷周波数制御, 経済負荷配分, ならし効果, 負荷遮断]
+  - id: state-of-charge
+    core: true
+    sentence: 蓄電池に今残っている電気量を、満充電のときの容量に対する割合で表した指標の略称は [[1]] である。
+    answer: SOC
+    aliases: [充電率, 充電状態, State of Charge]
+    distractors: [SOH, DOD, BMS, Cレート]
+    note: SOHは、新品のときと比べた満充電の容量の割合で、劣化の程度を表す。
+  - id: depth-of-discharge
+    sentence: 蓄電池から取り出した電気量の容量に対する割合で、大きい使い方ほど一般にサイクル寿命が縮む指標の略称は [[1]] である。
+    answer: DOD
+    aliases: [放電深度, Depth of Discharge]
+    distractors: [SOC, SOH, PID, DSS]
+  - id: state-of-health
+    sentence: 蓄電池の現在の満充電の容量を、新品のときの容量に対する割合で表した、劣化の指標の略称は [[1]] である。
+    answer: SOH
+    aliases: [健全度, 容量維持率, State of Health]
+    distractors: [SOC, DOD, Cレート, PID]
+  - id: c-rate
+    core: true
+    sentence: 蓄電池の充放電の電流の大きさを、定格容量を1時間で使い切る電流の何倍かで表した値を [[1]] という。
+    answer: Cレート
+    aliases: [充放電レート, 放電レート, シーレート]
+    distractors: [SOC, DOD, 充放電効率, 出力密度]
+  - id: self-discharge
+    core: true
+    sentence: 蓄電池を外部の回路につながずに置いても、内部の反応によって残存容量が徐々に減る現象を [[1]] という。
+    answer: 自己放電
+    aliases: [自然放電]
+    distractors: [過放電, 熱暴走, メモリ効果, 分極]
+  - id: sodium-sulfur-battery
+    core: true
+    sentence: 両極の活物質が液体、電解質が固体で、約 300 ℃ に保って運転する電力貯蔵用の二次電池は [[1]] である。
+    answer: NAS電池
+    aliases: [ナトリウム硫黄電池, ナトリウム・硫黄電池, ナス電池]
+    distractors: [レドックスフロー電池, リチウムイオン電池, ニッケル水素電池, 鉛蓄電池]
+  - id: beta-alumina
+    core: true
+    sentence: ナトリウム・硫黄電池で、両極を隔てながらナトリウムイオンだけを通す固体電解質の材料は [[1]] である。
+    answer: ベータアルミナ
+    aliases: [βアルミナ, β-アルミナ]
+    distractors: [安定化ジルコニア, 酸化亜鉛, ジルカロイ, マイカ]
+    note: 安定化ジルコニアは酸化物イオンを通し、燃料電池に使う。
+  - id: redox-flow-battery
+    core: true
+    sentence: 活物質を溶かした液をタンクからポンプで循環させ、出力と容量を別々に設計できる二次電池は [[1]] である。
+    answer: レドックスフロー電池
+    aliases: [RF電池, フロー電池]
+    distractors: [NAS電池, リチウムイオン電池, 鉛蓄電池, ニッケル水素電池]
+  - id: vanadium
+    sentence: 実用されている代表的なレドックスフロー電池は、正極と負極の両方で [[1]] のイオンの価数の変化を利用する。
+    answer: バナジウム
+    distractors: [ナトリウム, リチウム, カドミウム, ジルコニウム]
+  - id: battery-management
+    sentence: リチウムイオン電池の各セルの電圧と温度を監視し、過充電を防ぐとともにセル間のばらつきをそろえる装置の略称は [[1]] である。
+    answer: BMS
+    aliases: [バッテリマネジメントシステム, 電池管理システム, BMU]
+    distractors: [PCS, MPPT, UPS, SOC]
+  - id: smes
+    core: true
+    sentence: 抵抗が零のコイルに直流を流し続け、磁界のエネルギーとして電力を蓄える装置の略称は [[1]] である。
+    answer: SMES
+    aliases: [超電導磁気エネルギー貯蔵, 超電導エネルギー貯蔵, 超電導電力貯蔵]
+    distractors: [CAES, EDLC, STATCOM, BMS]
+  - id: caes
+    sentence: 余剰電力で地下の空洞などに高圧の空気をためておき、発電時にガスタービンの燃焼器へ送る方式の略称は [[1]] である。
+    answer: CAES
+    aliases: [圧縮空気貯蔵, 圧縮空気エネルギー貯蔵]
+    distractors: [SMES, IGCC, EDLC, OTEC]
+  - id: edlc
+    sentence: 活性炭の電極と電解液の界面にイオンを集め、化学反応によらずに急速な充放電を行う蓄電装置の略称は [[1]] である。
+    answer: EDLC
+    aliases: [電気二重層キャパシタ, 電気二重層コンデンサ, スーパーキャパシタ]
+    distractors: [SMES, CAES, PEFC, NAS電池]
 figures:
   discharge-duration:
     alt: 貯蔵方式ごとの放電時間の目安。SMESは秒、フライホイールは秒から分、リチウムイオン電池は十数分から数時間、NAS電池とレドックスフロー電池、揚水と圧縮空気は数時間以上を受け持つ。
@@ -134,3 +238,51 @@ figures:
       - { box: [262, 98, 27, 12], fill: solid, color: accent }
       - { note: [112, 132], text: 揚水・圧縮空気, align: right }
       - { box: [274, 126, 26, 12], fill: solid, color: blue }
+  sodium-sulfur-section:
+    alt: 円筒形のナトリウム・硫黄電池の縦断面。中心にナトリウムがあり、その外側を安全管、底の閉じたベータアルミナ管、硫黄、金属の容器が順に囲む。上部の絶縁リングが負極と正極を隔てる。
+    draw:
+      - { box: [42, 72, 96, 164], fill: shade, color: orange, weight: none }
+      - { path: 'M42 236H138V62H126V56H144V242H36V56H54V62H42Z', fill: hatch, weight: thin, opaque: true }
+      - { path: 'M60 52V196A30 28 0 0 0 120 196V52Z', fill: shade, color: green, opaque: true, weight: thin }
+      - { path: 'M67 44V196A23 21 0 0 0 113 196V44Z', fill: background, weight: thin }
+      - { path: 'M67 74V196A23 21 0 0 0 113 196V74Z', fill: tint, color: blue, weight: thin }
+      - { path: 'M72 62V195A18 17 0 0 0 108 195V62' }
+      - { box: [50, 44, 17, 12], fill: solid, color: muted, weight: thin }
+      - { box: [113, 44, 17, 12], fill: solid, color: muted, weight: thin }
+      - { box: [58, 37, 64, 7], fill: hatch, weight: thin, mirror: true }
+      - { box: [87, 18, 6, 92], fill: shade, color: muted, opaque: true, weight: thin }
+      - { box: [36, 26, 6, 30], fill: shade, color: muted, opaque: true, weight: thin }
+      - { note: [90, 8], text: '$-$' }
+      - { note: [39, 15], text: '$+$' }
+      - { callout: [124, 50, 168, 42], label: 絶縁リング, side: right }
+      - { callout: [100, 88, 168, 82], label: ナトリウム（負極）, side: right }
+      - { callout: [108, 120, 168, 114], label: 安全管, side: right }
+      - { callout: [117, 150, 168, 150], label: 'ベータアルミナ管<br>（固体電解質）', side: right }
+      - { callout: [130, 192, 168, 192], label: 硫黄（正極）, side: right }
+      - { callout: [141, 226, 168, 226], label: 金属の容器, side: right }
+  redox-flow-section:
+    alt: レドックスフロー電池の構成。中央のセルは隔膜で正極側と負極側に分かれ、それぞれの電解液が左右のタンクからポンプで循環する。正極液は4価と5価、負極液は2価と3価のバナジウムイオンを含む。電極は交直変換器につながる。
+    draw:
+      - group: [165, 0]
+        symmetric: true
+        draw:
+          - { pipe: [18, 96, 18, 74, 122, 74, 122, 98], width: 6, radius: 8, color: muted }
+          - { pipe: [122, 170, 122, 198, 18, 198, 18, 170], width: 6, radius: 8, color: muted }
+          - { box: [88, 94, 68, 78], radius: 6, fill: background }
+          - { box: [32, 94, 7, 78], fill: hatch, weight: thin }
+          - { circle: [76, 198, 10], fill: background }
+          - { polygon: [68, 198, 81, 191, 81, 205], fill: solid, weight: thin }
+          - { arrow: [70, 62, 102, 62], weight: thin }
+          - { line: [39, 110, 52, 110, 52, 26, 40, 26] }
+      - { box: [10, 106, 66, 65], radius: 5, fill: tint, color: orange, weight: none, text: '正極液<br>4価・5価', small: true }
+      - { box: [254, 106, 66, 65], radius: 5, fill: tint, color: blue, weight: none, text: '負極液<br>2価・3価', small: true }
+      - { box: [133, 94, 29, 78], fill: shade, color: orange, opaque: true, weight: thin }
+      - { box: [168, 94, 29, 78], fill: shade, color: blue, opaque: true, weight: thin }
+      - { box: [162, 90, 6, 86], fill: shade, color: green, opaque: true, weight: thin }
+      - { note: [147, 132], text: '$+$' }
+      - { note: [183, 132], text: '$-$' }
+      - { box: [125, 13, 80, 26], text: 交直変換器 }
+      - { callout: [165, 164, 160, 222], label: 隔膜, side: bottom }
+      - { callout: [190, 158, 208, 222], label: 電極, side: bottom }
+      - { note: [89, 222], text: ポンプ }
+      - { callout: [308, 166, 304, 212], label: タンク, side: bottom }
