@@ -10,7 +10,7 @@ function createNativeProject(platform) {
     roots: ['<rootDir>/test/native'],
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-mocks.tsx'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

@@ -5,7 +5,7 @@ import { getChromiumOptions } from './tools/chromium';
 process.env.TZ = PHONE_CONTEXT.timezoneId;
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: ['e2e', 'sweep'].map((name) => ({ name, testDir: `test/${name}` })),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '75%',

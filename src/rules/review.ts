@@ -105,3 +105,8 @@ export function getStatus(state: ReviewState | undefined): ProblemStatus {
 export function wasCorrectOn(state: ReviewState | undefined, day: Day): boolean {
   return state?.status === 'correct' && state.lastDay === day;
 }
+
+/** True until a problem has been answered correctly, in a row, more often than it was missed. */
+export function isRelearning(state: ReviewState | undefined): boolean {
+  return state !== undefined && state.streakCorrect <= state.wrongCount;
+}

@@ -1,35 +1,53 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { DARK_COLORS, getFigurePalette } from '@/constants/colors';
 import { toDay } from '@/rules/day';
-import { createHistory } from '../support/sample-data';
+import { tapOnce } from '../support/browser';
+import { createHistory, createRecordedSession, listPaperProblems } from '../support/sample-data';
 import { COMPLETE_PACK, expect, test } from './app';
 import { findLayoutFaults } from './layout-faults';
 
-const sessions = createHistory(1200).map((session, index) => ({ ...session, id: `session-${index}` }));
+const history = createHistory(1200).map((session, index) => ({ ...session, id: `session-${index}` }));
+const paper = {
+  ...createRecordedSession(listPaperProblems('theory-paper-2').slice(0, 7), Date.now(), () => false, 'paper'),
+  id: 'paper',
+};
+const sessions = [...history, paper];
 
-/** Each screen is a path and the controls to press there, as [role, name]. */
-const SCREENS = {
-  home: ['/'],
-  'exam date dialog': ['/settings', ['button', '試験日']],
-  practice: ['/practice'],
-  subject: ['/subject/law'],
-  setup: ['/subject/machines', ['button', '演習する']],
-  quiz: ['/', ['button', '今日の学習を始める'], ['checkbox', '電卓']],
-  explanation: ['/', ['button', '今日の学習を始める'], ['button', 'わからない']],
-  'mock overview': ['/mock'],
-  'mock exam': ['/mock', ['button', '開始'], ['checkbox', '解答一覧']],
-  result: ['/result?sessionId=session-0'],
-  review: [`/review?sessionId=session-0&questionId=${sessions[0].attempts[0].questionId}`],
-  knowledge: ['/knowledge'],
-  'knowledge filters': ['/knowledge', ['button', '絞り込み']],
-  'knowledge detail': ['/knowledge/th-switching-networks'],
+/** Each tour is a path and the controls to press from there, as [role, name]. Every screen on the way is checked. */
+const TOURS = {
+  'home and a question': [
+    '/',
+    ['button', 'もう少し解く 復習'],
+    ['checkbox', '電卓'],
+    ['button', 'わからない'],
+    ['button', '問題文を見る'],
+  ],
+  'the term drill': ['/practice', ['button', '用語ドリル'], ['button', '開始'], ['button', 'わからない']],
+  progress: ['/progress'],
+  'the map and a topic': ['/subject/theory', ['button', '直流回路'], ['button', 'キルヒホッフの法則']],
+  'the question list': ['/questions/law'],
+  mistakes: ['/mistakes'],
+  'a mock exam': ['/mock', ['button', '開始'], ['checkbox', '解答一覧']],
+  'a paper': [
+    '/guide',
+    ['button', '本番形式の模試を選ぶ'],
+    ['button', '第1回'],
+    ['button', '開始'],
+    ['checkbox', '解答一覧'],
+    ['button', '採点する'],
+  ],
+  "a mock exam's result": ['/result?sessionId=session-0'],
+  "a paper's review": [`/review?sessionId=paper&problemId=${paper.attempts[0].problemId}`],
+  knowledge: ['/knowledge', ['button', '絞り込み']],
+  'a lesson': ['/knowledge/th-switching-networks', ['checkbox', '赤シート']],
+  formulas: ['/formulas'],
+  mnemonics: ['/mnemonics'],
   diagram: ['/diagram?figureId=th-switching-networks.divider'],
-  search: ['/search'],
-  'search results': ['/search', ['button', 'りきりつ']],
+  search: ['/search', ['button', 'りきりつ']],
   store: ['/store'],
-  settings: ['/settings'],
-  'subject passes': ['/settings', ['button', '科目合格']],
+  settings: ['/settings', ['button', '試験日'], ['button', 'キャンセル'], ['button', '科目合格']],
   about: ['/about'],
+  privacy: ['/privacy'],
   'not found': ['/missing'],
 };
 
@@ -39,6 +57,22 @@ function findSmallTargets(root) {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+async function listScreenFaults(page) {
+  await page.getByRole('button').first().waitFor();
+  // A modal gets its role only once it has finished opening.
+  await page.waitForFunction(
+    () => document.getAnimations().length === 0 && !document.querySelector('[aria-modal]:not([role])'),
+  );
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return [
+    ...violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+    ...(await page.locator('body').evaluate(findSmallTargets)),
+    ...(await page.locator('body').evaluate(findLayoutFaults)),
+  ];
+}
+
 for (const [colorScheme, width, textSize] of [
   ['light', 390, 'medium'],
   ['dark', 320, 'extraLarge'],
@@ -46,34 +80,31 @@ for (const [colorScheme, width, textSize] of [
   test.describe(`${colorScheme} at ${width} px with ${textSize} text`, () => {
     test.use({ colorScheme, viewport: { width, height: 700 } });
 
-    for (const [name, [path, ...controls]] of Object.entries(SCREENS)) {
-      test(`${name} is accessible and fits`, async ({ app, page }) => {
+    for (const [name, [path, ...controls]] of Object.entries(TOURS)) {
+      test(`${name}: accessible, and everything fits`, async ({ app, page }) => {
         const settings = {
           textSize,
           examDay: toDay(Date.now()) + 45,
           passYears: { law: new Date().getFullYear() - 1 },
+          onboardingStep: 1,
         };
         await app.open(path, {
           productIds: ['shoatsu.questions.theory', 'shoatsu.knowledge.theory'],
           sessions,
           settings,
         });
-        for (const [role, controlName] of controls) await page.getByRole(role, { name: controlName }).click();
-        await page.waitForLoadState('networkidle');
-        await page.waitForFunction(() => document.getAnimations().length === 0);
-
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-        expect.soft(await page.locator('body').evaluate(findSmallTargets)).toEqual([]);
-        expect.soft(await page.locator('body').evaluate(findLayoutFaults)).toEqual([]);
+        expect.soft(await listScreenFaults(page)).toEqual([]);
+        for (const [role, controlName] of controls) {
+          await tapOnce(page.getByRole(role, { name: controlName }).last());
+          expect.soft(await listScreenFaults(page), `after ${controlName}`).toEqual([]);
+        }
       });
     }
   });
 }
 
-for (const path of [SCREENS['knowledge detail'][0], SCREENS.diagram[0]]) {
-  test(`case 13: ${path} draws every line and label in the dark palette`, async ({ app, page }) => {
+for (const path of [TOURS['a lesson'][0], TOURS.diagram[0]]) {
+  test(`${path} draws every line and label in the dark palette`, async ({ app, page }) => {
     await app.open(path, { ...COMPLETE_PACK, settings: { theme: 'dark' } });
     await page.locator('path').first().waitFor({ state: 'attached' });
     const paints = await page

@@ -1,10 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { findQuestion } from '@/content/catalog';
-import { Repository } from '@/store/persistence/repository';
-import { seedBrowser } from '../support/browser';
+import { findProblem } from '@/content/catalog';
+import { scrollToEnd, seedBrowser, tapOnce } from '../support/browser';
 import { MemoryStorage } from '../support/memory-storage';
-import { createUserData, getWrongIndex } from '../support/sample-data';
+import { createResponses } from '../support/problems';
+import {
+  createActiveSession,
+  createStorageEntries,
+  createUserData,
+  openRepository,
+} from '../support/sample-data';
 import { serveDirectory } from '../support/static-server';
 
 export const COMPLETE_PACK = { productIds: ['shoatsu.complete'] };
@@ -16,7 +20,7 @@ export class App {
   }
 
   async open(path, data) {
-    if (data) await seedBrowser(this.page, createUserData(data));
+    if (data) await seedBrowser(this.page, await createStorageEntries(createUserData(data)));
     await this.page.goto(path);
   }
 
@@ -37,37 +41,74 @@ export class App {
     return this.page.getByRole('button', { name }).last();
   }
 
-  press(name) {
-    return this.getButton(name).click();
+  pressButton(name) {
+    return tapOnce(this.getButton(name));
   }
 
-  select(role, name) {
-    return this.page.getByRole(role, { name, exact: true }).last().click();
+  pressControl(role, name) {
+    return tapOnce(this.page.getByRole(role, { name, exact: true }).last());
   }
 
-  async getCurrentQuestion() {
-    const testId = await this.getById(/^question:/).getAttribute('data-testid');
-    return findQuestion(testId.replace('question:', ''));
+  pressById(testId, index = 0) {
+    return tapOnce(this.getById(testId).nth(index));
   }
 
-  /** Answers the current question, whose choices must be in stored order, and returns it. */
-  async answer(isCorrect) {
-    const question = await this.getCurrentQuestion();
-    await this.getById('choice')
-      .nth(isCorrect ? question.correctIndex : getWrongIndex(question))
-      .click();
-    return question;
+  /** Scrolls down until `locator` has been mounted. */
+  async scrollToElement(locator) {
+    await expect(async () => {
+      await this.page.evaluate(scrollToEnd);
+      expect(await locator.count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [100] });
+    return locator;
+  }
+
+  async getCurrentProblem() {
+    const testId = await this.getById(/^problem:/).getAttribute('data-testid');
+    return findProblem(testId.replace('problem:', ''));
+  }
+
+  /** Responds to the current problem, whose choices must be in stored order, and returns it. */
+  async answerProblem(wrongCount = 0) {
+    const problem = await this.getCurrentProblem();
+    for (const index of createResponses(problem, wrongCount)) await this.pressById('choice', index);
+    return problem;
+  }
+
+  /** Opens the quiz on a stored session of `problems`. */
+  resumeSession(problems, mode = 'practice', settings = {}) {
+    return this.open('/quiz', {
+      ...COMPLETE_PACK,
+      settings,
+      activeSession: createActiveSession(problems, mode),
+    });
   }
 
   async startPractice(subjectId, data) {
     await this.open(`/subject/${subjectId}`, data);
-    await this.press('演習する');
-    await this.press('開始');
+    await this.pressButton('演習する');
+    await this.pressButton('開始');
+  }
+
+  async startPaper(paperId, data = COMPLETE_PACK) {
+    await this.open(`/mock?format=paper&subjectId=${paperId.split('-')[0]}`, data);
+    await this.pressById(paperId);
+    await this.pressButton('開始');
+  }
+
+  async endSessionEarly() {
+    await this.pressButton('終了');
+    await this.pressButton('終了する');
+  }
+
+  async gradeExam() {
+    await this.pressControl('checkbox', '解答一覧');
+    await this.pressButton('採点する');
+    await tapOnce(this.page.getByRole('dialog').getByRole('button', { name: '採点する' }));
   }
 
   async readStoredData() {
     const storage = new MemoryStorage(await this.page.evaluate(() => ({ ...localStorage })));
-    return (await new Repository({ storage, createUuid: randomUUID }).loadData()).data;
+    return (await openRepository(storage).loadData()).data;
   }
 
   async readAttempts() {

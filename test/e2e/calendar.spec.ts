@@ -7,26 +7,26 @@ import { App, expect, test } from './app';
 
 const freeQuestions = catalog.questions.filter(({ trialFree }) => trialFree);
 
-test('case 1: at 05:03 an answer counts for the local day, and yesterday is refused as the exam date', async ({
+test('at 05:03 an answer counts for the local day, and yesterday is refused as the exam date', async ({
   app,
   page,
 }) => {
   await page.clock.setSystemTime(parseTokyoTime('2027-01-08T05:03'));
   await app.startPractice('law');
-  await app.answer(false);
-  await expect(app.getText('次の復習 1月9日')).toBeVisible();
+  await app.answerProblem(1);
+  await expect(app.getText('1月9日以降')).toBeVisible();
   await app.open('/');
   await expect(app.getById('goal-progress')).toHaveText('1 / 20問');
-  await app.press('試験日を設定');
+  await app.pressButton('試験日を設定');
   await page.getByLabel('試験日', { exact: true }).fill('2027-01-07');
-  await app.press('保存');
+  await app.pressButton('保存');
   await expect(app.getText('試験日には今日以降の日付を選んでください')).toBeVisible();
   await page.getByLabel('試験日', { exact: true }).fill('2027-01-18');
-  await app.press('保存');
+  await app.pressButton('保存');
   await expect(app.getById('countdown')).toHaveText('10日');
 });
 
-test('case 2: Home rolls over at midnight without a restart', async ({ app, page }) => {
+test('Home rolls over at midnight without a restart', async ({ app, page }) => {
   const evening = parseTokyoTime('2027-01-08T23:50');
   const session = createRecordedSession(
     freeQuestions.slice(0, 5),
@@ -39,8 +39,8 @@ test('case 2: Home rolls over at midnight without a restart', async ({ app, page
   await page.clock.fastForward('07:10:00');
   await expect(app.getById('goal-progress')).toHaveText('0 / 5問');
   await expect(app.getById('countdown')).toHaveText('99日');
-  await app.press('今日の学習を始める');
-  expect(await app.getCurrentQuestion()).toBe(freeQuestions[0]);
+  await app.pressButton('今日の学習を始める');
+  expect(await app.getCurrentProblem()).toBe(freeQuestions[0]);
 });
 
 test('a past exam date asks for the next one', async ({ app }) => {
@@ -48,7 +48,7 @@ test('a past exam date asks for the next one', async ({ app }) => {
   await expect(app.getButton('試験日を過ぎました。次の試験日を設定')).toBeVisible();
 });
 
-test('case 4: travel moves no stored day', async ({ app, page, browser, baseURL }) => {
+test('travel moves no stored day', async ({ app, page, browser, baseURL }) => {
   const times = ['08', '09', '10'].map((day) => parseTokyoTime(`2027-01-${day}T08:00`));
   const now = times[2] + 3_600_000;
   const abroad = new App(
@@ -58,7 +58,7 @@ test('case 4: travel moves no stored day', async ({ app, page, browser, baseURL 
   await abroad.startPractice('law', {
     sessions: times.map((time) => createRecordedSession([freeQuestions[0]], time, () => true)),
   });
-  await abroad.answer(true);
+  await abroad.answerProblem();
   const days = times.map(toDay);
   await expect
     .poll(async () => (await abroad.readAttempts()).map(({ day }) => day))
@@ -76,12 +76,12 @@ test.describe('across the start of daylight saving', () => {
   test('a review is due on the next calendar day', async ({ app, page }) => {
     await page.clock.setSystemTime(Date.parse('2027-03-13T23:30-08:00'));
     await app.startPractice('law');
-    await app.answer(true);
-    await expect(app.getText('次の復習 3月14日')).toBeVisible();
+    await app.answerProblem();
+    await expect(app.getText('3月14日以降')).toBeVisible();
   });
 });
 
-test("case 11: meeting the goal drops only today's reminder", async ({ app, page }) => {
+test("meeting the goal drops only today's reminder", async ({ app, page }) => {
   const now = parseTokyoTime('2027-01-08T19:00');
   const readSchedule = () =>
     page.evaluate(() =>
@@ -94,8 +94,8 @@ test("case 11: meeting the goal drops only today's reminder", async ({ app, page
   });
   await page.getByRole('switch').click();
   await expect.poll(readSchedule).toEqual(['8 20h', '9 20h', '10 20h']);
-  await app.select('tab', 'ホーム');
-  await app.press('今日の学習を始める');
-  await app.answer(true);
+  await app.pressControl('tab', 'ホーム');
+  await app.pressButton('今日の学習を始める');
+  await app.answerProblem();
   await expect.poll(readSchedule).toEqual(['9 20h', '10 20h', '11 20h']);
 });

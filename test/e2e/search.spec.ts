@@ -1,10 +1,9 @@
-import { expect, test } from './app';
+import { catalog } from '@/content/catalog';
+import { listIds } from '../support/problems';
+import { createRecordedSession } from '../support/sample-data';
+import { COMPLETE_PACK, expect, test } from './app';
 
-test('case 8: typing through an IME loses nothing and records no fragment', async ({
-  app,
-  page,
-  context,
-}) => {
+test('typing through an IME loses nothing and records no fragment', async ({ app, page, context }) => {
   await app.open('/search');
   const field = page.getByRole('textbox');
   await field.click();
@@ -22,7 +21,7 @@ test('case 8: typing through an IME loses nothing and records no fragment', asyn
   await session.send('Input.insertText', { text: '誘導電動機' });
   await expect(field).toHaveValue('誘導電動機');
   await field.press('Enter');
-  await app.press('入力を消去');
+  await app.pressButton('入力を消去');
   await expect(app.getById('recent-searches').getByRole('button')).toHaveText(['誘導電動機']);
 });
 
@@ -30,7 +29,7 @@ test('no match offers to clear the search', async ({ app, page }) => {
   await app.open('/search');
   await page.getByRole('textbox').fill('<b>存在しない語</b>');
   await expect(app.getText('該当する項目がありません')).toBeVisible();
-  await app.press('条件をクリア');
+  await app.pressButton('条件をクリア');
   await expect(page.getByRole('textbox')).toHaveValue('');
 });
 
@@ -42,18 +41,46 @@ test('a query over 200 characters names the limit', async ({ app, page }) => {
 
 test('practising the results leaves out locked questions', async ({ app }) => {
   await app.open('/search');
-  await app.select('checkbox', '法規');
-  await app.press('20問を解く');
+  await app.pressControl('checkbox', '法規');
+  await app.pressButton('20問を解く');
   await expect(app.getById('position')).toHaveText('1 / 20');
 });
 
-test('the mastery filter finds an item marked as mastered', async ({ app }) => {
+test('the mastery filter finds an item set to mastered', async ({ app }) => {
   await app.open('/knowledge');
-  await app.getById('entry-row').first().click();
-  await app.select('radio', '習得済み');
-  await app.select('button', '戻る');
-  await app.press('絞り込み');
-  await app.select('checkbox', '習得済み');
-  await app.press('1件を表示');
+  await app.pressById('entry-row');
+  await app.scrollToElement(app.getText('習得状況'));
+  await app.pressControl('radio', '習得済み');
+  await app.pressControl('button', '戻る');
+  await app.pressButton('絞り込み');
+  await app.pressControl('checkbox', '習得済み');
+  await app.pressButton('1件を表示');
   await expect(app.getById('entry-row')).toContainText(['習得済み']);
+});
+
+test('a usable result comes before better matches that are locked', async ({ app, page }) => {
+  await app.open('/search');
+  await page.getByRole('textbox').fill('変圧器');
+  await expect(app.getById('result-count')).toContainText('うち未購入');
+  await expect(app.getById('entry-row').first()).not.toContainText('未購入');
+});
+
+test('a locked term is answered without its definition', async ({ app, page }) => {
+  await app.open('/search');
+  await page.getByRole('textbox').fill('デフレクタ');
+  await expect(app.getById('answer:term')).toContainText('用語：デフレクタ');
+  await expect(app.getById('answer:term')).not.toContainText('噴流');
+});
+
+test('bookmarked mistakes can be listed', async ({ app }) => {
+  const sessions = [createRecordedSession(catalog.questions.slice(0, 2), Date.now(), () => false)];
+  await app.open('/search', {
+    ...COMPLETE_PACK,
+    sessions,
+    bookmarkedIds: listIds(catalog.questions.slice(1, 3)),
+  });
+  await app.pressButton('絞り込み');
+  await app.pressControl('checkbox', '不正解');
+  await app.pressControl('checkbox', 'ブックマーク');
+  await expect(app.getButton(/^1件を表示/)).toBeVisible();
 });

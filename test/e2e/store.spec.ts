@@ -1,18 +1,18 @@
-import { catalog, listQuestions } from '@/content/catalog';
+import { catalog, listProblems } from '@/content/catalog';
 import { expect, test } from './app';
 
 const paidItem = catalog.knowledge.find((item) =>
-  listQuestions(item.relatedQuestionIds).every(({ trialFree }) => !trialFree),
+  listProblems(item.relatedQuestionIds).every(({ trialFree }) => !trialFree),
 );
 
 async function buyCompletePack(app, paymentButton) {
   await app.open('/store');
-  await app.press('コンプリートパックを購入する');
-  await app.select('button', paymentButton);
+  await app.pressButton('コンプリートパックを購入する');
+  await app.pressControl('button', paymentButton);
   return app.getById('shoatsu.complete');
 }
 
-test('the complete pack marks all 11 products as owned', async ({ app }) => {
+test('the complete pack shows all 11 products as owned', async ({ app }) => {
   await buyCompletePack(app, '承認する');
   await expect(app.getText(/^購入済み$/)).toHaveCount(11);
 });
@@ -30,7 +30,7 @@ for (const [paymentButton, message] of [
   test(`${paymentButton} shows a toast and changes nothing`, async ({ app }) => {
     await buyCompletePack(app, paymentButton);
     await expect(app.getText(message)).toBeVisible();
-    expect((await app.readStoredData()).entitlements).toEqual([]);
+    expect((await app.readStoredData()).purchases.entitlements).toEqual([]);
   });
 }
 
@@ -46,14 +46,15 @@ test('an unverified purchase is verified at the next launch', async ({ app, page
   await expect(card).toContainText('ストアで確認中です');
   await page.reload();
   await expect
-    .poll(async () => (await app.readStoredData()).entitlements)
+    .poll(async () => (await app.readStoredData()).purchases.entitlements)
     .toMatchObject([{ verified: true }]);
 });
 
-test('a refund offers the product again', async ({ app, page }) => {
+test('a refund is reported, and the product is offered again', async ({ app, page }) => {
   const card = await buyCompletePack(app, '承認する');
   await expect(card).toContainText('購入済み');
   await page.evaluate(() => fakeBilling.refundPurchases());
+  await expect(app.getById('banner')).toContainText('コンプリートパックは未購入に戻りました');
   await expect(card.getByRole('button')).toBeEnabled();
 });
 
@@ -71,8 +72,8 @@ test('going offline disables buying', async ({ app, context }) => {
 
 test('with only the knowledge, related questions lead to the Store', async ({ app }) => {
   await app.open(`/knowledge/${paidItem.id}`, { productIds: ['shoatsu.knowledge.theory'] });
-  await app.press('関連問題をストアで見る');
-  await expect(app.getById(/^shoatsu\./).first()).toContainText('理論の問題');
+  await app.pressButton('関連問題をストアで見る');
+  await expect(app.getById(/^shoatsu\./).nth(1)).toContainText('理論の問題');
 });
 
 test('with only the questions, related knowledge leads to the Store', async ({ app }) => {
@@ -80,9 +81,32 @@ test('with only the questions, related knowledge leads to the Store', async ({ a
     productIds: ['shoatsu.questions.theory'],
     bookmarkedIds: paidItem.relatedQuestionIds.slice(0, 1),
   });
-  await app.press('ブックマーク');
-  await app.press('開始');
-  await app.answer(true);
-  await app.getById('entry-row').filter({ hasText: paidItem.title }).click();
-  await expect(app.getById(/^shoatsu\./).first()).toContainText('理論の知識');
+  await app.pressButton('ブックマーク');
+  await app.pressButton('開始');
+  await app.answerProblem();
+  await app.pressButton(`関連する知識：${paidItem.title}`);
+  await expect(app.getById(/^shoatsu\./).nth(1)).toContainText('理論の知識');
 });
+
+test("the complete pack's saving follows from the store's prices", async ({ app }) => {
+  await app.open('/store');
+  await expect(app.getById(/^shoatsu\./).first()).toContainText('¥3,200お得');
+});
+
+test('a purchase offers the next step', async ({ app }) => {
+  await buyCompletePack(app, '承認する');
+  await app.pressButton('今日の学習へ進む');
+  await expect(app.getButton('今日の学習を始める')).toBeVisible();
+});
+
+for (const [name, kind] of [
+  ['問題 1問', 'question'],
+  ['本番形式 1題', 'passage'],
+  ['用語 5語', 'term'],
+]) {
+  test(`the Store opens a free ${kind}`, async ({ app }) => {
+    await app.open('/store');
+    await app.pressButton(name);
+    expect(await app.getCurrentProblem()).toMatchObject({ kind, trialFree: true });
+  });
+}

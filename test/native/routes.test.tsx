@@ -1,45 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { addDays } from 'date-fns/addDays';
-import { Platform } from 'react-native';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Modal, Platform } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { AppProviders } from '@/features/shell/app-providers';
-import { createServices } from '../support/app-store';
-import { MemoryStorage } from '../support/memory-storage';
-import { createHistory, createStorageEntries, createUserData } from '../support/sample-data';
-
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock('@shopify/flash-list', () => {
-  const { FlatList } = jest.requireActual('react-native');
-  return { FlashList: ({ ref: _ref, ...props }) => <FlatList {...props} /> };
-});
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+import { catalog } from '@/content/catalog';
+import { pressElement, pressText, renderApp } from '../support/native-app';
+import { createActiveSession, createHistory } from '../support/sample-data';
 
 const sessions = createHistory(200);
 const [{ id: sessionId, attempts }] = sessions;
-
-async function renderApp(initialUrl) {
-  const entries = await createStorageEntries(createUserData({ sessions, productIds: ['shoatsu.complete'] }));
-  const services = createServices({ storage: new MemoryStorage(entries) });
-  renderRouter('./src/app', {
-    initialUrl,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
 
 test.each([
   ['/', '今日の学習を始める'],
@@ -47,17 +16,26 @@ test.each([
   ['/knowledge', '試験の要点'],
   ['/search', '問題と知識をまとめて検索'],
   ['/settings', '学習計画'],
-  ['/subject/power', '解ける問題 300問'],
-  ['/knowledge/th-switching-networks', 'つまずきやすい点'],
+  ['/subject/power', '全300問を利用できます'],
+  ['/topic/pw-turbine-types', '用語ドリル'],
+  ['/questions/law', '法規 問題一覧'],
+  ['/mistakes', '2回以上間違えた問題も'],
+  ['/progress', '学習カレンダー'],
+  ['/formulas', '公式集'],
+  ['/mnemonics', '語呂合わせ'],
+  ['/guide', '合格の目安'],
+  ['/mock?format=paper', '実力確認用の回'],
+  ['/privacy', '収集する情報'],
+  ['/knowledge/th-switching-networks', '概要'],
   ['/mock', 'これまでの成績'],
   [`/result?sessionId=${sessionId}`, '分野別の得点'],
-  [`/review?sessionId=${sessionId}&questionId=${attempts[0].questionId}`, 'ほかの選択肢'],
+  [`/review?sessionId=${sessionId}&problemId=${attempts[0].problemId}`, '解説'],
   ['/diagram?figureId=th-switching-networks.divider', 'ピンチやダブルタップで拡大できます'],
   ['/store', 'コンプリートパック'],
   ['/about', '免責事項'],
   ['/missing', 'ページが見つかりません'],
 ])('%s renders', async (path, expectedText) => {
-  await renderApp(path);
+  await renderApp(path, { sessions });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -65,6 +43,7 @@ test('the quiz reveals an explanation after the setup sheet', async () => {
   await renderApp('/subject/theory');
   await pressText('演習する');
   await pressText('開始');
+  if (Platform.OS === 'ios') await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   await pressText('わからない');
   expect(await screen.findByTestId('verdict')).toHaveTextContent('× 不正解');
 });
@@ -79,15 +58,16 @@ test('system Back in a mock exam asks first', async () => {
 test('system Back in a practice session shows its result', async () => {
   await renderApp('/');
   await pressText('今日の学習を始める');
-  fireEvent.press(screen.getAllByTestId('choice')[0]);
+  await pressElement(screen.getAllByTestId('choice')[0]);
   await act(async () => router.back());
+  await pressText('終了する');
   expect(await screen.findByTestId('score')).toBeOnTheScreen();
 });
 
 test("the exam date dialog saves the date of the platform's picker", async () => {
   await renderApp('/');
   await pressText('試験日を設定');
-  if (Platform.OS === 'android') fireEvent.press(screen.getByHintText('試験日'));
+  if (Platform.OS === 'android') await pressElement(screen.getByHintText('試験日'));
   const pickerProps =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
@@ -95,4 +75,11 @@ test("the exam date dialog saves the date of the platform's picker", async () =>
   act(() => pickerProps.onValueChange({}, addDays(Date.now(), 30)));
   await pressText('保存');
   expect(await screen.findByTestId('countdown')).toHaveTextContent('30日');
+});
+
+test('a screen reader reaches each blank of a passage, and hears what fills it', async () => {
+  await renderApp('/quiz', { activeSession: createActiveSession(catalog.passages.slice(0, 1)) });
+  await pressElement(screen.getAllByTestId('choice')[0]);
+  const labels = screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel);
+  expect(labels.map((label) => label.includes('未解答'))).toEqual([false, true, true, true, true]);
 });

@@ -40,7 +40,8 @@ for (const platform of ['apple', 'android']) {
   });
 }
 
-const { ios, android } = readJsonOutput('expo', 'config', '--type', 'introspect')._internal.modResults;
+const config = readJsonOutput('expo', 'config', '--type', 'introspect');
+const { ios, android } = config._internal.modResults;
 
 test('iOS has no entitlements', () => assert.deepEqual(ios.entitlements, {}));
 
@@ -61,4 +62,12 @@ test('both platforms include user data in the OS backup', () => {
 
 test("Android's storage limit is raised", () => {
   assert.equal(android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value, '50');
+});
+
+test('iOS has a scene manifest, without which iOS 27 stops the app at launch', () => {
+  assert.ok(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
+});
+
+test('both platforms have the same build number', () => {
+  assert.equal(ios.infoPlist.CFBundleVersion, String(config.android.versionCode));
 });

@@ -36,7 +36,8 @@ export function useSingleTap(
 ) {
   const target = useRef(null);
   return (event: GestureResponderEvent) => {
-    const { pageX: x, pageY: y } = event.nativeEvent;
+    // A press from a keyboard has no position, and so is never a second tap.
+    const { pageX: x, pageY: y } = event.nativeEvent ?? {};
     if (onPress && acceptTap({ x, y, target }, isRepeatable)) onPress(event);
   };
 }

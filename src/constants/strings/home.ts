@@ -49,7 +49,7 @@ export const HOME_TEXT = {
     steps: [
       {
         question: '試験はいつですか',
-        reason: '残りの日数から、新しい問題と復習の配分を決めます。',
+        reason: '残りの日数に合わせて、毎日の出題を決めます。',
         action: '日付を選ぶ',
         skip: 'あとで',
       },

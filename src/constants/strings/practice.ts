@@ -30,6 +30,7 @@ export const PRACTICE_TEXT = {
   questionList: '問題一覧',
   map: {
     topic: 'テーマ',
+    needsReview: '要復習',
     practiseField: 'この分野を演習する',
     formatTopicResult: (correctCount: number, wrongCount: number, unansweredCount: number) =>
       [

@@ -31,7 +31,7 @@ export const PROGRESS_TEXT = {
     timeInAll: '累計',
     method: '学習時間は、演習と模擬試験を開いていた時間です。',
     formatMonth: (month: Date, dayCount: number) =>
-      `${month.getFullYear()}年${month.getMonth() + 1}月・${dayCount}日学習`,
+      `${month.getFullYear()}年${month.getMonth() + 1}月（学習${dayCount}日間）`,
     formatMinutes: (minutes: number) =>
       minutes < 60 ? `${minutes}分` : `${Math.floor(minutes / 60)}時間${minutes % 60}分`,
   },

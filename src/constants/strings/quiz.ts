@@ -15,6 +15,8 @@ export const QUIZ_TEXT = {
   right: '○ 正解',
   wrong: '× 不正解',
   bookmark: 'ブックマーク',
+  /** What precedes the key in a graded blank. */
+  keyPrefixes: { right: '○\u00a0', wrong: '×\u00a0正解は ' },
   palette: {
     title: '解答一覧',
     answered: '解答済み',
@@ -28,7 +30,6 @@ export const QUIZ_TEXT = {
     working: '解説',
     others: 'ほかの選択肢',
     completed: '完成した文',
-    missedBlank: '\u00a0（誤答）',
     lessonPrefix: '関連する知識：',
   },
   reviewStatus: {
@@ -43,7 +44,7 @@ export const QUIZ_TEXT = {
     used: ' ほかの空欄で使用中',
     showFigure: '図を見る',
     emptyBlank: '\u00a0\u00a0\u00a0\u00a0\u00a0',
-    verdictSigns: { right: '\u00a0○', wrong: '\u00a0×' },
+    verdictSigns: { right: '○', wrong: '×' },
     formatBlank: (number: number) => `空欄${number}`,
     formatScore: (count: number, total: number) => `${total}か所中 ${count}か所正解`,
     formatSection: (section: string, points: number) => `${section}問題・${points}点`,

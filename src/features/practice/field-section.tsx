@@ -17,14 +17,15 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import type { Field, KnowledgeItem, Question } from '@/rules/content';
 import { scoreLatestAnswers } from '@/rules/readiness';
+import { isRelearning } from '@/rules/review';
 import { getShortfall, type Score } from '@/rules/score';
 import { selectReviewStates } from '@/store/selectors';
 
 const TEXT = PRACTICE_TEXT.map;
 
-function getResultTone(score: Score): Tone {
+function getResultTone(score: Score, needsReview: boolean): Tone {
   if (score.total === 0) return 'neutral';
-  if (score.earned === score.total) return 'right';
+  if (score.earned === score.total && !needsReview) return 'right';
   return getShortfall(score) > 0 ? 'wrong' : 'caution';
 }
 
@@ -38,8 +39,10 @@ function TopicRow({
   isLocked: boolean;
 }) {
   const { colors } = useTheme();
-  const score = scoreLatestAnswers(questions, useAppSelector(selectReviewStates));
-  const tone = getResultTone(score);
+  const states = useAppSelector(selectReviewStates);
+  const score = scoreLatestAnswers(questions, states);
+  const needsReview = questions.some(({ id }) => isRelearning(states.get(id)));
+  const tone = getResultTone(score, needsReview);
   const freeCount = questions.filter(({ trialFree }) => trialFree).length;
   const result = TEXT.formatTopicResult(
     score.earned,
@@ -55,7 +58,13 @@ function TopicRow({
       <Column fill>
         <AppText variant="label">{item.title}</AppText>
         <AppText variant="caption" color={tone}>
-          {isLocked && freeCount > 0 ? `${result}・${PRACTICE_TEXT.formatTrialCount(freeCount)}` : result}
+          {[
+            result,
+            needsReview && TEXT.needsReview,
+            isLocked && freeCount > 0 && PRACTICE_TEXT.formatTrialCount(freeCount),
+          ]
+            .filter(Boolean)
+            .join('・')}
         </AppText>
       </Column>
       {item.frequent && <Badge tone="accent" label={COMMON_TEXT.frequent} />}

@@ -26,7 +26,7 @@ export function BlankTabs({ states, responses, figureIds }: BlankTabsProps) {
         {states.map(({ appearance, isSelected, label, onPress }, index) => {
           const verdict = appearance === 'right' || appearance === 'wrong' ? appearance : undefined;
           const sign = verdict
-            ? TEXT.verdictSigns[verdict].trim()
+            ? TEXT.verdictSigns[verdict]
             : (PASSAGE_CHOICE_LABELS[responses[index] ?? -1] ?? '');
           return (
             <Touchable

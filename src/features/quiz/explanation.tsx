@@ -43,7 +43,7 @@ function CompletedSentence({ question, chosenIndex }: Omit<AnswerProps, 'permuta
   const keyParts = splitBlankAnswers(choices[key]);
   const wrongFlags = keyParts.map((spans, index) => !areSameSpans(spans, chosenParts[index] ?? []));
   const contents = keyParts.map((spans, index) =>
-    wrongFlags[index] ? [...spans, { text: TEXT.missedBlank, style: 'bold' as const }] : spans,
+    wrongFlags[index] ? [{ text: QUIZ_TEXT.keyPrefixes.wrong, style: 'bold' as const }, ...spans] : spans,
   );
   const paragraphs = stem.filter((block) =>
     listSpans([block]).some(({ blankIndex }) => blankIndex !== undefined),

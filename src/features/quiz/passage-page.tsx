@@ -22,7 +22,7 @@ const TEXT = QUIZ_TEXT.passage;
 const NO_RESPONSES = [null, null, null, null, null];
 const EMPTY_BLANK = [{ text: TEXT.emptyBlank }];
 /** The share of the window that the dock and the footer below it may take. */
-const DOCK_FRACTION = 0.45;
+const DOCK_FRACTION = 0.5;
 const FOOTER_HEIGHT = 73;
 
 export function PassagePage({
@@ -84,15 +84,8 @@ export function PassagePage({
   });
   const contents = shownChoices.map((choice, index) => {
     if (!choice) return EMPTY_BLANK;
-    return isGraded
-      ? [
-          ...listSpans(choice),
-          {
-            text: TEXT.verdictSigns[responses[index] === passage.keys[index] ? 'right' : 'wrong'],
-            style: 'bold' as const,
-          },
-        ]
-      : listSpans(choice);
+    const prefix = QUIZ_TEXT.keyPrefixes[responses[index] === passage.keys[index] ? 'right' : 'wrong'];
+    return isGraded ? [{ text: prefix, style: 'bold' as const }, ...listSpans(choice)] : listSpans(choice);
   });
 
   return (

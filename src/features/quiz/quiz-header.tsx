@@ -43,7 +43,7 @@ export function QuizHeader({
         {getPolicy(session).feedback === 'deferred' ? (
           <Timer elapsedMs={session.elapsedMs} limitMs={getTimeLimitMs(session, problem.subjectId)} />
         ) : (
-          <BookmarkButton problemId={problem.id} />
+          problem.kind !== 'term' && <BookmarkButton problemId={problem.id} />
         )}
         {problem.kind !== 'term' && (
           <IconButton

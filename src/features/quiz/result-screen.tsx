@@ -10,6 +10,7 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column, Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
+import { getTopicTitle } from '@/content/catalog';
 import { useProblemRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppSelector } from '@/hooks/use-store';
@@ -28,13 +29,12 @@ const ROWS_PER_SECTION = 5;
 function AnswerRows({ session, title, answers }: { session: Session; title?: string; answers: Answer[] }) {
   const getProblemRow = useProblemRows('subject');
   const renderAnswer = ({ problem, number, correct, responses, flagged, score, elapsedMs }: Answer) => {
-    const row = getProblemRow(problem);
     const missedState = countResponses(responses) === 0 ? 'unanswered' : 'wrong';
     return (
       <EntryRow
         key={number}
-        {...row}
-        caption={COMMON_TEXT.joinFacts(COMMON_TEXT.formatProblemNumber(number), row.caption)}
+        {...getProblemRow(problem)}
+        caption={COMMON_TEXT.joinFacts(COMMON_TEXT.formatProblemNumber(number), getTopicTitle(problem))}
         excerpt={
           getPolicy(session).followsExamRules &&
           TEXT.formatProblemResult(score.earned, score.total, COMMON_TEXT.formatElapsed(elapsedMs))

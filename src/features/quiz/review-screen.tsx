@@ -51,7 +51,7 @@ export function ReviewScreen() {
     <Screen footer={footer}>
       <StackHeader
         title={`${COMMON_TEXT.formatProblemNumber(number)}  ${correct ? QUIZ_TEXT.right : missedLabel}`}
-        trailing={<BookmarkButton problemId={problem.id} />}
+        trailing={problem.kind !== 'term' && <BookmarkButton problemId={problem.id} />}
       />
       <ProblemPage
         problem={problem}

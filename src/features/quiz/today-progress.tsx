@@ -56,10 +56,14 @@ export function TodayProgress({ session }: { session: Session }) {
   const addedCount = todayAttempts.filter(
     ({ problemId }) => findProblem(problemId)?.kind === 'question',
   ).length;
+  const progressText =
+    isGoalMet && answeredCount < dailyGoal
+      ? HOME_TEXT.metByPaper
+      : TEXT.formatGoal(answeredCount, dailyGoal, addedCount);
   return (
     <Card testID="today-progress" style={{ gap: 8 }}>
       <Row wrap spread>
-        <AppText variant="label">{`${isGoalMet ? HOME_TEXT.goalMet : HOME_TEXT.dailyGoal}  ${TEXT.formatGoal(answeredCount, dailyGoal, addedCount)}`}</AppText>
+        <AppText variant="label">{`${isGoalMet ? HOME_TEXT.goalMet : HOME_TEXT.dailyGoal}  ${progressText}`}</AppText>
         <Badge icon="flame" tone="power" label={`${streak.current}${HOME_TEXT.streakUnit}`} />
       </Row>
       <ProgressBar

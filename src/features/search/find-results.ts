@@ -44,17 +44,18 @@ export function findResults(
   const parsedQuery = parseQuery(query, index, bankText.getLexicon());
   const results = new Map<Entry, SearchResult>();
   const answers: DirectAnswer[] = [];
-  for (const { documentIndex, isNameMatch } of rankDocuments(index, parsedQuery.words)) {
+  for (const { documentIndex, nameMatch } of rankDocuments(index, parsedQuery.words)) {
     const kind = index.kinds[documentIndex];
     const id = index.ids[documentIndex];
     const isPartOfLesson = kind === 'term' || kind === 'formula';
     const item = findKnowledgeItem(isPartOfLesson ? getSourceId(id) : id);
     const entry = item ?? findProblem(id);
     if (!entry || !isIncluded(entry)) continue;
+    const isAnswer =
+      (kind === 'term' && nameMatch === 'exact') || (kind === 'formula' && nameMatch !== 'none');
     if (
       item &&
-      isPartOfLesson &&
-      isNameMatch &&
+      isAnswer &&
       results.size < ANSWER_RANK_LIMIT &&
       !answers.some((answer) => answer.kind === kind)
     )

@@ -15,8 +15,9 @@ interface ResultRowProps extends EntryRowProps {
 
 function describeMatch(index: SearchIndex, documentIndex: number, spellings: string[]): string {
   const kind = index.kinds[documentIndex];
+  const names = index.displayNames[documentIndex].split('\n');
   if (kind === 'term' || kind === 'formula')
-    return SEARCH_TEXT.matchPrefixes[kind] + index.displayNames[documentIndex].split('\n')[0];
+    return SEARCH_TEXT.matchPrefixes[kind] + (names.find((name) => findWord(name, spellings)) ?? names[0]);
   return getExcerpt(index, documentIndex, spellings) ?? SEARCH_TEXT.matchInChoices;
 }
 

@@ -27,6 +27,8 @@ export function describeSaving(pack: Product, listings: Listing[] = []): string 
   const saving = sumBy(singles, (single) => findListing(single)?.amount ?? NaN) - (listing?.amount ?? NaN);
   if (!listing || !(saving > 0)) return undefined;
   return SHOP_TEXT.formatSaving(
-    new Intl.NumberFormat('ja-JP', { style: 'currency', currency: listing.currency }).format(saving),
+    new Intl.NumberFormat('ja-JP', { style: 'currency', currency: listing.currency })
+      .format(saving)
+      .normalize('NFKC'),
   );
 }

@@ -12,6 +12,7 @@ import { COMMON_TEXT } from '@/constants/strings/common';
 import { SHOP_TEXT } from '@/constants/strings/shop';
 import { useRestorePurchases } from '@/hooks/use-restore-purchases';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useTheme } from '@/hooks/use-theme';
 import type { Product } from '@/rules/products';
 import { findSubjectId, SUBJECT_IDS } from '@/rules/subjects';
 import { toastShown } from '@/store/device-slice';
@@ -33,6 +34,7 @@ function getNextStep({ kind, subjectId, unlocks }: Product, scope: string | unde
 
 export function StoreScreen() {
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const { scope } = useLocalSearchParams<{ scope?: string }>();
   const { listings, failure, reloadListings } = useListings();
   const restorePurchases = useRestorePurchases();
@@ -65,7 +67,9 @@ export function StoreScreen() {
     <Screen footer={footer}>
       <StackHeader
         title={SHOP_TEXT.title}
-        trailing={!listings && !failure && <ActivityIndicator aria-label={SHOP_TEXT.loading} />}
+        trailing={
+          !listings && !failure && <ActivityIndicator aria-label={SHOP_TEXT.loading} color={colors.accent} />
+        }
       />
       <ScrollBody>
         {failure && (

@@ -28,8 +28,8 @@ const REPEAT_DISCOUNT = 5;
 
 export interface Hit {
   documentIndex: number;
-  /** True if one of the words is in a name of the document. */
-  isNameMatch: boolean;
+  /** How the best matching word relates to the names of the document. */
+  nameMatch: 'exact' | 'partial' | 'none';
 }
 
 /** Calls `visitMatch` with the first position of `spelling` in each document that has it. */
@@ -108,6 +108,11 @@ function rateWord(index: SearchIndex, spellings: string[]): Map<number, number> 
   return costs;
 }
 
+function getNameMatch(cost: number): Hit['nameMatch'] {
+  if (cost < PARTIAL_NAME_COST) return 'exact';
+  return cost < KEYWORD_COST ? 'partial' : 'none';
+}
+
 /** Returns the documents that contain a spelling of every word, best first. */
 export function rankDocuments(index: SearchIndex, words: string[][]): Hit[] {
   const [firstCosts, ...otherCosts] = words.map((spellings) => rateWord(index, spellings));
@@ -122,7 +127,7 @@ export function rankDocuments(index: SearchIndex, words: string[][]): Hit[] {
       totalCost += cost;
       lowestCost = Math.min(lowestCost, cost);
     }
-    (hitsByCost[totalCost] ??= []).push({ documentIndex, isNameMatch: lowestCost < KEYWORD_COST });
+    (hitsByCost[totalCost] ??= []).push({ documentIndex, nameMatch: getNameMatch(lowestCost) });
   });
   return hitsByCost.flat();
 }
