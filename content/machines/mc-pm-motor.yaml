@@ -1,14 +1,37 @@
 title: 永久磁石同期電動機とリラクタンスモータ
 basics: [mc-rotating-field, mc-synchronous-circuit, mc-power-conversion]
-figure: torque-components
+prerequisites: [mc-salient-pole]
 overview: |
-  永久磁石同期電動機は界磁の銅損がなく、小形で効率が高い。磁極の位置をセンサで検出するか電圧と電流から推定し、それに合わせた電流をインバータで流す。磁石を回転子の表面に張るものを**表面磁石形**（SPM）、鉄心に埋め込むものを**埋込磁石形**（IPM）という。
-  磁石の磁束の向きをd軸、それと電気角で直交する向きをq軸とする。磁石の透磁率は空気とほぼ同じなので、SPMのインダクタンスは $L_d=L_q$、d軸の磁路だけを磁石が遮るIPMでは $L_q>L_d$（**逆突極性**）となる。
-  極対数を $P_n$、磁石による鎖交磁束を $\psi$ とすると、電力が変わらないように変換したd-q座標でのトルクは次式になる。
+  ## 構造と磁石
+  **永久磁石同期電動機**（PMSM、**PMモータ**。PMは Permanent Magnet）は、回転子の界磁を永久磁石にした同期電動機である。励磁装置が要らず回転子に銅損もないので、誘導電動機より小形で効率が高く、電気自動車、エアコン、エレベータに使われる。
+  磁石を回転子の外周に張るものを**表面磁石形**（**SPM**：Surface PM）という。高速機では、非磁性の保護管で磁石の飛散を防ぐ。鉄心の中に収める**埋込磁石形**（**IPM**：Interior PM）は遠心力に強い。
+  ![4極の回転子の断面](magnet-rotors)
+  磁石には、安価な**フェライト磁石**と、強力な**希土類永久磁石**がある。後者の代表が、ネオジム・鉄・ほう素からなるネオジム合金の**ネオジム磁石**で、ほかに高温に強い**サマリウムコバルト磁石**がある。ネオジム磁石は、逆向きの磁界に耐える強さである**保磁力**が高温で下がる。そこへ大電流の逆磁界が加わると、磁力が元に戻らない**不可逆減磁**を起こす。耐熱性が要る用途では、**ジスプロシウム**などを添加して保磁力を高める。
+  ## d軸とq軸
+  磁石の磁束の向きを**d軸**（直軸）、そこから電気角で 90° 進んだ向きを**q軸**（横軸）とし、電機子電流を各軸の成分 $i_d$、$i_q$ に分ける。磁石の透磁率は空気とほぼ同じなので、各軸のインダクタンスはSPMでは $L_d=L_q$ である。IPMではd軸の磁路だけを磁石が遮るので $L_q>L_d$ となる。巻線界磁の突極機と大小が反対なので、**逆突極性**という。
+  ## トルクの式
+  磁石による鎖交磁束を $\psi$ とすると、各軸の鎖交磁束は次のようになる。
+  $$\psi_d=\psi+L_di_d$$
+  $$\psi_q=L_qi_q$$
+  電気角速度 $\omega$ で回る磁束は、それより 90° 進んだ向きの電圧を生む。つまり $\psi_d$ はq軸に $\omega\psi_d$ を、$\psi_q$ はd軸に $-\omega\psi_q$ を生じる。電力が変わらないように変換した座標では、同じ軸の電圧と電流の積の和が動力 $P$ になる。
+  $$P=\omega(\psi_di_q-\psi_qi_d)$$
+  極対数を $P_n$ として軸の角速度 $\omega/P_n$ で割り、$\psi_d$ と $\psi_q$ を代入すればトルクを得る。
   $$T=P_n\psi i_q+P_n(L_d-L_q)i_di_q$$
-  第1項が**マグネットトルク**、第2項が**リラクタンストルク**である。IPMでは電流の位相をq軸より進めて $i_d<0$ とすると、第2項も正になる。
-  負の $i_d$ は磁石の磁束を打ち消す向きに働く。これで高速時の電圧をインバータの上限内に収めるのが**弱め磁束制御**である。
-  磁石を使わず、突極性だけで回すのがリラクタンスモータである。正弦波の回転磁界で回す同期リラクタンスモータと、突極の固定子の巻線に順に通電するスイッチトリラクタンスモータがある。
+  第1項が磁石と電流による**マグネットトルク**、第2項が鉄心の突極性による**リラクタンストルク**である。
+  ## 電流の制御
+  SPMは第2項が零なので、$i_d=0$ として、電流を磁石による起電力（無負荷誘導起電力）と同相にすると銅損が最小になる。IPMでは電流の位相をq軸より進めて $i_d<0$ とすると、第2項も正になる。同じ電流で合計が最大になる位相を選ぶのが**最大トルク制御**（MTPA：Maximum Torque Per Ampere）である。
+  ![IPMの電流の進み角とトルク](torque-components)
+  抵抗を無視すると電圧の大きさは $\omega\sqrt{\psi_d^2+\psi_q^2}$ で、高速ではインバータの上限に達する。負の $i_d$ で $\psi_d$ を減らし、さらに高速まで回すのが**弱め磁束制御**である。磁石の磁束は切れないので、インバータを止めても回転中は端子に電圧が現れる。
+  どの制御にも**磁極位置**が要る。エンコーダやレゾルバで検出するほか、電圧と電流から推定する**センサレス制御**もある。起電力の小さい低速では、推定に突極性を利用する。電流を各機の磁極位置に合わせるため、電動機ごとにインバータを設ける個別駆動が原則で、誘導電動機のような複数台の一括駆動には向かない。
+  運転中のトルクの脈動を**トルクリプル**といい、磁束分布や電流の高調波で生じて振動や騒音を招く。磁石と固定子の歯の吸引力による**コギングトルク**は無通電でも現れ、スロットや磁石を斜めにする**スキュー**で減らす。
+  ## リラクタンスモータとヒステリシスモータ
+  **リラクタンスモータ**は突極性だけで回り、回転子に磁石も巻線もない。**同期リラクタンスモータ**（SynRM）は、**フラックスバリア**という隙間で磁束の通る向きを限った回転子を、正弦波の回転磁界で回す。励磁電流を電機子から取るので力率は低い。
+  ![リラクタンスモータの断面](reluctance-sections)
+  **スイッチトリラクタンスモータ**（SRM）は固定子も回転子も突極で、近づいてくる極を引くように巻線へ順に通電する。トルクの向きは電流の向きによらず、通電の時期で決まる。堅ろうだが、トルクリプルと騒音が大きい。このほか、回転子の磁化が回転磁界より遅れることでトルクを得る、小形の**ヒステリシスモータ**がある。
+formulas:
+  - name: 永久磁石同期電動機のトルク
+    tex: T=P_n\psi i_q+P_n(L_d-L_q)i_di_q
+    note: $P_n$ は極対数、$\psi$ は磁石による鎖交磁束、$L_d$、$L_q$ と $i_d$、$i_q$ は各軸のインダクタンスと電流である。電力が変わらないように変換したd-q座標で成り立つ。
 pitfalls:
   - 巻線界磁の突極機は $X_d>X_q$ だが、IPMは大小が逆である。
   - 弱め磁束制御は、電機子反作用で合成の磁束を減らす制御である。高温や過大な逆磁界で磁石そのものが弱る不可逆減磁とは違う。
@@ -111,6 +134,100 @@ questions:
         why: この記述は正しい。磁石の磁束は切ることができず、回されれば速度に比例した起電力を生じる。
       - text: 永久磁石同期電動機は、誘導起電力から磁極位置を推定すると低速で誤差が大きくなる。
         why: この記述は正しい。起電力は速度に比例し、低速では抵抗降下などの誤差に埋もれる。低速では突極性を利用する推定法などを使う。
+terms:
+  - id: surface-magnet
+    core: true
+    sentence: 永久磁石同期電動機のうち、円筒形の回転子鉄心の外周に磁石を張り、d軸とq軸のインダクタンスがほぼ等しいものを [[1]] という。
+    answer: 表面磁石形
+    aliases: [SPM, SPMSM, 表面磁石同期電動機, 表面磁石型]
+    distractors: [埋込磁石形, 突極形, 回転電機子形, ハイブリッド形]
+  - id: interior-magnet
+    core: true
+    sentence: 永久磁石同期電動機のうち、回転子鉄心の穴に磁石を収め、遠心力に強くリラクタンストルクも利用できるものを [[1]] という。
+    answer: 埋込磁石形
+    aliases: [IPMSM, IPMモータ, 埋込磁石同期電動機, 埋め込み磁石型]
+    distractors: [表面磁石形, 可変リラクタンス形, 回転電機子形, くま取りコイル形]
+    note: 略称のIPMは、パワー半導体のモジュールのIPMとは別のものである。
+  - id: inverse-saliency
+    core: true
+    sentence: 埋込磁石同期電動機に見られる、q軸のインダクタンスがd軸のインダクタンスより大きい性質を [[1]] という。
+    answer: 逆突極性
+    aliases: [逆突極]
+    distractors: [非突極性, 順突極性, 負特性, 定トルク特性]
+    note: 磁石の透磁率が空気に近く、d軸の磁気抵抗が大きいために生じる。
+  - id: magnet-torque
+    core: true
+    sentence: PMモータの発生トルクのうち、界磁の鎖交磁束とq軸電流の積に比例する成分を [[1]] という。
+    answer: マグネットトルク
+    aliases: [磁石トルク]
+    distractors: [リラクタンストルク, コギングトルク, ディテントトルク, 高調波同期トルク]
+  - id: reluctance-torque
+    core: true
+    sentence: PMモータの発生トルクのうち、d軸とq軸のインダクタンスの差と、両軸の電流の積に比例する成分を [[1]] という。
+    answer: リラクタンストルク
+    aliases: [反作用トルク]
+    distractors: [マグネットトルク, コギングトルク, ヒステリシストルク, 高調波非同期トルク]
+  - id: flux-weakening
+    core: true
+    sentence: PMモータで、高速時の端子電圧をインバータの上限内に収めることを目的に、負のd軸電流を流す方法を [[1]] という。
+    answer: 弱め磁束制御
+    aliases: [弱め磁束, 磁束弱め制御]
+    distractors: [最大トルク制御, 非干渉制御, 滑り周波数制御, センサレス制御]
+  - id: maximum-torque-per-ampere
+    sentence: 埋込磁石同期電動機で、同じ負荷を駆動するのに要る電機子電流が最も小さくなるように、電流の位相を選ぶ方法を [[1]] という。
+    answer: 最大トルク制御
+    aliases: [MTPA, MTPA制御, 最大トルク/電流制御]
+    distractors: [弱め磁束制御, 非干渉制御, ヒステリシス制御, V/f制御]
+  - id: irreversible-demagnetization
+    core: true
+    sentence: PMモータの磁石が高温や過大な電機子電流の磁界にさらされ、その原因を除いても磁力が元に戻らなくなる現象を [[1]] という。
+    answer: 不可逆減磁
+    aliases: [永久減磁, 非可逆減磁]
+    distractors: [直流偏磁, 磁気飽和, 交差磁化作用, 磁気ひずみ]
+  - id: neodymium-magnet
+    core: true
+    sentence: 希土類元素と鉄、ほう素を主成分とし、最大エネルギー積が大きいためPMモータの小形化に役立っている材料は [[1]] である。
+    answer: ネオジム磁石
+    aliases: [ネオジム合金, ネオジウム磁石, NdFeB]
+    distractors: [フェライト磁石, アルニコ磁石, サマリウムコバルト磁石, パーマロイ]
+  - id: dysprosium
+    sentence: PMモータ用のネオジム磁石で、高温でも十分な保磁力を残すために添加される重希土類元素は [[1]] である。
+    answer: ジスプロシウム
+    aliases: [Dy, ディスプロシウム]
+    distractors: [サマリウム, ストロンチウム, ランタン, ジルコニウム]
+  - id: cogging-torque
+    core: true
+    sentence: PMモータで、磁石と固定子の歯との吸引力が回転角によって変わるために、通電しなくても現れる脈動を [[1]] という。
+    answer: コギングトルク
+    aliases: [コギング]
+    distractors: [マグネットトルク, ホールディングトルク, プルアップトルク, 引入れトルク]
+  - id: torque-ripple
+    core: true
+    sentence: PMモータの負荷運転中に、磁束分布や電流の高調波によって軸の回転力が周期的に変動する成分を [[1]] という。
+    answer: トルクリプル
+    aliases: [トルクリップル, トルク脈動, 脈動トルク]
+    distractors: [トルクブースト, 乱調, 脱出トルク, バックラッシ]
+  - id: sensorless-control
+    sentence: PMモータで、エンコーダやレゾルバを使わず、電圧と電流から磁極位置を推定して運転する方法を [[1]] という。
+    answer: センサレス制御
+    aliases: [位置センサレス制御, センサーレス制御]
+    distractors: [滑り周波数制御, 非干渉制御, マイナループ制御, 弱め磁束制御]
+  - id: synchronous-reluctance-motor
+    sentence: 磁石も巻線もなく、向きによって磁束の通りやすさが違う回転子を、正弦波電流による回転磁界で回す電動機を [[1]] という。
+    answer: 同期リラクタンスモータ
+    aliases: [SynRM, シンクロナスリラクタンスモータ, 反作用電動機]
+    distractors: [スイッチトリラクタンスモータ, ヒステリシスモータ, ブラシレスDCモータ, ユニバーサルモータ]
+  - id: switched-reluctance-motor
+    core: true
+    sentence: 固定子と鉄心だけの回転子がともに突極で、回転子の位置に合わせて集中巻の各相へ順に通電して回す電動機を [[1]] という。
+    answer: スイッチトリラクタンスモータ
+    aliases: [SRM, SRモータ, スイッチドリラクタンスモータ]
+    distractors: [同期リラクタンスモータ, ヒステリシスモータ, ブラシレスDCモータ, ユニバーサルモータ]
+  - id: flux-barrier
+    sentence: 同期リラクタンスモータで、二つの軸の磁気抵抗の差を大きくするため、回転子鉄心の中に層状に設ける隙間を [[1]] という。
+    answer: フラックスバリア
+    aliases: [磁束障壁, フラックスバリヤ]
+    distractors: [斜めスロット, 開放スロット, 通風ダクト, 磁気シールド]
 figures:
   torque-components:
     alt: 電流の大きさが一定の埋込磁石形で、q軸からの電流の進み角に対するトルクを示す。マグネットトルクは0度、リラクタンストルクは45度で最大になり、合計はその間で最大になる。
@@ -146,3 +263,71 @@ figures:
       - { note: [120, 150], text: 鉄心, small: true }
       - { line: [152, 174, 198, 196], weight: thin }
       - { note: [202, 198], text: 磁石, align: left, small: true }
+  magnet-rotors:
+    alt: 4極の回転子の断面。表面磁石形は円筒形の鉄心の外周に弧状の磁石を張り、保護管で覆う。埋込磁石形は鉄心の中に板状の磁石を収める。d軸は磁石の中央を、q軸は磁石の間を通る。
+    draw:
+      - { circle: [70, 100, 60], weight: thick, color: muted }
+      - { circle: [70, 100, 43], fill: tint, weight: thin }
+      - group: [70, 100]
+        repeat: 2
+        turn: 180
+        draw:
+          - { path: 'M44.4 -37.3A58 58 0 0 1 44.4 37.3L32.9 27.6A43 43 0 0 0 32.9 -27.6Z', fill: shade, color: orange, weight: thin }
+          - { path: 'M-37.3 -44.4A58 58 0 0 1 37.3 -44.4L27.6 -32.9A43 43 0 0 0 -27.6 -32.9Z', fill: shade, color: blue, weight: thin }
+      - { circle: [70, 100, 11], fill: hatch, opaque: true, weight: thin }
+      - { circle: [220, 100, 60], fill: tint, weight: thin }
+      - group: [220, 100]
+        repeat: 4
+        turn: 90
+        draw:
+          - { path: 'M-23 -29H23L32 -39L23 -38H-23L-32 -39Z', fill: background, weight: thin }
+      - group: [220, 100]
+        repeat: 2
+        turn: 180
+        draw:
+          - { box: [29, -22, 9, 44], fill: shade, color: orange, opaque: true, weight: thin }
+          - { box: [-22, -38, 44, 9], fill: shade, color: blue, opaque: true, weight: thin }
+      - { circle: [220, 100, 11], fill: hatch, opaque: true, weight: thin }
+      - { phasor: [220, 100, 76, 0], label: d軸, weight: thin, small: true }
+      - { phasor: [220, 100, 80, 45], label: q軸, weight: thin, small: true }
+      - { note: [220, 51], text: S, small: true }
+      - { note: [220, 149], text: S, small: true }
+      - { note: [171, 100], text: N, small: true }
+      - { note: [268, 112], text: N, small: true }
+      - { callout: [36, 51, 30, 30], label: 保護管, side: top }
+      - { callout: [90, 54, 112, 30], label: 磁石, side: top }
+      - { callout: [204, 66, 172, 30], label: 磁石, side: top }
+      - { callout: [238, 52, 242, 30], label: 鉄心, side: top }
+      - { note: [70, 178], text: 表面磁石形（SPM） }
+      - { note: [220, 178], text: 埋込磁石形（IPM） }
+  reluctance-sections:
+    alt: 左は同期リラクタンスモータの4極の回転子で、鉄心に弧状のフラックスバリアが層になって並ぶ。右はスイッチトリラクタンスモータで、巻線をもつ6個の突極の固定子の中に、4個の突極の回転子がある。
+    draw:
+      - { circle: [70, 110, 58], fill: shade, color: accent, weight: thin }
+      - group: [70, 110]
+        repeat: 4
+        turn: 90
+        draw:
+          - { path: 'M-35 -42Q0 2 35 -42L31 -45Q0 -7 -31 -45Z', fill: background, color: accent, weight: thin }
+          - { path: 'M-26 -48Q0 -17 26 -48L21 -50.5Q0 -25 -21 -50.5Z', fill: background, color: accent, weight: thin }
+          - { path: 'M-15 -52.5Q0 -35 15 -52.5L9 -54Q0 -44 -9 -54Z', fill: background, color: accent, weight: thin }
+      - { circle: [70, 110, 10], fill: hatch, opaque: true, weight: thin }
+      - { circle: [235, 110, 76], fill: tint, weight: thin }
+      - { circle: [235, 110, 65], fill: background, weight: thin }
+      - group: [235, 110]
+        repeat: 6
+        turn: 60
+        draw:
+          - { path: 'M-9 -66V-37Q0 -39.5 9 -37V-66', fill: tint, opaque: true, weight: thin }
+          - { box: [-18, -60, 8, 18], fill: shade, color: orange, weight: thin }
+          - { box: [10, -60, 8, 18], fill: shade, color: orange, weight: thin }
+      - group: [235, 110]
+        rotate: 15
+        draw:
+          - { path: 'M-9 -34Q0 -36 9 -34V-18Q15 -15 18 -9H34Q36 0 34 9H18Q15 15 9 18V34Q0 36 -9 34V18Q-15 15 -18 9H-34Q-36 0 -34 -9H-18Q-15 -15 -9 -18Z', fill: shade, color: accent, weight: thin }
+      - { circle: [235, 110, 8], fill: hatch, opaque: true, weight: thin }
+      - { callout: [70, 75, 70, 28], label: フラックスバリア, side: top }
+      - { callout: [221, 58, 192, 28], label: 巻線, side: top }
+      - { callout: [236, 60, 266, 28], label: 固定子の突極, side: top }
+      - { note: [70, 202], text: SynRMの回転子 }
+      - { note: [235, 202], text: SRM }
