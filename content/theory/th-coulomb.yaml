@@ -1,16 +1,37 @@
 title: クーロンの法則と点電荷の電界
-figure: force-directions
+prerequisites: [th-calculus]
 overview: |
-  誘電率 $\varepsilon$ の空間で距離 $r$ だけ離れた点電荷 $Q_1$、$Q_2$ の間には、両者を結ぶ直線に沿って力が働く。これが**クーロンの法則**で、同符号なら反発し、異符号なら引き合う。
+  静止した電荷がつくる、時間的に変化しない電界を**静電界**という。その計算は、大きさを無視できる電荷である**点電荷**の間の力から出発する。
+  ## クーロンの法則
+  誘電率 $\varepsilon$ の空間で距離 $r$ だけ離れた点電荷 $Q_1$、$Q_2$ には、両者を結ぶ直線に沿って**静電力**（クーロン力）が働く。
   $$F=\frac{Q_1Q_2}{4\pi\varepsilon r^2}$$
-  真空では $1/(4\pi\varepsilon_0)\fallingdotseq9\times10^9\ \mathrm{N\cdot m^2/C^2}$ である。
-  ある点に置いた正電荷が 1 C 当たりに受ける力を**電界** $E$ [V/m]、無限遠からその点まで運ぶのに要する 1 C 当たりの仕事を**電位** $V$ [V] という。点電荷 $Q$ から距離 $r$ の点では次のようになる。
+  これが**クーロンの法則**である。同符号なら $F>0$ で**反発力**（斥力）、異符号なら $F<0$ で**吸引力**（引力）になる。
+  ![点電荷の間に働く力](force-directions)
+  **真空の誘電率**は $\varepsilon_0\fallingdotseq8.854\times10^{-12}\ \mathrm{F/m}$ で、計算には $1/(4\pi\varepsilon_0)\fallingdotseq9\times10^9\ \mathrm{m/F}$ を使うとよい。物質中では、**比誘電率** $\varepsilon_r$ を掛けて $\varepsilon=\varepsilon_0\varepsilon_r$ とする。
+  ## 電界と電位
+  ある点に置いた微小な正電荷が 1 C 当たりに受ける力を**電界**（電界ベクトル）といい、その大きさが**電界の強さ** $E$ [V/m] である。また、基準の点からその点まで電荷を運ぶのに要する 1 C 当たりの仕事を**電位** $V$ [V] という。点電荷 $Q$ から距離 $r$ の点では、無限遠を基準として次のようになる。
   $$E=\frac{Q}{4\pi\varepsilon r^2}$$
-  $$V=\frac{Q}{4\pi\varepsilon r}$$
-  電荷が複数あるときは、1個ずつの寄与を重ね合わせる。
-  - 電界は**ベクトル和**である。正電荷から遠ざかる向き、負電荷へ向かう向きに矢印をかき、成分に分けて足す。
-  - 電位は**スカラー和**である。向きはなく、電荷の符号を付けたまま足す。
-  二種で扱う線状や球状の電荷も、点電荷の集まりとみなしてこの和を積分に置き換えたものである。
+  $$V=\int_r^\infty E\,dr=\frac{Q}{4\pi\varepsilon r}$$
+  電荷 $q$ を電位 $V_A$ の点から電位 $V_B$ の点へゆっくり運ぶ仕事は、$q(V_B-V_A)$ である。
+  ## 複数の電荷の重ね合わせ
+  **合成電界**は、1個ずつの電界の**ベクトル和**である。正電荷から遠ざかる向き、負電荷へ向かう向きに矢印をかき、成分に分けて足す。電位は向きのない量なので、電荷の符号を付けたまま足す**スカラー和**でよい。
+  2個の電荷の電界が打ち消し合うのは、向きが逆で大きさの等しい点である。この点は、同符号なら両者の間に、大きさの違う異符号の電荷なら小さいほうの外側にある。
+  ## 電界が最大になる位置
+  ![等しい2個の正電荷の合成電界](bisector-field)
+  間隔 $2a$ で並ぶ2個の正電荷 $Q$ の垂直二等分線上に、中点から距離 $x$ の点Pをとる。各電荷からの距離は $R=\sqrt{a^2+x^2}$ で、電界は二等分線に沿う成分（$x/R$ 倍）だけが残る。
+  $$E=2\times\frac{Q}{4\pi\varepsilon R^2}\times\frac{x}{R}=\frac{Q}{2\pi\varepsilon}\cdot\frac{x}{R^3}$$
+  中点でも無限遠でも零なので、途中に最大の点がある。そこでは傾きが零になる。$dR/dx=x/R$ と積の微分法から
+  $$\frac{d}{dx}\frac{x}{R^3}=\frac{1}{R^3}-\frac{3x}{R^4}\cdot\frac{x}{R}=\frac{a^2-2x^2}{R^5}$$
+  となり、$x=a/\sqrt{2}$ で最大と分かる。
+formulas:
+  - name: クーロンの法則
+    tex: F=\frac{Q_1Q_2}{4\pi\varepsilon r^2}
+    note: $Q_1$、$Q_2$ は点電荷、$r$ はその間の距離、$\varepsilon$ は一様な媒質の誘電率。正なら反発力である。
+  - name: 点電荷の電界と電位
+    tex: |
+      E=\frac{Q}{4\pi\varepsilon r^2}
+      V=\frac{Q}{4\pi\varepsilon r}
+    note: $r$ は点電荷 $Q$ からの距離、$\varepsilon$ は誘電率。電位の基準は無限遠とする。
 pitfalls:
   - 力と電界は距離の2乗に、電位は距離の1乗に反比例する。距離は m、電荷は C に直してから代入する。
   - 電界が零の点と電位が零の点は別である。等量の正負の電荷の中点では、電位は零だが電界は強め合う。
@@ -112,3 +133,18 @@ figures:
       - { note: [61, 140], text: A }
       - { note: [239, 140], text: B }
       - { dot: [150, 18.8], label: P, side: top }
+  bisector-field:
+    alt: 間隔2aで上下に並ぶ2個の正電荷Q。垂直二等分線上の点Pでは、二つの電界の上下の成分が打ち消し合い、合成電界Eは二等分線に沿う。
+    draw:
+      - { line: [50, 27, 50, 80], weight: thin, color: muted, label: '$a$', side: left }
+      - { line: [50, 80, 50, 133], weight: thin, color: muted, label: '$a$', side: left }
+      - { line: [50, 80, 170, 80], weight: thin, label: '$x$', side: bottom, labelAt: 0.4 }
+      - { line: [56.3, 23.1, 170, 80], weight: thin, dashed: true, label: '$R$', side: top-right }
+      - { line: [56.3, 136.9, 170, 80], weight: thin, dashed: true }
+      - { line: [220, 55, 270, 80, 220, 105], weight: thin, dashed: true, color: muted }
+      - { arrow: [170, 80, 220, 55], color: blue }
+      - { arrow: [170, 80, 220, 105], color: blue }
+      - { arrow: [170, 80, 270, 80], color: accent, label: '$E$', labelAt: 1, side: right }
+      - { positive: [50, 20], label: '$Q$', side: left }
+      - { positive: [50, 140], label: '$Q$', side: left }
+      - { dot: [170, 80], label: P, side: top }

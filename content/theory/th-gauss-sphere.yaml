@@ -1,19 +1,38 @@
 title: ガウスの法則と球対称の電界
 basics: [th-coulomb, th-field-lines, th-calculus]
-figure: field-profile
 overview: |
-  閉曲面から出ていく電束の総量は、その内側にある真電荷の総量 $Q$ に等しい。これが**ガウスの法則**である。
+  電荷の分布に対称性があれば、点電荷の電界を一つずつ足さなくても、電束を数えるだけで電界が求められる。
+  ## ガウスの法則
+  ある点から面を見込む広がりは、その点を中心とする半径1の球面に面を投影した面積で表せる。これを**立体角**といい、単位はステラジアン [sr]、全方向では $4\pi$ である。点電荷 $Q$ の電束は全方向に均等に出るので、立体角 $\omega$ の面を貫く電束は $Q\omega/(4\pi)$ になる。電荷を囲む閉曲面なら、どんな形でも $Q$ が貫く。閉曲面の外にある電荷の電束は、入った分だけ出ていくので差し引き零である。
+  したがって、閉曲面 $S$ から出る電束の総量は、内側にある電荷の総量 $Q$ に等しい。これが**ガウスの法則**（ガウスの定理）である。
   $$\oint_S\boldsymbol{D}\cdot d\boldsymbol{S}=Q$$
-  電荷の分布が球対称なら、半径 $r$ の同心球面の上で電束密度は大きさが等しく、面に垂直である。左辺の積分は「電束密度×球の表面積」という掛け算で済み、半径 $r$ の内側の電荷を $Q(r)$ として
-  $$E=\frac{Q(r)}{4\pi\varepsilon r^2}$$
-  を得る。真空中で半径 $a$、全電荷 $Q$ の球を考えると、次のようになる。
+  左辺は、電束密度 $\boldsymbol{D}$ の面に垂直な成分に微小面積を掛け、全面で足すことを表す。この閉曲面を**ガウス面**という。$Q$ には、誘電体の分極で現れる電荷を除いた**真電荷**だけを数える。
+  ## 球対称の電界
+  ![帯電球の内側と外側にとったガウス面](gaussian-spheres)
+  分布が球対称なら、半径 $r$ の同心球面の上で電束密度は大きさが等しく、面に垂直である。左辺は $4\pi r^2D$ という掛け算で済む。内側の電荷を $Q(r)$、その場所の誘電率を $\varepsilon$ とすると
+  $$E=\frac{D}{\varepsilon}=\frac{Q(r)}{4\pi\varepsilon r^2}$$
+  を得る。半径 $a$、全電荷 $Q$ の球では、誘電率をどこでも $\varepsilon_0$ として次のようになる。
   - **球の外部**：中心に点電荷 $Q$ がある場合と同じで、電界は $r^2$ に反比例する。
-  - **一様に帯電した球の内部**：$Q(r)=Qr^3/a^3$ なので $E=Qr/(4\pi\varepsilon_0a^3)$ となり、$r$ に比例する。
+  - **一様に帯電した球の内部**：体積の比から $Q(r)=Qr^3/a^3$ なので、$E=Qr/(4\pi\varepsilon_0a^3)$ となり $r$ に比例する。
   - **導体球の内部**：電荷は表面に集まるので、電界は零である。
-  電荷密度 $\rho$ が $r$ によって変わるときは、薄い球殻の電荷 $\rho\cdot4\pi r^2dr$ を積分して $Q(r)$ を求める。
-  無限遠を基準とする電位は、電界をその点から無限遠まで積分した値で、電界のグラフの下の面積に当たる。
-  $$V(r)=\int_r^\infty E\,dr$$
-  三種の点電荷の公式は球の外でしか使えない。二種では領域ごとに式を立て、積分も境界で区切る。
+  ![中心からの距離と電界](field-profile)
+  単位体積当たりの電荷である**体積電荷密度** $\rho$ [C/m³] が場所で変わるときは、半径 $x$、厚さ $dx$ の薄い球殻の電荷を足し合わせる。
+  $$Q(r)=\int_0^r\rho\cdot4\pi x^2\,dx$$
+  ## 電位は区間ごとに積分する
+  無限遠を基準とする電位は、電界をその点から無限遠まで積分した値で、電界のグラフの下の面積に当たる。表面の電位は点電荷と同じ $V_a=Q/(4\pi\varepsilon_0a)$ で、導体球では内部もこの値である。一様な帯電球の内部では、表面までの電位差が加わる。
+  $$V=V_a+\int_r^a\frac{Qx}{4\pi\varepsilon_0a^3}\,dx$$
+  $$V=V_a+\frac{Q(a^2-r^2)}{8\pi\varepsilon_0a^3}=\frac{Q(3a^2-r^2)}{8\pi\varepsilon_0a^3}$$
+  中心の電位は表面の 1.5 倍になる。球が比誘電率 $\varepsilon_r$ の誘電体なら、内部の電界と電位差だけが $1/\varepsilon_r$ 倍になる。
+formulas:
+  - name: ガウスの法則
+    tex: \oint_S\boldsymbol{D}\cdot d\boldsymbol{S}=Q
+    note: $\boldsymbol{D}$ は電束密度、$Q$ は閉曲面 $S$ の内側の真電荷。面の形や媒質によらない。
+  - name: 球対称の電界
+    tex: E=\frac{Q(r)}{4\pi\varepsilon r^2}
+    note: $Q(r)$ は半径 $r$ の球面の内側の真電荷、$\varepsilon$ はその球面上の誘電率。
+  - name: 一様な帯電球の内部の電界
+    tex: E=\frac{Qr}{4\pi\varepsilon a^3}=\frac{\rho r}{3\varepsilon}
+    note: $a$ は半径、$Q$ は全電荷、$\rho$ は体積電荷密度、$\varepsilon$ は球の誘電率。中心からの距離 $r$ が $a$ より小さいとき。
 pitfalls:
   - 球の内部の電界に全電荷を使ってはならない。考える球面より外側にある球対称の電荷は、その内側に電界をつくらない。
   - 内部の電位は、内側の電荷を点電荷の電位の式に入れても求められない。表面の電位に、表面からその点までの電位差を加える。
@@ -119,6 +138,18 @@ questions:
         why: 点電荷の電位の式を導体の内部に当てはめている。内部は電界が零なので、表面と等電位である。
       - text: Bの $r=a/2$ の球面を貫く電束は、Bの表面を貫く電束の4分の1である。
         why: 4分の1は面積の比である。電束は囲む電荷に等しく、体積の比の8分の1になる。
+terms:
+  - id: gauss-law
+    core: true
+    sentence: 任意の閉曲面から出ていく電束の総量は、その内側にある真電荷の総量に等しい。これを [[1]] という。
+    answer: ガウスの法則
+    aliases: [ガウスの定理, ガウス則]
+    distractors: [クーロンの法則, 電荷保存則, ストークスの定理, アーンショーの定理]
+  - id: solid-angle
+    sentence: 一様な媒質中で、点電荷から出てある面を貫く電束は、面の形や距離によらず、電荷から見たその面の [[1]] に比例する。
+    answer: 立体角
+    distractors: [平面角, 入射角, 曲率, 仰角]
+    note: 単位はステラジアン [sr] で、電荷を囲む閉曲面では $4\pi$ になる。
 figures:
   field-profile:
     alt: 中心からの距離と電界のグラフ。一様な帯電球の内部では距離に比例し、導体球の内部では零で、外部ではどちらも距離の2乗に反比例する。
@@ -147,3 +178,28 @@ figures:
       - { dot: [110, 90], label: O, side: top }
       - { dot: [160, 90], label: P, side: top }
       - { note: [110, 42], text: '$\rho=\rho_0r/a$' }
+  gaussian-spheres:
+    alt: 半径aの帯電球と、同心のガウス面。左はガウス面が球の内側にあって電荷の一部だけを囲み、右は外側にあって全電荷を囲む。電界はガウス面に垂直である。
+    draw:
+      - { circle: [62, 90, 50], fill: tint, color: muted }
+      - { circle: [62, 90, 28], fill: shade, color: blue, dashed: true, text: '$Q(r)$' }
+      - group: [62, 90]
+        repeat: 8
+        turn: 45
+        draw:
+          - { arrow: [28, 0, 45, 0], color: accent, weight: thin }
+      - { circle: [225, 90, 50], fill: shade, color: blue, weight: thin }
+      - { circle: [225, 90, 66], color: blue, dashed: true }
+      - group: [225, 90]
+        repeat: 8
+        turn: 45
+        draw:
+          - { arrow: [66, 0, 83, 0], color: accent, weight: thin }
+      - { arrow: [225, 90, 179, 109], weight: thin, label: '$a$', side: bottom }
+      - { arrow: [225, 90, 286, 115], weight: thin, label: '$r$', side: bottom, labelAt: 0.35 }
+      - { note: [225, 68], text: '$Q$' }
+      - { note: [62, 188], text: '$r<a$' }
+      - { note: [225, 188], text: '$r>a$' }
+      - { note: [122, 14], text: ガウス面, small: true }
+      - { line: [164, 65, 132, 26], weight: thin }
+      - { line: [73, 64, 112, 26], weight: thin }

@@ -1,18 +1,46 @@
 title: 線電荷・面電荷・円環電荷の電界
 basics: [th-coulomb, th-field-lines, th-calculus]
-figure: gaussian-surfaces
+prerequisites: [th-gauss-sphere]
 overview: |
-  三種の点電荷と違い、連続して分布する電荷の電界は、形に応じて二つの方法を使い分けて求める。
-  **対称性が高ければガウスの法則**を使う。線密度 $\lambda$ の無限に長い直線電荷は、半径 $r$、長さ 1 m の円筒で囲む。電束は面積 $2\pi r$ の側面から出るので
+  連続して分布する電荷は**電荷密度**で表す。単位長さ当たりの電荷が**線電荷密度**（線密度）$\lambda$ [C/m]、単位面積当たりの電荷が**面電荷密度**（面密度）$\sigma$ [C/m²] である。電界は、対称性が高ければガウスの法則で、そうでなければ細かく分けた電荷の寄与を積分して求める。以下、周囲の誘電率を $\varepsilon$ とする。
+  ## 無限に長い直線と無限平面
+  ![直線電荷と平面電荷のガウス面](gaussian-surfaces)
+  無限に長い直線電荷は、半径 $r$、長さ 1 m の円筒で囲む。電束 $\lambda$ はすべて面積 $2\pi r$ の側面から出るので、電界は距離に反比例する。
   $$E=\frac{\lambda}{2\pi\varepsilon r}$$
-  となる。面密度 $\sigma$ の無限平面では電束が両側へ半分ずつ出るから、電界は距離によらず $\sigma/(2\varepsilon)$ である。導体の表面では内部に電界がなく、電束が片側だけに出るので $\sigma/\varepsilon$ になる。
-  **有限の形なら点電荷に分けて積分**する。半径 $a$、全電荷 $Q$ の円環では、中心軸上の高さ $z$ の点までの距離がどの部分からも等しいので、電位がすぐに書ける。軸上の電界は $-dV/dz$ である。
+  距離 $r_1$ の点の電位は、距離 $r_2$ の点より次の値だけ高い。
+  $$V_{12}=\int_{r_1}^{r_2}E\,dr=\frac{\lambda}{2\pi\varepsilon}\ln\frac{r_2}{r_1}$$
+  無限平面は、底面積 $S$ の筒で挟む。電束は両側の底面から出るので $2S\varepsilon E=\sigma S$ となり、電界は距離によらず $\sigma/(2\varepsilon)$ である。このように強さと向きが場所によらない電界を**平等電界**（一様電界）という。
+  導体の表面では内部に電界がなく、電束が片側だけに出る。すぐ外側の電束密度は面電荷密度 $\sigma$ に等しく、電界は $\sigma/\varepsilon$ になる。これを**クーロンの定理**という。
+  ## 円環と円板
+  有限の形では、微小部分を点電荷とみなし、対称性で打ち消されずに残る成分を積分する。棒なら、長さ $dx$ の部分の電荷は $\lambda\,dx$ である。
+  ![円環の微小部分が軸上につくる電界](ring-element)
+  半径 $a$、全電荷 $Q$ の円環では、中心軸上の高さ $z$ の点までの距離が、どの部分からも $R=\sqrt{a^2+z^2}$ である。電位はそのまま足し、電界は軸方向の割合 $z/R$ を掛けて足す。
   $$V=\frac{Q}{4\pi\varepsilon\sqrt{a^2+z^2}}$$
   $$E=\frac{Qz}{4\pi\varepsilon(a^2+z^2)^{3/2}}$$
-  一様に帯電した半径 $a$ の円板は、細い円環の集まりとして積分すると、$z>0$ で次式になる。
-  $$V=\frac{\sigma}{2\varepsilon}\bigl(\sqrt{a^2+z^2}-z\bigr)$$
-  $$E=\frac{\sigma}{2\varepsilon}\Bigl(1-\frac{z}{\sqrt{a^2+z^2}}\Bigr)$$
-  $a$ を限りなく大きくすれば、無限平面の電界に一致する。
+  電界は $-dV/dz$ としても得られる。中心では零で、$dE/dz=0$ となる $z=a/\sqrt{2}$ で最大になる。
+  一様に帯電した半径 $a$ の円板は、半径 $r$、幅 $dr$、電荷 $2\pi r\sigma\,dr$ の円環の集まりである。$r/\sqrt{r^2+z^2}$ の積分は $\sqrt{r^2+z^2}$ なので、$z>0$ で次式になる。
+  $$V=\int_0^a\frac{\sigma r\,dr}{2\varepsilon\sqrt{r^2+z^2}}=\frac{\sigma}{2\varepsilon}\left(\sqrt{a^2+z^2}-z\right)$$
+  $$E=-\frac{dV}{dz}=\frac{\sigma}{2\varepsilon}\left(1-\frac{z}{\sqrt{a^2+z^2}}\right)$$
+  ## 帯状の電荷と極限での検算
+  長い帯は、幅 $dx$ の細い線に分けると、線電荷密度 $\sigma\,dx$ の直線電荷の集まりになる。面からの高さを $h$ とすると、垂直な成分を足すときに次の積分が現れる。$x=h\tan\theta$ とおけば $dx=h\,d\theta/\cos^2\theta$、$x^2+h^2=h^2/\cos^2\theta$ なので
+  $$\int\frac{h\,dx}{x^2+h^2}=\int d\theta=\tan^{-1}\frac{x}{h}$$
+  である。$\tan^{-1}u$ は正接が $u$ になる角 [rad] で、$u$ が小さければほぼ $u$ に等しく、大きければ $\pi/2$ に近づく。
+  結果は極限で確かめる。面のごく近くでは無限平面の電界に、十分遠くでは円板なら点電荷の、帯なら直線電荷の電界に近づく。
+formulas:
+  - name: 無限長の直線電荷の電界と電位差
+    tex: |
+      E=\frac{\lambda}{2\pi\varepsilon r}
+      V_{12}=\frac{\lambda}{2\pi\varepsilon}\ln\frac{r_2}{r_1}
+    note: $\lambda$ は線電荷密度、$r$ は直線からの距離。$V_{12}$ は、距離 $r_2$ の点を基準とした距離 $r_1$ の点の電位。
+  - name: 無限平面の電荷の電界
+    tex: E=\frac{\sigma}{2\varepsilon}
+    note: 面電荷密度 $\sigma$ の1枚の平面が、誘電率 $\varepsilon$ の両側につくる電界。距離によらない。
+  - name: 導体表面の電界
+    tex: E=\frac{\sigma}{\varepsilon}
+    note: $\sigma$ はその場所の面電荷密度、$\varepsilon$ は外側の誘電率。向きは表面に垂直で、導体の形によらない。
+  - name: 円環電荷の軸上の電界
+    tex: E=\frac{Qz}{4\pi\varepsilon(a^2+z^2)^{3/2}}
+    note: $a$ は半径、$Q$ は一様に分布する全電荷、$z$ は中心からの距離。
 pitfalls:
   - $\sigma/(2\varepsilon)$ は1枚の面電荷だけがつくる電界、$\sigma/\varepsilon$ は他の電荷の寄与も含めた導体表面の電界である。後者をさらに重ね合わせると二重に数えることになる。
   - 微小な電荷の電界は、打ち消されずに残る向きの成分をとってから積分する。電位なら向きを考えずに足してよい。
@@ -127,6 +155,14 @@ questions:
         why: 位置は正しいが、値を求めるときに軸方向の割合 $1/\sqrt{3}$ を掛け忘れている。
       - text: $\frac{Q}{4\pi\varepsilon_0a^2}$
         why: 電荷に最も近い中心で大きさを足している。中心では向かい合う部分の電界が打ち消し合い、零になる。
+terms:
+  - id: surface-charge-density
+    core: true
+    sentence: 静電界中の導体のすぐ外側では、電束密度の外向きの成分が、導体上のその場所の [[1]] に等しい。
+    answer: 面電荷密度
+    aliases: [表面電荷密度, 面密度, 電荷面密度]
+    distractors: [線電荷密度, 体積電荷密度, 電位の傾き, 静電張力]
+    note: どちらも単位は C/m² である。電界は、これを外側の誘電率で割った値になる。
 figures:
   gaussian-surfaces:
     alt: 直線電荷を囲む円筒では電界が側面から出る。平面電荷を挟む筒では電界が両側の底面から出る。
@@ -183,3 +219,18 @@ figures:
       - { dimension: [121, 130, 121, 35], label: '$z$', side: left, labelAt: 0.6 }
       - { dot: [140, 130], label: O, side: bottom }
       - { dot: [140, 35], label: P, side: right }
+  ring-element:
+    alt: 半径aの円環の微小電荷dQから、中心軸上の高さzの点までの距離がR。向かい合う二つの部分の電界は、軸に垂直な成分が打ち消し合い、軸方向の成分が残る。
+    draw:
+      - { ellipse: [140, 170, 90, 24], weight: thick, color: muted }
+      - { line: [140, 170, 140, 80], weight: thin, label: '$z$', side: right, labelAt: 0.55 }
+      - { line: [140, 170, 230, 170], weight: thin, label: '$a$', side: bottom, labelAt: 0.3 }
+      - { line: [50, 170, 140, 80], weight: thin, dashed: true }
+      - { line: [230, 170, 140, 80], weight: thin, dashed: true, label: '$R$', side: top-right }
+      - { line: [108, 48, 140, 16, 172, 48], weight: thin, dashed: true, color: muted }
+      - { arrow: [140, 80, 108, 48], color: blue, label: '$dE$', labelAt: 1, side: left }
+      - { arrow: [140, 80, 172, 48], color: blue, label: '$dE$', labelAt: 1, side: right }
+      - { arrow: [140, 80, 140, 16], color: accent, label: 軸方向だけが残る, labelAt: 1, side: top, small: true }
+      - { dot: [140, 80] }
+      - { circle: [230, 170, 4], fill: solid, color: blue, label: '$dQ$', side: right }
+      - { circle: [50, 170, 4], fill: solid, color: blue, label: '$dQ$', side: left }

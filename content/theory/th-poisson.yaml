@@ -1,17 +1,41 @@
 title: 電位の勾配とポアソンの方程式
 basics: [th-field-lines, th-parallel-plate, th-calculus]
-figure: potential-profiles
+prerequisites: [th-gauss-sphere]
 overview: |
-  静電界で電荷を運ぶ仕事は経路によらず、始点と終点だけで決まる。だから各点に電位 $V$ を定められる。電位を土地の高さにたとえると、電界は最も急な下り坂の向きと傾きに当たる。
+  電極の間の気体や絶縁物の中に分布する電荷を**空間電荷**という。これがあると、平行平板でも電界は「電圧÷間隔」にならない。電位が満たす微分方程式を立てて解く。
+  ## 電界は電位の勾配
+  静電界で電荷を運ぶ仕事は経路によらず、閉じた経路を一周すると零になる。このような場を**保存場**（保存的な場）といい、だからこそ各点に電位 $V$ を定められる。電位を土地の高さにたとえたとき、最も急な上り坂の向きと傾きを表すベクトルが**勾配**（grad）である。電界は下り坂の向きなので、負号が付く。
   $$\boldsymbol{E}=-\mathrm{grad}\,V$$
-  成分で書けば $E_x=-\partial V/\partial x$ などとなる。偏微分 $\partial/\partial x$ は、$y$ と $z$ を定数とみなして $x$ で微分することである。
-  一方、ガウスの法則を微小な体積に当てはめると、電束の湧き出しが電荷密度 $\rho$ に等しいという式 $\mathrm{div}\,\boldsymbol{D}=\rho$ になる。誘電率 $\varepsilon$ が一様なら、二つを合わせて**ポアソンの方程式**を得る。
-  $$\nabla^2V=\frac{\partial^2V}{\partial x^2}+\frac{\partial^2V}{\partial y^2}+\frac{\partial^2V}{\partial z^2}=-\frac{\rho}{\varepsilon}$$
-  $\rho=0$ の場合が**ラプラスの方程式**である。広い平行平板の間のように $x$ だけで決まる問題は、次の順で解く。
-  1. $d^2V/dx^2=-\rho/\varepsilon$ を2回積分する。
-  2. 電極の電位など、二つの**境界条件**で積分定数を決める。
-  3. $E=-dV/dx$ で電界に直す。
-  電位のグラフは、電荷がなければ直線、正の空間電荷があれば上に凸、負なら下に凸になる。三種の $E=V/d$ は、直線の場合の式である。
+  成分で書けば $E_x=-\partial V/\partial x$ などとなり、大きさは各成分の2乗和の平方根である。**偏微分** $\partial/\partial x$ は、$y$ と $z$ を定数とみなして $x$ で微分することを表す。
+  ## 電束密度の発散
+  断面積 $S$、厚さ $dx$ の薄い箱に、体積電荷密度 $\rho$ の電荷があるとする。$x$ 方向の電束密度が箱を通る間に $dD_x$ だけ増えるなら、ガウスの法則は $S\,dD_x=\rho S\,dx$、つまり $dD_x/dx=\rho$ となる。3方向の分を足すと、**ガウスの法則の微分形**を得る。
+  $$\mathrm{div}\,\boldsymbol{D}=\frac{\partial D_x}{\partial x}+\frac{\partial D_y}{\partial y}+\frac{\partial D_z}{\partial z}=\rho$$
+  div は単位体積当たりの湧き出しを表し、**発散**という。渦の強さを表す演算は**回転**（rot）で、保存場では零である。
+  ## ポアソンの方程式とラプラスの方程式
+  誘電率 $\varepsilon$ が一様なら、上の式に $D_x=-\varepsilon\,\partial V/\partial x$ などを代入して、**ポアソンの方程式**を得る。
+  $$\frac{\partial^2V}{\partial x^2}+\frac{\partial^2V}{\partial y^2}+\frac{\partial^2V}{\partial z^2}=-\frac{\rho}{\varepsilon}$$
+  左辺は $\nabla^2V$ と書き、$\nabla^2$ を**ラプラシアン**という。電荷のない場所での式 $\nabla^2V=0$ が**ラプラスの方程式**である。
+  電位の山からは電束が四方へ出るはずなので、電荷のない場所に電位の極大や極小はできない。このため、静電力だけでは電荷を安定に静止させられない（**アーンショーの定理**）。
+  ## 1次元の問題の解き方
+  広い平行平板の間のように $x$ だけで決まる場合は $d^2V/dx^2=-\rho/\varepsilon$ となる。$\rho$ が一定なら、積分定数を $A$、$B$ として2回積分する。
+  $$\frac{dV}{dx}=-\frac{\rho}{\varepsilon}x+A$$
+  $$V=-\frac{\rho}{2\varepsilon}x^2+Ax+B$$
+  電極の電位など二つの**境界条件**で $A$ と $B$ を決め、$E=-dV/dx$ で電界に直す。電位が途中で最大になる位置では、電界が零である。電極の面電荷密度は、電極から出る向きの電界に $\varepsilon$ を掛けて求める。
+  電荷のある層とない層に分かれていれば、層ごとに解き、境目で電位が連続になるようにつなぐ。境目に面電荷がなければ、電束密度も連続である。
+  ![空間電荷の符号と電位の分布](potential-profiles)
+  電位のグラフは、電荷がなければ直線、正の空間電荷があれば上に凸、負なら下に凸になる。逆に電位の式が与えられたら、1回微分して電界が、2回微分して電荷密度が分かる。
+formulas:
+  - name: 電位の勾配と電界
+    tex: |
+      \boldsymbol{E}=-\mathrm{grad}\,V
+      E_x=-\frac{\partial V}{\partial x}
+    note: 静電界で成り立つ。電界 $\boldsymbol{E}$ は電位 $V$ が最も急に下がる向きを向く。
+  - name: ポアソンの方程式
+    tex: \nabla^2V=-\frac{\rho}{\varepsilon}
+    note: $\rho$ は体積電荷密度、$\varepsilon$ は一様な誘電率。$x$ だけで決まる場合、左辺は $d^2V/dx^2$ になる。
+  - name: ラプラスの方程式
+    tex: \nabla^2V=0
+    note: 誘電率が一様で電荷のない領域の電位 $V$ が満たす。$x$ だけで決まる場合の解は1次式である。
 pitfalls:
   - 電界の式にもポアソンの方程式にも負号が付く。電界は電位の下がる向き、正電荷のある所は上に凸、とグラフで確かめる。
   - 空間電荷があると電界は場所によって変わる。電極間の電圧を間隔で割った値は、電界の平均にすぎない。
@@ -134,6 +158,51 @@ questions:
         why: $E=-dV/dx$ の負号を落としている。電界は電位が下がる向きである。
       - text: $\frac{6V_0x}{\varepsilon d^3}$
         why: 電位の2階微分を誘電率で割っている。$d^2V/dx^2=-\rho/\varepsilon$ を $\rho$ について解くと、$-\varepsilon$ を掛けることになる。
+terms:
+  - id: poisson-equation
+    core: true
+    sentence: 誘電率 $\varepsilon$ の媒質に密度 $\rho$ の空間電荷があるとき、電位 $V$ が満たす $\nabla^2V=-\rho/\varepsilon$ を [[1]] という。
+    answer: ポアソンの方程式
+    aliases: [ポアソン方程式, ポアソンの式, ポワソン方程式]
+    distractors: [ラプラスの方程式, 波動方程式, 特性方程式, リチャードソンの式]
+    note: 電荷がなく右辺が零の場合がラプラスの方程式である。
+  - id: laplace-equation
+    core: true
+    sentence: 誘電率が一様で電荷のない領域において、静電界の電位 $V$ が満たす $\nabla^2V=0$ を、特に [[1]] という。
+    answer: ラプラスの方程式
+    aliases: [ラプラス方程式, ラプラスの式]
+    distractors: [ポアソンの方程式, 波動方程式, 特性方程式, オイラーの公式]
+  - id: gradient
+    core: true
+    sentence: 静電界の中の各点で、電界のベクトルは、電位の [[1]] に負号を付けたものに等しい。
+    answer: 勾配
+    aliases: [grad, グラディエント, グラジエント, こう配]
+    distractors: [発散, 回転, ラプラシアン, 周回積分]
+    note: 勾配（grad）はスカラーからベクトルを、発散（div）はベクトルからスカラーをつくる。
+  - id: divergence
+    core: true
+    sentence: ガウスの法則を微分形で表すと、各点における電束密度の [[1]] が、真電荷の体積密度に等しいという式になる。
+    answer: 発散
+    aliases: [div, ダイバージェンス]
+    distractors: [勾配, 回転, 時間微分, ラプラシアン]
+    note: 単位体積当たりの湧き出しを表す。電束密度の時間微分は変位電流密度である。
+  - id: curl
+    sentence: 静電界では、電界をどの閉曲線に沿って一周積分しても零になる。これを微分形で表すと、電界の [[1]] が零という式になる。
+    answer: 回転
+    aliases: [rot, curl, ローテーション]
+    distractors: [発散, 勾配, ラプラシアン, 時間微分]
+    note: 回転（rot）は渦の強さを、発散（div）は湧き出しを表す。
+  - id: conservative-field
+    sentence: 静電界のように、電荷を運ぶ仕事が途中の経路によらず、始点と終点だけで決まる場を一般に [[1]] という。
+    answer: 保存場
+    aliases: [保存的な場, 保存力場, 保存界]
+    distractors: [渦のある場, 一様な場, 放射場, スカラー場]
+    note: 閉じた経路に沿う電界の積分が零なので、各点の電位を一通りに定められる。
+  - id: earnshaw-theorem
+    sentence: 電荷のない場所には電位の極大も極小もないので、静電力だけでは点電荷を安定に静止させられない。これを [[1]] という。
+    answer: アーンショーの定理
+    aliases: [アーンショウの定理]
+    distractors: [一意性の定理, 相反定理, ストークスの定理, テレゲンの定理]
 figures:
   potential-profiles:
     alt: 平行平板間の電位分布。空間電荷がなければ直線、正の空間電荷があれば上に凸、負の空間電荷があれば下に凸の曲線になる。
