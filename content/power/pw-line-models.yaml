@@ -1,15 +1,45 @@
 title: 送電線の等価回路と四端子定数
 basics: [pw-voltage-drop, pw-reactive-power]
-figure: pi-circuit
+prerequisites: [pw-line-constants, th-two-port]
 overview: |
-  三種で扱った短い線路は直列インピーダンス $\dot Z$ だけで表せたが、線路が長くなると静電容量による並列アドミタンス $\dot Y$ を無視できない。そこで、送電端と受電端の相電圧・電流の関係を**四端子定数**で表す。
+  ## 四端子定数
+  線路の長さを**こう長**という。数十 km までの**短距離送電線**は直列インピーダンス $\dot Z=R+jX$ だけで表せるが、長くなると静電容量による並列アドミタンス $\dot Y=jY$ を無視できない。そこで、**送電端電圧** $\dot E_s$、**受電端電圧** $\dot E_r$（ともに相電圧）と両端の電流の関係を**四端子定数**で表す。
   $$\dot E_s=\dot A\dot E_r+\dot B\dot I_r$$
   $$\dot I_s=\dot C\dot E_r+\dot D\dot I_r$$
-  中距離線路には、$\dot Y$ を両端に半分ずつ置く**π形**か、$\dot Z$ を二分して中央に $\dot Y$ を置く**T形**を使う。どちらも $\dot A=\dot D=1+\dot Z\dot Y/2$ である。
+  $\dot A$ は受電端を開放したときの電圧比、$\dot D$ は短絡したときの電流比で、$\dot B$ の単位は Ω、$\dot C$ は S である。$\dot A\dot D-\dot B\dot C=1$ が成り立つ。
+  直列の $\dot Z$ だけなら $(\dot A,\dot B,\dot C,\dot D)=(1,\dot Z,0,1)$、並列の $\dot Y$ だけなら $(1,0,\dot Y,1)$ である。変圧器は、**漏れインピーダンス**を直列の要素、**励磁インピーダンス**を並列の要素として扱い、後者は非常に大きいので普通は省く。これらを順につなぐ**縦続接続**の定数は、2行2列の行列を送電端側から掛ければ求まる。
+  ## 中距離送電線
+  100 km 程度までの**中距離送電線**は、定数を数か所にまとめた**集中定数回路**で近似する。$\dot Y$ を両端に半分ずつ置くのが**π形回路**、$\dot Z$ を二分して中央に $\dot Y$ を置くのが**T形回路**である。
+  ![π形回路](pi-circuit)
+  π形では $\dot Z$ に $\dot I_r+\dot Y\dot E_r/2$ が流れるので、その電圧降下を $\dot E_r$ に足すと
+  $$\dot E_s=\left(1+\frac{\dot Z\dot Y}{2}\right)\dot E_r+\dot Z\dot I_r$$
+  となる。どちらの回路も $\dot A=\dot D=1+\dot Z\dot Y/2$ で、残りは次のとおりである。
   - π形：$\dot B=\dot Z$、$\dot C=\dot Y(1+\dot Z\dot Y/4)$
   - T形：$\dot B=\dot Z(1+\dot Z\dot Y/4)$、$\dot C=\dot Y$
-  長距離線路は分布定数回路として扱う。伝搬定数を $\dot\gamma$、特性インピーダンスを $\dot Z_0$、こう長を $l$ とすると、$\dot A=\dot D=\cosh\dot\gamma l$、$\dot B=\dot Z_0\sinh\dot\gamma l$、$\dot C=(\sinh\dot\gamma l)/\dot Z_0$ となる。
-  無負荷では $\dot E_r=\dot E_s/\dot A$ である。$\dot Z\dot Y$ はほぼ負の実数なので $|\dot A|<1$ となり、受電端の電圧が送電端より高くなる。これが**フェランチ効果**である。また、線路の充電容量に比べて小さい発電機で充電すると、進み電流の増磁作用で電圧がひとりでに上がる**自己励磁**が起こる。どちらにも分路リアクトルが有効である。
+  ## 長距離送電線
+  **長距離送電線**は、単位長さ当たりの $\dot z$ と $\dot y$ が全長に連なる**分布定数回路**として扱う。電圧は、受電端へ進む波と戻る波の和になる。一つの波の電圧と電流の比が**特性インピーダンス** $\dot Z_0$、進むにつれての変化を表すのが**伝搬定数** $\dot\gamma$ である。
+  $$\dot Z_0=\sqrt{\dot z/\dot y}$$
+  $$\dot\gamma=\sqrt{\dot z\dot y}=\alpha+j\beta$$
+  $\alpha$ は振幅の減り方を表す**減衰定数**、$\beta$ は位相の遅れ方を表す**位相定数**で、無損失なら $\alpha=0$ である。こう長を $l$ とすると、$\dot A=\dot D=\cosh\dot\gamma l$、$\dot B=\dot Z_0\sinh\dot\gamma l$、$\dot C=(\sinh\dot\gamma l)/\dot Z_0$ となる。ここで $\cosh x=(e^x+e^{-x})/2$、$\sinh x=(e^x-e^{-x})/2$ である。送電端から見たインピーダンスは、受電端の開放時に $\dot A/\dot C$、短絡時に $\dot B/\dot D$ なので、この二つの積の平方根から $\dot Z_0$ を測れる。
+  無損失線路に $Z_0$ と等しい抵抗負荷をつなぐと、戻る波がなく、電圧の大きさはどこでも等しい。線間電圧を $V$ として、このときの電力 $V^2/Z_0$ を**自然負荷**（サージインピーダンス負荷、SIL）といい、静電容量が出す無効電力とインダクタンスが消費する無効電力がつり合う。両端の電圧を等しく保つ場合、これより軽い負荷では無効電力が余って中央の電圧が高くなり、重い負荷では中央が低くなって、両端から無効電力を補う必要がある。
+  ## フェランチ効果
+  無負荷や軽負荷の線路には、**進み電流**である**充電電流** $\dot I_c$ が主に流れる。**ベクトル図**を描くと、抵抗降下 $R\dot I_c$ は $\dot E_r$ と直角になり、そこからさらに 90° 進むリアクタンス降下 $jX\dot I_c$ は $\dot E_r$ と逆を向く。
+  ![無負荷の線路のベクトル図](ferranti-phasors)
+  このため、受電端の電圧が送電端より高くなる。これが**フェランチ効果**である。π形回路では $\dot I_c=jY\dot E_r/2$ なので、抵抗を無視すれば $E_s=(1-XY/2)E_r$ である。$X$ も $Y$ もこう長と周波数に比例するから、上昇の割合はそれぞれの2乗にほぼ比例する。長い線路や、静電容量の大きいケーブルで著しい。対策は、分路リアクトルの投入、電力用コンデンサの開放、発電機の進相運転である。
+  ## 発電機の自己励磁
+  無負荷の線路を発電機につなぐと、励磁しなくても残留磁気による電圧で進み電流が流れ、その増磁作用で電圧がさらに上がる。これが**自己励磁現象**で、電圧は、発電機の飽和曲線と線路の充電特性（電圧と充電電流の比例関係を表す直線）の交点まで上がる。定格容量と短絡比の積が線路の充電容量より十分大きければ起こらないので、大きな発電機や複数の発電機で充電するか、分路リアクトルをつなぐ。
+formulas:
+  - name: π形回路の四端子定数
+    tex: |
+      \dot A=\dot D=1+\frac{\dot Z\dot Y}{2}
+      \dot B=\dot Z
+      \dot C=\dot Y\left(1+\frac{\dot Z\dot Y}{4}\right)
+    note: $\dot Z$ は線路全体の直列インピーダンス、$\dot Y$ は全体の並列アドミタンス。無負荷の受電端電圧は、送電端電圧の $1/|\dot A|$ 倍になる。
+  - name: 特性インピーダンスと伝搬定数
+    tex: |
+      \dot Z_0=\sqrt{\frac{\dot z}{\dot y}}
+      \dot\gamma=\sqrt{\dot z\dot y}
+    note: $\dot z$ と $\dot y$ は、一様な線路の単位長さ当たりの直列インピーダンスと並列アドミタンス。
 pitfalls:
   - $\dot Z=jX$ と $\dot Y=jY$ の積は $-XY$ である。$j^2=-1$ を落とすと、無負荷で電圧が下がるという逆の結果になる。
   - 縦続接続の定数は、送電端側から順に行列を掛けて求める。順序は入れ替えられない。結果は $\dot A\dot D-\dot B\dot C=1$ で検算できる。
@@ -116,6 +146,61 @@ questions:
         why: 小さいほうがよいのは同期リアクタンスである。短絡比は単位法で表したその逆数に当たり、大きいほうがよい。
       - text: (ア) b　(イ) 小さく　(ウ) 小さい
         why: 自己励磁を起こしやすい発電機の条件である。同期リアクタンスが大きく、わずかな進み電流でも電圧が大きく上がる。
+terms:
+  - id: abcd-constants
+    core: true
+    sentence: 送電端の電圧と電流を、受電端の電圧と電流の一次式で表したときの係数の組を、送電線の [[1]] という。
+    answer: 四端子定数
+    aliases: [4端子定数, ABCD定数, ABCDパラメータ, 一般回路定数]
+    distractors: [線路定数, 伝搬定数, Zパラメータ, Yパラメータ]
+    note: 縦続接続した全体の定数は、行列の積で求められる。
+  - id: pi-circuit
+    sentence: 中距離送電線の等価回路のうち、線路全体の静電容量を半分ずつ送電端と受電端に置くものを [[1]] という。
+    answer: π形回路
+    aliases: [π形等価回路, パイ形回路, π型回路]
+    distractors: [T形等価回路, L形等価回路, 分布定数回路, 零相回路]
+    note: T形は、静電容量を中央にまとめ、直列インピーダンスを二分する。
+  - id: distributed-circuit
+    core: true
+    sentence: 長距離送電線を厳密に解くには、微小区間のインピーダンスとアドミタンスが全長に連なる [[1]] として扱う。
+    answer: 分布定数回路
+    aliases: [分布定数, 分布定数線路]
+    distractors: [集中定数回路, π形回路, T形等価回路, 定抵抗回路]
+  - id: propagation-constant
+    core: true
+    sentence: 送電線の単位長さ当たりの直列インピーダンスと並列アドミタンスの積の平方根で与えられる複素数を [[1]] という。
+    answer: 伝搬定数
+    aliases: [伝播定数, 伝ぱ定数]
+    distractors: [特性インピーダンス, 位相定数, 減衰定数, 透過係数]
+    note: 実部が減衰定数、虚部が位相定数である。
+  - id: attenuation-constant
+    sentence: 長距離送電線の伝搬定数の実部を [[1]] といい、抵抗と漏れコンダクタンスがなければ零になる。
+    answer: 減衰定数
+    distractors: [位相定数, 時定数, 反射係数, 四端子定数]
+  - id: characteristic-impedance
+    core: true
+    sentence: 送電線の単位長さ当たりの直列インピーダンスを並列アドミタンスで割り、平方根をとった値を [[1]] という。
+    answer: 特性インピーダンス
+    distractors: [短絡インピーダンス, 駆動点インピーダンス, 漏れインピーダンス, 伝搬定数]
+    note: 無損失の線路では実数になり、サージインピーダンスと一致する。
+  - id: natural-load
+    sentence: 無損失の送電線で、静電容量が出す無効電力とインダクタンスが消費する無効電力が全長でつり合うときの送電電力を [[1]] という。
+    answer: 自然負荷
+    aliases: [サージインピーダンス負荷, SIL, 固有負荷, 固有送電電力]
+    distractors: [定態安定極限電力, 充電容量, 調相容量, 基底負荷]
+  - id: ferranti-effect
+    core: true
+    sentence: 深夜などに、進み電流が線路のリアクタンスを流れることで、受電端の電圧が送電端より高くなる現象を [[1]] という。
+    answer: フェランチ効果
+    aliases: [フェランチ現象, フェランティ効果]
+    distractors: [自己励磁現象, 鉄共振, 近接効果, 電圧フリッカ]
+  - id: self-excitation
+    core: true
+    sentence: 無負荷の長い送電線を小容量の同期発電機につなぐと、界磁電流が零でも進み電流の増磁作用で電圧が上がっていく。これを [[1]] という。
+    answer: 自己励磁現象
+    aliases: [自己励磁, 自己励磁作用]
+    distractors: [フェランチ効果, 鉄共振, 乱調, モータリング]
+    note: 定格容量と短絡比の大きい発電機ほど起こりにくい。
 figures:
   pi-circuit:
     alt: 直列インピーダンスZの両端に、並列アドミタンスYの半分ずつを置いたπ形回路。
@@ -184,3 +269,11 @@ figures:
           - { curve: '0.07 + tanh(0.95*x)', color: accent, label: 発電機, labelAt: 0.55, side: top-left }
           - { line: [0, 0, 0.7, 1.26], label: a, labelAt: 1, side: right }
           - { line: [0, 0, 2.8, 1.26], label: b, labelAt: 1, side: right }
+  ferranti-phasors:
+    alt: 受電端電圧Erより90度進んだ充電電流Icのベクトル図。Erの先に上向きのRIcと左向きのjXIcを足すと、Erより短い送電端電圧Esになる。
+    draw:
+      - { arrow: [30, 120, 270, 120], label: '$\dot E_r$', side: bottom }
+      - { arrow: [30, 120, 30, 40], color: blue, label: '$\dot I_c$', labelAt: 0.9, side: left }
+      - { arrow: [270, 120, 270, 88], color: orange, label: '$R\dot I_c$', side: right }
+      - { arrow: [270, 88, 195, 88], color: orange, label: '$jX\dot I_c$', side: top }
+      - { arrow: [30, 120, 195, 88], color: accent, label: '$\dot E_s$', side: top, labelAt: 0.6 }
