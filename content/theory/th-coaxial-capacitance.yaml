@@ -1,16 +1,44 @@
 title: 同軸円筒と平行導線の静電容量
 basics: [th-parallel-plate, th-field-lines, th-calculus]
-figure: surface-field-curve
+prerequisites: [th-line-surface-charge]
 overview: |
-  ケーブルや電線のように長い導体では、単位長さ当たりの電荷 $\lambda$ を仮定する。軸から距離 $r$ の電界は $\lambda/(2\pi\varepsilon r)$ で、$1/r$ を積分すると自然対数 $\ln r$ になる。これが平行平板や球との違いである。
-  **同軸円筒**（内導体の半径 $a$、外導体の内半径 $b$）の電位差と、単位長さ当たりの静電容量は
-  $$V=\int_a^b\frac{\lambda}{2\pi\varepsilon r}dr=\frac{\lambda}{2\pi\varepsilon}\ln\frac ba$$
+  ## 同軸円筒の静電容量
+  単心ケーブルは、半径 $a$ の**内部導体**（内導体）を内半径 $b$ の**外部導体**（外導体）で囲んだ**同軸円筒導体**とみなせる。導体間の誘電率を $\varepsilon$ とし、内部導体に単位長さ当たり $\lambda$ の電荷を仮定する。半径 $r$、長さ 1 m の円筒面（面積 $2\pi r$）にガウスの法則を使うと、電束密度 $D$ と電界 $E$ は
+  $$D=\frac{\lambda}{2\pi r}$$
+  $$E=\frac{D}{\varepsilon}=\frac{\lambda}{2\pi\varepsilon r}$$
+  となる。$1/r$ の積分は自然対数 $\ln r$ なので、電位差 $V$ と単位長さ当たりの静電容量 $C$ は次のようになる。
+  $$V=\int_a^bE\,dr=\frac{\lambda}{2\pi\varepsilon}\ln\frac ba$$
   $$C=\frac{\lambda}{V}=\frac{2\pi\varepsilon}{\ln(b/a)}$$
-  である。電界は内導体の表面で最も強く、$\lambda$ を消去すると
+  ## 最大電界
+  絶縁物が耐えられる電界の限度を**絶縁耐力**といい、設計では**最大電界**をこれより低く抑える。同軸円筒の電界は内部導体の表面で最大で、その値 $E_a$ は、$E$ と $V$ の式から $\lambda$ を消去して
   $$E_a=\frac{V}{a\ln(b/a)}$$
-  となる。$V$ と $b$ が一定のとき、内導体は細すぎれば電界が集中し、太すぎれば絶縁が薄くなる。$E_a$ が最小になるのは $b/a=e\fallingdotseq2.72$ のときである。
-  **平行導線**（半径 $a$、中心間隔 $d\gg a$）では、$+\lambda$ と $-\lambda$ の電界が線間で同じ向きに重なる。電位差は1本分の2倍になり、線間の静電容量は単位長さ当たり次の値となる。
+  となる。$V$ と $b$ が一定のとき、内部導体は細すぎれば電界が集中し、太すぎれば絶縁が薄くなる。分母を $a$ で微分すると $\ln(b/a)-1$ なので、$b/a=e\fallingdotseq2.72$ のとき分母が最大、$E_a$ が最小になる。
+  ![内部導体の半径と表面の電界](surface-field-curve)
+  場所によらず一様な電界を**平等電界**、場所で強さの違う電界を**不平等電界**という。平均の電界 $V/(b-a)$ を最大電界で割った値が**電界利用率**で、平等電界では1、電界が集中するほど小さい。
+  ## 誘電率が場所で変わる場合
+  誘電率が半径だけの関数 $\varepsilon(r)$ であれば、軸対称は崩れないので $D$ の式は変わらない。各点の誘電率で割ってから積分する。
+  $$V=\frac{\lambda}{2\pi}\int_a^b\frac{dr}{r\,\varepsilon(r)}$$
+  積分には、$n\ne-1$ のとき $r^n$ の積分が $r^{n+1}/(n+1)$ になることを使う。特に、誘電率が $r$ に反比例すれば分母が一定になり、電界はどの半径でも同じ強さになる。
+  これに近づけるため、絶縁体を何層かに分け、内側ほど誘電率の大きい材料を使う方法を**段絶縁**という。積分を層ごとに区切ればよく、静電容量は各層の直列合成になる。誘電率を連続的に変えた材料は、傾斜機能材料と呼ばれる。
+  ![同じ電圧を加えたときの電界（段絶縁は内層の誘電率が外層の2倍）](graded-field)
+  ## 平行導線
+  半径 $a$、中心間隔 $d\gg a$ の**無限長平行導体**に、単位長さ当たり $+\lambda$ と $-\lambda$ を与える。正の導線の中心から距離 $x$ の線間の点では、二つの電界が同じ向きに重なる。
+  $$E=\frac{\lambda}{2\pi\varepsilon}\left(\frac1x+\frac{1}{d-x}\right)$$
+  $x=a$ から $d-a$ まで積分すると、二つの項は同じ値になる。
+  $$V=\frac{\lambda}{\pi\varepsilon}\ln\frac{d-a}{a}$$
+  $d-a$ を $d$ で近似すれば、線間の静電容量は単位長さ当たり次の値となる。
   $$C=\frac{\pi\varepsilon}{\ln(d/a)}$$
+  2線の中央の面（中性点の電位）に対する1線の電圧は $V/2$ なので、1線当たりの静電容量はこの2倍である。
+formulas:
+  - name: 同軸円筒の静電容量
+    tex: C=\frac{2\pi\varepsilon}{\ln(b/a)}
+    note: 単位長さ当たりの値。$a$ は内部導体の半径、$b$ は外部導体の内半径、$\varepsilon$ は一様な誘電率。
+  - name: 同軸円筒の最大電界
+    tex: E_a=\frac{V}{a\ln(b/a)}
+    note: $V$ は導体間の電圧。誘電率が一様なら半径 $a$ の内部導体の表面に生じる。外部導体の内半径 $b$ が一定なら $b/a=e$ で最小。
+  - name: 平行導線の線間の静電容量
+    tex: C=\frac{\pi\varepsilon}{\ln(d/a)}
+    note: 単位長さ当たりの値。$\varepsilon$ は誘電率、$a$ は導線の半径、$d$ は中心間隔で、$d\gg a$ とする。
 pitfalls:
   - 平行導線の線間の容量は分子が $\pi\varepsilon$ である。分子が $2\pi\varepsilon$ の式は、中性点に対する1線当たりの容量を表す。
   - 式の対数は自然対数である。常用対数で計算するなら $\ln x\fallingdotseq2.303\log_{10}x$ で換算する。
@@ -122,6 +150,20 @@ questions:
       - text: 652 kV
         value: E_m*b*e
         why: 最適な半径を求めるとき、30 mm を $e$ で割らずに掛けている。これでは内導体が外導体より太くなる。
+terms:
+  - id: graded-insulation
+    core: true
+    sentence: 同軸ケーブルの絶縁体に、内側ほど誘電率の大きい材料を重ねて用い、電界を均一に近づける方法を [[1]] という。
+    answer: 段絶縁
+    aliases: [段階絶縁, グレーディング]
+    distractors: [静電遮へい, 絶縁協調, 二重絶縁, 強化絶縁]
+    note: 変圧器では、巻線の絶縁を中性点に近いほど低減することを同じ名で呼ぶ。
+  - id: field-utilization-factor
+    sentence: 同軸円筒などの電極で、電圧を電極間の距離で割った値が、最も強い点の電界の何倍に当たるかを表す値を [[1]] という。
+    answer: 電界利用率
+    aliases: [電界利用係数]
+    distractors: [電圧不平衡率, 電位係数, 波高率, 誘電正接]
+    note: 平等電界では1で、電界が一部に集中するほど小さくなる。
 figures:
   surface-field-curve:
     alt: 同軸円筒の断面と、電圧と外導体の半径を一定にして内導体の半径aを変えたときの表面の電界のグラフ。aがbをeで割った値のとき最小になる。
@@ -164,3 +206,20 @@ figures:
       - { line: [50, 50, 50, 94], weight: thin, color: muted }
       - { line: [250, 50, 250, 94], weight: thin, color: muted }
       - { dimension: [50, 86, 250, 86], label: '$d$', side: top }
+  graded-field:
+    alt: 同軸円筒の半径rと電界Eのグラフ。一様な絶縁体では内部導体の表面から単調に下がる。2層の段絶縁では、表面の電界がそれより低く、層の境界でいったん跳ね上がってから再び下がる。
+    draw:
+      - plot: [40, 20, 240, 130]
+        x: [0, 4.4]
+        y: [0, 0.82]
+        xLabel: $r$
+        yLabel: $E$
+        xTicks: [0, [1, '$a$'], [2, 層の境界], [4, '$b$']]
+        draw:
+          - { line: [1, 0, 1, 0.721], dashed: true, weight: thin, color: muted }
+          - { curve: '0.7213/x', domain: [1, 4], dashed: true, color: blue }
+          - { curve: '0.4809/x', domain: [1, 2], color: accent }
+          - { line: [2, 0.2404, 2, 0.4809], color: accent, weight: thin }
+          - { curve: '0.9618/x', domain: [2, 4], color: accent }
+          - { note: [1.25, 0.7], text: 一様な絶縁体, align: left, small: true, color: blue }
+          - { note: [3.2, 0.42], text: 段絶縁, small: true, color: accent }
