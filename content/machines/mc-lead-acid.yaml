@@ -1,17 +1,42 @@
 title: 鉛蓄電池と一次電池
 basics: [mc-redox]
-figure: discharge-reaction
+prerequisites: [mc-electrolysis]
 overview: |
-  **鉛蓄電池**は、正極に二酸化鉛、負極に鉛、電解液に希硫酸を使う二次電池で、公称電圧は1セル 2 V である。放電では電子2個の移動につき次の反応が進み、充電では逆に戻る。
+  ## 鉛蓄電池の反応
+  **鉛蓄電池**は、**正極活物質**に**二酸化鉛**、**負極活物質**に海綿状の鉛、電解液に**硫酸水溶液**（希硫酸）を使う二次電池である。表示に使う代表の電圧を**公称電圧**といい、単電池（セル）1個の**セル電圧**で 2 V である。放電では、鉛の酸化数が負極で0から+2へ、正極で+4から+2へ変わり、電子2個につき次の反応が進む。充電では逆に戻る。
   $$\mathrm{PbO_2}+\mathrm{Pb}+2\mathrm{H_2SO_4}\to2\mathrm{PbSO_4}+2\mathrm{H_2O}$$
-  両極とも硫酸鉛になり、硫酸が減って水ができるので、電解液の**比重**から残量が分かる。放電したまま置くと硫酸鉛の結晶が粗大になり、充電で戻りにくくなる（**サルフェーション**）。
-  容量は放電電流と、終止電圧に達するまでの時間の積で表す。大電流ほど小さくなるので、10時間率のように**時間率**を添える。非常用電源では、整流器に負荷と電池を並列につなぎ、一定電圧で自己放電を補う**浮動充電**を行う。**制御弁式**は、充電末期に出る酸素を負極で吸収して水に戻すので、補水が要らない。
-  充電しない**一次電池**の活物質は次のとおりである。
-  | 電池 | 正極 | 負極 |
-  | マンガン、アルカリ | 二酸化マンガン | 亜鉛 |
-  | 酸化銀 | 酸化銀 | 亜鉛 |
-  | 空気 | 酸素 | 亜鉛 |
-  電解液は、マンガン乾電池が塩化亜鉛、アルカリ乾電池が水酸化カリウムの水溶液である。二種では物質名に加え、反応式の係数から物質の増減を計算する。
+  ![放電中の変化](discharge-reaction)
+  両極とも**硫酸鉛**になり、硫酸が減って水ができる。電解液の**比重**は**満充電**で最も高く、放電とともに下がるので、残量の目安になる。活物質の物質量に電子数とファラデー定数を掛けたものが**理論電気量**で、鉛 1 mol なら 53.6 A·h である。
+  ## 構造
+  ![ベント形の断面（正極のストラップは負極のものより奥にある）](vented-cell)
+  極板には、鉛合金の格子に活物質を塗り込んだ**ペースト式**と、心金を通した多孔質のチューブに活物質を詰めた**クラッド式**がある。前者は大電流の放電に向く。後者は正極に使われ、活物質が脱落しにくく寿命が長い。
+  ![極板の形式](plate-types)
+  充電の末期には水が電気分解され、正極から酸素、負極から水素が出る。ガスを外へ逃がす**ベント形**（液式）では、換気と精製水の**補水**が要る。**触媒栓**を付ければ、ガスを水に戻して補水を減らせる。
+  **制御弁式**（VRLA、Valve Regulated Lead Acid）は、電解液をガラス繊維のマットに含ませて気体の通り道を残し、酸素を負極で水に戻す（**負極吸収式**）ので、補水が要らない。ただし、温度が上がると充電電流が増えてさらに発熱する熱逸走のおそれがあり、高温では充電電圧を下げる。
+  ## 容量と効率
+  容量は、放電電流と、放電を打ち切る**終止電圧**に達するまでの時間の積である。大電流や低温では硫酸の拡散が追いつかず容量が減るので、10時間率のように、何時間で放電し終える電流かを示す**時間率**を添える。放電と充電の電気量の比が**アンペア時効率**、電力量の比が**ワット時効率**である。電圧は放電時のほうが低いので、後者のほうが小さい。
+  ## 劣化
+  使わなくても内部の反応で残量が減ることを**自己放電**といい、高温ほど速い。放電したまま置くと硫酸鉛の結晶が粗大になり、充電で戻りにくくなる（**サルフェーション**）。充放電の繰返しで濃い硫酸が底にたまることを**成層化**といい、ベント形では過充電のガスで液をかき混ぜて解消する。
+  ## 充電方式
+  - **浮動充電**（フロート充電）：整流器に負荷と電池を並列につなぎ、一定電圧を加える。平常の負荷は整流器が、停電時や瞬間的な大電流は電池が受け持つ。
+  - **トリクル充電**：電池を負荷から切り離しておき、微小な電流で自己放電を補う。
+  - **均等充電**：ときどき高めの電圧を加え、セル間の電圧や比重のばらつきをなくす。
+  - **回復充電**：停電などで放電した後、次の放電に備えて容量を戻す。
+  充電中の電圧が負荷に高すぎる場合は、ダイオードの順電圧降下を使う**シリコンドロッパ**（負荷電圧補償装置）で下げる。
+  ## 一次電池
+  ![乾電池の断面（正極合剤は二酸化マンガンに炭素粉を混ぜたもの）](dry-cells)
+  **マンガン乾電池**と**アルカリマンガン乾電池**（アルカリ乾電池）は、どちらも正極が**二酸化マンガン**、負極が**亜鉛**で、公称電圧は 1.5 V である。前者は亜鉛を缶にし、電解液に**塩化亜鉛**の水溶液を使う。後者は導電率の高い**水酸化カリウム**の水溶液と粉末の亜鉛を使うので、大電流に向く。その亜鉛は電子を2個出し、**水酸化亜鉛**や酸化亜鉛になる。
+  亜鉛とアルカリ電解液はそのままで正極を替えたものに、電圧が 1.55 V で平たんな腕時計用の**酸化銀電池**と、補聴器用の**空気亜鉛電池**（1.4 V）がある。後者は外気の酸素（1分子で電子4個を受け取る）を正極活物質にするので、容器の大半に亜鉛を詰められる。
+  **リチウム一次電池**は、負極に金属リチウム、正極に二酸化マンガンやふっ化黒鉛を使って 3 V を得る。リチウムは水と反応するので、電解液の溶媒は有機物である。
+formulas:
+  - name: 活物質の理論電気量
+    tex: Q=\frac{zFm}{M}
+    note: $m$ は活物質の質量、$M$ はモル質量、$F$ はファラデー定数（26.8 A·h/mol）。電子数 $z$ は、鉛、二酸化鉛、亜鉛のいずれも2である。
+  - name: 蓄電池のアンペア時効率とワット時効率
+    tex: |
+      \eta_\mathrm{Ah}=\frac{Q_d}{Q_c}
+      \eta_\mathrm{Wh}=\frac{V_dQ_d}{V_cQ_c}
+    note: $Q_d$ は放電した電気量、$Q_c$ は元の状態まで充電するのに要した電気量、$V_d$ と $V_c$ はそれぞれの平均電圧である。
 pitfalls:
   - 電池の正極は、放電中は還元、充電中は酸化が起こる。正極・負極の名前は電位の高低で決まり、充電しても入れ替わらない。
   - セルを直列にしても A·h で表した容量は増えない。ただし反応は全セルで進むので、反応する物質の量はセルの数に比例する。
@@ -134,6 +159,112 @@ questions:
         why: カドミウムはニッケル・カドミウム蓄電池の負極、酸化銀は腕時計などに使うボタン形電池の正極である。
       - text: (ア) リチウム　(イ) 二酸化マンガン　(ウ) 塩化アンモニウム
         why: リチウムと二酸化マンガンの組合せは 3 V のリチウム一次電池である。リチウムは水と反応するので、水溶液は使えない。
+terms:
+  - id: lead-dioxide
+    core: true
+    sentence: 満充電の鉛蓄電池で、正極の活物質となっている黒褐色の物質は [[1]] である。
+    answer: 二酸化鉛
+    aliases: [PbO2, 過酸化鉛, 酸化鉛(IV)]
+    distractors: [硫酸鉛, 一酸化鉛, 海綿状鉛, 二酸化マンガン]
+    note: 負極は海綿状の鉛で、放電するとどちらも硫酸鉛になる。
+  - id: nominal-voltage
+    core: true
+    sentence: 鉛蓄電池の 2 V、マンガン乾電池の 1.5 V のように、電池の種類ごとに表示用として定めた値を [[1]] という。
+    answer: 公称電圧
+    aliases: [ノミナル電圧]
+    distractors: [終止電圧, 開路電圧, 理論分解電圧, 浮動充電電圧]
+  - id: cutoff-voltage
+    core: true
+    sentence: 電池の容量を測るとき、そこまで下がったら放電を打ち切ると定めた端子電圧を [[1]] という。
+    answer: 終止電圧
+    aliases: [放電終止電圧, カットオフ電圧]
+    distractors: [公称電圧, 開路電圧, 残留電圧, 理論分解電圧]
+  - id: self-discharge
+    core: true
+    sentence: 電池を外部回路につながずに置いても、内部の反応によって残量が減っていく現象を [[1]] という。
+    answer: 自己放電
+    aliases: [自然放電]
+    distractors: [分極, メモリー効果, 過放電, 成層化]
+    note: 温度が高いほど速く進む。
+  - id: sulfation
+    core: true
+    sentence: 鉛蓄電池を放電したまま放置したとき、極板の生成物が粗大な結晶になり、充電しても戻りにくくなる現象を [[1]] という。
+    answer: サルフェーション
+    aliases: [白色硫酸鉛化, サルフェイション]
+    distractors: [インターカレーション, メモリー効果, 成層化, デンドライト]
+  - id: stratification
+    sentence: 液式の鉛蓄電池で充放電を繰り返すうちに、電解液の比重が下部で高く、上部で低くなる現象を [[1]] という。
+    answer: 成層化
+    aliases: [ストラティフィケーション]
+    distractors: [サルフェーション, 分極, 自己放電, メモリー効果]
+  - id: float-charge
+    core: true
+    sentence: 整流器に蓄電池と負荷を常に並列につなぎ、一定の電圧で満充電を保ちながら負荷にも給電する方式を [[1]] という。
+    answer: 浮動充電
+    aliases: [フロート充電, フローティング充電]
+    distractors: [トリクル充電, 均等充電, 回復充電, 初充電]
+  - id: trickle-charge
+    sentence: 平常時は蓄電池を負荷から切り離しておき、自己放電を補う微小な電流を流し続ける方式を [[1]] という。
+    answer: トリクル充電
+    aliases: [細流充電]
+    distractors: [浮動充電, 均等充電, 回復充電, 定電流定電圧充電]
+    note: 負荷を並列につないだままにするのが浮動充電である。
+  - id: equalizing-charge
+    core: true
+    sentence: 長く使った組電池でセルの電圧や比重がばらついたとき、ふだんより高い電圧を加えてそろえる操作を [[1]] という。
+    answer: 均等充電
+    aliases: [イコライズ充電]
+    distractors: [浮動充電, 回復充電, トリクル充電, 初充電]
+  - id: recovery-charge
+    sentence: 非常用の蓄電池が停電で放電した後、次の停電に備えて速やかに容量を元に戻す操作を [[1]] という。
+    answer: 回復充電
+    distractors: [均等充電, 浮動充電, トリクル充電, 初充電]
+  - id: valve-regulated
+    core: true
+    sentence: 充電中に正極から出る酸素を負極で吸収して水に戻し、補水を不要にした鉛蓄電池の形式を [[1]] という。
+    answer: 制御弁式
+    aliases: [VRLA, シール形, 密閉形鉛蓄電池, MSE]
+    distractors: [ベント形, 触媒栓式, クラッド式, ペースト式]
+  - id: vented-type
+    sentence: 極板を十分な量の電解液に浸し、充電で生じるガスを栓から外へ逃がす、補水の必要な鉛蓄電池の形式を [[1]] という。
+    answer: ベント形
+    aliases: [液式, ベント式, 開放形]
+    distractors: [制御弁式, 負極吸収式, ゲル式, 複極式]
+  - id: tubular-plate
+    sentence: 鉛蓄電池の正極板のうち、心金を通した多孔質のチューブに活物質を詰め、脱落を防いだ形式を [[1]] という。
+    answer: クラッド式
+    aliases: [チューブラ式, CS形]
+    distractors: [ペースト式, 焼結式, ポケット式, 制御弁式]
+  - id: pasted-plate
+    sentence: 鉛蓄電池の極板のうち、鉛合金の格子に練った鉛粉を塗り込んで作り、大電流の放電に向く形式を [[1]] という。
+    answer: ペースト式
+    aliases: [HS形]
+    distractors: [クラッド式, 焼結式, ポケット式, ベント形]
+  - id: ampere-hour-efficiency
+    sentence: 蓄電池から放電した電気量を、元の状態まで充電するのに要した電気量で割った値を [[1]] という。
+    answer: アンペア時効率
+    aliases: [Ah効率, クーロン効率]
+    distractors: [ワット時効率, 電圧効率, エネルギー効率, 放電深度]
+    note: 電力量の比であるワット時効率は、これより小さい。
+  - id: manganese-dioxide
+    core: true
+    sentence: 円筒形のアルカリ乾電池で、黒鉛と混ぜて缶の内側に詰められ、放電で還元される物質は [[1]] である。
+    answer: 二酸化マンガン
+    aliases: [MnO2, 酸化マンガン(IV)]
+    distractors: [二酸化鉛, オキシ水酸化ニッケル, 酸化銀, 水酸化亜鉛]
+  - id: potassium-hydroxide
+    core: true
+    sentence: アルカリマンガン乾電池やニッケル水素電池の電解液には、主に [[1]] の水溶液を使う。
+    answer: 水酸化カリウム
+    aliases: [KOH, か性カリ, 苛性カリ]
+    distractors: [塩化亜鉛, 塩化アンモニウム, 水酸化カルシウム, 炭酸ナトリウム]
+    note: 塩化亜鉛や塩化アンモニウムは、マンガン乾電池の電解液に使う。
+  - id: zinc-air-cell
+    sentence: 正極活物質を内蔵せず、使う前にシールをはがして孔を開ける、補聴器用の一次電池を [[1]] という。
+    answer: 空気亜鉛電池
+    aliases: [空気電池, 亜鉛空気電池]
+    distractors: [酸化銀電池, リチウム一次電池, マンガン乾電池, 水銀電池]
+    note: 孔から入る酸素が正極活物質になる。
 figures:
   discharge-reaction:
     alt: 放電中の鉛蓄電池。希硫酸に浸した負極の鉛から、負荷を通って正極の二酸化鉛へ電子が流れる。両極とも硫酸鉛に変わり、電解液では硫酸が減って水が増える。
@@ -155,3 +286,99 @@ figures:
       - { note: [284, 100], text: '$\mathrm{PbO_2}$' }
       - { arrow: [284, 113, 284, 137] }
       - { note: [284, 151], text: '$\mathrm{PbSO_4}$' }
+  vented-cell:
+    alt: ベント形鉛蓄電池の断面。電槽の希硫酸の中に、負極板と正極板がセパレータを挟んで交互に並ぶ。同じ極の板はストラップでまとめられ、ふたを貫く端子につながる。ふたの中央に液口栓がある。
+    draw:
+      - { box: [22, 92, 180, 116], fill: tint, color: blue, weight: none }
+      - { path: 'M15 50H22V208H202V50H209V215H15Z', fill: hatch, weight: thin }
+      - { box: [15, 41, 194, 9], fill: hatch, mirror: true, weight: thin }
+      - { path: 'M100 26H124V41H120V54H104V41H100Z', fill: tint, color: green, opaque: true }
+      - { line: [112, 26, 112, 54], dashed: true, weight: thin }
+      - { path: 'M59 196V102H62V62H157V24H167V68H162V102H165V196H155V102H158V68H114V102H117V196H107V102H110V68H66V102H69V196Z', fill: shade, color: orange, opaque: true, weight: thin }
+      - { box: [50, 75, 124, 12], fill: background, weight: none }
+      - { path: 'M35 196V102H38V84H35V24H45V78H186V102H189V196H179V102H182V84H138V102H141V196H131V102H134V84H90V102H93V196H83V102H86V84H42V102H45V196Z', fill: shade, opaque: true, weight: thin }
+      - group: [52, 0]
+        repeat: 6
+        step: [24, 0]
+        draw:
+          - { line: [0, 98, 0, 200], dashed: true, color: green }
+      - { note: [40, 13], text: '$-$' }
+      - { note: [162, 13], text: '$+$' }
+      - { note: [112, 13], text: 液口栓 }
+      - { callout: [163, 31, 228, 24], label: 端子, side: right }
+      - { callout: [146, 65, 228, 58], label: ストラップ, side: right }
+      - { callout: [196, 98, 228, 90], label: 希硫酸, side: right }
+      - { callout: [184, 118, 228, 118], label: 負極板, side: right }
+      - { callout: [172, 146, 228, 146], label: セパレータ, side: right }
+      - { callout: [160, 174, 228, 174], label: 正極板, side: right }
+      - { callout: [205, 204, 228, 204], label: 電槽, side: right }
+  plate-types:
+    alt: 左はペースト式極板で、格子の升目に活物質を塗り込んである。右はクラッド式極板の断面で、並んだチューブの中心に心金が通り、その周りに活物質が詰まっている。
+    draw:
+      - { box: [10, 30, 100, 108], fill: tint, color: orange, weight: none }
+      - group: [30, 30]
+        repeat: 4
+        step: [20, 0]
+        draw:
+          - { line: [0, 0, 0, 108], color: muted }
+      - group: [10, 42]
+        repeat: 8
+        step: [0, 12]
+        draw:
+          - { line: [0, 0, 100, 0], color: muted, weight: thin }
+      - { box: [10, 30, 100, 108], color: muted, weight: thick }
+      - { box: [18, 12, 16, 18], fill: solid, color: muted }
+      - group: [220, 36]
+        repeat: 5
+        step: [20, 0]
+        draw:
+          - { box: [-8, 0, 16, 98], fill: tint, color: orange, weight: none }
+          - { box: [-8, 0, 16, 98], color: green }
+          - { line: [0, 0, 0, 98], weight: thick, color: muted }
+      - { path: 'M210 36V30H218V12H234V30H310V36Z', fill: solid, color: muted }
+      - { box: [210, 133, 100, 6], fill: shade, opaque: true, weight: thin }
+      - { callout: [90, 42, 124, 36], label: 格子, side: right }
+      - { callout: [220, 60, 196, 60], label: 心金, side: left }
+      - { callout: [212, 88, 196, 88], label: チューブ, side: left }
+      - { callout: [100, 120, 134, 120], label: 活物質, side: right }
+      - { line: [184, 120, 216, 120], weight: thin }
+      - { note: [60, 156], text: ペースト式 }
+      - { note: [260, 156], text: クラッド式 }
+  dry-cells:
+    alt: 左のマンガン乾電池は、中心から炭素棒、二酸化マンガンの正極、セパレータ、負極の亜鉛缶の順に並ぶ。右のアルカリ乾電池は、中心から集電棒、亜鉛粉の負極、セパレータ、二酸化マンガンの正極、鋼の缶の順に並ぶ。
+    draw:
+      - group: [50, 0]
+        symmetric: true
+        draw:
+          - { path: 'M0 184H38V38H33V179H0Z', fill: shade, color: blue, weight: none }
+          - { path: 'M0 184H38V38H33V179H0', color: blue, weight: thin }
+          - { path: 'M0 175H30V48', color: green, weight: thick }
+      - { box: [23, 54, 54, 118], fill: tint, color: orange, weight: thin }
+      - { box: [17, 34, 66, 9], fill: hatch, weight: thin }
+      - { box: [44, 26, 12, 136], fill: shade, opaque: true, weight: thin }
+      - { path: 'M22 32H41V24H59V32H78', weight: thick }
+      - { box: [263, 42, 34, 124], fill: shade, color: blue, weight: none }
+      - { box: [245, 167, 70, 11], fill: hatch, weight: thin }
+      - group: [280, 0]
+        symmetric: true
+        draw:
+          - { box: [21, 36, 15, 126], fill: tint, color: orange, weight: thin }
+          - { path: 'M0 40H18V166', color: green, weight: thick }
+          - { path: 'M0 24H9V32H37V180H32', weight: thick }
+          - { path: 'M0 184H22L26 179', weight: thick }
+      - { path: 'M278 184V80L280 74L282 80V184Z', fill: solid, color: muted }
+      - { note: [50, 12], text: '$+$' }
+      - { note: [280, 12], text: '$+$' }
+      - { note: [50, 196], text: '$-$' }
+      - { note: [280, 196], text: '$-$' }
+      - { note: [52, 214], text: マンガン乾電池, small: true }
+      - { note: [278, 214], text: アルカリ乾電池, small: true }
+      - { callout: [243, 36, 226, 28], label: 鋼の缶, side: left, small: true }
+      - { callout: [50, 49, 102, 46], label: 炭素棒, side: right, small: true }
+      - { callout: [67, 72, 136, 72], label: 正極合剤, side: right, small: true }
+      - { line: [194, 72, 252, 72], weight: thin }
+      - { callout: [80, 98, 130, 98], label: セパレータ, side: right, small: true }
+      - { line: [200, 98, 262, 98], weight: thin }
+      - { callout: [270, 122, 226, 122], label: 亜鉛粉（負極）, side: left, small: true }
+      - { callout: [86, 146, 102, 146], label: 亜鉛缶（負極）, side: right, small: true }
+      - { callout: [280, 150, 226, 170], label: 集電棒, side: left, small: true }
