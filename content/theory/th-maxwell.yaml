@@ -1,15 +1,42 @@
 title: 変位電流とマクスウェルの方程式
 basics: [th-current-field, th-induction, th-field-lines]
-figure: current-continuity
+prerequisites: [th-ampere-law, th-poisson]
 overview: |
-  充電中のコンデンサでは、導線の電流が極板で途切れる。しかし極板間の電束は電荷 $q$ に等しいので、その時間変化は導線の電流 $dq/dt$ と一致する。これを電流の続きとみなしたものが**変位電流**で、密度は $\partial D/\partial t$ である。電荷の移動による**伝導電流**（密度 $J$）と同じように磁界を伴う。
-  変位電流を含めると、電磁界の法則は次の**マクスウェルの方程式**にまとまる。$\mathrm{rot}$（回転）は単位面積当たりの周回積分、$\mathrm{div}$（発散）は単位体積当たりの湧き出しを表し、電荷密度 $\rho$ 以外の場の量はベクトルである。
-  $$\mathrm{rot}\,H=J+\frac{\partial D}{\partial t}$$
-  $$\mathrm{rot}\,E=-\frac{\partial B}{\partial t}$$
-  $$\mathrm{div}\,D=\rho$$
-  $$\mathrm{div}\,B=0$$
-  上から順に、拡張されたアンペアの法則、ファラデーの法則、ガウスの法則、単独の磁荷がないことを表す。三種で学んだ法則を、空間の1点ごとの関係に書き直したものといえる。
-  磁束密度は湧き出しがないので、$B=\mathrm{rot}\,A$ と表せる。この $A$ が**ベクトルポテンシャル** [Wb/m] で、閉曲線に沿って周回積分すると、その内側を貫く磁束になる。
+  ## 極板の間をつなぐ電流
+  導体の中を自由に動ける電荷を**自由電荷**といい、それが電界に動かされて生じる電流を**伝導電流**という。コンデンサの**充電電流** $i$ は導線の中では伝導電流であるが、極板で途切れてしまう。これではアンペアの周回積分の法則を使うとき、積分路に張る面が導線を横切るか極板の間を通るかで、答えが食い違う。
+  ![伝導電流を引き継ぐ変位電流](current-continuity)
+  面積 $S$ の極板の電荷を $q$ とすると、極板間の電束密度は $D=q/S$ である。これを時間で微分すると
+  $$S\frac{\partial D}{\partial t}=\frac{dq}{dt}=i$$
+  となり、導線の電流に一致する。$\partial/\partial t$ は、場所を固定して時間で微分することを表す。そこで電束の時間変化を電流の続きとみなして**変位電流**（電束電流）と呼び、$\partial D/\partial t$ を**変位電流密度**という。変位電流は真空中にも存在し、伝導電流と同じように磁界を伴う。二つを合わせた電流は、どこでも途切れない。
+  導電率 $\sigma$、誘電率 $\varepsilon$ の物質に電界 $E_m\sin\omega t$ を加えると、伝導電流密度は $\sigma E_m\sin\omega t$、変位電流密度は $\omega\varepsilon E_m\cos\omega t$ になる。変位電流のほうが位相が 90° 進み、振幅は $\omega\varepsilon=\sigma$ のときに等しい。それより十分に低い周波数では導体、高い周波数では誘電体として振る舞う。
+  ## マクスウェルの方程式
+  変位電流を含めると、電磁界の法則は四つの**マクスウェルの方程式**にまとまる。
+  1. 磁界 $\boldsymbol{H}$ の周回積分は、積分路を貫く伝導電流と変位電流の和に等しい（**アンペア・マクスウェルの法則**）。
+  2. 電界 $\boldsymbol{E}$ の周回積分は、積分路を貫く磁束 $\Phi$ の減る速さ $-d\Phi/dt$ に等しい（ファラデーの法則）。この**誘導電界**は、導体のない空間にも生じる。
+  3. 閉曲面から出る電束は、内部の真電荷（分極によるもの以外の電荷）に等しい（ガウスの法則）。
+  4. 閉曲面から出る正味の磁束は零である。単独の磁荷は存在しない。
+  これを空間の1点ごとの関係に直すには、単位面積当たりの周回積分を表す**回転**（rot）と、単位体積当たりの湧き出しを表す**発散**（div）を使う。周回積分は、その内側の面で回転を積分したものに等しい（**ストークスの定理**）。閉曲面から出る量は、その内部で発散を積分したものに等しい（**ガウスの発散定理**）。伝導電流密度を $\boldsymbol{J}$、真電荷の密度を $\rho$、磁束密度を $\boldsymbol{B}$ とすると、上と同じ順に次の微分形を得る。
+  $$\mathrm{rot}\,\boldsymbol{H}=\boldsymbol{J}+\frac{\partial\boldsymbol{D}}{\partial t}$$
+  $$\mathrm{rot}\,\boldsymbol{E}=-\frac{\partial\boldsymbol{B}}{\partial t}$$
+  $$\mathrm{div}\,\boldsymbol{D}=\rho$$
+  $$\mathrm{div}\,\boldsymbol{B}=0$$
+  ## 軸対称な場の求め方
+  軸のまわりに対称な場では、半径 $r$ の円を積分路にとると、周回積分が円周×場の強さになる。円板電極の間で電束密度が一様に変化するなら、円の内側の変位電流だけを数えて
+  $$2\pi rH=\pi r^2\frac{\partial D}{\partial t}$$
+  から磁界が求められる。軸方向の磁束が変化するときの誘導電界も、同じ円に第2の法則を当てはめればよい。どちらも、軸の正の向きに右ねじを進める回転方向を正とする。
+  ## ベクトルポテンシャル
+  磁束密度は発散が零なので、別のベクトルの回転として $\boldsymbol{B}=\mathrm{rot}\,\boldsymbol{A}$ と表せる。この $\boldsymbol{A}$ が**ベクトルポテンシャル** [Wb/m] である。ストークスの定理により、$\boldsymbol{A}$ を閉曲線に沿って周回積分すると、その内側を貫く磁束になる。
+formulas:
+  - name: 変位電流密度
+    tex: J_d=\frac{\partial D}{\partial t}=\varepsilon\frac{\partial E}{\partial t}
+    note: $D$ は電束密度、$E$ は電界。右の形は誘電率 $\varepsilon$ が一定のときに成り立つ。
+  - name: マクスウェルの方程式
+    tex: |
+      \mathrm{rot}\,\boldsymbol{H}=\boldsymbol{J}+\frac{\partial\boldsymbol{D}}{\partial t}
+      \mathrm{rot}\,\boldsymbol{E}=-\frac{\partial\boldsymbol{B}}{\partial t}
+      \mathrm{div}\,\boldsymbol{D}=\rho
+      \mathrm{div}\,\boldsymbol{B}=0
+    note: $\boldsymbol{H}$ は磁界、$\boldsymbol{E}$ は電界、$\boldsymbol{D}$ は電束密度、$\boldsymbol{B}$ は磁束密度、$\boldsymbol{J}$ は伝導電流密度、$\rho$ は真電荷の密度。
 pitfalls:
   - 変位電流を決めるのは電界の強さではなく、その時間変化である。一定の直流電圧では、どれほど高くても零である。
   - 極板間で周回積分をするときは、積分路の内側を通る変位電流だけを数える。
@@ -113,6 +140,32 @@ questions:
       - text: 226 MHz
         value: sigma/epsilon_0/1e6
         why: $\sigma/\varepsilon_0$ の値である。比誘電率を掛け忘れ、角周波数から周波数への換算もしていない。
+terms:
+  - id: displacement-current
+    core: true
+    sentence: 電束が時間的に変化する場所には、電荷の移動がない真空中であっても [[1]] が流れるとみなされ、周りに磁界を伴う。
+    answer: 変位電流
+    aliases: [電束電流]
+    distractors: [伝導電流, 渦電流, 拡散電流, 磁化電流]
+  - id: conduction-current
+    core: true
+    sentence: 損失のある媒質に正弦波の電界を加えたときの電流のうち、自由電荷の移動によるもので、電界と同相の成分を [[1]] という。
+    answer: 伝導電流
+    aliases: [導電電流, 導電流]
+    distractors: [変位電流, 分極電流, 磁化電流, 拡散電流]
+    note: 変位電流は、電界より位相が 90° 進む。
+  - id: vector-potential
+    sentence: 磁界の中で、閉曲線に沿って周回積分すると、その閉曲線を貫く磁束が得られる量を [[1]] という。
+    answer: ベクトルポテンシャル
+    aliases: [磁気ベクトルポテンシャル]
+    distractors: [ポインティングベクトル, スカラポテンシャル, 磁気モーメント, 磁界の強さ]
+    note: その回転が磁束密度である。磁界の強さの周回積分は電流になる。
+  - id: stokes-theorem
+    sentence: ベクトルを閉曲線に沿って周回積分した値は、その閉曲線を縁とする面でベクトルの回転を積分した値に等しい。これを [[1]] という。
+    answer: ストークスの定理
+    aliases: [回転定理]
+    distractors: [ガウスの発散定理, アーンショーの定理, 一意性の定理, ノイマンの公式]
+    note: ガウスの発散定理は、閉曲面での面積分を内部の体積積分に直す。
 figures:
   current-continuity:
     alt: 導線の伝導電流が左の極板に流れ込み、極板間では同じ向きの変位電流に引き継がれて、右の極板から流れ出る。

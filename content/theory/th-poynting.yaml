@@ -1,15 +1,39 @@
 title: 電磁波とポインティングベクトル
 basics: [th-current-field, th-field-lines, th-calculus]
-figure: plane-wave
+prerequisites: [th-maxwell]
 overview: |
-  時間的に変化する電界と磁界は、互いを伴いながら**電磁波**として空間を伝わる。損失のない媒質中の平面波では、電界 $E$ と磁界 $H$ は同相で、互いにも進行方向にも垂直である。速さ $v$ と、両者の比である**固有インピーダンス** $Z$ は媒質で決まる。
+  ## 平面波の速さと電界・磁界の比
+  磁界が変化すれば誘導電界が生じ、電界が変化すれば変位電流が磁界を伴う。こうして電界と磁界が一体になって空間を伝わるものが**電磁波**である。進行方向に垂直な平面の上で場が一様なものを**平面波**という。
+  ![平面波の電界と磁界](plane-wave)
+  損失のない媒質中の平面波は、電界 $E$ と磁界 $H$ が同相で、互いにも進行方向にも垂直な**横波**である。電界の振動する向きを**偏波**の向きという。
+  誘電率 $\varepsilon$、透磁率 $\mu$ の媒質を波が速さ $v$ で進むとする。磁束密度 $\mu H$ の領域が速さ $v$ で進むので、ファラデーの法則から $E=v\mu H$ となる。同じように、電束密度 $\varepsilon E$ の領域が進むことによる変位電流から $H=v\varepsilon E$ となる。二つの式を連立させると、次の関係を得る。
   $$v=\frac{1}{\sqrt{\varepsilon\mu}}$$
   $$Z=\frac{E}{H}=\sqrt{\frac{\mu}{\varepsilon}}$$
-  真空では $v\fallingdotseq3\times10^8$ m/s、$Z\fallingdotseq377$ Ω である。
-  単位面積を通過する電力は、外積 $S=E\times H$ [W/m²] で表される。これが**ポインティングベクトル**で、向きは $E$ から $H$ へ回した右ねじの進む向きである。この見方は直流にも使える。同軸線路で導体間の $S$ を断面にわたって積分すると電圧×電流に一致し、電力は導体の中ではなく絶縁体の中を運ばれていると分かる。
-  導電率 $\sigma$ の良導体に入った電磁界は、指数関数的に減衰する。振幅が表面の $1/e$ になる**表皮の深さ**は
+  $Z$ を媒質の**固有インピーダンス**（波動インピーダンス）という。真空では $v$ は光速の約 $3\times10^8$ m/s、$Z$ は約 377 Ω である。周波数 $f$ の波が1周期の間に進む距離 $\lambda=v/f$ が**波長**である。
+  ## 電力の流れ
+  上の関係から、電界のエネルギー密度 $\varepsilon E^2/2$ と磁界のエネルギー密度 $\mu H^2/2$ は等しい。合計の $\varepsilon E^2$ が速さ $v$ で運ばれるので、単位面積を通る電力は $v\varepsilon E^2=EH$ となる。向きも含めて外積で表したものが、**ポインティングベクトル** [W/m²] である。
+  $$\boldsymbol{S}=\boldsymbol{E}\times\boldsymbol{H}$$
+  向きは、$\boldsymbol{E}$ から $\boldsymbol{H}$ へ回した右ねじの進む向きである。閉曲面から流れ込む $\boldsymbol{S}$ の合計は、内部の電磁エネルギーが増える速さと、内部で消費される電力の和に等しい（**ポインティングの定理**）。
+  ![同軸線路を流れる電力（軸を含む断面）](coaxial-power-flow)
+  この見方は直流にも使える。内導体の半径 $a$、外導体の内半径 $b$ の同軸線路の電圧を $V$、電流を $I$ とすると、軸から距離 $r$ の電界は $V/\{r\ln(b/a)\}$、磁界は $I/(2\pi r)$ である。その積に細い輪の面積 $2\pi r\,dr$ を掛けて積分する。
+  $$P=\frac{VI}{\ln(b/a)}\int_a^b\frac{dr}{r}=VI$$
+  電力は導体の中ではなく、絶縁体の中を運ばれていると分かる。
+  ## 導体に入る電磁界
+  導電率 $\sigma$ の良導体に入った角周波数 $\omega$ の電磁界は、ジュール熱を生じながら指数関数的に減衰する。変位電流を無視すると、深さ $x$ の磁界のフェーザは $d^2\dot H/dx^2=j\omega\mu\sigma\dot H$ に従う。$(1+j)^2=2j$ なので、解は $e^{-(1+j)x/\delta}$ に比例し、$\delta$ は次式になる。
   $$\delta=\sqrt{\frac{2}{\omega\mu\sigma}}$$
-  で、銅では 50 Hz で約 9 mm である。周波数を4倍にすると半分になる。
+  振幅が表面の $1/e$ になるこの深さを**表皮の深さ**（浸透深さ）という。銅では 50 Hz で約 9 mm であり、周波数を4倍にすると半分になる。$\delta$ より十分に厚い導体で囲めば、交流の電磁界を遮ることができる（**電磁遮へい**）。
+formulas:
+  - name: 電磁波の速さと固有インピーダンス
+    tex: |
+      v=\frac{1}{\sqrt{\varepsilon\mu}}=f\lambda
+      Z=\sqrt{\frac{\mu}{\varepsilon}}
+    note: $\varepsilon$ は誘電率、$\mu$ は透磁率、$f$ は周波数、$\lambda$ は波長。損失のない媒質中の平面波で成り立つ。
+  - name: ポインティングベクトル
+    tex: \boldsymbol{S}=\boldsymbol{E}\times\boldsymbol{H}
+    note: 単位面積を通る電力 [W/m²]。電界 $\boldsymbol{E}$ と磁界 $\boldsymbol{H}$ が直交して同相なら、平均値は実効値の積になる。
+  - name: 表皮の深さ
+    tex: \delta=\sqrt{\frac{2}{\omega\mu\sigma}}
+    note: $\omega$ は角周波数、$\mu$ は透磁率、$\sigma$ は導電率。変位電流を無視できる良導体で成り立つ。
 pitfalls:
   - 外積は順序を逆にすると向きが反転する。$E$、$H$、進行方向の順に、右手系の $x$、$y$、$z$ 軸と同じ並びになる。
   - 平均の電力密度は、実効値なら $EH$、最大値なら $E_mH_m/2$ である。
@@ -86,6 +110,26 @@ questions:
         why: 速さと電力は正しいが、進行方向を $H\times E$ の向きとしている。$+y$ の電界から $+x$ の磁界へ回した右ねじは $-z$ へ進む。
       - text: (ア) $-x$　(イ) $1/4$　(ウ) $4$
         why: 磁界の向きは正しいが、速さと固有インピーダンスが誘電率に反比例するとしている。どちらも平方根に反比例する。
+terms:
+  - id: poynting-vector
+    core: true
+    sentence: 電界と磁界の外積で与えられ、単位面積を単位時間に通過する電磁エネルギーとその向きを表す量を [[1]] という。
+    answer: ポインティングベクトル
+    aliases: [ポインチングベクトル, ポインティング・ベクトル, 電力束密度]
+    distractors: [ベクトルポテンシャル, マクスウェルの応力, 波数ベクトル, 複素電力]
+  - id: intrinsic-impedance
+    core: true
+    sentence: 平面電磁波の電界と磁界の強さの比は媒質で決まり、真空では約 377 Ω である。この比を媒質の [[1]] という。
+    answer: 固有インピーダンス
+    aliases: [波動インピーダンス, 電波インピーダンス]
+    distractors: [影像インピーダンス, 反射インピーダンス, 共振インピーダンス, 駆動点インピーダンス]
+  - id: skin-depth
+    core: true
+    sentence: 正弦波の電磁界が良導体に入り込むとき、振幅が入った直後の値の約 37% に減衰するまでの距離を [[1]] という。
+    answer: 表皮の深さ
+    aliases: [表皮深さ, 表皮厚さ, 浸透深さ, スキンデプス]
+    distractors: [拡散長, 平均自由行程, ラーモア半径, 限界波長]
+    note: 周波数、透磁率、導電率の積の平方根に反比例する。
 figures:
   plane-wave:
     alt: 右へ進む平面波。電界Eは上下方向、磁界Hは手前と奥の方向に同相で振動し、ポインティングベクトルSは進行方向を向く。
@@ -122,3 +166,25 @@ figures:
       - { arrow: [100, 90, 260, 90], weight: thin, label: '$z$', side: bottom, labelAt: 0.97 }
       - { arrow: [100, 90, 60, 124], weight: thick, color: accent, label: '$E$', side: top-left }
       - { arrow: [150, 72, 220, 72], label: 進行方向, side: top, color: blue }
+  coaxial-power-flow:
+    alt: 電源と負荷を結ぶ同軸線路の縦断面。電界は内導体から外導体へ向かい、磁界は内導体の周りを回る。ポインティングベクトルは、上下どちらの絶縁体の中でも負荷のほうを向く。
+    draw:
+      - { box: [50, 38, 220, 104], fill: tint, color: muted, weight: none }
+      - { box: [50, 30, 220, 8], fill: hatch, weight: thin }
+      - { box: [50, 142, 220, 8], fill: hatch, weight: thin }
+      - { box: [50, 79, 220, 22], fill: shade, color: orange, opaque: true, weight: thin }
+      - { arrow: [140, 90, 180, 90] }
+      - { note: [130, 90], text: '$I$' }
+      - { arrow: [90, 77, 90, 40], color: accent, label: '$E$', side: left }
+      - { arrow: [90, 103, 90, 140], color: accent, label: '$E$', side: left }
+      - { out-of-page: [130, 58], color: blue, label: '$H$', side: right }
+      - { into-page: [130, 122], color: blue, label: '$H$', side: right }
+      - { arrow: [185, 58, 235, 58], color: green, weight: thick }
+      - { arrow: [185, 122, 235, 122], color: green, weight: thick }
+      - { note: [247, 58], text: '$S$', color: green }
+      - { note: [247, 122], text: '$S$', color: green }
+      - { note: [44, 90], text: 電源側, align: right, small: true }
+      - { note: [276, 90], text: 負荷側, align: left, small: true }
+      - { callout: [70, 146, 66, 168], label: 外導体, side: bottom }
+      - { callout: [168, 132, 162, 168], label: 絶縁体, side: bottom }
+      - { callout: [262, 92, 262, 168], label: 内導体, side: bottom }
