@@ -1,17 +1,48 @@
 title: 一次遅れ系と二次遅れ系の応答
 basics: [mc-transfer-function]
-figure: damping-comparison
+prerequisites: [th-laplace]
 overview: |
-  伝達関数 $G(s)$ をそのまま逆ラプラス変換すると**インパルス応答**、$1/s$ を掛けてから逆変換すると単位**ステップ応答**になる。部分分数に分ければ、分母の根（**極**）$p$ ごとに $e^{pt}$ の項が現れる。
-  **一次遅れ系** $K/(1+Ts)$ の極は $-1/T$ で、ステップ応答は $K(1-e^{-t/T})$ である。時定数 $T$ で最終値の 63.2% に達し、行き過ぎることはない。
-  **二次遅れ系**は、次の標準形に直して係数を読む。
+  ## 応答の求め方
+  制御系の性能を**時間領域**で調べるには、決まった形の入力を加え、出力が落ち着くまでの**過渡応答**を見る。幅が限りなく狭く面積が1の**単位インパルス関数**はラプラス変換が1なので、伝達関数 $G(s)$ をそのまま逆変換すれば**インパルス応答**になる。時刻零で0から1へ跳ぶ**単位ステップ関数**の変換は $1/s$ なので、$G(s)/s$ を逆変換すれば単位**ステップ応答**（**インディシャル応答**）になる。
+  逆変換は部分分数に分けて行う。分母の根（**極**）が $p$ の項 $A/(s-p)$ は $Ae^{pt}$ に戻る。重根でなければ、係数 $A$ は、分母から因数 $s-p$ を除いた式に $s=p$ を代入して求める。
+  ## 一次遅れ系
+  $G(s)=K/(1+Ts)$ のステップ応答 $y$ は
+  $$\frac{K}{s(1+Ts)}=\frac{K}{s}-\frac{K}{s+1/T}$$
+  $$y=K(1-e^{-t/T})$$
+  である。時定数 $T$ で最終値の 63.2% に達し、行き過ぎることはない。
+  ## 二次遅れ系
+  **二次遅れ系**（**二次系**）は、次の標準形に直して係数を読む。
   $$G(s)=\frac{\omega_n^2}{s^2+2\zeta\omega_ns+\omega_n^2}$$
-  **固有角周波数** $\omega_n$ が応答の速さを、**減衰係数** $\zeta$ が形を決める。
+  **固有角周波数** $\omega_n$ が応答の速さを、**減衰係数**（減衰比）$\zeta$ が形を決める。極は、解の公式から $-\zeta\omega_n\pm\omega_n\sqrt{\zeta^2-1}$ である。
   | 減衰係数 | 極 | 応答 |
-  | $0<\zeta<1$ | 共役複素数 | 不足制動 |
-  | $\zeta=1$ | 重根 | 臨界制動 |
-  | $\zeta>1$ | 二つの実数 | 過制動 |
-  不足制動の極は $-\zeta\omega_n\pm j\omega_d$ で、応答は角周波数 $\omega_d=\omega_n\sqrt{1-\zeta^2}$ で振動しながら $e^{-\zeta\omega_nt}$ で減衰する。最初の山までの**行過ぎ時間**は $\pi/\omega_d$、そこで最終値を超える割合である**行過ぎ量**は $e^{-\pi\zeta/\sqrt{1-\zeta^2}}$ である。最終値の ±5% に収まる**整定時間**は、およそ $3/(\zeta\omega_n)$ になる。
+  | $0<\zeta<1$ | 共役複素数 | **不足制動** |
+  | $\zeta=1$ | 重根 | **臨界制動** |
+  | $\zeta>1$ | 二つの実数 | **過制動** |
+  ![減衰係数とステップ応答](damping-comparison)
+  不足制動では $\omega_d=\omega_n\sqrt{1-\zeta^2}$ とおくと、極は $-\zeta\omega_n\pm j\omega_d$ となる。応答は、虚部の $\omega_d$（**減衰固有角周波数**）で振動しながら、実部で決まる $e^{-\zeta\omega_nt}$ に従って減衰する。
+  ## 応答のよさを表す量
+  ![ステップ応答の特性値](response-measures)
+  - **遅れ時間**：最終値の 50% に達するまでの時間。
+  - **立上り時間**：最終値の 10% から 90% までに要する時間。
+  - **行過ぎ時間**：最初の山に達するまでの時間。
+  - **行過ぎ量**（オーバシュート）：最初の山が最終値を超えた分の、最終値に対する割合。
+  - **整定時間**：最終値の ±5%（または ±2%）の範囲に入り、以後は出なくなるまでの時間。
+  遅れ時間と立上り時間は応答の速さ（**速応性**）の、行過ぎ量は振動の収まりやすさ（**減衰性**、安定度）の尺度で、整定時間は両方にかかわる。
+  標準形の二次系では、最初の山は振動の半周期 $\pi/\omega_d$ に来る。この時刻を $e^{-\zeta\omega_nt}$ に入れた値が行過ぎ量で、$\omega_n$ が約分されて $\zeta$ だけで決まる。$e^{-3}\fallingdotseq0.05$ なので、±5% の整定時間はおよそ $3/(\zeta\omega_n)$ である。
+  ## 高次の系の近似
+  **三次系**以上でも、応答は極ごとの項の和である。虚軸から左へ遠く離れた極の項はすぐに消えるので、応答の大部分は虚軸に最も近い極で決まる。これを**代表根**（代表特性根、支配極）という。代表根が一対の共役複素数で、近くに零点がなければ、系を二次系で近似できる。例えば、極が $-1\pm j2$ と $-10$ なら、$e^{-10t}$ の項は振動の10倍の速さで消える。
+formulas:
+  - name: 一次遅れ系の単位ステップ応答
+    tex: y=K(1-e^{-t/T})
+    note: $K$ はゲイン定数、$T$ は時定数。初期値は零とする。
+  - name: 二次遅れ系の標準形
+    tex: G(s)=\frac{\omega_n^2}{s^2+2\zeta\omega_ns+\omega_n^2}
+    note: $\omega_n$ は固有角周波数、$\zeta$ は減衰係数。$s^2$ の係数を1にしてから読む。
+  - name: 行過ぎ時間と行過ぎ量
+    tex: |
+      t_p=\frac{\pi}{\omega_n\sqrt{1-\zeta^2}}
+      A_p=e^{-\pi\zeta/\sqrt{1-\zeta^2}}
+    note: $t_p$ は行過ぎ時間、$A_p$ は行過ぎ量。零点のない標準形の二次遅れ系で、$0<\zeta<1$ のときに成り立つ。
 pitfalls:
   - 係数を読む前に形をそろえる。一次遅れは分母の定数項を1に、二次遅れは $s^2$ の係数を1にする。
   - 応答に見える振動の角周波数は $\omega_n$ ではなく、それより低い $\omega_n\sqrt{1-\zeta^2}$ である。
@@ -117,6 +148,68 @@ questions:
         why: 振動的になると応答全体が遅くなると考えている。虚部は振動の角周波数なので山は早まり、減衰の速さは実部で決まる。
       - text: (ア) と変わらず　(イ) 0.5　(ウ) 1
         why: 実部が同じなら減衰係数も同じと考えている。実部は $-\zeta\omega_n$ であり、$\omega_n$ の大きいBの方が $\zeta$ は小さい。
+terms:
+  - id: impulse-response
+    core: true
+    sentence: 伝達関数をそのまま逆ラプラス変換して得られる時間の関数は、その系の [[1]] である。
+    answer: インパルス応答
+    aliases: [重み関数]
+    distractors: [インディシャル応答, ランプ応答, 周波数応答, 定常応答]
+  - id: indicial-response
+    sentence: 静止している制御系に、時刻零で0から1へ跳んでそのまま続く入力を加えたときの出力を [[1]] という。
+    answer: インディシャル応答
+    aliases: [単位ステップ応答, ステップ応答, インデシャル応答]
+    distractors: [インパルス応答, ランプ応答, 周波数応答, 自由応答]
+    note: インパルス応答を時間で積分したものに等しい。
+  - id: damping-ratio
+    core: true
+    sentence: 標準形の二次遅れ系で、ステップ応答が振動するかどうかと行過ぎ量を、単独で決める定数は [[1]] である。
+    answer: 減衰係数
+    aliases: [減衰比, 制動係数, ダンピング係数, ζ]
+    distractors: [固有角周波数, ゲイン定数, 時定数, 帯域幅]
+  - id: natural-frequency
+    core: true
+    sentence: 振動的な二次遅れ系の極を複素平面にとったとき、原点から極までの距離は [[1]] に等しい。
+    answer: 固有角周波数
+    aliases: [自然角周波数, 固有角振動数, ωn]
+    distractors: [共振角周波数, 位相交差角周波数, 減衰係数, 帯域幅]
+    note: 極の虚部の大きさは、応答に現れる振動の角周波数である。
+  - id: critical-damping
+    sentence: 二次遅れ系の二つの極が負の実軸上で重なり、ステップ応答が振動するかしないかの境目にある状態を [[1]] という。
+    answer: 臨界制動
+    aliases: [臨界減衰, クリティカルダンピング]
+    distractors: [過制動, 不足制動, 安定限界, 条件付安定]
+    note: 安定限界は、極が虚軸上にあって振動が続く状態である。
+  - id: overshoot
+    core: true
+    sentence: ステップ応答の最初の山が最終値を上回る分を、最終値に対する割合で表したものを [[1]] という。
+    answer: 行過ぎ量
+    aliases: [オーバシュート, オーバーシュート, 行き過ぎ量, 最大行過ぎ量]
+    distractors: [共振値, オフセット, 定常位置偏差, ゲイン余裕]
+    note: 共振値は、周波数応答のゲインの山の高さである。
+  - id: delay-time
+    sentence: 制御系にステップ入力を加えてから、出力が初めて最終値の 50% に達するまでの時間を [[1]] という。
+    answer: 遅れ時間
+    aliases: [遅延時間]
+    distractors: [立上り時間, 整定時間, むだ時間, 時定数]
+  - id: rise-time
+    sentence: 速応性の尺度の一つで、ステップ応答が最終値の 10% から 90% まで変化するのに要する時間を [[1]] という。
+    answer: 立上り時間
+    aliases: [立ち上がり時間, ライズタイム]
+    distractors: [遅れ時間, 整定時間, 行過ぎ時間, むだ時間]
+  - id: settling-time
+    core: true
+    sentence: ステップ応答が最終値の ±5% などの許容範囲に入り、以後そこから出なくなるまでの時間を [[1]] という。
+    answer: 整定時間
+    aliases: [セトリングタイム]
+    distractors: [立上り時間, 遅れ時間, 行過ぎ時間, 積分時間]
+  - id: dominant-root
+    core: true
+    sentence: 安定な高次の制御系の極のうち、虚軸に最も近く、過渡応答の大部分を決めるものを [[1]] という。
+    answer: 代表根
+    aliases: [代表特性根, 代表極, 支配極, 主要極, ドミナントポール]
+    distractors: [零点, 重根, 分離点, 不安定根]
+    note: 一対の共役複素数であれば、系を二次系で近似できる。
 figures:
   damping-comparison:
     alt: 二次遅れ系のステップ応答。減衰係数0.2では大きく振動し、0.7ではわずかに行き過ぎ、2ではゆっくり最終値に近づく。
@@ -158,3 +251,33 @@ figures:
           - { note: [0, -4], label: '$-j4$', side: right, small: true }
           - { note: [-1, 0], label: '$-1$', side: bottom-left, small: true }
           - { note: [0, 0], label: '$0$', side: bottom-right, small: true }
+  response-measures:
+    alt: 振動しながら最終値1に落ち着くステップ応答。0.5に達するまでが遅れ時間、0.1から0.9までが立上り時間、最初の山までが行過ぎ時間、山が1を超える分が行過ぎ量、許容範囲に収まるまでが整定時間である。
+    draw:
+      - plot: [40, 25, 260, 190]
+        x: [0, 12]
+        y: [0, 1.6]
+        xLabel: $t$
+        yLabel: 出力
+        xTicks: [0]
+        yTicks: [0.1, 0.5, 0.9]
+        draw:
+          - { polygon: [0, 0.95, 12, 0.95, 12, 1.05, 0, 1.05], fill: tint, color: green, weight: none }
+          - { line: [0, 1, 12, 1], dashed: true, weight: thin, color: muted }
+          - { curve: '1 - exp(-0.35*x)*sin(sqrt(0.8775)*x + acos(0.35))/sqrt(0.8775)' }
+          - { line: [0, 0.1, 0.477, 0.1], dashed: true, weight: thin, color: muted }
+          - { line: [0, 0.9, 1.866, 0.9, 1.866, 0], dashed: true, weight: thin, color: muted }
+          - { dimension: [0.477, 0.1, 1.866, 0.1], color: blue }
+          - { note: [2.1, 0.1], text: 立上り時間, align: left, small: true, color: blue }
+          - { dimension: [0, 0.5, 1.21, 0.5], color: orange }
+          - { note: [2.1, 0.5], text: 遅れ時間, align: left, small: true, color: orange }
+          - { line: [3.354, 1.309, 3.354, 1.52], dashed: true, weight: thin, color: muted }
+          - { dimension: [0, 1.48, 3.354, 1.48] }
+          - { note: [3.6, 1.48], text: 行過ぎ時間, align: left, small: true }
+          - { line: [3.354, 1.309, 5.9, 1.309], dashed: true, weight: thin, color: muted }
+          - { dimension: [5.6, 1, 5.6, 1.309] }
+          - { note: [5.9, 1.19], text: 行過ぎ量, align: left, small: true }
+          - { line: [7.88, 0.95, 7.88, 0.66], dashed: true, weight: thin, color: muted }
+          - { dimension: [0, 0.7, 7.88, 0.7] }
+          - { note: [8.1, 0.7], text: 整定時間, align: left, small: true }
+          - { note: [10.7, 1.15], text: 最終値 ±5%, small: true, color: green }
