@@ -206,13 +206,12 @@ terms:
   - id: pitot-tube-method
     sentence: 水圧管の断面内の各点で全圧と静圧の差を測り、その平方根から流速の分布を得て流量を求める方法を [[1]] という。
     answer: ピトー管法
-    aliases: [ピトー管]
     distractors: [圧力時間法, 指数法, 塩水速度法, 超音波法]
   - id: ultrasonic-method
     core: true
     sentence: 水圧管を斜めに挟む一対の素子の間でパルスを送り合い、上流向きと下流向きの伝搬時間の差から流量を求める方法を [[1]] という。
     answer: 超音波法
-    aliases: [超音波流量計, 音響法]
+    aliases: [音響法]
     distractors: [圧力時間法, 塩水速度法, 指数法, ピトー管法]
   - id: index-method
     sentence: 水車のケーシングの外周側と内周側の差圧から相対的な流量を得て、効率曲線の形を調べる方法を [[1]] という。
@@ -227,7 +226,7 @@ terms:
     distractors: [指数法, 圧力時間法, 超音波法, 塩水速度法]
 figures:
   head-lines:
-    alt: 上水槽から下る管の途中の点で、基準面から水槽の水面までの高さが、下から位置水頭、圧力水頭、速度水頭、損失水頭に分かれることを示す図。
+    alt: 上水槽から下る管の途中の点で、基準面から水槽の水面までの高さが、下から位置水頭、圧力水頭、速度水頭、損失水頭に分かれることを示す図。動水勾配線は細管の水面を通り、エネルギー線はそれより速度水頭だけ高い。
     draw:
       - { box: [10, 30, 56, 66], fill: tint, color: blue, weight: none, text: 上水槽, small: true }
       - { polygon: [66, 80, 200, 147, 200, 163, 66, 96], fill: tint, color: blue, weight: none }
@@ -241,7 +240,8 @@ figures:
       - { dot: [170, 140] }
       - { line: [66, 30, 226, 30], dashed: true, weight: thin, color: muted }
       - { line: [66, 30, 170, 55], color: accent }
-      - { note: [108, 58], text: 全水頭, color: accent, small: true }
+      - { line: [66, 55, 166, 79], color: green }
+      - { note: [133, 88], text: 動水勾配線, color: green, small: true }
       - { line: [170, 55, 226, 55], dashed: true, weight: thin, color: muted }
       - { line: [174, 80, 226, 80], dashed: true, weight: thin, color: muted }
       - { line: [170, 140, 226, 140], dashed: true, weight: thin, color: muted }
@@ -250,6 +250,7 @@ figures:
       - { dimension: [222, 55, 222, 80], label: 速度水頭, side: right, small: true }
       - { dimension: [222, 80, 222, 140], label: 圧力水頭, side: right, small: true }
       - { dimension: [222, 140, 222, 190], label: 位置水頭, side: right, small: true }
+      - { callout: [128, 45, 128, 22], label: エネルギー線, side: top, small: true }
   venturi:
     alt: 断面積A1の水平な管が途中で断面積A2に絞られている。太い部分に立てた細管の水位は、細い部分の細管の水位よりhだけ高い。
     draw:

@@ -137,6 +137,7 @@ figures:
       - { circle: [166, 103, 12], text: G }
       - { line: [166, 150, 166, 176, 190, 176], weight: thick, color: blue }
       - { box: [190, 160, 126, 28], fill: tint, color: blue, weight: thin, text: 放水路, small: true }
+      - { note: [211, 149], text: 放水位, small: true }
       - { line: [80, 30, 268, 30], dashed: true, weight: thin, color: muted }
       - { line: [248, 56, 268, 56], weight: thin, color: muted }
       - { dimension: [238, 30, 238, 160], label: '総落差<br>$H_0$', side: left, labelAt: 0.3, small: true }
