@@ -203,7 +203,7 @@ terms:
     core: true
     sentence: 復水器の中にたまる不凝縮ガスを運転中に吸い出し続け、真空を保つ装置を [[1]] という。
     answer: 空気抽出器
-    aliases: [エゼクタ, エジェクタ, 空気抽出装置, 真空ポンプ]
+    aliases: [エゼクタ, エジェクタ, 空気抽出装置]
     distractors: [脱気器, 誘引通風機, 復水脱塩装置, 真空破壊弁]
   - id: cleanliness-factor
     core: true
@@ -220,7 +220,7 @@ terms:
   - id: ball-cleaning
     sentence: 復水器の運転中に、管の内径より少し大きいスポンジを冷却水とともに流し、内面の汚れをこすり落とす方法を [[1]] という。
     answer: ボール洗浄
-    aliases: [スポンジボール洗浄, ボール洗浄装置, ボールクリーニング]
+    aliases: [スポンジボール洗浄, ボールクリーニング]
     distractors: [逆洗, ブラシ洗浄, 化学洗浄, ジェット洗浄]
   - id: debris-filter
     sentence: 復水器のすぐ手前の循環水管に設け、管路の壁からはがれた海生生物などをこし取って排出するものを [[1]] という。
@@ -230,7 +230,7 @@ terms:
   - id: feedwater-heater
     sentence: 再生サイクルで、ボイラへ戻る水を管の中に通し、管の外で凝縮するタービンの抽気によって温める機器を [[1]] という。
     answer: 給水加熱器
-    aliases: [給水ヒータ, 低圧給水加熱器, 高圧給水加熱器]
+    aliases: [給水ヒータ]
     distractors: [節炭器, 脱気器, 再熱器, 過熱低減器]
     note: 脱気器も抽気で水を温めるが、管を介さず直接触れさせる。
   - id: deaerator
@@ -248,7 +248,7 @@ terms:
   - id: hydrazine
     sentence: ボイラ給水の揮発性物質処理で、脱気器で除き切れなかった酸素を取り除くために注入する薬品は [[1]] である。
     answer: ヒドラジン
-    aliases: [N2H4, 脱酸素剤]
+    aliases: [N2H4]
     distractors: [アンモニア, りん酸ナトリウム, 塩素, 硫酸第一鉄]
     note: アンモニアは、給水を弱アルカリ性に保つために加える。
   - id: combined-water-treatment

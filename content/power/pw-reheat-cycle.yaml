@@ -192,29 +192,30 @@ figures:
   ts-diagram:
     alt: 再熱サイクルのT-s線図。給水1を加熱して主蒸気2とし、3まで膨張させ、4まで再熱してから5まで膨張させる。再熱しない場合より、膨張の終点が乾き飽和蒸気の線に近い。
     draw:
-      - plot: [30, 20, 260, 180]
+      - plot: [30, 20, 260, 235]
         x: [0, 9.3]
-        y: [-50, 620]
+        y: [0, 900]
         xLabel: $s$
         yLabel: $T$
+        yTicks: [[0, 0 K]]
         draw:
-          - { line: [0.44, 30, 1.31, 100, 2.33, 200, 3.25, 300, 3.78, 350, 4.41, 374, 5.21, 350, 5.71, 300, 6.43, 200, 7.35, 100, 8.08, 50, 8.67, 20], smooth: true, color: muted, weight: thin }
-          - { line: [0.48, 33, 1.31, 100, 2.33, 200, 3.25, 300, 3.78, 350], smooth: true, color: accent }
-          - { line: [3.78, 350, 5.21, 350], color: accent }
-          - { line: [5.21, 350, 5.55, 372, 5.79, 400, 6.07, 450, 6.42, 538], smooth: true, color: accent }
-          - { line: [6.42, 538, 6.42, 294], color: accent }
-          - { line: [6.42, 294, 6.66, 350, 6.84, 400, 7.01, 450, 7.27, 538], smooth: true, color: orange, weight: thick }
-          - { line: [7.27, 538, 7.27, 33], color: accent, head: middle }
-          - { line: [7.27, 33, 0.48, 33], color: accent, head: middle }
-          - { line: [6.42, 294, 6.42, 33], dashed: true, weight: thin, color: muted }
-          - { dot: [0.48, 33], label: '1', side: bottom }
-          - { dot: [6.42, 538], label: '2', side: top }
-          - { dot: [6.42, 294], label: '3', side: bottom-right }
-          - { dot: [7.27, 538], label: '4', side: top }
-          - { dot: [7.27, 33], label: '5', side: bottom }
-          - { note: [6.25, 100], text: 再熱なし, align: right, color: muted, small: true }
-          - { note: [4.2, 415], text: 飽和線, color: muted, small: true }
-          - { note: [7.45, 440], text: '3→4<br>再熱', align: left, color: orange, small: true }
+          - { line: [0.44, 303, 1.31, 373, 2.33, 473, 3.25, 573, 3.78, 623, 4.41, 647, 5.21, 623, 5.71, 573, 6.43, 473, 7.35, 373, 8.08, 323, 8.67, 293], smooth: true, color: muted, weight: thin }
+          - { line: [0.48, 306, 1.31, 373, 2.33, 473, 3.25, 573, 3.78, 623], smooth: true, color: accent }
+          - { line: [3.78, 623, 5.21, 623], color: accent }
+          - { line: [5.21, 623, 5.55, 645, 5.79, 673, 6.07, 723, 6.42, 811], smooth: true, color: accent }
+          - { line: [6.42, 811, 6.42, 567], color: accent }
+          - { line: [6.42, 567, 6.66, 623, 6.84, 673, 7.01, 723, 7.27, 811], smooth: true, color: orange, weight: thick }
+          - { line: [7.27, 811, 7.27, 306], color: accent, head: middle }
+          - { line: [7.27, 306, 0.48, 306], color: accent, head: middle }
+          - { line: [6.42, 567, 6.42, 306], dashed: true, weight: thin, color: muted }
+          - { dot: [0.48, 306], label: '1', side: bottom }
+          - { dot: [6.42, 811], label: '2', side: top }
+          - { dot: [6.42, 567], label: '3', side: bottom-right }
+          - { dot: [7.27, 811], label: '4', side: top }
+          - { dot: [7.27, 306], label: '5', side: bottom }
+          - { note: [6.25, 373], text: 再熱なし, align: right, color: muted, small: true }
+          - { note: [4.2, 688], text: 飽和線, color: muted, small: true }
+          - { note: [7.45, 713], text: '3→4<br>再熱', align: left, color: orange, small: true }
   single-extraction:
     alt: ボイラ、タービン、復水器、ポンプ、給水加熱器、ポンプの順に一巡する系統。タービンの途中から抽気が給水加熱器へ入る。主蒸気にh1、抽気にh2、排気にh3、復水にh4、給水にh5と記す。
     draw:

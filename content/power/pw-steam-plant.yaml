@@ -105,7 +105,7 @@ terms:
     core: true
     sentence: 水の断熱圧縮、蒸発を伴う等圧受熱、断熱膨張、凝縮を伴う等圧放熱からなる基本の熱サイクルを [[1]] という。
     answer: ランキンサイクル
-    aliases: [蒸気サイクル, Rankineサイクル]
+    aliases: [Rankineサイクル]
     distractors: [カルノーサイクル, ブレイトンサイクル, オットーサイクル, ディーゼルサイクル]
     note: ブレイトンサイクルも断熱変化と等圧変化からなるが、作動流体は気体のままである。
   - id: net-efficiency
@@ -136,7 +136,7 @@ terms:
   - id: heat-balance-diagram
     sentence: 火力発電所で、燃料のエネルギーが出力と各部の損失に分かれていく様子を、帯の幅で表したものを [[1]] という。
     answer: 熱勘定図
-    aliases: [熱流れ図, 熱精算図, ヒートバランス]
+    aliases: [熱流れ図, 熱精算図]
     distractors: [モリエ線図, 熱サイクル線図, 速度線図, 負荷持続曲線]
 figures:
   water-steam-loop:

@@ -90,13 +90,13 @@ terms:
     core: true
     sentence: 蒸気の内部エネルギーに圧力と体積の積を加えた状態量で、等圧変化での増加が受熱量に等しいものを [[1]] という。
     answer: エンタルピー
-    aliases: [エンタルピ, 比エンタルピー]
+    aliases: [エンタルピ]
     distractors: [エントロピー, エクセルギー, 顕熱, 熱落差]
   - id: entropy
     core: true
     sentence: 可逆的に受けた熱量を絶対温度で割った分だけ増え、可逆な断熱膨張では一定に保たれる状態量を [[1]] という。
     answer: エントロピー
-    aliases: [エントロピ, 比エントロピー]
+    aliases: [エントロピ]
     distractors: [エンタルピー, 内部エネルギー, 乾き度, 過熱度]
   - id: carnot-cycle
     core: true
@@ -111,7 +111,7 @@ terms:
     core: true
     sentence: 一定の圧力のもとで、飽和水 1 kg を温度を変えずにすべて気体にするのに要する熱量を [[1]] という。
     answer: 蒸発潜熱
-    aliases: [潜熱, 気化熱, 蒸発熱]
+    aliases: [気化熱, 蒸発熱]
     distractors: [顕熱, 熱落差, 低位発熱量, 定圧比熱]
   - id: dryness
     sentence: 飽和水と飽和蒸気が混じった状態で、全体の質量のうち気体になっている部分の割合を [[1]] という。
@@ -128,7 +128,7 @@ terms:
     core: true
     sentence: 水の圧力を上げていくと飽和水と飽和蒸気の密度が近づく。約 22.1 MPa で両者の区別がなくなる状態を [[1]] という。
     answer: 臨界点
-    aliases: [臨界圧力, 臨界状態]
+    aliases: [臨界状態]
     distractors: [三重点, 沸点, 酸露点, 飽和点]
   - id: heat-drop
     sentence: 蒸気タービンの入口と出口の比エンタルピーの差で、蒸気 1 kg がする仕事に当たるものを [[1]] という。
