@@ -135,7 +135,6 @@ terms:
   - id: direct-control
     sentence: 運転中の発電所や需要設備の電気主任技術者は、施行規則により、それらを [[1]] する事業場ごとに選任する。
     answer: 直接統括
-    aliases: [統括事業場]
     distractors: [常時監視, 遠隔制御, 一括管理, 保守点検]
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第52条, terms: [直接統括する事業場] }]
   - id: fuel-exception
@@ -146,7 +145,7 @@ terms:
   - id: practical-experience
     sentence: 主任技術者免状は、試験の合格者のほか、種類ごとに定める学歴又は資格及び [[1]] を有する者にも交付される。
     answer: 実務の経験
-    aliases: [実務経験, 認定取得]
+    aliases: [実務経験]
     distractors: [知識及び技能, 監督の実績, 設置者の推薦, 講習の修了証]
     basis: [{ law: denki-jigyo-ho, article: 第44条, terms: [学歴又は資格及び実務の経験] }]
   - id: knowledge-and-skill
@@ -159,7 +158,6 @@ terms:
     core: true
     sentence: 主任技術者免状をもつ者が電気事業法やそれに基づく命令に違反したとき、経済産業大臣は免状の [[1]] を命ずることができる。
     answer: 返納
-    aliases: [返納命令]
     distractors: [取消し, 効力の停止, 書換え, 廃棄]
     basis: [{ law: denki-jigyo-ho, article: 第44条, terms: [返納を命ずることができる] }]
   - id: reissue-waiting-period

@@ -123,7 +123,6 @@ terms:
     core: true
     sentence: 電気事業法は、事業用電気工作物を設置する者に、それを技術基準に適合するように [[1]] することを義務付けている。
     answer: 維持
-    aliases: [技術基準維持義務, 技術基準適合維持義務]
     distractors: [施設, 管理, 運用, 保守点検]
     basis: [{ law: denki-jigyo-ho, article: 第39条, terms: [適合するように維持] }]
   - id: property

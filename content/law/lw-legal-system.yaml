@@ -120,7 +120,7 @@ terms:
     core: true
     sentence: 事業場が一つの管轄区域内だけにあるとき、電気主任技術者の外部委託を経済産業大臣に代わって承認するのは [[1]] である。
     answer: 産業保安監督部長
-    aliases: [産業保安監督部, 保安監督部, 監督部]
+    aliases: [保安監督部長, 監督部長]
     distractors: [経済産業局長, 都道府県知事, 労働基準監督署長, 資源エネルギー庁長官]
     note: 経済産業局長は、電圧の測定期間の指定など、事業の規制の側を受け持つ。
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第52条, terms: [産業保安監督部長] }]

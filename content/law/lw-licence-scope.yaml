@@ -92,7 +92,7 @@ terms:
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第56条, terms: [電圧十七万ボルト未満] }]
   - id: third-class-output
     core: true
-    sentence: 電圧が 5万 V 未満でも、出力 [[1]] 以上の発電所又は蓄電所は、第三種電気主任技術者免状の監督の範囲から除かれる。
+    sentence: 第三種電気主任技術者免状の監督の範囲は、電圧 5万 V 未満の事業用電気工作物から、出力 [[1]] 以上の発電所又は蓄電所を除いたものである。
     answer: 5000 kW
     distractors: [500 kW, 1000 kW, 2000 kW, 10000 kW]
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第56条, terms: [出力五千キロワット以上の発電所又は蓄電所] }]

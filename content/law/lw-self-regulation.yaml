@@ -107,7 +107,6 @@ terms:
   - id: certified-advanced-operator
     sentence: 組織と方法が所定の基準を満たすと経済産業大臣に認められ、保安規程や主任技術者の届出を要しなくなった者を [[1]] という。
     answer: 認定高度保安実施設置者
-    aliases: [高度保安認定]
     distractors: [特定自家用電気工作物設置者, 登録安全管理審査機関, 電気保安法人, 認定電気工事従事者]
     basis:
       - { law: denki-jigyo-ho, article: 第55条の10, terms: [認定高度保安実施設置者, 届出を要しない] }

@@ -144,7 +144,7 @@ terms:
     note: この範囲の風力は、どれほど小さくても一般用にはならない。
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第48条, terms: [風力発電設備であって出力二十キロワット未満] }]
   - id: combined-output-limit
-    sentence: 単独では小規模発電設備に当たる設備も、同一の構内で電気的に接続した出力の合計が [[1]] 以上になると、その範囲から除かれる。
+    sentence: 単独では小規模発電設備に当たる設備も、同一の構内で電気的に接続した出力の合計が [[1]] 以上のものは、その範囲から除くと定められている。
     answer: 50 kW
     distractors: [10 kW, 20 kW, 30 kW, 100 kW]
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第48条, terms: [出力の合計が五十キロワット以上] }]
@@ -172,7 +172,7 @@ terms:
     distractors: [登録点検業務受託法人, 登録適合性確認機関, 登録安全管理審査機関, 電気保安法人]
     basis: [{ law: denki-jigyo-ho, article: 第57条の2, terms: [登録調査機関] }]
   - id: registered-inspection-contractor
-    sentence: 所有者又は占有者との契約で [[1]] が設備をみている一般用電気工作物は、定期の調査が5年に1回以上でよい。
+    sentence: 一般用電気工作物のうち、所有者又は占有者が [[1]] に所定の業務を委託しているものは、定期の調査が5年に1回以上でよい。
     answer: 登録点検業務受託法人
     distractors: [登録調査機関, 登録安全管理審査機関, 登録電気工事業者, 電気保安法人]
     note: 登録調査機関は、電線路維持運用者の側から委託を受ける。

@@ -160,7 +160,7 @@ terms:
     core: true
     sentence: 小売電気事業者は、正当な理由がある場合を除き、契約の相手方の需要に応ずるために必要な [[1]] を確保する義務を負う。
     answer: 供給能力
-    aliases: [供給力確保義務]
+    aliases: [供給力]
     distractors: [調整力, 発電設備, 送電容量, 運転予備力]
     note: 自ら発電設備をもつ必要はなく、契約や市場で調達してよい。
     basis: [{ law: denki-jigyo-ho, article: 第2条の12, terms: [供給能力を確保] }]
