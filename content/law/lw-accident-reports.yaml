@@ -136,7 +136,6 @@ terms:
   - id: written-deadline
     sentence: 電気事故の報告書は、事故の発生を知った日から起算して [[1]] 以内に提出しなければならない。
     answer: 30日
-    aliases: [詳報, 電気事故報告]
     distractors: [7日, 10日, 14日, 60日]
     note: 電話等による速報は、知った時から24時間以内である。
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [三十日以内] }]
@@ -144,20 +143,18 @@ terms:
     core: true
     sentence: 感電により人が死傷した事故で電気関係報告規則の報告を要するのは、死亡した場合又は [[1]] した場合である。
     answer: 入院
-    aliases: [感電死傷事故]
     distractors: [通院, 休業, 受診, 失神]
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [入院した場合に限る] }]
   - id: misoperation
     core: true
     sentence: 電気工作物の破損、[[1]] 又は電気工作物を操作しないことにより他の物件に損傷を与えた事故は、報告の対象である。
     answer: 誤操作
-    aliases: [物損事故]
     distractors: [誤動作, 過負荷, 施工不良, 保守不備]
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [電気工作物の誤操作] }]
   - id: flashover
     sentence: 電気関係報告規則は、電気火災事故の原因となる電気的要因の例として、漏電、短絡、[[1]] の三つを挙げている。
     answer: せん絡
-    aliases: [閃絡, 電気火災事故]
+    aliases: [閃絡]
     distractors: [混触, 断線, 過負荷, 静電気]
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [漏電、短絡、せん絡] }]
   - id: damage-accident
@@ -173,7 +170,7 @@ terms:
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [絶縁劣化若しくは絶縁破壊] }]
   - id: major-facility
     core: true
-    sentence: 発電所の水車やボイラー、特別高圧の受電用の遮断器など、破損事故の報告の対象として列挙されたものを [[1]] という。
+    sentence: 発電所の水車やボイラー、1万 V 以上の受電用の遮断器など、破損事故の報告の対象として列挙されたものを [[1]] という。
     answer: 主要電気工作物
     distractors: [特定電気工作物, 特殊電気工作物, 特定重要電気工作物, 発電等用電気工作物]
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [主要電気工作物] }]
@@ -198,16 +195,14 @@ terms:
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [供給支障電力] }]
   - id: spreading-voltage
     core: true
-    sentence: 一般送配電事業者に供給支障を発生させた事故の報告は、電圧 [[1]] 以上の自家用電気工作物について義務付けられている。
+    sentence: 一般送配電事業者に供給支障を発生させた波及事故で、報告の対象となる自家用電気工作物は、電圧 [[1]] 以上のものと定められている。
     answer: 3000 V
-    aliases: [波及事故]
     distractors: [600 V, 6000 V, 7000 V, 1万 V]
     note: 1万 V 以上は、需要設備の主要電気工作物の破損事故の条件である。
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [電圧三千ボルト以上] }]
   - id: generation-outage
     sentence: 出力 10万 kW 以上の発電設備の発電支障事故は、[[1]] 以上に及ぶものが報告の対象である。
     answer: 7日間
-    aliases: [発電支障事故]
     distractors: [24時間, 3日間, 10日間, 30日間]
     note: 蓄電所の放電支障事故も、同じ出力と期間である。
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [七日間以上の発電支障事故] }]

@@ -118,21 +118,18 @@ terms:
     core: true
     sentence: 自家用の発電所、蓄電所又は変電所の [[1]] を、工事計画の手続を経ない工事で変更した設置者は、遅滞なく報告する。
     answer: 出力
-    aliases: [出力変更報告]
     distractors: [電圧, 周波数, 力率, 監視制御方式]
     note: 電圧の変更を報告するのは、送電線路と配電線路である。
     basis: [{ law: hokoku-kisoku, article: 第5条, terms: [変電所の出力] }]
   - id: abolition
     sentence: 自家用電気工作物を設置する事業場を [[1]] した設置者は、電気関係報告規則により、遅滞なく産業保安監督部長に報告する。
     answer: 廃止
-    aliases: [廃止報告]
     distractors: [休止, 増築, 無人化, 再開]
     basis: [{ law: hokoku-kisoku, article: 第5条, terms: [廃止した場合] }]
   - id: succession
     core: true
     sentence: 事業用電気工作物の設置者の地位が承継されるのは、設置者について相続、合併又は [[1]] があったときである。
     answer: 分割
-    aliases: [地位の承継]
     distractors: [譲渡, 貸与, 解散, 破産]
     note: 売買や賃貸では、地位は承継されない。
     basis: [{ law: denki-jigyo-ho, article: 第55条の2, terms: [相続、合併又は分割] }]
@@ -140,12 +137,10 @@ terms:
     core: true
     sentence: 工事計画の届出に係る設備を譲り受けて自家用電気工作物として使う者は、使用の開始の後、[[1]] 主務大臣に届け出る。
     answer: 遅滞なく
-    aliases: [使用開始届出]
     distractors: [24時間以内に, 10日以内に, 30日以内に, 年度末までに]
     basis: [{ law: denki-jigyo-ho, article: 第53条, terms: [使用の開始の後、遅滞なく] }, { law: denki-jigyo-ho-sekokisoku, article: 第87条, terms: [譲り受け] }]
   - id: half-year-report
     sentence: 自家用発電所等運転半期報を提出するのは、系統に接続した出力 [[1]] 以上の発電用又は蓄電用の自家用電気工作物の設置者である。
     answer: 1000 kW
-    aliases: [半期報]
     distractors: [50 kW, 500 kW, 2000 kW, 5000 kW]
     basis: [{ law: hokoku-kisoku, article: 第2条, terms: [自家用発電所等運転半期報, 出力千キロワット未満] }]

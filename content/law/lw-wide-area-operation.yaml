@@ -140,14 +140,12 @@ terms:
     core: true
     sentence: 電気事業者以外で、所定の規模の自家発電設備を系統に接続した旨を届け出ており、非常時に供給の勧告を受けうる者を [[1]] という。
     answer: 特定自家用電気工作物設置者
-    aliases: [特定自家用電気工作物]
     distractors: [認定高度保安実施設置者, 特定卸供給事業者, 登録特定送配電事業者, 小規模事業用電気工作物の設置者]
     note: 対象は出力 1000 kW 以上で、太陽電池と風力は除かれる。
     basis: [{ law: denki-jigyo-ho, article: 第28条の3, terms: [特定自家用電気工作物設置者] }]
   - id: monitoring
     sentence: 広域的運営推進機関の目的には、供給能力の確保の促進や供給の指示と並んで、電気の [[1]] の監視が掲げられている。
     answer: 需給の状況
-    aliases: [需給監視]
     distractors: [取引の公正, 料金の水準, 保安の状況, 使用の合理化]
     basis: [{ law: denki-jigyo-ho, article: 第28条の4, terms: [需給の状況の監視] }]
   - id: network-guidelines
@@ -190,7 +188,7 @@ terms:
     distractors: [防災業務計画, 事業継続計画, 広域系統整備計画, 供給計画]
     basis: [{ law: denki-jigyo-ho, article: 第33条の2, terms: [災害時連携計画] }]
   - id: publication
-    sentence: 供給の勧告を受けた特定自家用電気工作物設置者が正当な理由なく従わないとき、経済産業大臣は [[1]] をすることができる。
+    sentence: 特定自家用電気工作物設置者が供給の勧告に正当な理由なく従わなかったことへの措置として、電気事業法は大臣による [[1]] を定めている。
     answer: 公表
     distractors: [供給命令, 使用制限, 裁定, 届出の取消し]
     note: 供給命令の相手は電気事業者に限られる。
@@ -199,11 +197,10 @@ terms:
     core: true
     sentence: 電気の使用制限は、供給の不足が [[1]] 及び国民生活に悪影響を及ぼし、公共の利益を阻害するおそれがあるときに行われる。
     answer: 国民経済
-    aliases: [電力使用制限令, 使用制限]
     distractors: [産業活動, 社会秩序, 公共の安全, 電気事業]
     basis: [{ law: denki-jigyo-ho, article: 第34条の2, terms: [国民経済及び国民生活] }]
   - id: restriction-threshold
-    sentence: 使用電力量や使用最大電力の限度を定める電気の使用制限は、受電電力の容量が [[1]] 以上の者について行われる。
+    sentence: 使用電力量や使用最大電力の限度による電気の使用制限の対象は、政令で、受電電力の容量が [[1]] 以上の者と定められている。
     answer: 500 kW
     distractors: [50 kW, 1000 kW, 2000 kW, 3000 kW]
     note: 3000 kW 以上は、これから受電しようとする者の受電を制限する場合である。
