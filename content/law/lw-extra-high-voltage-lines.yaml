@@ -319,7 +319,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第98条, terms: [連続して100m以下] }
   - id: vegetation-threshold
-    sentence: 裸電線の特別高圧架空電線と植物との離隔距離は 2 m 以上が基本で、電圧に応じた加算は [[1]] を超えた所から始まる。
+    sentence: 裸電線の特別高圧架空電線と植物との離隔距離は 2 m 以上が基本で、使用電圧が [[1]] を超えると、その超過分に応じた値を加える。
     answer: 60 kV
     distractors: [15 kV, 35 kV, 100 kV, 160 kV]
     note: 建造物や道路等との離隔距離は 3 m が基本で、35 kV を超えた所から加算する。

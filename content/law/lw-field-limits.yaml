@@ -204,7 +204,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第52条, terms: [離隔距離は、2m以上] }
   - id: induced-current-limit
-    sentence: 60 kV 以下の特別高圧架空電線路が架空電話線路に生じる静電誘導の電流は、こう長 12 km ごとに [[1]] を超えないようにする。
+    sentence: 60 kV 以下の特別高圧架空電線路からの静電誘導による誘導電流は、架空電話線路のこう長 12 km ごとに [[1]] を超えないようにする。
     answer: 2 μA
     distractors: [1 μA, 3 μA, 5 μA, 10 μA]
     note: 60 kV を超える線路では、こう長 40 km ごとに 3 μA である。

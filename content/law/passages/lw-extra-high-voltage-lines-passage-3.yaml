@@ -1,4 +1,4 @@
-title: 既設の配電柱に加える22 kVの回線
+title: 高圧配電線路に加える22 kVの回線
 topics: [lw-extra-high-voltage-lines, lw-clearances, lw-line-height]
 text: |
   市街地の外にある工業団地へ供給するため、6.6 kV の架空電線路の柱を建て替え、その上部に特別高圧絶縁電線を用いた 22 kV の回線を加える。「電気設備技術基準」及びその解釈によれば、次のように施設する。
