@@ -179,7 +179,7 @@ terms:
     core: true
     sentence: タービン発電機が定格力率より低い遅れ力率で出せる無効電力は、[[1]] の温度上昇で制限される。
     answer: 界磁巻線
-    aliases: [回転子巻線, 界磁コイル]
+    aliases: [界磁コイル]
     distractors: [電機子巻線, 固定子鉄心端部, 制動巻線, 保持環]
     note: 力率1の付近は電機子巻線、進み側は固定子鉄心端部で決まる。
   - id: under-excitation-limiter
@@ -197,7 +197,7 @@ terms:
   - id: stepped-core-end
     sentence: 進相運転での過熱を抑えるため、固定子鉄心の内径を端に近いほど大きくして磁束の集中を和らげることを [[1]] という。
     answer: 段落とし
-    aliases: [段落し, ステップコア]
+    aliases: [段落し]
     distractors: [スキュー, スリット, レーベル転位, 短節巻]
     note: スリットは、歯に切込みを入れて渦電流の通路を断つ対策である。
   - id: auxiliary-voltage

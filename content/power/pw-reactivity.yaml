@@ -208,7 +208,6 @@ terms:
     core: true
     sentence: 軽水炉で沸騰が盛んになると、炉心に占める液体の水が減り、熱中性子が不足して反応度が下がる。これを [[1]] という。
     answer: ボイド効果
-    aliases: [気泡効果]
     distractors: [ドップラー効果, 毒作用, キャビテーション, キャリオーバ]
   - id: moderator-temperature-effect
     sentence: 軽水炉で、炉心の水が沸騰しないまま膨張して密度が下がることにより、反応度が変わる働きを [[1]] という。
