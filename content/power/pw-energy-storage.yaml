@@ -190,7 +190,7 @@ terms:
     aliases: [RF電池, フロー電池]
     distractors: [NAS電池, リチウムイオン電池, 鉛蓄電池, ニッケル水素電池]
   - id: vanadium
-    sentence: 実用されている代表的なレドックスフロー電池は、正極と負極の両方で [[1]] のイオンの価数の変化を利用する。
+    sentence: 実用化されている代表的なレドックスフロー電池は、正極と負極の両方で [[1]] のイオンの価数の変化を利用する。
     answer: バナジウム
     distractors: [ナトリウム, リチウム, カドミウム, ジルコニウム]
   - id: battery-management

@@ -135,12 +135,11 @@ terms:
   - id: permalloy
     sentence: 鉄とニッケルからなり、弱い磁界での透磁率が極めて高いので、零相変流器の鉄心や磁気遮へいに使われる材料は [[1]] である。
     answer: パーマロイ
-    aliases: [鉄ニッケル合金]
     distractors: [マンガニン, アルニコ, ソフトフェライト, ジルカロイ]
   - id: soft-ferrite
     sentence: 酸化鉄を主成分とする焼結体で、抵抗率が非常に高いため高周波の変圧器の磁心に使われる材料は [[1]] である。
     answer: ソフトフェライト
-    aliases: [フェライト, フェライトコア]
+    aliases: [軟磁性フェライト]
     distractors: [パーマロイ, アモルファス合金, 方向性電磁鋼板, ネオジム磁石]
   - id: stacking-factor
     core: true
@@ -168,7 +167,7 @@ terms:
     core: true
     sentence: 永久磁石の減磁曲線と両軸の間に入る長方形のうち、最も広いものの面積に当たる性能の指標を [[1]] という。
     answer: 最大エネルギー積
-    aliases: [BHmax, BH積, 最大磁気エネルギー積]
+    aliases: [BHmax, 最大磁気エネルギー積]
     distractors: [残留磁束密度, 保磁力, ヒステリシス損, パーミアンス係数]
   - id: neodymium-magnet
     core: true

@@ -67,7 +67,7 @@ terms:
     core: true
     sentence: 電気機器の絶縁を、連続して使える最高の温度で区分し、A、E、B、F、Hなどの文字で示すものを [[1]] という。
     answer: 耐熱クラス
-    aliases: [絶縁の種類, 絶縁種別, F種, H種]
+    aliases: [絶縁の種類, 絶縁種別]
     distractors: [絶縁階級, 温度上昇限度, 保護等級, 汚損区分]
     note: 絶縁階級は、耐えるべき試験電圧による区分である。
   - id: dielectric-strength
@@ -85,6 +85,5 @@ terms:
   - id: absorption-current
     sentence: 絶縁物に直流電圧を加えたとき、誘電分極がゆっくり進むために、時間とともに減衰しながら流れる成分を [[1]] という。
     answer: 吸収電流
-    aliases: [誘電吸収]
     distractors: [漏れ電流, 瞬時充電電流, 突入電流, 暗電流]
     note: 十分に時間がたっても残る一定の成分が漏れ電流である。

@@ -108,7 +108,7 @@ terms:
   - id: ramp-event
     sentence: 前線の通過などで、広い地域の風力発電の出力が数十分から数時間にわたり一方向へ大きく動くことを [[1]] という。
     answer: ランプ変動
-    aliases: [ランプ現象, ランプ]
+    aliases: [ランプ現象]
     distractors: [ウェイク, ダックカーブ, フリッカ, サージング]
     note: 各地点がそろって変化するので、合計しても打ち消し合わない。
   - id: heliostat
