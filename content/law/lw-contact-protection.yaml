@@ -106,13 +106,13 @@ terms:
     basis: [{ law: dengi-kaishaku, article: 第1条, terms: [湿気の多い場所, 水蒸気が充満する場所] }]
   - id: indoor-protection-height
     core: true
-    sentence: 屋内の設備に高さによって接触防護措置を施すには、床上 [[1]] 以上で、人が通る場所から手を伸ばしても触れない範囲とする。
+    sentence: 屋内の設備を、人が通る場所から手を伸ばしても触れない高所に置いて接触防護措置とするとき、床上の高さの下限は [[1]] である。
     answer: 2.3 m
     distractors: [1.8 m, 2 m, 2.5 m, 3.5 m]
     note: 屋外では地表上 2.5 m 以上である。
     basis: [{ law: dengi-kaishaku, article: 第1条, terms: [床上2.3m以上] }]
   - id: indoor-simple-protection-height
-    sentence: 屋内の設備に高さによって簡易接触防護措置を施すには、床上 [[1]] 以上で、人が通る場所から容易に触れない範囲とする。
+    sentence: 屋内の設備を、人が通る場所から容易に触れない高所に置いて簡易接触防護措置とするとき、床上の高さの下限は [[1]] である。
     answer: 1.8 m
     distractors: [1.5 m, 2 m, 2.3 m, 2.5 m]
     note: 屋外では地表上 2 m 以上である。
@@ -121,14 +121,14 @@ terms:
     core: true
     sentence: 屋外の設備を地表上 2 m 以上で、人が通る場所から容易に触れない範囲に施設することは、電技解釈の [[1]] に当たる。
     answer: 簡易接触防護措置
-    distractors: [接触防護措置, 立入防止措置, 簡易絶縁防護措置, 昇塔防止措置]
+    distractors: [接触防護措置, 立入防止措置, 混触防止措置, 昇塔防止措置]
     note: 接触防護措置には、屋外で 2.5 m 以上の高さと、手を伸ばしても触れないことが要る。
     basis: [{ law: dengi-kaishaku, article: 第1条, terms: [簡易接触防護措置, 地表上2m以上] }]
   - id: flame-retardant
     core: true
     sentence: 電技解釈が定める火に対する性質のうち、炎を当てても燃え広がらないことだけを要件とするものは [[1]] である。
     answer: 難燃性
-    distractors: [不燃性, 耐火性, 耐燃性, 自消性のある難燃性]
+    distractors: [不燃性, 耐火性, 耐熱性, 自消性のある難燃性]
     note: 炎を除くと自然に消えることが加われば、自消性のある難燃性になる。
     basis: [{ law: dengi-kaishaku, article: 第1条, terms: [難燃性, 炎を当てても燃え広がらない性質] }]
   - id: noncombustible

@@ -104,7 +104,7 @@ terms:
     core: true
     sentence: 電気設備技術基準の対地電圧は、[[1]] においては、電線と大地との間ではなく電線間の電圧をいう。
     answer: 非接地式電路
-    aliases: [非接地方式]
+    aliases: [非接地電路]
     distractors: [接地式電路, 多線式電路, 直流電路, 中性点接地式電路]
     note: 1線が地絡すると、他の線の大地に対する電圧が線間電圧まで上がる。
     basis: [{ law: dengi-shorei, article: 第58条, terms: [非接地式電路においては電線間の電圧] }]
@@ -121,7 +121,7 @@ terms:
     basis: [{ law: dengi-shorei, article: 第58条, terms: [三百ボルトを超えるもの, 〇・四メガオーム] }]
   - id: leakage-alternative
     core: true
-    sentence: 絶縁抵抗測定が困難な低圧の屋内電路は、使用電圧が加わった状態の漏えい電流が [[1]] 以下であればよい。
+    sentence: 絶縁抵抗測定が困難な低圧の屋内電路について、電技解釈が定める、使用電圧が加わった状態の漏えい電流の上限は [[1]] である。
     answer: 1 mA
     distractors: [0.5 mA, 5 mA, 15 mA, 30 mA]
     basis: [{ law: dengi-kaishaku, article: 第14条, terms: [1mA以下] }]
