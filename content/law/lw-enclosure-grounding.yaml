@@ -164,7 +164,7 @@ terms:
     core: true
     sentence: 外箱を充電して使用する機械器具は、人が触れないようにさくなどを設けるか、[[1]] を設ければ、外箱を接地しなくてよい。
     answer: 絶縁台
-    distractors: [危険表示, 警報装置, 放電装置, 漏電遮断器]
+    distractors: [危険表示, 警報装置, 放電装置, 混触防止板]
     basis: [{ law: dengi-kaishaku, article: 第29条, terms: [絶縁台を設けて] }]
   - id: dry-location-dc-limit
     sentence: 乾燥した場所に施設することを理由に外箱の接地を省略できる直流の機械器具は、使用電圧の上限が [[1]] である。

@@ -162,7 +162,7 @@ terms:
     core: true
     sentence: 建物の鉄骨や鉄筋を、接地抵抗値によらず共用の接地極として使うには、その一部を地中に埋設するとともに [[1]] を施す。
     answer: 等電位ボンディング
-    aliases: [ボンディング, 等電位接続]
+    aliases: [等電位接続]
     distractors: [クロスボンド接続, 簡易接触防護措置, 電気防食, メッシュ接地]
     note: 導電性部分の間の電位差を軽減するための電気的接続である。
     basis: [{ law: dengi-kaishaku, article: 第18条, terms: [等電位ボンディング] }]

@@ -171,10 +171,10 @@ terms:
     note: 市街地外では 4 m である。
     basis: [{ law: dengi-kaishaku, article: 第21条, terms: [地表上4.5m] }]
   - id: drop-wire
-    sentence: 高圧の機械器具を柱上の高い位置に施設する方法では、附属する高圧電線にケーブル又は [[1]] を使用する。
+    sentence: 解釈は、高圧の機械器具を柱上などの高所に施設する方法について、附属する高圧電線にケーブル又は [[1]] を使用すると定めている。
     answer: 引下げ用高圧絶縁電線
     aliases: [高圧引下用絶縁電線, PD線, PDC]
-    distractors: [屋外用ビニル絶縁電線, 引込用ビニル絶縁電線, 多心型電線, 鋼心アルミより線]
+    distractors: [屋外用ビニル絶縁電線, 引込用ビニル絶縁電線, 高圧機器内配線用電線, 高圧用キャブタイヤケーブル]
     basis: [{ law: dengi-kaishaku, article: 第21条, terms: [引下げ用高圧絶縁電線] }]
   - id: factory-premises
     sentence: 高圧の機械器具をさくで囲む方法で、高さと距離の和を 5 m 以上とする規定と危険の表示は、[[1]] では適用しなくてよい。
