@@ -152,7 +152,7 @@ terms:
   - id: load-saturation-curve
     sentence: 同期発電機の速度、電機子電流、力率を一定に保って測った、界磁電流と端子電圧の関係を一般に [[1]] という。
     answer: 負荷飽和曲線
-    aliases: [全負荷飽和曲線]
+    note: 電機子電流を定格値に保ったものを、特に全負荷飽和曲線という。
     distractors: [外部特性曲線, 界磁調整曲線, 位相特性曲線, 出力相差角曲線]
   - id: zero-power-factor-curve
     core: true
@@ -166,7 +166,7 @@ terms:
     aliases: [エアギャップ線, 空隙線]
     distractors: [三相短絡曲線, 充電特性曲線, 界磁抵抗線, 出力線]
   - id: saturation-factor
-    sentence: 同期機が無負荷である電圧を出すのに、ギャップ線より余分に要る界磁電流を、ギャップ線上の界磁電流で割った値を [[1]] という。
+    sentence: 無負荷の同期機で、同じ電圧を出すのにギャップ線より余分に要る界磁電流を、ギャップ線上の界磁電流で割った値を [[1]] という。
     answer: 飽和係数
     aliases: [飽和率]
     distractors: [短絡比, 巻線係数, 漏れ係数, 電圧変動率]

@@ -164,7 +164,7 @@ terms:
     core: true
     sentence: 定格の電圧と周波数、所定の励磁で運転中の同期電動機が、同期速度を保ったまま負うことのできる負荷の限界を [[1]] という。
     answer: 脱出トルク
-    aliases: [プルアウトトルク, 同期脱出トルク]
+    aliases: [同期脱出トルク]
     distractors: [引入れトルク, 始動トルク, 同期化トルク, プルアップトルク]
   - id: loss-of-synchronism
     core: true
