@@ -114,7 +114,7 @@ test('the stem is one tap away from the explanation', async ({ app, page }) => {
   await app.resumeSession([findProblem('th-switching-networks.voltage-after-opening')]);
   await app.answerProblem();
   await app.pressButton('問題文を見る');
-  await expect(page.getByRole('dialog').getByRole('img')).toBeInViewport();
+  await expect(page.getByRole('dialog').getByRole('img', { name: '回路' })).toBeInViewport();
 });
 
 test('a question with blanks shows its completed sentence', async ({ app }) => {

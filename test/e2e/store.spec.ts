@@ -85,7 +85,7 @@ test('with only the questions, related knowledge leads to the Store', async ({ a
   await app.pressButton('開始');
   await app.answerProblem();
   await app.pressButton(`関連する知識：${paidItem.title}`);
-  await expect(app.getById(/^shoatsu\./).nth(1)).toContainText('理論の知識');
+  await expect(app.getById(/^shoatsu\./).nth(2)).toContainText('理論の知識');
 });
 
 test("the complete pack's saving follows from the store's prices", async ({ app }) => {

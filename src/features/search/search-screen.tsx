@@ -117,6 +117,7 @@ export function SearchScreen() {
         <Column fill>
           <TextField
             key={preset.key}
+            ref={inputRef}
             defaultValue={preset.text}
             label={SEARCH_TEXT.label}
             placeholder={SEARCH_TEXT.placeholder}
