@@ -49,7 +49,6 @@ export interface ListedFormula {
 /** The typeset text of one knowledge item, with its questions, terms and figures by id. */
 export interface TopicBody {
   overview: RichText;
-  figureId?: string;
   formulas: ListedFormula[];
   pitfalls: RichText;
   example: { problem: RichText; solution: RichText };

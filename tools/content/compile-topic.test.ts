@@ -157,5 +157,5 @@ testRefusals(fixture, [
   ],
   ['an alias among the distractors', '数値解', '過渡項', /an alias is a distractor/],
   ['a term that the lesson does not teach', 'answer: 過渡解', 'answer: 余関数', /does not contain "余関数"/],
-  ['a term too long for one screen', '時間とともに', '時間とともに'.repeat(20), /expected at most 120/],
+  ['a term too long for one screen', '減衰して零に', '減衰して零に'.repeat(20), /expected at most 120/],
 ]);

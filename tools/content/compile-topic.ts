@@ -42,7 +42,6 @@ function compileItem(
   [topic.title, ...topic.formulas.map(({ name }) => name)].forEach(assertPlainText);
   return {
     overview: compileText(topic.overview, context),
-    figureId: topic.figure && qualifyId(topic, topic.figure),
     formulas: mapCollectingErrors(topic.formulas, ({ name, tex, note }) => ({
       name,
       equation: compileText(

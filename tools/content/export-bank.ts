@@ -47,7 +47,7 @@ export function exportBank(sources: SourceFile[]) {
     }));
   const knowledge = topics.map((topic, index) => ({
     ...catalog.knowledge[index],
-    diagramAsset: exportFigureId(topic, topic.figure ?? listPlacedFigures(topic.overview)[0]),
+    diagramAsset: exportFigureId(topic, listPlacedFigures(topic.overview)[0]),
     mnemonic: exportMnemonic(topic),
     basis: topic.basis,
     overview: removeFigureLines(topic.overview),

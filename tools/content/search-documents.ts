@@ -36,10 +36,14 @@ function listTopicDocuments(topic: Topic): SearchDocument[] {
         ...Object.values<string>(mnemonic),
         ...listCitationTexts(basis),
       ),
-      // A bold term is repeated, so that the lesson that defines it ranks above those that mention it.
-      keywords: (overview.match(/\*\*[^*$\n]+\*\*/g) ?? [])
-        .map((term) => `${flattenText(term)}/`.repeat(2))
-        .join(''),
+      keywords: '',
+    },
+    {
+      kind: 'glossary',
+      id,
+      names: uniq(overview.match(/\*\*[^*\n]+\*\*/g) ?? []).map(flattenText),
+      text: '',
+      keywords: '',
     },
     ...topic.terms.map((term): SearchDocument => ({
       kind: 'term',

@@ -68,7 +68,6 @@ export const topicSchema = v.strictObject({
   title: text,
   basics: v.optional(v.array(id), []),
   prerequisites: v.optional(v.array(id), []),
-  figure: v.optional(id),
   basis,
   overview: text,
   formulas: v.optional(v.array(v.strictObject({ name: text, tex: text, note: text })), []),

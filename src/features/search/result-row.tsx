@@ -16,7 +16,7 @@ interface ResultRowProps extends EntryRowProps {
 function describeMatch(index: SearchIndex, documentIndex: number, spellings: string[]): string {
   const kind = index.kinds[documentIndex];
   const names = index.displayNames[documentIndex].split('\n');
-  if (kind === 'term' || kind === 'formula')
+  if (kind === 'term' || kind === 'glossary' || kind === 'formula')
     return SEARCH_TEXT.matchPrefixes[kind] + (names.find((name) => findWord(name, spellings)) ?? names[0]);
   return getExcerpt(index, documentIndex, spellings) ?? SEARCH_TEXT.matchInChoices;
 }

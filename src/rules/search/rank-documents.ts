@@ -8,6 +8,7 @@ import {
 
 /** A match costs less the better it is. Any match in a name is better than one in a body. */
 const EXACT_NAME_COST = 1;
+const EXACT_GLOSSARY_COST = 2;
 const PARTIAL_NAME_COST = 10;
 /** A title with the word is about it, whereas a longer term names something else. */
 const TITLE_CHARACTERS_PER_COST = 3;
@@ -17,6 +18,7 @@ const BODY_COSTS: Record<DocumentKind, number> = {
   lesson: 200,
   term: 260,
   formula: 260,
+  glossary: 260,
   question: 300,
   passage: 300,
 };
@@ -59,7 +61,7 @@ function rateNameMatch(
   if (
     names.text.slice(names.starts[documentIndex], names.starts[documentIndex + 1]).includes(`\n${spelling}\n`)
   )
-    return EXACT_NAME_COST;
+    return kinds[documentIndex] === 'glossary' ? EXACT_GLOSSARY_COST : EXACT_NAME_COST;
   const extraLength =
     names.text.indexOf('\n', position) - names.text.lastIndexOf('\n', position) - 1 - spelling.length;
   const startsInsideWord = /^[ァ-ヶー]{2}$/.test(names.text.slice(position - 1, position + 1));

@@ -1,8 +1,8 @@
 import { foldText } from './fold';
 import { buildTrigramFilter, mayContain, type TrigramFilter } from './trigram-filter';
 
-export const DOCUMENT_KINDS = ['term', 'formula', 'lesson', 'question', 'passage'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+/** A `glossary` holds the terms that one lesson defines in bold. */
+export type DocumentKind = 'term' | 'formula' | 'glossary' | 'lesson' | 'question' | 'passage';
 
 export interface SearchDocument {
   kind: DocumentKind;

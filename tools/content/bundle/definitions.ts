@@ -2,10 +2,18 @@ import { groupBy, sortBy } from 'es-toolkit';
 import { listTermChoices } from '../choices';
 import type { CompiledSource } from '../compile-source';
 import { foldSpelling } from '../lint/messages';
-import { getTermId } from '../sources';
+import { getTermId, type TopicEntry } from '../sources';
 
-/** A figure means something else in each rule, so only its own topic can define it. */
 const FIGURE = /^[\d.,/]+[^ぁ-ヶ]{0,4}$/;
+const ACRONYM_OR_SHORT_WORD = /^([a-z]+|.{1,2})$/;
+const MIN_UNAMBIGUOUS_LENGTH = 5;
+
+/** The shorter a `name`, the closer `other` must be to `topic` for it to mean the same thing in both. */
+export function sharesMeaning(name: string, topic: TopicEntry, other: TopicEntry): boolean {
+  if (FIGURE.test(name)) return other.id === topic.id;
+  if (ACRONYM_OR_SHORT_WORD.test(name)) return other.fieldId === topic.fieldId;
+  return other.subjectId === topic.subjectId || name.length >= MIN_UNAMBIGUOUS_LENGTH;
+}
 
 /** Links each choice of each term to the term that defines it, preferring the same topic and then the same subject. */
 export function linkDefinitions(compiledSources: CompiledSource[]): void {
@@ -20,8 +28,8 @@ export function linkDefinitions(compiledSources: CompiledSource[]): void {
   );
   for (const { topic, term, id, bodies } of terms) {
     bodies[id].definitionIds = listTermChoices(term).map((choice) => {
-      const candidates = (definitions[foldSpelling(choice)] ?? []).filter(
-        (other) => other.topic === topic || !FIGURE.test(foldSpelling(choice)),
+      const candidates = (definitions[foldSpelling(choice)] ?? []).filter((other) =>
+        sharesMeaning(foldSpelling(choice), topic, other.topic),
       );
       const [best] = sortBy(candidates, [
         (other) => Number(other.topic !== topic),

@@ -43,7 +43,7 @@ export async function buildLexicon(documents: SearchDocument[]): Promise<Lexicon
   const listedTerms = readSource('content/search-terms.yaml', v.record(v.string(), v.array(v.string())));
   const nameLists = [
     ...Object.entries(listedTerms).map((entry) => entry.flat()),
-    ...documents.map(({ names }) => names),
+    ...documents.filter(({ kind }) => kind === 'term').map(({ names }) => names),
   ];
   const variantPairs = nameLists.flatMap(([spelling, ...variants]) =>
     variants.map((variant): ReadingPair => [variant, spelling]),

@@ -43,7 +43,7 @@ export function lintTopicReferences(topic: Topic): string[] {
     ...lintLaws([topic, ...questions, ...terms]),
     ...lintFigureLinks(topic, [
       ...listPlacedFigures(topic.overview),
-      ...[topic, ...questions].flatMap(({ figure }) => figure ?? []),
+      ...questions.flatMap(({ figure }) => figure ?? []),
     ]),
     ...questions.flatMap(({ id, tags, related }) => [
       ...tags

@@ -22,7 +22,7 @@ function listExplainedChoices({ choices, reasons }: QuestionBody | PassageBody):
 export function listPanels({ kind, body }: CompiledSource): Panel[] {
   if (kind === 'passage') return [{ kind, texts: [body.stem, ...listExplainedChoices(body)] }];
   const lessonTexts = [
-    [...placeFigure(body.figureId), ...body.overview],
+    body.overview,
     ...body.formulas.map(({ equation, note }) => [...equation, ...note]),
     body.pitfalls,
     ...Object.values(body.example),
