@@ -1,5 +1,5 @@
 // The app reaches this module only through `bank-loader.ts`, which keeps it out of startup.
-// Each file is required inside a function, so that it is evaluated on first use.
+// Every screen needs the glyphs. Each other file is required inside a function, so that it is evaluated on first use.
 import { getSourceId, type Licence, type Passage, type Question, type Term } from '@/rules/content';
 import type { SearchIndex } from '@/rules/search/search-index';
 import type { Lexicon } from '@/rules/search/spellings';
@@ -9,8 +9,10 @@ import type { CharacterWidths } from '@/typesetting/paragraph-layout';
 import type { GlyphTable } from '@/typesetting/rich-text';
 import { bodyLoaders } from './generated/body-loaders';
 
+const glyphs: GlyphTable = { ...require('./generated/glyphs.json') };
+
 export function getGlyphs(): GlyphTable {
-  return require('./generated/glyphs.json');
+  return glyphs;
 }
 
 export function getCharacterWidths(): CharacterWidths {

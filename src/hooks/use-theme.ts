@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { createTheme, type Theme } from '@/constants/theme';
 
 export const ThemeContext = createContext(createTheme(false, 1, 1));
@@ -22,5 +22,21 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 
   return function useStyles(): Styles {
     return getStyleSheet(useTheme());
+  };
+}
+
+/** Returns a hook for one style, which is created once per theme and combination of `options`. */
+export function createStyleVariants<
+  Options extends (string | number | boolean | undefined)[],
+  const Style extends TextStyle,
+>(defineStyle: (theme: Theme, ...options: Options) => Style) {
+  const stylesByTheme = new WeakMap<Theme, Record<string, Style>>();
+  function getStyle(theme: Theme, options: Options): Style {
+    const styles = stylesByTheme.get(theme) ?? {};
+    stylesByTheme.set(theme, styles);
+    return (styles[options.join()] ??= StyleSheet.create({ style: defineStyle(theme, ...options) }).style);
+  }
+  return function useStyle(...options: Options): Style {
+    return getStyle(useTheme(), options);
   };
 }

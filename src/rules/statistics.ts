@@ -59,9 +59,11 @@ export function addAttempts(
   problemsById: ReadonlyMap<string, Problem>,
 ): Statistics {
   const states = new Map(previous.states);
-  const firstAttempts = new Map(previous.firstAttempts);
+  let firstAttempts: Map<string, Attempt> | undefined;
   const dayRecords = new Map(previous.dayRecords);
   let { gradedPaperIds } = previous;
+  // Each use of an import is a `require` call, which the loop would repeat for the whole history.
+  const [scheduleNext, steps] = [scheduleReview, REVIEW_STEPS];
   // A copy of the record of `recordDay`, which the loop may change in place.
   let record = EMPTY_DAY_RECORD;
   let recordDay: Day | undefined;
@@ -77,8 +79,8 @@ export function addAttempts(
       const problem = problemsById.get(problemId);
       if (!problem) continue;
       const state = states.get(problemId);
-      if (!state) firstAttempts.set(problemId, attempt);
-      states.set(problemId, scheduleReview(state, getOutcome(attempt), day, REVIEW_STEPS[problem.kind]));
+      if (!state) (firstAttempts ??= new Map(previous.firstAttempts)).set(problemId, attempt);
+      states.set(problemId, scheduleNext(state, getOutcome(attempt), day, steps[problem.kind]));
       record.attemptCounts[problem.kind]++;
       if (problem.kind === 'question') {
         const score = record.scores[problem.subjectId];
@@ -91,7 +93,12 @@ export function addAttempts(
     }
   }
   // Immer skips frozen objects instead of walking them after each answer.
-  return Object.freeze({ states, firstAttempts, dayRecords, gradedPaperIds });
+  return Object.freeze({
+    states,
+    firstAttempts: firstAttempts ?? previous.firstAttempts,
+    dayRecords,
+    gradedPaperIds,
+  });
 }
 
 /** Returns each subject's score over the last 90 days. */

@@ -63,8 +63,12 @@ export const selectUserData = createSelector(
   }),
 );
 
+function selectAnsweredSession({ progress: { activeSession } }: RootState) {
+  return activeSession?.attempts.length ? activeSession : null;
+}
+
 export const selectHistory = createSelector(
-  [selectSessions, selectActiveSession],
+  [selectSessions, selectAnsweredSession],
   (sessions, active): History => (active ? [...sessions, active] : sessions),
 );
 export const selectBookmarkedIds = createSelector(

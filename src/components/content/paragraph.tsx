@@ -28,23 +28,21 @@ function isPlainText(span: Span): span is TextSpan {
   return !isFormula(span) && span.blankIndex === undefined;
 }
 
-function renderSpans(spans: TextSpan[], spanStyles: ReturnType<typeof useSpanStyles>) {
+function StyledSpan({ text, style }: Required<TextSpan>) {
+  return <Text style={useSpanStyles()[style]}>{text}</Text>;
+}
+
+function renderSpans(spans: TextSpan[]) {
+  if (!spans.some(({ style }) => style)) return spans.map(({ text }) => text).join('');
   return spans.map(({ text, style }, index) =>
-    style ? (
-      <Text key={index} style={spanStyles[style]}>
-        {text}
-      </Text>
-    ) : (
-      text
-    ),
+    style ? <StyledSpan key={index} text={text} style={style} /> : text,
   );
 }
 
 /** Positions its text itself, because a line of native `Text` does not grow around a tall view. All its formulas are one SVG path. */
 function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: ParagraphProps) {
   const { colors } = useTheme();
-  const textStyle = useTextStyle({ variant, bold });
-  const spanStyles = useSpanStyles();
+  const textStyle = useTextStyle(variant, 'ink', bold);
   const getBlankState = use(BlankStateContext);
   const isConcealed = (blankIndex: number | undefined) =>
     blankIndex !== undefined && getBlankState(blankIndex).appearance === 'concealed';
@@ -67,7 +65,7 @@ function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: Para
           allowFontScaling={false}
           style={[textStyle, styles.run, { left: x, top: y, width: runWidth + RUN_SPARE_WIDTH }]}
         >
-          {renderSpans(spans, spanStyles)}
+          {renderSpans(spans)}
         </Text>
       ))}
       {layout.path !== '' && (
@@ -94,13 +92,12 @@ function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: Para
 }
 
 export function Paragraph(props: ParagraphProps) {
-  const textStyle = useTextStyle(props);
-  const spanStyles = useSpanStyles();
+  const textStyle = useTextStyle(props.variant, 'ink', props.bold);
   const [spans] = props.paragraphs;
   if (!spans.every(isPlainText)) return <TypesetParagraph {...props} />;
   return (
     <Text allowFontScaling={false} style={textStyle}>
-      {renderSpans(spans, spanStyles)}
+      {renderSpans(spans)}
     </Text>
   );
 }

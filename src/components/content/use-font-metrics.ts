@@ -9,16 +9,13 @@ function getRenderedFontSize(fontSize: number): number {
   return Platform.OS === 'android' ? Math.ceil(fontSize * PixelRatio.get()) / PixelRatio.get() : fontSize;
 }
 
-export function useFontMetrics(
-  variant: TextVariant,
-  bold = TEXT_VARIANTS[variant].weight === 'bold',
-): FontMetrics {
+export function useFontMetrics(variant: TextVariant, bold?: boolean): FontMetrics {
   const bankText = useBankText();
   const { fontSize, lineHeight } = useTheme().getTextMetrics(variant);
   return {
     fontSize: getRenderedFontSize(fontSize),
     lineHeight,
-    bold,
+    bold: bold ?? TEXT_VARIANTS[variant].weight === 'bold',
     characterWidths: bankText.getCharacterWidths(),
     glyphs: bankText.getGlyphs(),
   };

@@ -1,40 +1,39 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { createStyleVariants } from '@/hooks/use-theme';
 
-export interface TextAppearance {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   bold?: boolean;
   centered?: boolean;
 }
 
-export function useTextStyle({ variant = 'body', color = 'ink', bold, centered }: TextAppearance) {
-  const variantStyles = useVariantStyles();
-  const colorStyles = useColorStyles();
-  return [variantStyles[variant], colorStyles[color], bold && styles.bold, centered && styles.centered];
-}
-
-export function AppText({ variant, color, bold, centered, style, ...textProps }: TextAppearance & TextProps) {
-  const textStyle = useTextStyle({ variant, color, bold, centered });
-  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
-}
-
-const useVariantStyles = createThemedStyles(({ getTextMetrics }) =>
-  Object.fromEntries(
-    Object.entries(TEXT_VARIANTS).map(([variant, { weight }]) => [
-      variant,
-      { ...getTextMetrics(variant as TextVariant), fontFamily: FONT_FAMILIES[weight], flexShrink: 1 },
-    ]),
-  ),
+export const useTextStyle = createStyleVariants(
+  (
+    { colors, getTextMetrics },
+    variant: TextVariant,
+    color: ColorName,
+    bold?: boolean,
+    centered?: boolean,
+  ) => ({
+    ...getTextMetrics(variant),
+    flexShrink: 1,
+    color: colors[color],
+    fontFamily: FONT_FAMILIES[bold ? 'bold' : TEXT_VARIANTS[variant].weight],
+    textAlign: centered ? 'center' : undefined,
+  }),
 );
 
-const useColorStyles = createThemedStyles(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
-
-const styles = StyleSheet.create({
-  bold: { fontFamily: FONT_FAMILIES.bold },
-  centered: { textAlign: 'center' },
-});
+export function AppText({
+  variant = 'body',
+  color = 'ink',
+  bold,
+  centered,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const textStyle = useTextStyle(variant, color, bold, centered);
+  return <Text allowFontScaling={false} style={style ? [textStyle, style] : textStyle} {...textProps} />;
+}

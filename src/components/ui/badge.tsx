@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { createStyleVariants } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Row } from './stack';
 
 /** A short fact in a pill. Without `tone` it is drawn for a gradient background. */
 export function Badge({
@@ -17,34 +17,28 @@ export function Badge({
   icon?: IconName;
   large?: boolean;
 }) {
-  const { colors } = useTheme();
+  const style = useBadgeStyle(tone, large);
   const color = tone ?? 'onAction';
+  const text = (
+    <AppText variant="caption" color={color} bold style={!icon && style}>
+      {label}
+    </AppText>
+  );
+  if (!icon) return text;
   return (
-    <View
-      style={[
-        styles.badge,
-        large && styles.large,
-        { backgroundColor: colors[tone ? (`${tone}Tint` as const) : 'gradientInset'] },
-      ]}
-    >
-      {icon && <Icon name={icon} color={color} size={13} />}
-      <AppText variant="caption" color={color} bold style={styles.label}>
-        {label}
-      </AppText>
-    </View>
+    <Row gap={large ? 6 : 4} style={style}>
+      <Icon name={icon} color={color} size={13} />
+      {text}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: RADII.control,
-  },
-  large: { gap: 6, paddingHorizontal: 12, paddingVertical: 7 },
-  label: { fontVariant: ['tabular-nums'] },
-});
+const useBadgeStyle = createStyleVariants(({ colors }, tone?: Tone, large?: boolean) => ({
+  flexShrink: 0,
+  maxWidth: '100%',
+  overflow: 'hidden',
+  paddingHorizontal: large ? 12 : 10,
+  paddingVertical: large ? 7 : 3,
+  borderRadius: large ? RADII.control : RADII.icon,
+  backgroundColor: colors[tone ? (`${tone}Tint` as const) : 'gradientInset'],
+}));

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { MIN_TARGET_SIZE, RADII } from '@/constants/layout';
+import { createStyleVariants, useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
@@ -14,8 +14,8 @@ const VARIANTS = {
   danger: { background: 'wrong', foreground: 'surface' },
   onGradient: { background: 'onAction', foreground: 'action' },
   gradientInset: { background: 'gradientInset', foreground: 'onAction' },
-  plain: { background: null, foreground: 'accent' },
-} satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
+  plain: { background: undefined, foreground: 'accent' },
+} satisfies Record<string, { background: ColorName | undefined; foreground: ColorName }>;
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -43,26 +43,26 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
+  const style = useButtonStyle(background, compact, fill, minWidth);
+  const labelText = (
+    <AppText variant={compact ? 'label' : 'body'} color={foreground} bold centered>
+      {label}
+    </AppText>
+  );
   return (
-    <Touchable
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[
-        styles.button,
-        compact ? styles.compact : styles.regular,
-        fill && styles.fill,
-        minWidth && { minWidth },
-        background && { backgroundColor: colors[background] },
-      ]}
-      {...touchableProps}
-    >
-      <Row gap={6} style={styles.content}>
-        {busy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-        {icon && !busy && <Icon name={icon} color={foreground} size={18} />}
-        <AppText variant={compact ? 'label' : 'body'} color={foreground} bold centered>
-          {label}
-        </AppText>
-      </Row>
+    <Touchable disabled={disabled || busy} aria-busy={busy} style={style} {...touchableProps}>
+      {busy || icon ? (
+        <Row gap={6} style={styles.content}>
+          {busy ? (
+            <ActivityIndicator color={colors[foreground]} aria-hidden />
+          ) : (
+            icon && <Icon name={icon} color={foreground} size={18} />
+          )}
+          {labelText}
+        </Row>
+      ) : (
+        labelText
+      )}
       {detail && (
         <AppText variant="caption" color={foreground} centered>
           {detail}
@@ -72,10 +72,16 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
-  button: { paddingHorizontal: 14, paddingVertical: 8 },
-  regular: { minHeight: 52, borderRadius: RADII.control },
-  compact: { borderRadius: RADII.pill },
-  fill: { flexGrow: 1, minWidth: '48%' },
-  content: { justifyContent: 'center' },
-});
+const useButtonStyle = createStyleVariants(
+  ({ colors }, background?: ColorName, compact?: boolean, fill?: boolean, minWidth?: `${number}%`) => ({
+    flexGrow: fill ? 1 : 0,
+    minWidth: minWidth ?? (fill ? '48%' : MIN_TARGET_SIZE),
+    minHeight: compact ? MIN_TARGET_SIZE : 52,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: compact ? RADII.pill : RADII.control,
+    backgroundColor: background && colors[background],
+  }),
+);
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { Text, View } from 'react-native';
 import type { ColorName, Tone } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { createStyleVariants } from '@/hooks/use-theme';
 import type { SubjectId } from '@/rules/subjects';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -14,6 +14,13 @@ export const SUBJECT_ICONS: Record<SubjectId, IconName> = {
   law: 'document-text',
 };
 
+const FONT_FAMILY = Ionicons.getFontFamily();
+
+function getGlyph(name: IconName): string {
+  return String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+}
+
+/** The font is loaded at startup, so an icon is a single `Text`. */
 export function Icon({
   name,
   color = 'ink',
@@ -23,21 +30,34 @@ export function Icon({
   color?: ColorName;
   size?: number;
 }) {
-  const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={useIconStyle(color, size)}>
+      {getGlyph(name)}
+    </Text>
+  );
 }
 
 /** An icon on a tinted square. Without `tone` it is drawn for a gradient background. */
 export function IconSquare({ name, tone, size = 44 }: { name: IconName; tone?: Tone; size?: number }) {
-  const { colors } = useTheme();
-  const backgroundColor = colors[tone ? (`${tone}Tint` as const) : 'gradientInset'];
   return (
-    <View style={[styles.square, { width: size, height: size, backgroundColor }]}>
+    <View style={useSquareStyle(size, tone)}>
       <Icon name={name} color={tone ?? 'onAction'} size={size / 2 + 2} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  square: { borderRadius: RADII.icon, alignItems: 'center', justifyContent: 'center' },
-});
+const useIconStyle = createStyleVariants(({ colors }, color: ColorName, fontSize: number) => ({
+  fontFamily: FONT_FAMILY,
+  fontSize,
+  color: colors[color],
+  userSelect: 'none',
+}));
+
+const useSquareStyle = createStyleVariants(({ colors }, size: number, tone?: Tone) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: RADII.icon,
+  backgroundColor: colors[tone ? (`${tone}Tint` as const) : 'gradientInset'],
+}));

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
 import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
 
@@ -19,6 +19,9 @@ interface ScrollBodyProps {
   children: ReactNode;
   /** Keyed elements after `children`, each of which mounts only as the screen nears it. */
   laterSections?: ReactNode[];
+  /** A new value returns to the top and unmounts the later sections. It costs less than a new `key`. */
+  resetKey?: unknown;
+  keyboardDismissMode?: 'on-drag';
 }
 
 function measureVerticalExtent(
@@ -29,11 +32,26 @@ function measureVerticalExtent(
   );
 }
 
-export function ScrollBody({ ref, testID, children, laterSections = [] }: ScrollBodyProps) {
+export function ScrollBody({
+  ref,
+  testID,
+  children,
+  laterSections = [],
+  resetKey,
+  keyboardDismissMode,
+}: ScrollBodyProps) {
   const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
   const metrics = useRef({ contentHeight: 0, offset: 0, restingOffset: 0 });
-  const [mountedCount, setMountedCount] = useState(0);
+  const [mounted, setMounted] = useState({ resetKey, count: 0 });
+  const mountedCount = mounted.resetKey === resetKey ? mounted.count : 0;
+
+  useLayoutEffect(() => {
+    if (metrics.current.offset + metrics.current.restingOffset > 0)
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    metrics.current.offset = 0;
+    metrics.current.restingOffset = 0;
+  }, [resetKey]);
 
   const mountNextSection = () => {
     const { contentHeight, offset, restingOffset } = metrics.current;
@@ -42,7 +60,7 @@ export function ScrollBody({ ref, testID, children, laterSections = [] }: Scroll
         ? offset + 2 * windowHeight
         : restingOffset + windowHeight + RESTING_MARGIN_PX;
     if (contentHeight < requiredHeight && mountedCount < laterSections.length)
-      setMountedCount(mountedCount + 1);
+      setMounted({ resetKey, count: mountedCount + 1 });
   };
 
   useImperativeHandle(ref, () => ({
@@ -70,6 +88,7 @@ export function ScrollBody({ ref, testID, children, laterSections = [] }: Scroll
       testID={testID}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={keyboardDismissMode}
       contentContainerStyle={styles.content}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

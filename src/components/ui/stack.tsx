@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface StackProps extends ViewProps {
@@ -6,8 +7,10 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
+const getGapStyle = memoize((gap: number) => StyleSheet.create({ style: { gap } }).style);
+
 export function Column({ gap = 0, fill, style, ...viewProps }: StackProps) {
-  return <View style={[styles.column, { gap }, fill && styles.fill, style]} {...viewProps} />;
+  return <View style={[styles.column, getGapStyle(gap), fill && styles.fill, style]} {...viewProps} />;
 }
 
 interface RowProps extends StackProps {
@@ -19,7 +22,14 @@ interface RowProps extends StackProps {
 export function Row({ gap = 8, fill, wrap, spread, style, ...viewProps }: RowProps) {
   return (
     <View
-      style={[styles.row, { gap }, fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.row,
+        getGapStyle(gap),
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
       {...viewProps}
     />
   );

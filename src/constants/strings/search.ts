@@ -10,6 +10,7 @@ export const SEARCH_TEXT = {
   examples: ['りきりつ', '変圧器 効率', 'VCB', '解釈17条', 'たるみ 公式'],
   subjectFilter: '科目（選ぶとタグも選べます）',
   tag: 'タグ',
+  showMore: '続きを表示',
   matchPrefixes: { term: '用語：', glossary: '用語：', formula: '公式：' },
   matchInChoices: '選択肢またはタグに含まれます',
   formatCorrection: (word: string) => `もしかして「${word}」？ この語で検索しました。`,

@@ -36,9 +36,9 @@ export function PracticeScreen() {
   const [preset, setPreset] = useState<SetupPreset | null>(null);
   const dueCount = listPool('due', questions, context).length;
 
-  const describeSource = (source: PoolSource, count = listPool(source, questions, context).length) => ({
+  const describeSource = (source: PoolSource, count?: number) => ({
     title: COMMON_TEXT.sources[source],
-    value: COMMON_TEXT.formatQuestionCount(count),
+    value: COMMON_TEXT.formatQuestionCount(count ?? listPool(source, questions, context).length),
     onPress: () => setPreset({ source, subjectIds }),
   });
   const describeKind = (kind: 'passage' | 'term') => ({

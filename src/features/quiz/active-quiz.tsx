@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Dialog } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
@@ -39,7 +40,9 @@ export function ActiveQuiz({ session, problem }: { session: ActiveSession; probl
   const attempt = findAttempt(session, problem.id);
 
   const closeSession = () => dispatch(sessionClosed());
-  const requestExit = () => (isExam || isPartlyDone(session) ? setIsConfirmingExit(true) : closeSession());
+  const requestExit = useLatestCallback(() =>
+    isExam || isPartlyDone(session) ? setIsConfirmingExit(true) : closeSession(),
+  );
   const togglePanel = (toggled: Panel) => setPanel(panel === toggled ? null : toggled);
   usePreventRemove(isFocused, requestExit);
   // Auto-lock would stop the timer while the learner works on paper.
@@ -51,13 +54,13 @@ export function ActiveQuiz({ session, problem }: { session: ActiveSession; probl
     return () => void dispatch(timerToggled(false));
   }, [dispatch, isForeground]);
 
-  const recordResponses = (responses: Responses) => {
+  const recordResponses = useLatestCallback((responses: Responses) => {
     // A passage is submitted by its own button.
     const createAction = problem.kind === 'passage' ? draftChanged : answerSubmitted;
     dispatch(createAction({ problemId: problem.id, responses }));
     setPanel(null);
     playSelectionHaptic();
-  };
+  });
 
   const footer = (
     <>

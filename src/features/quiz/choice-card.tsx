@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/layout';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { createStyleVariants, createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { speakRichText, type RichText } from '@/typesetting/rich-text';
 
 export type ChoiceState = 'idle' | 'selected' | 'right' | 'wrong';
@@ -35,14 +35,15 @@ interface ChoiceProps {
 }
 
 function ChoiceContent({ label, text, state, width }: ChoiceProps) {
-  const { colors, getTextMetrics } = useTheme();
+  const { getTextMetrics } = useTheme();
+  const fillStyle = useFillStyle(state);
   const styles = useStyles();
   return (
     <>
       <AppText
         variant="label"
         color={state === 'idle' ? 'inkSoft' : 'surface'}
-        style={[styles.label, { backgroundColor: colors[LABEL_COLORS[state]] }]}
+        style={[styles.label, fillStyle]}
       >
         {label}
       </AppText>
@@ -71,11 +72,12 @@ export function ChoiceCard({
   index,
   onSelect,
   width,
-  ...choiceProps
+  label,
+  text,
+  state,
 }: ChoiceProps & { index: number; onSelect: (index: number) => void }) {
-  const { colors } = useTheme();
   const styles = useStyles();
-  const { label, text, state } = choiceProps;
+  const fillStyle = useFillStyle(state);
   const verdict = state === 'right' || state === 'wrong' ? QUIZ_TEXT[state] : '';
   const selectChoice = () => onSelect(index);
   return (
@@ -88,21 +90,20 @@ export function ChoiceCard({
       onPress={selectChoice}
     >
       <ContentPressContext value={selectChoice}>
-        <ChoiceContent {...choiceProps} width={width - CARD_INSET} />
+        <ChoiceContent label={label} text={text} state={state} width={width - CARD_INSET} />
       </ContentPressContext>
       {verdict !== '' && (
-        <AppText
-          variant="caption"
-          color="surface"
-          bold
-          style={[styles.verdict, { backgroundColor: colors[LABEL_COLORS[state]] }]}
-        >
+        <AppText variant="caption" color="surface" bold style={[styles.verdict, fillStyle]}>
           {verdict}
         </AppText>
       )}
     </Touchable>
   );
 }
+
+const useFillStyle = createStyleVariants(({ colors }, state: ChoiceState) => ({
+  backgroundColor: colors[LABEL_COLORS[state]],
+}));
 
 const useStyles = createThemedStyles(({ colors, getTextMetrics }) => {
   const labelSize = getTextMetrics('label').lineHeight + LABEL_PADDING;

@@ -1,3 +1,4 @@
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/stack';
@@ -45,7 +46,9 @@ interface PracticeFooterProps {
 export function PracticeFooter({ session, problem, attempt, onRespond }: PracticeFooterProps) {
   const dispatch = useAppDispatch();
   const isLast = session.currentIndex === session.plan.problemIds.length - 1;
-  const openNext = () => dispatch(isLast ? sessionClosed() : problemOpened(session.currentIndex + 1));
+  const openNext = useLatestCallback(() =>
+    dispatch(isLast ? sessionClosed() : problemOpened(session.currentIndex + 1)),
+  );
 
   if (problem.kind === 'passage' && !attempt) {
     const { responses } = getDraft(session, problem);

@@ -7,7 +7,7 @@ import { TermPage } from './term-page';
 export function ProblemPage({ problem, ...pageProps }: PageProps<Problem>) {
   switch (problem.kind) {
     case 'question':
-      return <QuestionPage key={problem.id} problem={problem} {...pageProps} />;
+      return <QuestionPage problem={problem} {...pageProps} />;
     case 'passage':
       return <PassagePage key={problem.id} problem={problem} {...pageProps} />;
     case 'term':

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { FieldBadge } from '@/components/content/field-badge';
 import { InlineFigure } from '@/components/content/figure-view';
@@ -36,9 +36,13 @@ export function QuestionPage({
   const cardWidth = useCardWidth();
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useRef<ScrollBodyHandle>(null);
-  const isScrollPending = useRef(!isGraded);
+  const isScrollPending = useRef(false);
   const { stem, figureId, choices, citations } = bankText.getQuestionBody(question);
   const chosenIndex = responses?.[0];
+
+  useEffect(() => {
+    if (!isGraded) isScrollPending.current = true;
+  }, [isGraded]);
 
   const scrollToExplanation = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (!isScrollPending.current) return;
@@ -54,7 +58,12 @@ export function QuestionPage({
     : undefined;
 
   return (
-    <ScrollBody ref={scrollRef} testID={`problem:${question.id}`} laterSections={laterSections}>
+    <ScrollBody
+      ref={scrollRef}
+      resetKey={question}
+      testID={`problem:${question.id}`}
+      laterSections={laterSections}
+    >
       {!isCompact && (
         <Row style={styles.topRow}>
           <Row gap={6} wrap fill>

@@ -1,11 +1,10 @@
-import { useEffect, useRef } from 'react';
 import { BlankStateContext, type BlankState } from '@/components/content/blank-view';
 import { TermDefinition } from '@/components/content/glossary';
 import { RichTextView } from '@/components/content/rich-text-view';
 import { CitationText } from '@/components/content/study-aids';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { ScrollBody, type ScrollBodyHandle } from '@/components/ui/scroll-body';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column } from '@/components/ui/stack';
 import { useCardWidth } from '@/components/ui/use-content-width';
 import { COMMON_TEXT } from '@/constants/strings/common';
@@ -51,15 +50,12 @@ function TermFeedback({ term, chosenIndex }: { term: Term; chosenIndex: number |
   );
 }
 
-/** One instance serves a whole drill, so that moving on only changes text. */
 export function TermPage({ problem: term, responses, isGraded, permutation, onRespond }: PageProps<Term>) {
   const { stem, choices } = useBankText().getTermBody(term);
   const width = useCardWidth();
-  const scrollRef = useRef<ScrollBodyHandle>(null);
   const [key] = term.keys;
-  useEffect(() => scrollRef.current?.scrollTo(0), [term]);
   return (
-    <ScrollBody ref={scrollRef} testID={`problem:${term.id}`}>
+    <ScrollBody resetKey={term} testID={`problem:${term.id}`}>
       <Card style={{ marginTop: 8, gap: 4 }}>
         <AppText variant="caption" color={term.subjectId} bold>
           {COMMON_TEXT.joinFacts(COMMON_TEXT.subjects[term.subjectId], getFieldName(term.fieldId))}

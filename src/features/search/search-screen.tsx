@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -6,38 +7,37 @@ import { NoMatches } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { HeaderBar, Screen, TabHeader } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
-import { VirtualList } from '@/components/ui/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { SEARCH_TEXT } from '@/constants/strings/search';
 import { useBankText } from '@/content/bank-loader';
-import { useKnowledgeRows, useProblemRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppDispatch } from '@/hooks/use-store';
-import { isKnowledgeItem } from '@/rules/content';
 import { countFilters, NO_FILTERS } from '@/rules/search/filters';
 import { MAX_QUERY_LENGTH, splitQuery } from '@/rules/search/query';
 import { searchRecorded } from '@/store/recent-searches-slice';
 import { AnswerCard } from './answer-card';
-import type { SearchResult } from './find-results';
-import { ResultRow } from './result-row';
+import { ResultRows } from './result-rows';
 import { SearchFilterSheet, SearchSubjectChips } from './search-filter-sheet';
 import { SearchSuggestions } from './search-suggestions';
 import { useSearchResults } from './use-search-results';
+
+const PAGE_SIZE = 100;
+const ROWS_PER_SECTION = 7;
 
 export function SearchScreen() {
   const dispatch = useAppDispatch();
   const startSession = useStartSession();
   const bankText = useBankText();
   const inputRef = useRef<TextInput>(null);
-  const getKnowledgeRow = useKnowledgeRows();
-  const getProblemRow = useProblemRows('search');
   const [query, setQuery] = useState('');
   // The field is uncontrolled, so filling in a suggestion remounts it under a new key.
   const [preset, setPreset] = useState({ key: 0, text: '' });
   const [filters, setFilters] = useState(NO_FILTERS);
+  const [expansion, setExpansion] = useState({ query, count: PAGE_SIZE });
 
   const isTooLong = query.length > MAX_QUERY_LENGTH;
   const isSearching = !isTooLong && (splitQuery(query).length > 0 || countFilters(filters) > 0);
@@ -72,17 +72,21 @@ export function SearchScreen() {
     setFilters(NO_FILTERS);
   };
 
-  const renderResult = ({ entry, documentIndex }: SearchResult) => {
-    const row = isKnowledgeItem(entry) ? getKnowledgeRow(entry) : getProblemRow(entry);
-    const openResult = () => {
-      recordQuery();
-      row.onPress();
-    };
-    return <ResultRow {...row} documentIndex={documentIndex} words={words} onPress={openResult} />;
-  };
+  const shownCount = expansion.query === query ? expansion.count : PAGE_SIZE;
+  const [firstRows, ...laterSections] = chunk(results.slice(0, shownCount), ROWS_PER_SECTION).map(
+    (rows, index) => <ResultRows key={index} results={rows} words={words} onOpen={recordQuery} />,
+  );
+  const moreButton = results.length > shownCount && (
+    <Button
+      key="more"
+      label={SEARCH_TEXT.showMore}
+      variant="tinted"
+      onPress={() => setExpansion({ query, count: shownCount + PAGE_SIZE })}
+    />
+  );
 
   const header = (
-    <Column gap={6}>
+    <Column gap={6} style={styles.header}>
       <SearchSubjectChips filters={filters} onChange={setFilters} />
       {isTooLong && <Notice message={SEARCH_TEXT.formatTooLong(MAX_QUERY_LENGTH)} />}
       {correction && <Notice tone="accent" icon="bulb" message={SEARCH_TEXT.formatCorrection(correction)} />}
@@ -142,17 +146,23 @@ export function SearchScreen() {
           />
         </Column>
       </HeaderBar>
-      <VirtualList
-        data={isSearching ? results : []}
+      <ScrollBody
         resetKey={JSON.stringify([query, filters])}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          isSearching ? <NoMatches onClear={clearSearch} /> : <SearchSuggestions onSelect={replaceQuery} />
-        }
-        renderItem={({ item }) => renderResult(item)}
-      />
+        keyboardDismissMode="on-drag"
+        laterSections={[...laterSections, moreButton]}
+      >
+        {header}
+        {isSearching ? (
+          (firstRows ?? <NoMatches onClear={clearSearch} />)
+        ) : (
+          <SearchSuggestions onSelect={replaceQuery} />
+        )}
+      </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ clearButton: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  header: { marginTop: -4, marginBottom: -8 },
+  clearButton: { alignItems: 'center' },
+});

@@ -1,4 +1,5 @@
-import { catalog, findProblem, findProblemByNumber } from '@/content/catalog';
+import { once } from 'es-toolkit/function';
+import { catalog, findProblem, problemsById } from '@/content/catalog';
 import { MS_PER_DAY } from '@/rules/day';
 import type { ActiveSession, Attempt, Responses, Session, SessionPlan } from '@/rules/user-data';
 import {
@@ -24,9 +25,14 @@ function encodeProblemId(id: string): ProblemRef {
     : (findProblem(id)?.number ?? id);
 }
 
-function decodeProblemId(ref: ProblemRef): string {
-  if (typeof ref === 'string') return ref;
-  return findProblemByNumber(ref)?.id ?? catalog.retiredIds[ref] ?? `${UNKNOWN_ID_PREFIX}${ref}`;
+const getIdsByNumber = once(() => {
+  const ids: (string | undefined)[] = Object.assign([], catalog.retiredIds);
+  for (const { id, number } of problemsById.values()) ids[number] = id;
+  return ids;
+});
+
+function decodeProblemId(ref: ProblemRef, idsByNumber = getIdsByNumber()): string {
+  return typeof ref === 'string' ? ref : (idsByNumber[ref] ?? `${UNKNOWN_ID_PREFIX}${ref}`);
 }
 
 function encodeResponses(responses: Responses): EncodedResponses {
@@ -34,9 +40,8 @@ function encodeResponses(responses: Responses): EncodedResponses {
 }
 
 function decodeResponses(encoded: EncodedResponses): Responses {
-  return typeof encoded === 'number'
-    ? SINGLE_RESPONSES[encoded - NO_CHOICE]
-    : encoded.map((index) => (index === NO_CHOICE ? null : index));
+  if (typeof encoded === 'number') return SINGLE_RESPONSES[encoded + 1];
+  return encoded.map((index) => (index < 0 ? null : index));
 }
 
 function encodeFlags({ correct, unsure, flagged, permutation }: Attempt): number {
@@ -97,20 +102,24 @@ export function decodeSegment([
   times,
 ]: Segment): Session {
   const attempts: Attempt[] = [];
+  // Each use of an import is a `require` call, which this loop would repeat for the whole history.
+  const { correct, unsure, flagged } = FLAG_BITS;
+  const [stride, permutationShift, msPerDay] = [VALUES_PER_ATTEMPT, PERMUTATION_SHIFT, MS_PER_DAY];
+  const idsByNumber = getIdsByNumber();
   let answeredAt = startedAt;
-  for (let offset = 0; offset < values.length; offset += VALUES_PER_ATTEMPT) {
+  for (let offset = 0; offset < values.length; offset += stride) {
     const flags = values[offset + 2] as number;
     answeredAt += values[offset + 3] as number;
     attempts.push({
-      problemId: decodeProblemId(values[offset] as ProblemRef),
+      problemId: decodeProblemId(values[offset] as ProblemRef, idsByNumber),
       responses: decodeResponses(values[offset + 1] as EncodedResponses),
-      correct: (flags & FLAG_BITS.correct) !== 0,
-      unsure: (flags & FLAG_BITS.unsure) !== 0,
-      flagged: (flags & FLAG_BITS.flagged) !== 0,
-      permutation: flags >> PERMUTATION_SHIFT,
+      correct: (flags & correct) !== 0,
+      unsure: (flags & unsure) !== 0,
+      flagged: (flags & flagged) !== 0,
+      permutation: flags >> permutationShift,
       elapsedMs: attempts.length < times.length ? times[attempts.length] : 0,
       answeredAt,
-      day: Math.floor(answeredAt / MS_PER_DAY) + (values[offset + 4] as number),
+      day: Math.floor(answeredAt / msPerDay) + (values[offset + 4] as number),
     });
   }
   // Immer skips frozen objects, so the first answer does not walk the whole history.

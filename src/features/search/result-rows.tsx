@@ -1,11 +1,15 @@
 import { Text } from 'react-native';
 import { EntryRow, type EntryRowProps } from '@/components/content/entry-row';
+import { Column } from '@/components/ui/stack';
 import { SEARCH_TEXT } from '@/constants/strings/search';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useBankText } from '@/content/bank-loader';
+import { useKnowledgeRows, useProblemRows } from '@/hooks/use-entry-rows';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { isKnowledgeItem } from '@/rules/content';
 import { findWord, getExcerpt, highlightMatches } from '@/rules/search/highlight';
 import type { SearchIndex } from '@/rules/search/search-index';
+import type { SearchResult } from './find-results';
 
 interface ResultRowProps extends EntryRowProps {
   title: string;
@@ -22,7 +26,7 @@ function describeMatch(index: SearchIndex, documentIndex: number, spellings: str
 }
 
 /** A match outside the title adds an excerpt, except on a locked row, which shows nothing beyond its title. */
-export function ResultRow({ documentIndex, words, title, ...rowProps }: ResultRowProps) {
+function ResultRow({ documentIndex, words, title, ...rowProps }: ResultRowProps) {
   const styles = useStyles();
   const bankText = useBankText();
   if (documentIndex === undefined) return <EntryRow title={title} {...rowProps} />;
@@ -49,6 +53,34 @@ export function ResultRow({ documentIndex, words, title, ...rowProps }: ResultRo
   );
 }
 
+export function ResultRows({
+  results,
+  words,
+  onOpen,
+}: {
+  results: SearchResult[];
+  words: string[][];
+  onOpen: () => void;
+}) {
+  const getKnowledgeRow = useKnowledgeRows();
+  const getProblemRow = useProblemRows('search');
+  return (
+    <Column gap={8} style={useStyles().rows}>
+      {results.map(({ entry, documentIndex }, index) => {
+        const row = isKnowledgeItem(entry) ? getKnowledgeRow(entry) : getProblemRow(entry);
+        const openResult = () => {
+          onOpen();
+          row.onPress();
+        };
+        return (
+          <ResultRow key={index} {...row} documentIndex={documentIndex} words={words} onPress={openResult} />
+        );
+      })}
+    </Column>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
+  rows: { marginBottom: -8 },
   match: { fontFamily: FONT_FAMILIES.bold, color: colors.caution, backgroundColor: colors.cautionTint },
 }));
