@@ -206,7 +206,7 @@ terms:
   - id: controlled-source
     sentence: 値がほかの枝の電圧や電流で決まり、重ね合わせの理を使うときにも取り除かずに残す電源を [[1]] という。
     answer: 制御電源
-    aliases: [従属電源, 被制御電源]
+    aliases: [従属電源]
     distractors: [独立電源, 等価電源, 理想電圧源, 理想電流源]
     note: 短絡や開放によって取り除くのは、値が回路の状態によらない独立電源である。
 figures:
