@@ -127,7 +127,7 @@ terms:
     core: true
     sentence: 正弦波の電圧や電流を、実効値を絶対値、初期位相を偏角として表した、時間を含まない複素数を [[1]] という。
     answer: フェーザ
-    aliases: [フェーザー, フェザー, phasor, 静止ベクトル, 複素実効値]
+    aliases: [フェーザー, phasor, 静止ベクトル, 複素実効値]
     distractors: [ベクトル軌跡, イミタンス, スペクトル, 複素電力]
   - id: symbolic-method
     sentence: 時間微分を $j\omega$ の掛け算に置き換え、正弦波交流回路の定常状態を複素数の代数計算で求める方法を [[1]] という。

@@ -4,13 +4,13 @@ text: |
   計器の試験に使うため、電流の大きさを変えずに力率だけを調整できる負荷をつくる。図1のように、リアクタンス $X_L$ のコイルと可変抵抗 $R$ の並列回路に、リアクタンスの大きさが $X_C$ のコンデンサを直列につなぎ、実効値 $E$ と周波数が一定の正弦波電圧 $\dot{E}$ を加える。コイルとコンデンサの損失は無視する。
   ![図1](circuit)
   電源から見たインピーダンスを通分して $\dot{Z}=\dot{N}/(R+jX_L)$ と書くと、$\dot{N}=[[1]]$ である。したがって、$X_C=[[2]]$ に選べば $|\dot{Z}|$ は $R$ によらなくなり、電流 $\dot{I}$ の実効値は [[3]] に保たれる。
-  この条件の下で $R$ を零から限りなく大きくすると、$\dot{E}$ を位相の基準とした $\dot{I}$ の先端は、[[4]] の軌跡を矢印の向きに動く。また、$\dot{I}$ を $\dot{E}$ より $30^\circ$ 遅らせるには、$R=[[5]]$ とすればよい。
+  この条件の下で $R$ を零から限りなく大きくすると、$\dot{E}$ を位相の基準とした $\dot{I}$ の先端は、[[4]] の軌跡を矢印の向きに動く。また、$\dot{I}$ を $\dot{E}$ より $30^\circ$ 進ませるには、$R=[[5]]$ とすればよい。
   ![図2](loci)
 samples: { E: 2.9, X_L: 1.7, R: 1.1 }
 steps: |
   impedance(r, x) = -j*x + parallel(r, j*X_L)
   X_C = findRoot(f(x) = abs(impedance(0.4, x)) - abs(impedance(5, x)), 0.05, 10)
-  lagResistance = findRoot(g(r) = arg(impedance(r, X_C)) - pi/6, 0.05, 50)
+  leadResistance = findRoot(g(r) = arg(impedance(r, X_C)) + pi/6, 0.05, 50)
 blanks:
   - kind: formula
     answer:
@@ -68,18 +68,18 @@ blanks:
         why: $R$ を大きくすると純抵抗に近づくと考えた軌跡である。$R$ はコイルに並列なので、大きくするとコイルの働きが残る。
   - kind: formula
     answer:
-      text: $\sqrt{3}X_L$
-      value: lagResistance
+      text: $\frac{X_L}{\sqrt{3}}$
+      value: leadResistance
       why: |
         電流の遅れ角 $\theta$ は $\dot{Z}$ の偏角で、$(X_L+jR)/(R+jX_L)$ の偏角に等しい。$\tan\alpha=R/X_L$ とおくと、分子の偏角は $\alpha$、分母の偏角は $90^\circ-\alpha$ である。
         $$\theta=\alpha-(90^\circ-\alpha)=2\alpha-90^\circ$$
-        $\theta=30^\circ$ より $\alpha=60^\circ$ となる。
-        $$R=X_L\tan60^\circ=\sqrt{3}X_L$$
+        電流が $30^\circ$ 進むのは $\theta=-30^\circ$ のときなので、$\alpha=30^\circ$ となる。
+        $$R=X_L\tan30^\circ=\frac{X_L}{\sqrt{3}}$$
     wrong:
-      - text: $\frac{X_L}{\sqrt{3}}$
-        why: インピーダンスの偏角が $-30^\circ$ になる $R$ で、電流は $30^\circ$ 進む。
-      - text: $(2+\sqrt{3})X_L$
-        why: 電流が $60^\circ$ 遅れる $R$ である。$30^\circ$ を実軸からではなく、負の虚軸から測っている。
+      - text: $\sqrt{3}X_L$
+        why: インピーダンスの偏角が $+30^\circ$ になる $R$ で、電流は $30^\circ$ 遅れる。
+      - text: $(2-\sqrt{3})X_L$
+        why: 電流が $60^\circ$ 進む $R$ である。$30^\circ$ を実軸からではなく、正の虚軸から測っている。
 figures:
   circuit:
     alt: 交流電源EにコンデンサXCが直列につながり、その先にコイルXLと可変抵抗Rが並列につながる。電源から電流Iが流れ出る。
