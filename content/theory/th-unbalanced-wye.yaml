@@ -154,7 +154,7 @@ terms:
   - id: phase-sequence-indicator
     sentence: コンデンサ1個と同じ電球2個をY結線して対称三相電源につなぐと、電球の明るさに差が出る。この性質は [[1]] に利用される。
     answer: 検相器
-    aliases: [相回転計, 相順計, 相順検出器]
+    aliases: [相回転計, 相順計]
     distractors: [検電器, 検流計, 同期検定器, Qメータ]
     note: コンデンサの相より $120^\circ$ 遅れた相の電球が明るくなるので、相順が分かる。
 figures:
