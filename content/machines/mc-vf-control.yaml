@@ -139,7 +139,7 @@ terms:
     core: true
     sentence: 誘導電動機の速度も電流の位相も検出せず、磁束がほぼ一定になるようにインバータの出力を変える速度制御を [[1]] という。
     answer: V/f制御
-    aliases: [V/f一定制御, VF制御, ブイエフ制御, VVVF制御]
+    aliases: [V/f一定制御, VF制御, ブイエフ制御]
     distractors: [ベクトル制御, 滑り周波数制御, 一次電圧制御, 直接トルク制御]
   - id: torque-boost
     core: true
@@ -157,7 +157,6 @@ terms:
     core: true
     sentence: ギャップの磁束を保ったまま周波数を変える誘導電動機は、定格電流で出せる動力が速度に比例する [[1]] を示す。
     answer: 定トルク特性
-    aliases: [定トルク領域, 定トルク運転]
     distractors: [定出力特性, 直巻特性, 垂下特性, 2乗低減トルク特性]
   - id: slip-frequency-control
     core: true
