@@ -153,7 +153,7 @@ terms:
   - id: intermittent-arcing-fault
     sentence: Δ-Δ結線などの非接地の系統で、故障点の放電が消えては再び発生することを繰り返し、高い異常電圧を生む現象を [[1]] という。
     answer: 間欠アーク地絡
-    aliases: [アーク地絡, 間欠地絡, 間欠弧光地絡]
+    aliases: [間欠地絡, 間欠弧光地絡]
     distractors: [逆フラッシオーバ, 鉄共振, フェランチ効果, 自己励磁現象]
 figures:
   delta-wye-phasors:

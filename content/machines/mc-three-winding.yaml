@@ -183,7 +183,7 @@ terms:
   - id: transferred-voltage
     sentence: 変圧器の高圧巻線に侵入したサージが、巻線間の静電容量や電磁結合を通じて低圧側の巻線に現れたものを [[1]] という。
     answer: 移行電圧
-    aliases: [移行サージ, サージ移行電圧, 静電移行電圧, 電磁移行電圧]
+    aliases: [移行サージ, サージ移行電圧]
     distractors: [制限電圧, 過渡回復電圧, 残留電圧, インピーダンス電圧]
 figures:
   star-circuit:
