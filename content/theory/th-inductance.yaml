@@ -104,7 +104,7 @@ terms:
   - id: non-inductive-winding
     sentence: 巻線抵抗器で、抵抗線を二つ折りにして往復の電流の磁束を打ち消し合わせ、インダクタンスをほぼ零にする巻き方を [[1]] という。
     answer: 無誘導巻
-    aliases: [無誘導巻き, バイファイラ巻]
+    aliases: [無誘導巻き]
     distractors: [波巻, 重ね巻, 短節巻, トロイダル巻]
     note: 密に結合した二つの等しいコイルの差動接続に当たる。
 figures:

@@ -158,7 +158,7 @@ terms:
     note: 逆に電流を鎖交磁束について積分したものが、磁気エネルギーである。
 figures:
   linkage-area:
-    alt: 電流iに比例して鎖交磁束Ψが増える直線。直線と縦軸に挟まれた三角形の面積が磁気エネルギーWである。
+    alt: 電流iに比例して鎖交磁束Ψが増える直線。直線と縦軸に挟まれた三角形の面積が磁気エネルギーW、直線と横軸に挟まれた三角形の面積が磁気随伴エネルギーである。
     draw:
       - plot: [50, 20, 210, 130]
         x: [0, 1.2]
@@ -169,8 +169,10 @@ figures:
         yTicks: [[1, '$LI$']]
         draw:
           - { polygon: [0, 0, 1, 1, 0, 1], fill: tint, color: accent, weight: none }
+          - { polygon: [0, 0, 1, 1, 1, 0], fill: tint, color: blue, weight: none }
           - { guide: [1, 1] }
           - { curve: 'x', domain: [0, 1.12] }
+          - { note: [0.72, 0.24], text: '磁気随伴<br>エネルギー', small: true }
           - { note: [0.35, 0.78], text: '$W=LI^2/2$' }
   electromagnet:
     alt: 巻数Nのコイルに電流Iを流したU字形の鉄心。下向きの二つの磁極から空隙xを隔てて鉄片がある。
