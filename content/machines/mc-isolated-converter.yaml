@@ -199,7 +199,7 @@ terms:
   - id: reset-winding
     sentence: フォワードコンバータで、スイッチのオフ期間に励磁エネルギーを電源へ返し、鉄心の飽和を防ぐ巻線を [[1]] という。
     answer: リセット巻線
-    aliases: [磁束リセット]
+    aliases: [磁束リセット巻線]
     distractors: [安定巻線, 補償巻線, 制動巻線, バイアス巻線]
   - id: power-factor-correction
     core: true
@@ -210,7 +210,7 @@ terms:
   - id: series-regulator
     sentence: 負荷と直列に入れたトランジスタを可変抵抗のように働かせ、余分な電圧を熱にして出力を一定に保つ直流電源を [[1]] という。
     answer: シリーズレギュレータ
-    aliases: [ドロッパ方式, リニアレギュレータ]
+    aliases: [ドロッパ方式, シリーズドロッパ]
     distractors: [スイッチングレギュレータ, シャントレギュレータ, 降圧チョッパ, フォワードコンバータ]
 figures:
   winding-currents:

@@ -115,7 +115,7 @@ terms:
     core: true
     sentence: ブリッジ接続の変換器で、一つの交流端子と一つの直流端子の間を結ぶ、半導体素子を含んだ枝を [[1]] という。
     answer: アーム
-    aliases: [主アーム, 上アーム, 下アーム]
+    aliases: [主アーム]
     distractors: [レグ, 直流リンク, スナバ回路, バイパス回路]
     note: 上下二つのアームを直列にした一組がレグである。
   - id: duty-ratio

@@ -140,7 +140,7 @@ terms:
     core: true
     sentence: パワー半導体デバイスの状態が移り変わる途中で主回路の電圧と電流が重なって生じ、動作周波数に比例する損失を [[1]] という。
     answer: スイッチング損失
-    aliases: [スイッチングロス, ターンオン損失, ターンオフ損失]
+    aliases: [スイッチングロス]
     distractors: [導通損失, ゲート駆動損失, 漏れ電流損失, ヒステリシス損失]
   - id: tail-current
     core: true
@@ -158,7 +158,7 @@ terms:
     core: true
     sentence: 抵抗やコンデンサなどで構成してパワー半導体デバイスと並列につなぎ、切替え時の過電圧や電圧の急変を抑える回路を [[1]] という。
     answer: スナバ回路
-    aliases: [スナバ, スナバー, RCスナバ, RCDスナバ]
+    aliases: [スナバ, スナバー]
     distractors: [ゲート駆動回路, 力率改善回路, バイパス回路, 強制転流回路]
   - id: gate-driver
     sentence: 変換器の制御回路が出すオンオフの指令を絶縁・増幅し、IGBTなどの制御端子に与える回路を [[1]] という。
@@ -179,7 +179,7 @@ terms:
   - id: safe-operating-area
     sentence: パワートランジスタやIGBTを壊さずに使える電圧と電流の組合せの範囲を、平面上に示したものを [[1]] という。
     answer: 安全動作領域
-    aliases: [SOA, ASO, RBSOA]
+    aliases: [SOA, ASO]
     distractors: [飽和領域, 能動領域, 遮断領域, 負性抵抗領域]
   - id: soft-switching
     core: true

@@ -11,7 +11,12 @@ steps: |
   getLowerOnVoltage(t) = E
   getUpperOnVoltage(t) = E - V
   meanVoltage = integrate(getLowerOnVoltage, 0, d) + integrate(getUpperOnVoltage, d, 1)
-  ripplePeriod = (1/f)/n
+  getUnitRipple(t) = min(mod(f*t, 1)/d, (1 - mod(f*t, 1))/(1 - d))
+  getTotalRipple(t) = sum(map(1:n, getShiftedRipple(k) = getUnitRipple(t + k/(n*f))))
+  sampleCount = 40*n
+  spectrum = abs(fft(map((1:sampleCount)/(sampleCount*f), getTotalRipple)))
+  hasHarmonic(order) = spectrum[order + 1] > 1e-6
+  rippleFrequency = f*min(filter(1:20, hasHarmonic))
 blanks:
   - kind: formula
     answer:
@@ -57,14 +62,14 @@ blanks:
   - kind: number
     answer:
       text: '24'
-      value: 1/ripplePeriod
+      value: rippleFrequency
       why: 各組の電流は同じ形で、周期 125 μs の3分の1ずつずれている。その和は3分の1周期ごとに同じ波形を繰り返すので、リプルの基本周波数は $3\times8=24\ \mathrm{kHz}$ になる。
     wrong:
       - text: '8'
         value: f
         why: 3組を同時にオンオフした場合の値である。等間隔にずらすと、この周波数の成分は打ち消される。
       - text: '48'
-        value: 2/ripplePeriod
+        value: 2*rippleFrequency
         why: オンとオフを別々に数えている。電流は、増加と減少の一組で1周期になる。
 figures:
   circuit:

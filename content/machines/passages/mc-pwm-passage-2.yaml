@@ -7,8 +7,11 @@ text: |
   電源側では、二次巻線の電圧の位相を段ごとにずらして整流回路全体の [[4]] を増やし、低次の高調波電流を抑えている。ただし、この構成のままでは [[5]] ができないので、慣性の大きい送風機では減速時間を長く設定する。
 given: { N: 5, E: 1100, m: 0.8 }
 steps: |
-  levelCount = (N*E - (-N*E))/E + 1
-  getUnitVoltage(theta) = E*(1 + m*sin(theta))/2 - E*(1 - m*sin(theta))/2
+  getPhaseLevel(state) = sum(map(1:N, getUnitLevel(k) = E*(mod(floor(state/3^(k - 1)), 3) - 1)))
+  levelCount = count(setDistinct(map(1:3^N, getPhaseLevel)))
+  getRisingCarrier(x) = 2*x - 1
+  getLegDuty(signal) = findRoot(getCarrierError(x) = getRisingCarrier(x) - signal, 0, 1)
+  getUnitVoltage(theta) = E*getLegDuty(m*sin(theta)) - E*getLegDuty(-m*sin(theta))
   getLineSquare(theta) = (N*(getUnitVoltage(theta) - getUnitVoltage(theta - 2*pi/3)))^2
   lineVoltage = sqrt(integrate(getLineSquare, 0, 2*pi)/(2*pi))/1000
 blanks:
