@@ -115,7 +115,7 @@ terms:
     core: true
     sentence: 特性方程式の係数から数表を作り、第1列の符号が変わる回数で不安定な根の個数を知る方法を [[1]] の安定判別法という。
     answer: ラウス
-    aliases: [ラウスの安定判別法, ラウス表, Routh]
+    aliases: [ラウスの安定判別法, Routh]
     distractors: [フルビッツ, ナイキスト, リアプノフ, ボード]
   - id: hurwitz-criterion
     sentence: 特性方程式の係数を並べた行列を作り、その首座小行列式がすべて正かどうかを調べる方法を [[1]] の安定判別法という。
@@ -133,13 +133,12 @@ terms:
   - id: auxiliary-equation
     sentence: ラウス表のある行がすべて零になったとき、一つ上の行を係数として作り、持続振動の角周波数を求めるのに使う式を [[1]] という。
     answer: 補助方程式
-    aliases: [補助多項式]
     distractors: [特性方程式, 状態方程式, 出力方程式, 差分方程式]
   - id: root-locus
     core: true
     sentence: 一巡伝達関数のゲインを零から増やしていくとき、閉ループの極が複素平面上に描く曲線を [[1]] という。
     answer: 根軌跡
-    aliases: [根軌跡法, ルートローカス]
+    aliases: [ルートローカス]
     distractors: [ベクトル軌跡, ニコルス線図, ボード線図, 等M軌跡]
     note: ベクトル軌跡で変化させるのは、ゲインではなく角周波数である。
 figures:
@@ -163,6 +162,7 @@ figures:
           - { dot: [0, -3.742], color: accent }
           - { note: [-4, 1.5], text: 安定, color: blue }
           - { note: [1.4, 1.2], text: 不安定 }
+          - { callout: [-1.451, 0, -2.3, -2.6], label: 分離点, side: left, small: true }
   controller-loop:
     alt: 制御器KP+KI/sと、制御対象1/(s²+as+b)が直列につながり、出力をそのまま負帰還するブロック線図。
     draw:

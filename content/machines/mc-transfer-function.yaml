@@ -138,7 +138,6 @@ terms:
   - id: state-equation
     sentence: 制御対象の動特性を、内部の変数のベクトル $x$ と入力 $u$ により $dx/dt=Ax+Bu$ の形で表した式を [[1]] という。
     answer: 状態方程式
-    aliases: [状態空間表現]
     distractors: [特性方程式, 補助方程式, 出力方程式, 差分方程式]
   - id: observable
     sentence: 有限の時間の入力と出力の記録から、系の内部の初期状態をすべて決められるとき、その系は [[1]] であるという。
