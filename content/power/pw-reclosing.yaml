@@ -30,7 +30,7 @@ example:
   solution: |
     地域内の発電は 4400 MW である。0.5 Hz の低下で残した負荷は 2% 減るので、元の周波数での値にして
     $$\frac{4400}{0.98}\fallingdotseq4490\ \mathrm{MW}$$
-    までの負荷を残せる。切り離すのは 510 MW で、不足の残りは負荷の自己制御性が埋める。
+    までの負荷を残せる。切り離すのは 510 MW で、不足の残りは、周波数の低下で負荷が減ること（負荷の自己制御性）によって埋まる。
   given: { demand: 5000, imported: 600, percentPerHertz: 4, frequencyDrop: 0.5 }
   steps: |
     remainingLoad = (demand - imported)/(1 - percentPerHertz/100*frequencyDrop)
@@ -167,7 +167,6 @@ terms:
   - id: out-of-step-separation
     sentence: 事故波及防止のため、同期を失った発電機群どうしの連系を、電圧が最も下がる地点の付近で断つ制御を [[1]] という。
     answer: 脱調分離
-    aliases: [脱調分離リレー]
     distractors: [負荷制限, 母線分離運用, ランバック, 最終遮断]
   - id: underfrequency-relay
     core: true
