@@ -18,7 +18,7 @@ overview: |
   ## SVC（静止形無効電力補償装置）
   **SVC**（Static Var Compensator、**静止形無効電力補償装置**）は、リアクトルやコンデンサの電流をサイリスタで制御して、無効電力を高速に変える装置である。電圧フリッカの抑制や安定度の向上に使う。
   ![SVCの構成（1相分）](svc-circuit)
-  **TCR**（Thyristor Controlled Reactor、**サイリスタ制御リアクトル**）は、逆並列のサイリスタでリアクトルの電流を**位相制御**する。電圧の零点から点弧までの**制御角** $\alpha$ が 90° のとき電流は最大で、遅らせるほど導通期間が縮み、180° で零になる。固定コンデンサを並べれば、供給から吸収まで連続的に調整できる。電流はひずむので、三相をΔ結線にして第3調波を環流させ、第5、第7調波はフィルタで吸収する。
+  **TCR**（Thyristor Controlled Reactor、**サイリスタ制御リアクトル**）は、逆並列のサイリスタでリアクトルの電流を**位相制御**する。電圧の零点から点弧までの**制御角** $\alpha$ が 90° のとき電流は最大で、遅らせるほど導通期間が縮み、180° で零になる。固定コンデンサを並列につなげば、供給から吸収まで連続的に調整できる。電流はひずむので、三相をΔ結線にして第3調波を環流させ、第5、第7調波はフィルタで吸収する。
   ![TCRの電圧と電流](tcr-waveform)
   **TSC**（Thyristor Switched Capacitor、**サイリスタ開閉コンデンサ**）は、コンデンサを群ごとに入り切りする。突入電流を避けるため、サイリスタの両端の電圧が零に近い瞬間に投入する。調整は段階的だが、高調波をほとんど出さない。
   ## STATCOM（自励式無効電力補償装置）
@@ -33,7 +33,7 @@ overview: |
   | 同期調相機 | 供給と吸収 | 連続 |
   | SVC（TCR方式）、STATCOM | 供給と吸収 | 連続で高速 |
   ## FACTS
-  パワーエレクトロニクスで交流系統の電圧や潮流を制御する技術を、**FACTS**（Flexible AC Transmission System）と総称する。並列形のSVCやSTATCOMのほか、直列コンデンサにTCRを並べて線路のリアクタンスを変える**TCSC**（サイリスタ制御直列コンデンサ）、直流側を共有する並列と直列の二つの自励式変換器で電圧と潮流を同時に制御する**UPFC**（統合潮流制御装置）がある。
+  パワーエレクトロニクスで交流系統の電圧や潮流を制御する技術を、**FACTS**（Flexible AC Transmission System）と総称する。並列形のSVCやSTATCOMのほか、直列コンデンサにTCRを並列につないで線路のリアクタンスを変える**TCSC**（サイリスタ制御直列コンデンサ）、直流側を共有する並列と直列の二つの自励式変換器で電圧と潮流を同時に制御する**UPFC**（統合潮流制御装置）がある。
 formulas:
   - name: 調相設備の開閉による電圧変動
     tex: \frac{\Delta V}{V}\fallingdotseq\frac{Q}{P_s}
@@ -195,7 +195,7 @@ terms:
     distractors: [HVDC, BTB, VQC, SCADA]
     note: Flexible AC Transmission System の略である。
   - id: thyristor-controlled-series-capacitor
-    sentence: 送電線に挿入したコンデンサにサイリスタ制御のリアクトルを並べ、線路の見かけのリアクタンスを高速に変える装置を [[1]] という。
+    sentence: 送電線に挿入したコンデンサにサイリスタ制御のリアクトルを並列につなぎ、線路の見かけのリアクタンスを高速に変える装置を [[1]] という。
     answer: TCSC
     aliases: [サイリスタ制御直列コンデンサ, Thyristor Controlled Series Capacitor]
     distractors: [TSC, UPFC, STATCOM, TVR]
