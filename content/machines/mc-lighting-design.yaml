@@ -214,7 +214,7 @@ terms:
     core: true
     sentence: 対向車の前照灯のような強い光が眼球内で散乱し、対象を見分けにくくする現象を [[1]] という。
     answer: 減能グレア
-    aliases: [不能グレア, 視機能低下グレア]
+    aliases: [視機能低下グレア]
     distractors: [不快グレア, 光幕反射, プルキンエ現象, ストロボ効果]
     note: 不快グレアは、見え方が損なわれるかどうかによらず、心理的な不快感を指す。
   - id: unified-glare-rating
@@ -227,7 +227,6 @@ terms:
   - id: veiling-reflection
     sentence: 光沢のある紙面に光源が映り込み、文字と紙の輝度の対比が下がって読みにくくなる現象を [[1]] という。
     answer: 光幕反射
-    aliases: [ベーリング反射]
     distractors: [相互反射, 再帰反射, 条件等色, 色順応]
   - id: shielding-angle
     sentence: 天井の照明器具で、水平方向から、ランプが直接見え始める方向までの角を [[1]] という。
@@ -270,7 +269,6 @@ terms:
     core: true
     sentence: 運転者は障害物を明るい背景の中の影として見るので、連続する道路照明の明るさの基準には [[1]] を用いる。
     answer: 平均路面輝度
-    aliases: [路面輝度]
     distractors: [平均路面照度, 鉛直面照度, 法線照度, 光束発散度]
   - id: staggered-arrangement
     sentence: 道路照明で、灯具を道路の左右に半間隔ずつずらして交互に並べる方式を [[1]] という。

@@ -120,7 +120,7 @@ terms:
     distractors: [放射量, 無次元量, 感覚量, 熱力学的状態量]
     note: 重み付けをしない放射束や放射照度は、純粋な物理量（放射量）である。
   - id: quantity-of-light
-    sentence: せん光の強さや、ランプが寿命までに出す光の総計を表すのに使う、光束を時間で積分した測光量を [[1]] という。
+    sentence: せん光1回分の光や、ランプが寿命までに出す光の総計を表すのに使う、光束を時間で積分した測光量を [[1]] という。
     answer: 光量
     distractors: [光度, 全光束, 光束発散度, 放射束]
     note: 単位は lm·s 又は lm·h である。
@@ -156,7 +156,7 @@ terms:
     distractors: [鉛直面照度, 法線照度, 光束発散度, 平均路面輝度]
   - id: vertical-illuminance
     core: true
-    sentence: 黒板、書棚の背表紙、歩行者の顔のように、立っている面が受ける光の量は [[1]] で評価する。
+    sentence: 黒板、書棚の背表紙、歩行者の顔のように、立っている面がどれだけ照らされているかは [[1]] で評価する。
     answer: 鉛直面照度
     distractors: [水平面照度, 法線照度, 光束発散度, 平均路面輝度]
     note: 同じ点でも、面がどの方位を向くかによって値が変わる。
@@ -185,7 +185,7 @@ terms:
   - id: cosine-corrector
     sentence: 照度計の受光部で、光の来る向きに対する応答を余弦法則に合わせるための乳白色の部品を [[1]] という。
     answer: 斜め入射光補正グローブ
-    aliases: [斜入射光補正グローブ, コサイン補正, 余弦補正]
+    aliases: [斜入射光補正グローブ]
     distractors: [感度補正フィルタ, 赤外放射カットフィルタ, 集光レンズ, 遮光板]
   - id: colour-correction-factor
     sentence: 校正に使った標準電球と分光分布が異なる光を照度計で測るとき、誤差を除くために読みに掛ける値を [[1]] という。
@@ -200,7 +200,6 @@ terms:
   - id: luminous-intensity
     sentence: 同じランプでも、反射鏡で光を狭い立体角に集めると、その方向の単位立体角当たりの光束である [[1]] は大きくなる。
     answer: 光度
-    aliases: [カンデラ値]
     distractors: [輝度, 光量, 光束発散度, 法線照度]
 figures:
   solid-angle:
