@@ -134,7 +134,7 @@ terms:
   - id: specific-energy-consumption
     sentence: 電気炉の省エネルギーの指標で、消費した kW·h の値を製品の質量で割ったものを [[1]] という。
     answer: 電力原単位
-    aliases: [原単位, 電力量原単位]
+    aliases: [電力量原単位]
     distractors: [加熱効率, 表面電力密度, 成績係数, 熱消費率]
     note: 小さいほど性能がよい。
   - id: heat-storage-loss

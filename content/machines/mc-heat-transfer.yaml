@@ -277,7 +277,7 @@ terms:
   - id: resistance-thermometer
     sentence: 白金などの金属の細線に一定の微小電流を流し、その両端の電圧から温度を求めるセンサを [[1]] という。
     answer: 測温抵抗体
-    aliases: [RTD, 白金測温抵抗体, 抵抗温度計, Pt100]
+    aliases: [RTD]
     distractors: [熱電対, サーミスタ, 放射温度計, サーモパイル]
     note: サーミスタは半導体を使い、温度による抵抗の変化がずっと大きい。
   - id: radiation-thermometer
