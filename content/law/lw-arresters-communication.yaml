@@ -146,7 +146,7 @@ terms:
     note: せん絡表示器は鉄塔に取り付け、電流の流れた鉄塔を目印で知らせる。
   - id: arrester-demand-threshold
     core: true
-    sentence: 解釈は、高圧架空電線路から供給を受ける需要場所のうち、受電電力が [[1]] 以上のものの引込口に避雷器を求めている。
+    sentence: 高圧架空電線路から供給を受ける需要場所で、解釈が引込口に避雷器を求める受電電力の下限は [[1]] である。
     answer: 500 kW
     distractors: [50 kW, 300 kW, 1000 kW, 2000 kW]
     note: 特別高圧架空電線路から供給を受ける場合は、受電電力によらず必要である。
@@ -190,15 +190,16 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第135条, terms: [総合運用を行う給電所] }
   - id: portable-telephone-length
-    sentence: 解釈は、特別高圧架空電線路と、こう長 [[1]] 以上の高圧架空電線路に、携帯用又は移動用の電力保安通信用電話設備を求める。
+    sentence: 高圧架空電線路のうち、解釈が携帯用又は移動用の電力保安通信用電話設備を求めるもののこう長の下限は [[1]] である。
     answer: 5 km
     distractors: [1 km, 2 km, 10 km, 15 km]
+    note: 特別高圧架空電線路には、こう長によらず必要である。
     basis:
       - { law: dengi-kaishaku, article: 第135条, terms: [こう長5km以上] }
   - id: attached-communication-line
     sentence: 電力保安通信線のうち、架空電線路の支持物に施設するものを、解釈では [[1]] という。
     answer: 添架通信線
-    aliases: [添架, てんがつうしんせん]
+    aliases: [てんがつうしんせん]
     distractors: [共架通信線, 併架通信線, 複合ケーブル, ちょう架用線]
     note: 他者の架空弱電流電線等を同じ支持物に施設することは、共架という。
     basis:

@@ -179,7 +179,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第148条, terms: [許容電流を2.5倍した値以下] }
   - id: rounding-threshold
-    sentence: 電動機等がつながる低圧幹線で、過電流遮断器を計算値の直近上位の標準定格にできるのは、幹線の許容電流が [[1]] を超える場合である。
+    sentence: 電動機等がつながる低圧幹線で、過電流遮断器を計算値の直近上位の標準定格にできるかどうかは、幹線の許容電流が [[1]] を超えるかで決まる。
     answer: 100 A
     distractors: [30 A, 50 A, 150 A, 200 A]
     basis:

@@ -193,7 +193,7 @@ terms:
       - { law: dengi-shorei, article: 第67条, terms: [電波、高周波電流等] }
   - id: large-appliance-threshold
     core: true
-    sentence: 住宅の機器に、専用の屋内配線などの条件を満たして対地電圧 150 V 超 300 V 以下で供給できるのは、定格消費電力が [[1]] 以上の場合である。
+    sentence: 住宅で、専用の屋内配線などの条件を満たせば対地電圧 150 V 超 300 V 以下で供給できる機器の、定格消費電力の下限は [[1]] である。
     answer: 2 kW
     distractors: [1 kW, 1.5 kW, 3 kW, 10 kW]
     basis:
@@ -207,7 +207,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第143条, terms: [直流450V以下] }
   - id: battery-output-limit
-    sentence: 住宅で、蓄電池の負荷側の直流の屋内配線を対地電圧 150 V 超にする条件として、解釈は個々の蓄電池の出力を [[1]] 未満と定めている。
+    sentence: 住宅で、蓄電池の負荷側の直流屋内配線を対地電圧 150 V 超にできるかどうかの境は、個々の蓄電池の出力で [[1]] であり、それ未満に限られる。
     answer: 10 kW
     distractors: [2 kW, 5 kW, 20 kW, 50 kW]
     basis:

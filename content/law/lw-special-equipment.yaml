@@ -160,7 +160,7 @@ terms:
       - { law: dengi-kaishaku, article: 第192条, terms: [出力電流が制限される] }
   - id: fence-source-voltage
     core: true
-    sentence: 人が容易に立ち入る場所の電気さくに解釈が漏電遮断器を求めるのは、もとの電源の使用電圧が [[1]] 以上の場合である。
+    sentence: 人が容易に立ち入る場所の電気さくで、解釈が漏電遮断器を求める、もとの電源の使用電圧の下限は [[1]] である。
     answer: 30 V
     distractors: [12 V, 24 V, 60 V, 150 V]
     basis:
@@ -209,14 +209,14 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第181条, terms: [小勢力回路] }
   - id: vehicle-output-limit
-    sentence: 電気自動車から供給設備を介して一般用電気工作物に電気を供給する場合、解釈は、その出力を [[1]] 未満と定めている。
+    sentence: 解釈で、電気自動車から供給設備を介して一般用電気工作物に給電できるかどうかの出力の境は [[1]] であり、それ未満に限られる。
     answer: 10 kW
     distractors: [2 kW, 6 kW, 20 kW, 50 kW]
     note: あわせて、低圧幹線の許容電流以下でなければならない。
     basis:
       - { law: dengi-kaishaku, article: 第199条の2, terms: [10kW未満] }
   - id: high-voltage-charging-limit
-    sentence: 自家用電気工作物の需要場所で電気自動車を高圧で充電する場合の解釈の規定は、車につなぐ電路の使用電圧が直流 [[1]] 以下のものを対象とする。
+    sentence: 自家用電気工作物の需要場所で電気自動車を高圧で充電する場合、解釈の規定が対象とする、車につなぐ電路の使用電圧の上限は直流 [[1]] である。
     answer: 1500 V
     distractors: [900 V, 1000 V, 3500 V, 7000 V]
     basis:
