@@ -189,14 +189,14 @@ terms:
   - id: corrosive-sulfur
     sentence: 変圧器の絶縁油に含まれる [[1]] の化合物が巻線の銅を腐食すると、導電性の生成物が絶縁紙に析出して絶縁破壊を招く。
     answer: 硫黄
-    aliases: [硫化腐食, 腐食性硫黄]
+    aliases: [いおう]
     distractors: [窒素, ふっ素, けい素, りん]
-    note: 析出するのは硫化銅である。
+    note: この現象を硫化腐食といい、析出するのは硫化銅である。
   - id: ultrasonic-location
     sentence: 油入変圧器の内部の部分放電の位置は、タンクの外壁に付けた複数のセンサに [[1]] が届く時間の差から求められる。
     answer: 超音波
-    aliases: [AE, アコースティックエミッション]
     distractors: [紫外線, 赤外線, 分解ガス, 漏れ磁束]
+    note: AE（アコースティックエミッション）センサで検出する。
   - id: polarization-index
     core: true
     sentence: 回転機の巻線に直流電圧を加え、10分後の絶縁抵抗を1分後の値で割った、吸湿の判定に使う値を [[1]] という。

@@ -130,14 +130,14 @@ questions:
 terms:
   - id: pcb-content-threshold
     core: true
-    sentence: 解釈では、ポリ塩化ビフェニルの量が試料 1 kg につき [[1]] 以下の絶縁油は、これを含有する絶縁油に当たらない。
+    sentence: 解釈が「ポリ塩化ビフェニルを含有する絶縁油」から除く含有量の上限は、試料 1 kg につき [[1]] である。
     answer: 0.5 mg
     distractors: [0.05 mg, 5 mg, 50 mg, 5000 mg]
     note: 5000 mg（0.5%）は、高濃度かどうかの境である。
     basis: [{ law: dengi-kaishaku, article: 第32条, terms: [試料1kgにつき0.5mg] }]
   - id: high-concentration-threshold
     core: true
-    sentence: 電気関係報告規則で高濃度とされるPCB含有電気工作物は、絶縁油に含まれるPCBの重量の割合が [[1]] を超えるものである。
+    sentence: 電気関係報告規則でPCB含有電気工作物が高濃度に当たるかどうかは、絶縁油中のPCBの重量の割合が [[1]] を超えるかで決まる。
     answer: 0.5%
     distractors: [0.005%, 0.05%, 1%, 5%]
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [〇・五パーセントを超える] }]
@@ -154,7 +154,7 @@ terms:
     distractors: [大気中に揮散, 外箱に付着, 防油堤に流入, 床面に滞留]
     basis: [{ law: hokoku-kisoku, article: 第4条の2, terms: [地下に浸透した場合, 可能な限り速やかに] }]
   - id: annual-status-deadline
-    sentence: 高濃度のPCB含有電気工作物をもつ者は、毎年度の管理状況を、翌年度の [[1]] までに産業保安監督部長へ届け出る。
+    sentence: 高濃度のPCB含有電気工作物をもつ者が、毎年度の管理状況を産業保安監督部長へ届け出る期限は、翌年度の [[1]] である。
     answer: 6月30日
     distractors: [4月30日, 5月31日, 7月31日, 9月30日]
     basis: [{ law: hokoku-kisoku, article: 第4条の2, terms: [翌年度の六月三十日] }]
