@@ -162,7 +162,6 @@ terms:
   - id: capacity-coefficient
     sentence: 長距離線路で送れる電力は、受電端電圧の2乗をこう長で割った値に [[1]] を掛けて概算できる。
     answer: 送電容量係数
-    aliases: [送電容量係数法]
     distractors: [出力係数, 負荷係数, 伝搬定数, 特性インピーダンス]
 figures:
   receiving-circle:
@@ -172,6 +171,7 @@ figures:
       - { arrow: [55, 80, 275, 80], weight: thin, label: '$P$', labelAt: 1, side: right }
       - { arc: [70, 200, 135, 0, 90], color: accent, weight: thick }
       - { line: [70, 80, 165.5, 36], color: muted, dashed: true, weight: thin }
+      - { note: [104, 41], text: 負荷直線, small: true }
       - { line: [70, 200, 165.5, 104.5], label: '$V_sV_r/X$', side: bottom-right }
       - { arc: [70, 200, 30, 45, 90], weight: thin, label: '$\delta$' }
       - { arrow: [165.5, 36, 165.5, 101], color: orange, label: 調相容量, labelAt: 0.35, side: right }
