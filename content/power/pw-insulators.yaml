@@ -198,7 +198,7 @@ terms:
   - id: live-washing
     sentence: 変電所の塩害対策のうち、塩分の付着量が限度に近づくたびに、設備を止めずに注水して取り除くものを [[1]] という。
     answer: 活線洗浄
-    aliases: [がいし洗浄, 活線がいし洗浄]
+    aliases: [活線がいし洗浄]
     distractors: [雨洗効果, 過絶縁, 逆洗, ボール洗浄]
   - id: silicone-compound
     sentence: 塩害対策として磁器がいしの表面に塗り、水をはじくとともに付着した塩分を包み込ませる材料は [[1]] である。

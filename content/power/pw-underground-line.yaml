@@ -86,7 +86,7 @@ questions:
 terms:
   - id: charging-capacity
     core: true
-    sentence: 無負荷のケーブル線路に交流電圧を加えたときの進み無効電力を [[1]] といい、こう長と電圧の2乗に比例する。
+    sentence: 無負荷のケーブル線路に交流電圧を加えたときの進み無効電力を [[1]] といい、静電容量と、電圧の2乗との積に比例する。
     answer: 充電容量
     aliases: [線路充電容量]
     distractors: [短絡容量, 送電容量, 誘電体損, シース回路損]
@@ -95,14 +95,10 @@ figures:
   cross-section:
     alt: 単心ケーブルの断面。中心から導体、絶縁体、金属遮へい層、シースの順に同心円状に重なる。
     draw:
-      - { circle: [80, 80, 66] }
-      - { circle: [80, 80, 53], color: blue, weight: thick, fill: tint }
-      - { circle: [80, 80, 22], color: orange, fill: solid }
-      - { arrow: [175, 26, 122, 38], weight: thin }
-      - { arrow: [175, 62, 133, 68], weight: thin }
-      - { arrow: [175, 98, 116, 90], weight: thin }
-      - { arrow: [175, 134, 88, 90], weight: thin }
-      - { note: [181, 26], text: シース, align: left }
-      - { note: [181, 62], text: 金属遮へい層, align: left }
-      - { note: [181, 98], text: 絶縁体, align: left }
-      - { note: [181, 134], text: 導体, align: left }
+      - { circle: [80, 80, 66], fill: shade, color: muted }
+      - { circle: [80, 80, 53], color: blue, weight: thick, fill: tint, opaque: true }
+      - { circle: [80, 80, 22], color: orange, fill: shade, opaque: true }
+      - { callout: [122, 38, 175, 26], label: シース, side: right }
+      - { callout: [132, 68, 175, 62], label: 金属遮へい層, side: right }
+      - { callout: [116, 90, 175, 98], label: 絶縁体, side: right }
+      - { callout: [86, 88, 175, 134], label: 導体, side: right }
