@@ -181,7 +181,7 @@ terms:
     core: true
     sentence: 電源を投入したRL直列回路の電流を、減衰する指数関数の項とそれ以外の項に分けたとき、後者を [[1]] という。
     answer: 定常解
-    aliases: [定常項, 特殊解, 特解, 強制応答]
+    aliases: [定常項, 特殊解, 特解]
     distractors: [過渡解, 一般解, 零入力応答, 零状態応答]
     note: 直流電源なら一定値、正弦波電源なら同じ周波数の正弦波になる。
   - id: transient-solution

@@ -45,16 +45,16 @@ blanks:
         why: 共通の抵抗 $2R$ を引いている。負号が付くのは、隣の閉路の電流に掛かる項である。
   - kind: formula
     answer:
-      text: $\frac{E(s+2a)}{L(s+a)(s+6a)s}$
+      text: $\frac{E(s+2a)}{sL(s+a)(s+6a)}$
       value: transforms[4]
       why: |
         両式を $L$ で割ると、第2式から $I_1=(s+5a)I_2/(2a)$ である。これを第1式に入れ、両辺に $2a$ を掛ける。
         $$\{(s+2a)(s+5a)-4a^2\}I_2=\frac{E}{L}\Bigl(\frac{2a}{s}+1\Bigr)$$
         左辺の係数は、$s^2+7as+6a^2=(s+a)(s+6a)$ と因数分解できる。右辺の $E(s+2a)/(Ls)$ をこれで割ればよい。
     wrong:
-      - text: $\frac{2aE}{L(s+a)(s+6a)s}$
+      - text: $\frac{2aE}{sL(s+a)(s+6a)}$
         why: リアクトルの初期電流を零として解いた変換である。電源と負荷を同時に投入した場合に当たる。
-      - text: $\frac{E}{L(s+3a)s}$
+      - text: $\frac{E}{sL(s+3a)}$
         why: 追加した負荷に $E$ がそのまま加わるとした変換である。リアクトルの電圧降下を無視している。
   - kind: formula
     answer:
