@@ -14,7 +14,7 @@ overview: |
   ![偏向板を通る電子の軌道](parabola)
   長さ $l$ の偏向板を通る時間は $l/v_0$ なので、出口での横向きの速度は $v_y=eEl/(mv_0)$ である。その後は直進し、傾きは速度の成分の比で決まる。
   $$\tan\theta=\frac{v_y}{v_0}=\frac{eEl}{mv_0^2}$$
-  このように電界で進路を曲げることを**静電偏向**という。加速電圧を $V_a$、偏向電圧を $V_d$、板の間隔を $d$ とすると、$mv_0^2=2eV_a$、$E=V_d/d$ である。出た後の直線を逆に延ばすと板の中央で入射軸と交わるので、中央から距離 $L$ の蛍光面での振れ $Y$ は
+  このように電界で進路を曲げることを**静電偏向**という。測定用の**ブラウン管**（陰極線管、CRT）は、こうして曲げた電子を**蛍光面**に当て、光る点（輝点）の位置で電圧を表示する。加速電圧を $V_a$、偏向電圧を $V_d$、板の間隔を $d$ とすると、$mv_0^2=2eV_a$、$E=V_d/d$ である。出た後の直線を逆に延ばすと板の中央で入射軸と交わるので、中央から距離 $L$ の蛍光面での振れ $Y$ は
   $$Y=L\tan\theta=\frac{lLV_d}{2dV_a}$$
   となり、電荷にも質量にもよらない。偏向電圧 1 V 当たりの振れ $Y/V_d$ を**偏向感度**という。
   ## 時間とともに変わる電界
@@ -178,9 +178,9 @@ questions:
 terms:
   - id: parabolic-path
     core: true
-    sentence: 真空中の一様で一定な電界に、電界と直角に入射した電子が描く軌道は [[1]] である。磁界はなく、光速より十分遅いとする。
+    sentence: 真空中の一様で一定な電界に、電界と直角に入射した電子が描く軌道は [[1]] である。ただし、磁界と相対論の効果は無視する。
     answer: 放物線
-    aliases: [放物線軌道, 放物運動]
+    aliases: [放物線軌道]
     distractors: [円弧, 双曲線, サイクロイド, らせん]
     note: 入射方向の等速運動と、電界に沿う等加速度運動の合成である。
   - id: deflection-sensitivity
@@ -200,11 +200,14 @@ terms:
     distractors: [磁界レンズ, 偏向板, ダイノード, ガード電極]
 figures:
   parabola:
-    alt: 上が正、下が負の偏向板の間で電子が上向きの放物線を描き、板を出た後は直進する。直線を逆に延ばすと、板の中央で入射軸と角θで交わる。
+    alt: 上が正、下が負の偏向板の間で電子が上向きの放物線を描き、板を出た後は直進する。直線を逆に延ばすと、板の中央で入射軸と角θで交わる。板の中央から距離Lの蛍光面では、入射軸からYだけ振れる。
     draw:
       - { line: [70, 50, 190, 50], weight: thick, label: '$+$', side: top }
       - { line: [70, 130, 190, 130], weight: thick, label: '$-$', side: bottom }
-      - { line: [70, 90, 295, 90], dashed: true, weight: thin, color: muted }
+      - { line: [290, 14, 290, 130], weight: thick, color: green }
+      - { note: [290, 143], text: 蛍光面, color: green, small: true }
+      - { dimension: [302, 26, 302, 90], label: '$Y$', side: right }
+      - { line: [70, 90, 302, 90], dashed: true, weight: thin, color: muted }
       - { arrow: [172, 96, 172, 125], label: '$E$', side: left, color: muted }
       - { line: [130, 90, 190, 66], dashed: true, weight: thin }
       - { negative: [18, 90], color: accent }
@@ -215,6 +218,7 @@ figures:
       - { arc: [130, 90, 95, 0, 21.8], label: '$\theta$', side: right, weight: thin }
       - { dot: [130, 90] }
       - { dimension: [70, 160, 190, 160], label: '$l$', side: bottom }
+      - { dimension: [130, 186, 290, 186], label: '$L$', side: bottom }
   oblique-entry:
     alt: 下の電極Aの小孔から電極面と30度の角で入った電子が、山なりの軌道を描いてAへ戻る。頂点の高さがh。上の電極Bは40 mm離れ、電位は−150 V。縮尺は正確でない。
     draw:
