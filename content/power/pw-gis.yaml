@@ -137,7 +137,7 @@ terms:
     core: true
     sentence: GISの容器の中で高電圧の導体を支え、ガス区画の仕切りも兼ねるエポキシ樹脂の注型品を [[1]] という。
     answer: 絶縁スペーサ
-    aliases: [コーンスペーサ, 区画スペーサ, 絶縁スペーサー]
+    aliases: [区画スペーサ, 絶縁スペーサー]
     distractors: [ストレスコーン, ブッシング, 相間スペーサ, がい管]
   - id: metallic-particle
     core: true
@@ -165,13 +165,13 @@ terms:
     core: true
     sentence: GISの部分放電が出す数百 MHz 以上の電磁波をアンテナで受け、運転中に内部の異常を見つける方法を [[1]] という。
     answer: UHF法
-    aliases: [電磁波法, UHFセンサ]
+    aliases: [電磁波法]
     distractors: [AE法, パルスレーダ法, 損失電流法, サーチコイル法]
   - id: acoustic-emission-method
     core: true
     sentence: GISの容器の外面に圧電センサを当て、部分放電や異物の衝突で生じる弾性波を捉える診断の方法を [[1]] という。
     answer: AE法
-    aliases: [アコースティックエミッション法, 音響法, AEセンサ]
+    aliases: [アコースティックエミッション法, 音響法]
     distractors: [UHF法, 分解ガス法, 残留電荷法, パルスレーダ法]
   - id: high-frequency-ct
     sentence: GISの部分放電の診断で、容器の接地線を囲むように取り付け、そこを流れるパルスを検出するセンサを [[1]] という。
@@ -193,11 +193,11 @@ figures:
       - { polygon: [90, 40, 100, 40, 122, 84, 122, 96, 100, 140, 90, 140, 110, 96, 110, 84], fill: solid, color: muted }
       - { polygon: [225, 40, 235, 40, 257, 84, 257, 96, 235, 140, 225, 140, 245, 96, 245, 84], fill: solid, color: muted }
       - { box: [20, 85, 280, 10], fill: solid }
-      - { note: [55, 72], text: 導体 }
       - { note: [172, 62], text: '$\mathrm{SF_6}$ ガス' }
-      - { note: [230, 26], text: スペーサ }
       - { circle: [172, 135, 3], fill: solid, color: accent, label: 金属異物, side: top }
       - { ground: [55, 140] }
+      - { callout: [48, 95, 56, 110], label: 導体, side: bottom }
+      - { callout: [236, 52, 250, 30], label: スペーサ, side: top }
   particle:
     alt: 半径aの導体と内半径bの接地容器からなる同軸円筒の断面。容器の底に質量mの金属異物がある。
     draw:
