@@ -141,7 +141,6 @@ questions:
         why: 7/16 は張り替えた区間の損失だけである。張り替えない末端側の 1/8 がそのまま残る。
 terms:
   - id: drop-distribution-factor
-    core: true
     sentence: 配電線の末端までの電圧降下を、同じ負荷がすべて末端にある場合の電圧降下で割った値を [[1]] という。
     answer: 分散負荷率
     distractors: [分散損失係数, 損失係数, 電圧降下率, 不等率]
@@ -152,6 +151,7 @@ terms:
     distractors: [分散負荷率, 損失係数, 送電損失率, 負荷係数]
     note: 平等分布負荷では 1/3 になる。
   - id: loss-factor
+    core: true
     sentence: 配電線の抵抗で熱になる電力について、ある期間の平均値を最大負荷のときの値で割った比を [[1]] という。
     answer: 損失係数
     aliases: [ロスファクタ]
