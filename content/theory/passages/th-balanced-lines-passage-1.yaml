@@ -1,11 +1,11 @@
 title: 線路の先の三相電熱器と発熱体の断線
-topics: [th-balanced-lines, th-unbalanced-delta]
+topics: [th-balanced-lines, th-unbalanced-delta, th-symmetrical-components]
 text: |
   図のように、抵抗 $R$ の発熱体3本をΔ結線した電熱器に、1線当たりの抵抗が $r$ の線路を通して対称三相交流電源から給電する。電源の線間電圧は、実効値を $V$、$a=e^{j2\pi/3}$ として $\dot{V}_{ab}=V$、$\dot{V}_{bc}=a^2V$、$\dot{V}_{ca}=aV$ である。電源の内部インピーダンスと、温度による抵抗の変化は無視する。
   ![](circuit)
   発熱体がすべて健全なとき、一相分の等価回路から、a線の電流は $\dot{I}_a=[[1]]$ であり、電熱器の消費電力は [[2]] である。
   次に、b線とc線の間の発熱体が点Pで切れた。b線から残りの2本の発熱体を通ってc線へ戻る閉路に電圧則を用いると、$\dot{I}_b-\dot{I}_c=[[3]]$ を得る。一方、a線を通る二つの閉路の式と $\dot{I}_b+\dot{I}_c=-\dot{I}_a$ から、$\dot{I}_a$ は断線後も [[1]] のままであることが分かる。したがって、断線後の電熱器の消費電力は、断線前の値の半分に [[4]] を加えたものになる。
-  特に $r$ が $R$ に比べて無視できる場合、断線後のb線の電流は $\dot{I}_b=[[5]]$ となる。
+  特に $r$ が $R$ に比べて無視できる場合、断線後のb線の電流は $\dot{I}_b=-V/R$ となる。断線後の線電流を対称分に分けると、正相分のほかに [[5]] が含まれる。
 samples: { V: 2.3, R: 1.7, r: 0.4 }
 steps: |
   a = polar(1, 120)
@@ -16,7 +16,6 @@ steps: |
   faultPotentials = solveLoadPotentials(r, 0)
   balancedCurrents = (sourcePotentials - balancedPotentials)/r
   faultCurrents = (sourcePotentials - faultPotentials)/r
-  idealLineCurrents = (sourcePotentials - solveLoadPotentials(1e-6, 0))/1e-6
 blanks:
   - kind: formula
     answer:
@@ -73,19 +72,18 @@ blanks:
         why: 差の電流 $\dot{I}_b-\dot{I}_c$ が、そのまま2本の発熱体に流れるとしている。各発熱体が受け持つのはその半分である。
       - text: $\frac{RV^2}{4(R+r)^2}$
         why: 差の電流 $\dot{I}_b-\dot{I}_c$ による電力を、発熱体1本分しか数えていない。残っているのは2本である。
-  - kind: formula
+  - kind: word
     answer:
-      text: $-\frac{V}{R}$
-      value: idealLineCurrents[2]
+      text: 逆相分だけ
       why: |
-        $r$ を無視すると、ab間の発熱体には $\dot{V}_{ab}=V$ がそのまま加わり、aからbへ $\dot{I}_{ab}=V/R$ が流れる。切れた発熱体の電流 $\dot{I}_{bc}$ は零である。
-        $$\dot{I}_b=\dot{I}_{bc}-\dot{I}_{ab}=-\frac{V}{R}$$
-        b線とc線の電流の大きさは断線前の $1/\sqrt{3}$ 倍になり、a線だけが変わらない。線電流を測れば、切れた発熱体が分かる。
+        断線後の線電流は大きさがそろわないので、正相分だけでは表せない。一方、中性線や大地の帰路がないから、三つの線電流の和は断線後も零である。
+        $$\dot{I}_0=\frac{\dot{I}_a+\dot{I}_b+\dot{I}_c}{3}=0$$
+        零相分 $\dot{I}_0$ は生じず、不平衡はすべて逆相分として現れる。
     wrong:
-      - text: $-\frac{3V}{2R}$
-        why: 発熱体ではなくc線が切れたときのb線の電流である。その場合は $R$ と $2R$ が並列にab間へ入る。
-      - text: $\frac{aV}{R}$
-        why: ca間の発熱体の電流で、$r$ を無視したときの断線後の $\dot{I}_c$ に当たる。b線に残るのはab間の発熱体である。
+      - text: 零相分だけ
+        why: 零相分は三相で同相の電流であり、中性線や大地のような帰路がなければ線路を流れない。
+      - text: 逆相分と零相分
+        why: 三相4線式の不平衡負荷や地絡のように、帰路がある場合の成分である。3線だけでは線電流の和が零になる。
 figures:
   circuit:
     alt: 電源の端子a、b、cから抵抗rの線路3本を通り、抵抗RをΔ結線した電熱器につながる。線電流は電熱器へ向かう向きで、b線とc線の間の発熱体の枝に点Pがある。

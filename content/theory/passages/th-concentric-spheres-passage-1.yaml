@@ -3,8 +3,9 @@ topics: [th-concentric-spheres, th-gauss-sphere]
 text: |
   図のように、半径 $a$ の導体球A、半径 $2a$ の薄い導体球殻B、内半径 $4a$ の導体容器Cを同心に配置する。Cを接地し、Aの電位を $V$（$V>0$）に保つ。導体の間の誘電率は $\varepsilon$ とし、引出し線とそれを通す穴の影響は無視する。
   ![](electrodes)
-  初めスイッチSは開いており、Bは帯電していない。このとき、Aの電荷は [[1]] であり、Bの電位は [[2]] である。電界はAの表面で最も強く、BとCの間の絶縁には余裕がある。
-  そこで、Sを閉じて別の電源からBに電位 $V_B$（$0<V_B<V$）を与え、電圧の分担を変える。BとCの間で電界が最も強いのはBの外面で、その強さは $V_B$ を用いて [[3]] と表される。Aの表面の電界が [[3]] と等しくなるように調整すると $V_B=[[4]]$ となり、容器内の電界の最大値は最も小さくなる。このとき、Bがもつ電荷は、内面と外面を合わせて [[5]] である。
+  初めスイッチSは開いており、Bは帯電していない。このとき、Aの電荷は $16\pi\varepsilon aV/3$ であり、Bの電位は [[1]] である。電界はAの表面で最も強く、BとCの間の絶縁には余裕がある。
+  そこで、Sを閉じて別の電源からBに電位 $V_B$（$0<V_B<V$）を与え、電圧の分担を変える。BとCの間で電界が最も強いのはBの外面で、その強さは $V_B$ を用いて [[2]] と表される。Aの表面の電界が [[2]] と等しくなるように調整すると $V_B=[[3]]$ となり、容器内の電界の最大値は最も小さくなる。このとき、Bがもつ電荷は、内面と外面を合わせて [[4]] である。
+  この状態でSを開き、続いてAを電源から切り離して接地すると、Aの電荷は [[5]]。
 samples: { a: 1.3, V: 2.1, V_B: 0.83, epsilon: 0.7 }
 steps: |
   unitField(r) = 1/(4*pi*epsilon*r^2)
@@ -15,19 +16,6 @@ steps: |
   outerCharge(u) = u/outerElastance
   balancedPotential = findRoot(f(u) = innerCharge(u)*unitField(a) - outerCharge(u)*unitField(2*a), 0, V)
 blanks:
-  - kind: formula
-    answer:
-      text: $\frac{16\pi\varepsilon aV}{3}$
-      value: initialCharge
-      why: |
-        Aの電荷を $Q$ とする。Bの総電荷は零なので、Bの内側でも外側でも、中心から距離 $r$ の電界は $Q/(4\pi\varepsilon r^2)$ である。これを $a$ から $4a$ まで積分する。
-        $$V=\frac{Q}{4\pi\varepsilon}\left(\frac{1}{a}-\frac{1}{4a}\right)=\frac{3Q}{16\pi\varepsilon a}$$
-        $$Q=\frac{16\pi\varepsilon aV}{3}$$
-    wrong:
-      - text: $4\pi\varepsilon aV$
-        why: Aを孤立導体球としている。電位が零になるのは無限遠でなく、半径 $4a$ の位置である。
-      - text: $24\pi\varepsilon aV$
-        why: AB間の静電容量 $8\pi\varepsilon a$ とBC間の $16\pi\varepsilon a$ を並列としている。Bが絶縁されていれば直列である。
   - kind: formula
     answer:
       text: $\frac{V}{3}$
@@ -85,6 +73,17 @@ blanks:
       - text: $\frac{40\pi\varepsilon aV}{3}$
         value: outerCharge(balancedPotential) + innerCharge(balancedPotential)
         why: 調整後のBの内面の電荷を正として足している。AはBより電位が高いので、内面の電荷は負である。
+  - kind: word
+    answer:
+      text: 負になる
+      why: |
+        Sを開いた後のBには、正の電荷が残る。AもCも電位が零なので、Bから見るとAB間とBC間の静電容量は並列であり、電荷はその比 $1:2$ で内面と外面に分かれる。
+        Aには、Bの内面の正電荷と等量で異符号の $-8\pi\varepsilon aV/3$ が誘導される。
+    wrong:
+      - text: 零になる
+        why: 接地で零になるのは電位である。Bの電荷による電位を打ち消すための電荷が、大地から流れ込む。
+      - text: 正のまま残る
+        why: Aの電荷が正であるのは、AがBより高い電位にある間だけである。接地した後は、Bのほうが電位が高い。
 figures:
   electrodes:
     alt: 半径aの導体球A、半径2aの球殻B、内半径4aの容器Cの同心の断面。Aは電位Vの端子に、Bは開いたスイッチSを通して電位VBの端子につながり、Cは接地されている。

@@ -3,8 +3,8 @@ topics: [th-distorted-power, th-superposition, th-parallel-resonance]
 text: |
   図のように、電圧源 $e=\sqrt{2}E\sin\omega t$ からインダクタンス $L$ の線路を通して、抵抗 $R$ の負荷と静電容量 $C$ のコンデンサに給電している。同じ端子には高調波を発生する機器もつながっており、これを理想電流源 $i=\sqrt{2}J\sin n\omega t$（$n$ は2以上の整数）で表す。回路は定常状態にあるものとし、負荷の電圧 $v$ を重ね合わせの理で求める。
   ![](circuit)
-  $v$ の基本波のフェーザは、$e$ を位相の基準として $\dot{V}_1=[[1]]$ である。一方、電流源から見た回路の第 $n$ 調波に対するアドミタンスは [[2]] であり、$v$ の第 $n$ 調波の実効値は、$J$ を [[2]] の大きさで割って得られる。$C$ だけを変えるとき、この実効値は $C=[[3]]$ で最大になる。
-  $C$ がちょうどこの値であるとき、$v$ の基本波の実効値を $V$ とすれば、負荷の消費電力は [[4]] であり、コンデンサを流れる電流の実効値は [[5]] である。
+  $v$ の基本波のフェーザは、$e$ を位相の基準として $\dot{V}_1=\frac{RE}{R(1-\omega^2LC)+j\omega L}$ である。一方、電流源から見た回路の第 $n$ 調波に対するアドミタンスは [[1]] であり、$v$ の第 $n$ 調波の実効値は、$J$ を [[1]] の大きさで割って得られる。$C$ だけを変えるとき、この実効値は $C=[[2]]$ で最大になる。
+  $C$ がちょうどこの値であるとき、$v$ の基本波の実効値を $V$ とすれば、負荷の消費電力は [[3]] であり、コンデンサを流れる電流の実効値は [[4]] である。この状態から負荷が軽くなって $R$ だけが大きくなると、線路を流れる第 $n$ 調波の電流は [[5]]。
 samples: { E: 2.3, J: 0.6, R: 1.9, L: 0.4, omega: 0.7, n: 5 }
 steps: |
   computeHarmonicVoltage(c) = J*abs(parallel(R, j*n*omega*L, 1/(j*n*omega*c)))
@@ -17,20 +17,6 @@ steps: |
   meanPower = integrate(f(x) = computeVoltage(x)^2/R, 0, 2*pi)/(2*pi)
   capacitorCurrent = sqrt(integrate(g(x) = (omega*C*differentiate(computeVoltage, x))^2, 0, 2*pi)/(2*pi))
 blanks:
-  - kind: formula
-    answer:
-      text: $\frac{RE}{R(1-\omega^2LC)+j\omega L}$
-      value: fundamental
-      why: |
-        電流源は基本波の成分をもたないので開放する。線路には、抵抗とコンデンサの電流の和が流れる。
-        $$E=\dot{V}_1+j\omega L\Bigl(\frac{1}{R}+j\omega C\Bigr)\dot{V}_1$$
-        $$E=\Bigl(1-\omega^2LC+j\frac{\omega L}{R}\Bigr)\dot{V}_1$$
-        $$\dot{V}_1=\frac{RE}{R(1-\omega^2LC)+j\omega L}$$
-    wrong:
-      - text: $\frac{RE}{R(1+\omega^2LC)+j\omega L}$
-        why: コンデンサの電流による線路の電圧降下で、$j^2=-1$ の負号を落としている。
-      - text: $\frac{RE}{R+j\omega L}$
-        why: 電流源と一緒にコンデンサまで開放している。コンデンサを開放とみなせるのは、直流に対してである。
   - kind: formula
     answer:
       text: $\frac{1}{R}+j\left(n\omega C-\frac{1}{n\omega L}\right)$
@@ -86,6 +72,18 @@ blanks:
         why: 電圧全体の実効値に、基本波のサセプタンス $\omega C$ を掛けている。第 $n$ 調波には $n\omega C$ を使う。
       - text: $\sqrt{(\omega CV)^2+J^2}$
         why: 電流源の電流がそのままコンデンサに流れるとしている。共振時に $J$ が流れるのは抵抗で、コンデンサにはその $n\omega CR$ 倍が流れる。
+  - kind: word
+    answer:
+      text: 増加する
+      why: |
+        並列共振ではコイルとコンデンサの電流が打ち消し合い、$J$ はすべて抵抗を流れる。第 $n$ 調波の電圧は $RJ$ で、電圧源は短絡とみなせるから、これがそのまま線路に加わる。
+        $$I_L=\frac{RJ}{n\omega L}$$
+        線路の電流 $I_L$ は $R$ に比例し、$J$ を超えることもある。共振による高調波の拡大は、軽負荷のときほど著しい。
+    wrong:
+      - text: 減少する
+        why: 一定の電圧で駆動する直列共振回路のように考えている。電流源で駆動する並列共振では、$R$ が大きいほど電圧が高い。
+      - text: 変化しない
+        why: $R$ によらず $J$ のままなのは、負荷を流れる第 $n$ 調波の電流である。線路とコンデンサの間を循環する電流は、電圧に比例する。
 figures:
   circuit:
     alt: 電圧源eからコイルLを通った先に、抵抗R、コンデンサC、電流源iが並列につながる回路。並列部の電圧がvである。

@@ -3,32 +3,18 @@ topics: [th-electrostatic-force, th-parallel-plate]
 text: |
   図は、静電力で動く微小なスイッチの原理を示す。面積 $S$ の可動電極が、ばね定数 $k$ のばねで固定電極と平行に支えられており、電圧を加えないときの間隔は $d$ である。電極間の誘電率を $\varepsilon_0$ とし、端効果と重力は無視する。
   ![](actuator)
-  電圧 $V$ の直流電源をつなぎ、可動電極が固定電極へ $x$ だけ近づいているとき、静電エネルギーは [[1]] である。電圧を一定に保ったまま、可動電極がさらに微小な距離 $\Delta x$ だけ近づいたと仮定すると、電源は $[[2]]\times\Delta x$ のエネルギーを供給する。これと静電エネルギーの増加との差が、静電力のする仕事である。こうして求めた静電力をばねの力 $kx$ に等しいとおくと、釣合いの条件は
-  $$V^2=[[3]]$$
-  となる。電圧を零からゆっくり上げていくと $x$ は次第に増えるが、[[3]] には最大値があるため、$x=[[4]]$ を過ぎると釣合いを保てず、可動電極は一気に引き寄せられる。この限界の電圧は [[5]] である。
+  電圧 $V$ の直流電源をつなぎ、可動電極が固定電極へ $x$ だけ近づいているとき、静電エネルギーは $\frac{\varepsilon_0SV^2}{2(d-x)}$ である。電圧を一定に保ったまま、可動電極がさらに微小な距離 $\Delta x$ だけ近づいたと仮定すると、電源は $[[1]]\times\Delta x$ のエネルギーを供給する。これと静電エネルギーの増加との差が、静電力のする仕事である。こうして求めた静電力をばねの力 $kx$ に等しいとおくと、釣合いの条件は
+  $$V^2=[[2]]$$
+  となる。電圧を零からゆっくり上げていくと $x$ は次第に増えるが、[[2]] には最大値があるため、$x=[[3]]$ を過ぎると釣合いを保てず、可動電極は一気に引き寄せられる。この限界の電圧は [[4]] である。
+  限界に達する前に電源を切り離し、その後で可動電極を動かす場合、静電力の大きさは [[5]]。
 samples: { S: 1.7, k: 2.3, d: 1.4, x: 0.3, epsilon_0: 0.8 }
 steps: |
   computePlateForce(voltage, position) = epsilon_0*(voltage/(d - position))^2/2*S
   computeBalanceVoltage(position) = sqrt(k*position/computePlateForce(1, position))
   V = computeBalanceVoltage(x)
   computeCharge(position) = epsilon_0*S*V/(d - position)
-  computeChargingVoltage(charge) = charge/(epsilon_0*S)*(d - x)
   limitPosition = findPeak(computeBalanceVoltage, 0.01, 0.99*d)
 blanks:
-  - kind: formula
-    answer:
-      text: $\frac{\varepsilon_0SV^2}{2(d-x)}$
-      value: integrate(computeChargingVoltage, 0, computeCharge(x))
-      why: |
-        電極の間隔は $d-x$ なので、静電容量 $C$ と静電エネルギー $W$ は次のようになる。
-        $$C=\frac{\varepsilon_0S}{d-x}$$
-        $$W=\frac12CV^2=\frac{\varepsilon_0SV^2}{2(d-x)}$$
-        電圧が一定なら、電極が近づくほどエネルギーは増える。
-    wrong:
-      - text: $\frac{\varepsilon_0SV^2}{d-x}$
-        why: 電荷と電圧の積 $QV$ である。蓄えられるエネルギーはその半分である。
-      - text: $\frac{\varepsilon_0SV^2(d-x)}{2d^2}$
-        why: 間隔 $d$ で充電して電源を切り離し、電荷一定のまま近づけた場合のエネルギーである。
   - kind: formula
     answer:
       text: $\frac{\varepsilon_0SV^2}{(d-x)^2}$
@@ -82,6 +68,19 @@ blanks:
         why: 静電力の係数 $1/2$ を落とした釣合いの式に、限界の変位を代入している。
       - text: $\sqrt{\frac{kd^3}{2\varepsilon_0S}}$
         why: 静電力の分母 $(d-x)^2$ を $d(d-x)$ とし、間隔の半分の位置を限界とした値である。
+  - kind: word
+    answer:
+      text: 間隔によらず一定である
+      why: |
+        電源を切り離すと電荷 $Q$ が一定になり、静電力は静電エネルギーを減らして仕事をする。
+        $$W=\frac{Q^2(d-x)}{2\varepsilon_0S}$$
+        $$F=-\frac{dW}{dx}=\frac{Q^2}{2\varepsilon_0S}$$
+        近づいても引力が強まらないので、電圧一定の場合のように一気に引き寄せられることはない。
+    wrong:
+      - text: 間隔の2乗に反比例する
+        why: 電源をつないで電圧を一定に保つ場合の変わり方である。電荷が一定なら、電極間の電界は変わらない。
+      - text: 間隔に比例する
+        why: 電荷が一定のときの、電圧や静電エネルギーの変わり方である。力は、エネルギーの変化の割合で決まる。
 figures:
   actuator:
     alt: 上の支持部からばねでつるした可動電極と、その下の固定電極に直流電源Vがつながる。可動電極は、固定電極から距離dの初めの位置よりxだけ下がっている。

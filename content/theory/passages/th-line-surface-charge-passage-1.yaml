@@ -5,14 +5,13 @@ text: |
   ![](strip)
   Oから幅方向に $x$ の位置にある微小な幅 $dx$ の部分は、無限に長い直線電荷とみなせる。この部分がPにつくる電界の大きさは $[[1]]\times dx$ である。フィルムに平行な成分は、Oについて対称な部分の電界と打ち消し合うので、垂直な成分 $[[2]]\times dx$ だけを足せばよい。[[2]] を $x=-a$ から $a$ まで積分すると、Pの電界の大きさは $E=[[3]]$ となる。ここで、次の不定積分を用いてよい。
   $$\int\frac{dx}{x^2+h^2}=\frac{1}{h}\tan^{-1}\frac{x}{h}$$
-  $h$ が $a$ より十分に大きいところでは、$E$ は [[4]] と近似できる。また、$E$ がOのすぐ上での値の3分の1になる高さは [[5]] である。
+  $h$ が $a$ より十分に大きいところでは、$E$ は [[4]] と近似できる。また、$E$ がOのすぐ上での値の3分の1になる高さは $\sqrt{3}a$ である。Pを限りなく高くしていくと、OとPの間の電位差の大きさは [[5]]。
 samples: { sigma: 1.7, a: 1.3, h: 0.9, x: 0.55, epsilon_0: 0.7 }
 steps: |
   pointField(y) = sigma*hypot(x, h)/(4*pi*epsilon_0*(x^2 + h^2 + y^2)^1.5)
   lineField = 2*integrate(pointField, 0, Infinity)
   fieldVector(u, z) = sigma/(2*pi*epsilon_0*conj(j*z - u))
   stripField(z) = integrate(f(u) = im(fieldVector(u, z)), -a, a)
-  thirdHeight = findRoot(g(z) = stripField(z) - sigma/(2*epsilon_0)/3, 0.5*a, 5*a)
 blanks:
   - kind: formula
     answer:
@@ -66,19 +65,18 @@ blanks:
         why: フィルム全体の線電荷密度を $a\sigma$ としている。幅は $2a$ である。
       - text: $\frac{\sigma a^2}{\pi\varepsilon_0h^2}$
         why: 一辺 $2a$ の正方形の電荷を点電荷とみた電界である。無限に長いフィルムは、遠くからも点には見えない。
-  - kind: formula
+  - kind: word
     answer:
-      text: $\sqrt{3}a$
-      value: thirdHeight
+      text: 対数的に増え続ける
       why: |
-        電界は $\tan^{-1}(a/h)$ に比例し、この角はOのすぐ上で $\pi/2$ である。その3分の1は $\pi/6$ だから
-        $$\frac{a}{h}=\tan\frac{\pi}{6}=\frac{1}{\sqrt{3}}$$
-        となり、$h=\sqrt{3}a$ を得る。Pからフィルムの幅を見込む角が $60^\circ$ になる高さである。
+        電位差は、電界をOからPまで積分した値である。遠方の電界は直線電荷と同じく高さに反比例するので、十分に高い位置 $h_1$ から $h$ までの分は
+        $$\int_{h_1}^{h}\frac{\sigma a}{\pi\varepsilon_0u}\,du=\frac{\sigma a}{\pi\varepsilon_0}\ln\frac{h}{h_1}$$
+        となり、上限がない。無限に長い電荷で無限遠を電位の基準にできないのは、このためである。
     wrong:
-      - text: $\frac{a}{\sqrt{3}}$
-        why: $\tan^{-1}(a/h)=\pi/3$ となる高さで、電界はOのすぐ上の3分の2である。
-      - text: $2\sqrt{3}a$
-        why: Pから幅の半分を見込む角の正接に、$a$ でなく全幅の $2a$ を使っている。
+      - text: 一定の値に近づく
+        why: 円板のように有限の大きさの電荷で、遠方の電界が距離の2乗に反比例する場合である。
+      - text: 直線的に増え続ける
+        why: 幅も無限に広い平面電荷で、電界が距離によらない場合である。
 figures:
   strip:
     alt: 幅2aのフィルムの断面。中央Oの真上の高さhに点Pがあり、Oから右へxの位置に幅dxの微小部分がある。フィルムは紙面に垂直な方向に続く。

@@ -4,8 +4,8 @@ text: |
   図のように、三脚鉄心の上で鉄片がわずかに傾き、ギャップ長が左脚で $\delta-x$、中央脚で $\delta$、右脚で $\delta+x$（$0<x<\delta$）になっている。各ギャップは断面積 $S$、透磁率 $\mu_0$ で、その中の磁界は一様とする。鉄の磁気抵抗、漏れ磁束及び巻線の抵抗は無視する。
   ![](tilt-sensor)
   中央脚の巻数 $N_1$ の一次コイルから見た磁気抵抗は [[1]] である。このコイルに直流電流 $I$ を流すと、左右のギャップには等しい磁位差 $[[2]]\times N_1I$ が加わるので、左脚の磁束は $[[3]]\times\mu_0SN_1I$ となる。
-  左右の脚には巻数 $N_2$ のコイルが一つずつあり、$x=0$ のときに起電力が打ち消し合うよう直列につないで二次回路とする。一次コイルと二次回路の間の相互インダクタンスの大きさは $[[4]]\times\mu_0SN_1N_2$ である。一次コイルに実効値 $V$ の正弦波電圧を加えると、開放した二次回路には実効値 $[[5]]\times N_2V/N_1$ の電圧が現れ、これから傾きが分かる。
-samples: { delta: 1.3, x: 0.45, S: 1.7, mu_0: 0.9, N_1: 5, N_2: 3, I: 1.1, V: 2.3 }
+  左右の脚には巻数 $N_2$ のコイルが一つずつあり、$x=0$ のときに起電力が打ち消し合うよう直列につないで二次回路とする。一次コイルと二次回路の間の相互インダクタンスの大きさは $[[4]]\times\mu_0SN_1N_2$ である。一次コイルに実効値 $V$ の正弦波電圧を加えると、開放した二次回路には実効値 $xN_2V/(\delta N_1)$ の電圧が現れ、これから傾きが分かる。$V$ と周波数を保ったまま $x$ を大きくすると、[[5]]。
+samples: { delta: 1.3, x: 0.45, S: 1.7, mu_0: 0.9, N_1: 5, N_2: 3, I: 1.1 }
 steps: |
   leftReluctance = (delta - x)/(mu_0*S)
   centerReluctance = delta/(mu_0*S)
@@ -13,7 +13,6 @@ steps: |
   meshFlux = lusolve([[leftReluctance + centerReluctance, centerReluctance], [centerReluctance, rightReluctance + centerReluctance]], [N_1*I, N_1*I])
   leftFlux = meshFlux[1, 1]
   rightFlux = meshFlux[2, 1]
-  selfInductance = N_1*(leftFlux + rightFlux)/I
   mutualInductance = N_2*(leftFlux - rightFlux)/I
 blanks:
   - kind: formula
@@ -68,19 +67,18 @@ blanks:
         why: 左右の磁束の和をとっている。起電力が加わり合うようにつないだ場合の係数である。
       - text: $\frac{2x}{\delta^2-x^2}$
         why: 中央のギャップを無視して求めた左右の磁束の差である。
-  - kind: formula
+  - kind: word
     answer:
-      text: $\frac{x}{\delta}$
-      value: mutualInductance/selfInductance*N_1/N_2
+      text: 一次コイルの電流は減る
       why: |
-        左右の脚の磁束を $\Phi_1$、$\Phi_2$ とすると、その比は $(\delta+x):(\delta-x)$ で、一次コイルには両方の和が通る。電圧の比は鎖交磁束の比に等しい。
-        $$\frac{V_2}{V}=\frac{N_2(\Phi_1-\Phi_2)}{N_1(\Phi_1+\Phi_2)}=\frac{N_2}{N_1}\cdot\frac{2x}{2\delta}$$
-        電圧源で励磁すると中央脚の磁束が $x$ によらず決まるので、二次電圧 $V_2$ は $x$ に正しく比例する。
+        抵抗のないコイルに交流電圧を加えると、中央脚の磁束 $\Phi$ は電圧、周波数、巻数だけで決まる。電流は、その磁束を通すのに必要なだけ流れる。
+        $$N_1i=R_m\Phi$$
+        $x$ が増えると左右のギャップの並列値が下がり、一次コイルから見た磁気抵抗 $R_m$ が小さくなるので、電流 $i$ は減る。
     wrong:
-      - text: $\frac{2x}{\delta}$
-        why: 左右の磁束の差を、中央脚の磁束ではなく、その半分と比べている。
-      - text: $\frac{\delta+x}{2\delta}$
-        why: 左脚のコイルだけの電圧の係数である。右脚のコイルの電圧を引く必要がある。
+      - text: 中央脚の磁束は増える
+        why: 電流を一定に保つ場合の変化である。電圧が一定なら、中央脚の磁束は磁気抵抗が変わっても一定である。
+      - text: 一次コイルの電流は増える
+        why: 広がる右のギャップだけを見ている。並列の磁路では狭まる側の効果が勝ち、合成の磁気抵抗は下がる。
 figures:
   tilt-sensor:
     alt: 脚を上に向けた三脚鉄心の上に、左下がりに傾いた鉄片がある。ギャップ長は左からδ−x、δ、δ+xで、中央脚に巻数N1、左右の脚に巻数N2のコイルがある。

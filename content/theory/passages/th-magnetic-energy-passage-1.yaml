@@ -3,7 +3,7 @@ topics: [th-magnetic-energy, th-magnetic-circuit, th-flux-conservation]
 text: |
   図のように、巻数 $N$ のコイルを巻いた固定子の磁極の間に、半径 $a$、奥行き $h$ の鉄の回転子がある。上下2か所のギャップの長さはどちらも $\delta$（$\delta\ll a$）で、磁束は磁極と回転子が重なる角 $\theta$ [rad] の部分だけを半径方向に通る。ギャップの透磁率を $\mu_0$ とし、鉄の磁気抵抗と損失、コイルの抵抗は無視する。$\theta$ は、両者が完全に重なる手前の範囲で考える。
   ![](rotary-actuator)
-  コイルに一定の電流 $I$ を流すと、ギャップの磁束密度は [[1]] であり、全体の磁気エネルギーは [[2]] である。回転子に働くトルクは、$\theta$ の増える向きを正として [[3]] となる。
+  コイルに一定の電流 $I$ を流すと、ギャップの磁束密度は $\mu_0NI/(2\delta)$ であり、全体の磁気エネルギーは [[1]] である。電流を保ったまま回転子が微小な角だけ回るとき、回転子に働くトルクがする仕事は [[2]] に等しい。よってトルクは、$\theta$ の増える向きを正として [[3]] となる。
   次に、$\theta=\theta_0$ の位置で電流 $I$ が流れているコイルの両端を短絡し、電源を切り離す。その後に回転子が角 $\theta$ まで回ると、電流は [[4]] になる。したがって、$\theta_0$ から $3\theta_0$ まで回る間にトルクがする仕事は、短絡した時点の磁気エネルギーの [[5]] 倍である。
 samples: { N: 5, I: 1.3, a: 1.7, h: 0.8, delta: 0.11, mu_0: 0.9, theta: 0.7, theta_0: 0.3 }
 steps: |
@@ -16,19 +16,6 @@ steps: |
 blanks:
   - kind: formula
     answer:
-      text: $\frac{\mu_0NI}{2\delta}$
-      value: linkage/(N*a*theta*h)
-      why: |
-        磁束は一周する間にギャップを2回通る。鉄の中の磁界は無視できるので、周回積分の法則は
-        $$NI=\frac{B}{\mu_0}\times2\delta$$
-        となる。$B=\mu_0NI/(2\delta)$ は、重なりの角によらない。
-    wrong:
-      - text: $\frac{\mu_0NI}{\delta}$
-        why: ギャップを1か所しか数えていない。起磁力は上下のギャップに半分ずつ加わる。
-      - text: $\frac{2\mu_0NI}{\delta}$
-        why: 上下のギャップを並列とみて求めた磁束を、1か所の面積で割っている。二つは直列である。
-  - kind: formula
-    answer:
       text: $\frac{\mu_0N^2I^2ah\theta}{4\delta}$
       value: integrate(currentAt, 0, linkage)
       why: |
@@ -39,6 +26,17 @@ blanks:
         why: ギャップ1か所分のエネルギーである。上下の2か所を合計する。
       - text: $\frac{\mu_0N^2I^2ah\theta}{2\delta}$
         why: エネルギー密度の係数 $1/2$ を落としている。これは鎖交磁束と電流の積に当たる。
+  - kind: word
+    answer:
+      text: 磁気エネルギーの増加
+      why: |
+        電流一定で自己インダクタンスが $dL$ だけ増えると、鎖交磁束は $I\,dL$ だけ増え、電源は $I^2dL$ を供給する。磁気エネルギーの増加 $dW$ はその半分で、残りの半分がトルク $T$ の仕事になる。
+        $$T\,d\theta=I^2dL-\frac{I^2dL}{2}=dW$$
+    wrong:
+      - text: 磁気エネルギーの減少
+        why: 鎖交磁束が一定で、電源からの供給がない場合の仕事である。電流が一定なら、仕事をしながら蓄えも増える。
+      - text: 電源の供給エネルギー
+        why: 仕事と磁気エネルギーの増加の合計であり、仕事の2倍に当たる。
   - kind: formula
     answer:
       text: $\frac{\mu_0N^2I^2ah}{4\delta}$
