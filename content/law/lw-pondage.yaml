@@ -193,7 +193,6 @@ terms:
     core: true
     sentence: 水力発電所の出力のうち、池にためた水を使わず、そのときに河川から入ってくる水だけで得られる部分を [[1]] という。
     answer: 自流分
-    aliases: [自流]
     distractors: [調整分, 揚水分, 補給分, 溢水分]
   - id: reservoir-type
     core: true
