@@ -141,7 +141,7 @@ terms:
     core: true
     sentence: 日本の地域間の交流連系は、潮流の管理がしやすく事故の波及も断ちやすいことから、[[1]] を基本としてきた。
     answer: 1点連系
-    aliases: [一点連系, くし形連系, 串形連系]
+    aliases: [一点連系]
     distractors: [多点連系, ループ連系, メッシュ連系, 異周波連系]
     note: その1ルートを失うと系統が分かれる、という弱点がある。
   - id: unit-capacity
