@@ -21,10 +21,10 @@ overview: |
   $$I_B=\frac{V_0-V_{BE}}{R_0+(1+h_{FE})R_E}$$
   $R_0\ll(1+h_{FE})R_E$ なら $I_E\fallingdotseq(V_0-V_{BE})/R_E$ となり、$h_{FE}$ によらない。正負の二つの電源を使う回路も、同じ閉路の式で解ける。
   ## 負荷線
-  出力側では、$I_E\fallingdotseq I_C$ として次式が成り立つ。これを出力特性の上に引いた直線が**直流負荷線**である。
+  出力側では、$I_E\fallingdotseq I_C$ として次式が成り立つ。これを出力特性（$I_B$ ごとに描いた $V_{CE}$ と $I_C$ の関係）の上に引いた直線が**直流負荷線**である。
   $$V_{CE}=V_{CC}-(R_C+R_E)I_C$$
-  ![動作点Qと2本の負荷線](load-lines)
-  信号に対してはコンデンサが短絡となる。$R_E$ に並列のコンデンサがあれば $R_E$ は消え、コンデンサを通してつないだ負荷 $R_L$ は $R_C$ と並列になる。この並列抵抗を $R_{ac}$ とすると、信号は動作点Qを通る傾き $-1/R_{ac}$ の**交流負荷線**の上を動く。電圧が下がれる幅は $V_{CE}$、上がれる幅は $R_{ac}I_C$ なので、Qを交流負荷線の中点に置くと振幅を最も大きくとれる。
+  ![出力特性の上の動作点Qと2本の負荷線](load-lines)
+  信号に対してはコンデンサが短絡となる。$R_E$ に並列のコンデンサがあれば $R_E$ は消え、コンデンサを通してつないだ負荷 $R_L$ は $R_C$ と並列になる。この並列抵抗を $R_{ac}$ とすると、信号は動作点Qを通る傾き $-1/R_{ac}$ の**交流負荷線**の上を動く。電圧はQから、飽和する側へ $V_{CE}$、遮断する側へ $R_{ac}I_C$ まで振れるので、Qを交流負荷線の中点に置くと振幅を最も大きくとれる。
 formulas:
   - name: 電流帰還バイアス回路のベース電流
     tex: I_B=\frac{V_0-V_{BE}}{R_0+(1+h_{FE})R_E}
@@ -183,7 +183,7 @@ terms:
     distractors: [パンチスルー, アバランシェ降伏, アーリー効果, ピンチオフ]
 figures:
   load-lines:
-    alt: コレクタ電流とコレクタ・エミッタ間電圧の平面に引いた2本の負荷線。直流負荷線は電圧軸とVCCで交わり、より急な交流負荷線と動作点Qで交差する。
+    alt: ベース電流ごとの3本の出力特性に重ねて引いた2本の負荷線。直流負荷線は電圧軸とVCCで交わり、より急な交流負荷線と動作点Qで交差する。
     draw:
       - plot: [40, 20, 230, 140]
         x: [0, 13]
@@ -192,7 +192,11 @@ figures:
         yLabel: $I_C$
         xTicks: [0, [12, '$V_{CC}$']]
         draw:
-          - { guide: [4, 2] }
+          - { curve: '0.9*(1 - exp(-4*x))', domain: [0, 11.5], color: muted, weight: thin }
+          - { curve: '2*(1 - exp(-4*x))', domain: [0, 11.5], color: muted, weight: thin }
+          - { curve: '3.1*(1 - exp(-4*x))', domain: [0, 11.5], color: muted, weight: thin }
+          - { note: [9.8, 3.5], text: 出力特性, small: true, color: muted }
+          - { line: [4, 0, 4, 2], dashed: true, weight: thin, color: muted }
           - { curve: '3 - x/4', domain: [0, 12], color: blue }
           - { curve: '4 - x/2', domain: [0, 8], color: accent }
           - { dot: [4, 2], label: Q, side: top-right }

@@ -198,7 +198,7 @@ terms:
     core: true
     sentence: 抵抗とコンデンサの直列部と並列部で出力を分圧し、非反転増幅器の入力へ同相で戻して低周波の正弦波を得る回路を [[1]] という。
     answer: ウィーンブリッジ発振回路
-    aliases: [ウィーンブリッジ形発振回路, ウイーンブリッジ発振回路, ターマン発振回路]
+    aliases: [ウィーンブリッジ形発振回路, ウイーンブリッジ発振回路]
     distractors: [移相形発振回路, コルピッツ発振回路, ハートレー発振回路, 非安定マルチバイブレータ]
   - id: phase-shift-oscillator
     sentence: 反転増幅器の出力を、はしご形に3段重ねた抵抗とコンデンサの回路を通して入力へ戻し、正弦波を得る回路を [[1]] という。
@@ -211,18 +211,18 @@ figures:
     alt: 水晶振動子のリアクタンスと周波数の関係。直列共振周波数fsより下と並列共振周波数fpより上では負の容量性で、その間でだけ正の誘導性になる。
     draw:
       - plot: [30, 20, 250, 140]
-        x: [0.3, 2.2]
+        x: [0, 2.2]
         y: [-4, 4]
         xLabel: $f$
         yLabel: $X$
         yTicks: [0]
         draw:
           - { line: [1.4, -4, 1.4, 4], dashed: true, weight: thin, color: muted }
-          - { curve: '-(x^2 - 1)/(x*(x^2 - 1.96))', domain: [0.3, 1.39] }
+          - { curve: '-(x^2 - 1)/(x*(x^2 - 1.96))', domain: [0.1, 1.39] }
           - { curve: '-(x^2 - 1)/(x*(x^2 - 1.96))', domain: [1.41, 2.15] }
           - { dot: [1, 0], label: '$f_s$', side: top-left }
           - { note: [1.5, 0.7], text: '$f_p$' }
-          - { note: [1.05, 2.6], text: 誘導性, small: true }
+          - { note: [1, 2.6], text: 誘導性, small: true }
           - { note: [0.7, -2], text: 容量性, small: true }
           - { note: [1.92, -2.6], text: 容量性, small: true }
   three-reactances:
