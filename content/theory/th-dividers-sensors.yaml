@@ -9,6 +9,7 @@ overview: |
   容量分圧器を出力側から見ると、テブナンの定理により、この電圧の電源に静電容量 $C_1+C_2$ が直列に入った回路になる。そこでインダクタンス $L$ の**共振リアクトル**を直列に入れ、電源の角周波数 $\omega$ で
   $$\omega L=\frac{1}{\omega(C_1+C_2)}$$
   とすれば、内部のリアクタンスが打ち消され、出力は負荷によらなくなる。これが**コンデンサ形計器用変圧器**（CVT、Capacitor Voltage Transformer）である。
+  分圧せずに測る方法には、二つの球電極の間で火花放電が起こる間隔から電圧の波高値を求める**球ギャップ**がある。
   ## 計器用変成器
   巻数比を利用する**計器用変圧器**（VT、Voltage Transformer）と**変流器**（CT、Current Transformer）を合わせて**計器用変成器**という。二次側につなぐ計器やリレーを**負担**といい、大きさは皮相電力で表す。
   ![貫通形の変流器](current-transformer)
@@ -189,7 +190,7 @@ terms:
   - id: burden
     sentence: 計器用変成器の二次側につなぐ計器やリレーが取る皮相電力を、その変成器の [[1]] という。
     answer: 負担
-    aliases: [二次負担, バーデン]
+    aliases: [二次負担]
     distractors: [励磁容量, 自己容量, 計器定数, 過電流強度]
   - id: rogowski-coil
     core: true
@@ -211,7 +212,7 @@ terms:
   - id: q-meter
     sentence: コイルと可変コンデンサを高周波で直列共振させ、コンデンサと電源の電圧の比からコイルの損失の少なさを直読する計器は [[1]] である。
     answer: Qメータ
-    aliases: [Qメーター, キューメータ]
+    aliases: [Qメーター]
     distractors: [ヘイブリッジ, 直流電位差計, 周波数カウンタ, スペクトラムアナライザ]
 figures:
   current-transformer:
