@@ -51,7 +51,7 @@ blanks:
       - text: $\frac{2\sqrt{2}E}{\pi}\cos\frac{\delta}{2}$
         why: $\delta$ を電圧が零の期間の幅と取り違えている。$\delta=0$ では両端子が常に同電位で、出力は零になる。
       - text: $E\sqrt{\frac{\delta}{\pi}}$
-        why: 高調波を含む波形全体の実効値である。
+        why: $v$ の2乗の平均から求めた波形全体の実効値で、基本波のほかに高調波の分も含んでいる。
   - kind: number
     answer:
       text: '144'
