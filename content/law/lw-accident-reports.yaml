@@ -134,7 +134,7 @@ questions:
         why: 7万 kW 未満の場合の「1時間以上」を当てはめている。7万 kW 以上では10分以上で対象になる。
 terms:
   - id: written-deadline
-    sentence: 電気事故の報告書は、事故の発生を知った日から起算して [[1]] 以内に提出しなければならない。
+    sentence: 電気関係報告規則が定める電気事故の報告書の提出期限は、事故の発生を知った日から起算して [[1]] である。
     answer: 30日
     distractors: [7日, 10日, 14日, 60日]
     note: 電話等による速報は、知った時から24時間以内である。
@@ -175,7 +175,7 @@ terms:
     distractors: [特定電気工作物, 特殊電気工作物, 特定重要電気工作物, 発電等用電気工作物]
     basis: [{ law: hokoku-kisoku, article: 第1条, terms: [主要電気工作物] }]
   - id: wind-threshold
-    sentence: 小規模事業用を別にすれば、風力発電所で主要電気工作物の破損事故の報告を要するのは、出力 [[1]] 以上の場合である。
+    sentence: 小規模事業用を別にすれば、主要電気工作物の破損事故の報告を要する風力発電所の出力の下限は [[1]] である。
     answer: 20 kW
     distractors: [50 kW, 500 kW, 1000 kW, 2000 kW]
     note: 太陽電池発電所では 50 kW 以上である。
@@ -201,13 +201,13 @@ terms:
     note: 1万 V 以上は、需要設備の主要電気工作物の破損事故の条件である。
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [電圧三千ボルト以上] }]
   - id: generation-outage
-    sentence: 出力 10万 kW 以上の発電設備の発電支障事故は、[[1]] 以上に及ぶものが報告の対象である。
+    sentence: 出力 10万 kW 以上の発電設備の発電支障事故が報告の対象になるかどうかは、[[1]] 以上に及ぶか否かで決まる。
     answer: 7日間
     distractors: [24時間, 3日間, 10日間, 30日間]
     note: 蓄電所の放電支障事故も、同じ出力と期間である。
     basis: [{ law: hokoku-kisoku, article: 第3条, terms: [七日間以上の発電支障事故] }]
   - id: minister-threshold
-    sentence: 10分以上続いた供給支障事故の報告先が経済産業大臣になるのは、供給支障電力が [[1]] 以上のときである。
+    sentence: 10分以上続いた供給支障事故で、報告先が経済産業大臣になる供給支障電力の下限は [[1]] である。
     answer: 10万 kW
     distractors: [7000 kW, 7万 kW, 30万 kW, 90万 kW]
     note: 7万 kW 以上でこの値に届かないものは、産業保安監督部長に報告する。

@@ -140,7 +140,7 @@ terms:
     distractors: [24時間以内に, 10日以内に, 30日以内に, 年度末までに]
     basis: [{ law: denki-jigyo-ho, article: 第53条, terms: [使用の開始の後、遅滞なく] }, { law: denki-jigyo-ho-sekokisoku, article: 第87条, terms: [譲り受け] }]
   - id: half-year-report
-    sentence: 自家用発電所等運転半期報を提出するのは、系統に接続した出力 [[1]] 以上の発電用又は蓄電用の自家用電気工作物の設置者である。
+    sentence: 系統に接続した発電用又は蓄電用の自家用電気工作物で、自家用発電所等運転半期報の提出を要する出力の下限は [[1]] である。
     answer: 1000 kW
     distractors: [50 kW, 500 kW, 2000 kW, 5000 kW]
     basis: [{ law: hokoku-kisoku, article: 第2条, terms: [自家用発電所等運転半期報, 出力千キロワット未満] }]

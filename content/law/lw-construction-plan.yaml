@@ -214,7 +214,7 @@ terms:
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 別表第二, terms: [電気方式又は回線数] }]
   - id: receiving-voltage
     core: true
-    sentence: 需要設備の設置で工事計画の事前届出を要するのは、公害防止の面を別にすれば、受電電圧 [[1]] 以上の場合である。
+    sentence: 需要設備の設置で工事計画の事前届出を要する受電電圧の下限は、公害防止の面を別にすれば [[1]] である。
     answer: 1万 V
     distractors: [3000 V, 7000 V, 5万 V, 10万 V]
     note: 最大電力の大小にはよらない。

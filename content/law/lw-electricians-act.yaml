@@ -203,7 +203,7 @@ terms:
     basis: [{ law: kojishi-ho-sekokisoku, article: 第2条の2, terms: [非常用予備発電装置工事] }]
   - id: training-interval
     core: true
-    sentence: 第一種電気工事士は、免状の交付又は前回の受講から [[1]] 以内に、自家用電気工作物の保安に関する講習を受ける。
+    sentence: 第一種電気工事士が自家用電気工作物の保安に関する講習を受ける期限は、免状の交付又は前回の受講から [[1]] と定められている。
     answer: 5年
     distractors: [1年, 2年, 3年, 10年]
     basis: [{ law: kojishi-ho, article: 第4条の3, terms: [五年以内] }]

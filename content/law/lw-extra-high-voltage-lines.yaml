@@ -38,6 +38,8 @@ overview: |
   | 索道、他の電線、その他の工作物、植物 | 2 m | 60 kV 超で 0.12 m |
   35 kV 以下なら、道路等とは水平離隔距離を特別高圧絶縁電線で 1.5 m、ケーブルで 1.2 m 以上としてもよい。35 kV を超える線が水平距離 3 m 未満を通る長さは、原則として道路等で **100 m**、索道や低高圧の電線で 50 m 以下とする。
   交差する相手との間に**保護網**を設ければ、第2種のがいし装置の強化を省ける。保護網にはA種接地工事を施し、金属線の間隔は縦横 1.5 m 以下とする。
+  ## 15 kV 以下の特例
+  **15 kV** 以下の**中性点接地式**で、地絡を**2秒**以内に自動遮断し、電線にケーブルか所定の高圧絶縁電線又は特別高圧絶縁電線を使うなどの条件を満たす線路は、市街地の制限などの規定によらなくてよい。他の工作物との接近や交差は、高圧架空電線路の規定に準じる（第108条）。
 formulas:
   - name: 市街地の特別高圧架空電線の高さ
     tex: h=10+0.12n
@@ -73,6 +75,7 @@ basis:
   - { law: dengi-kaishaku, article: 第102条, terms: [他の工作物, （2＋c）m] }
   - { law: dengi-kaishaku, article: 第103条, terms: [植物, 0.12を乗じた] }
   - { law: dengi-kaishaku, article: 第106条, terms: [第2種特別高圧保安工事, 第3種特別高圧保安工事, 水平離隔距離が、1.5m以上] }
+  - { law: dengi-kaishaku, article: 第108条, terms: ['15,000V以下', 中性点接地式, 2秒以内] }
 questions:
   - id: urban-area-restriction
     form: blanks
@@ -192,7 +195,7 @@ questions:
         why: 距離より電圧を優先し、22 kV を最も軽く見ている。第3種になるのは第1次接近状態の場合である。
 terms:
   - id: minimum-conductor-size
-    sentence: 市街地や保安工事などの条件が加わらない特別高圧架空電線路でも、硬銅より線は断面積 [[1]] 以上のものを使う。
+    sentence: 市街地や保安工事などの条件が加わらない特別高圧架空電線路で、解釈が定める硬銅より線の断面積の下限は [[1]] である。
     answer: 22 mm²
     distractors: [14 mm², 38 mm², 55 mm², 100 mm²]
     note: 55 mm² は、100 kV 未満の線路を市街地や第1種特別高圧保安工事で施設するときの値である。
@@ -250,14 +253,14 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第95条, terms: [電線の把持部にアーマロッド] }
   - id: urban-clearing-time
-    sentence: 裸電線の 154 kV 架空電線路を市街地に施設するときは、地絡や短絡の際に [[1]] 以内に自動遮断する装置を設ける。
+    sentence: 裸電線の 154 kV 架空電線路を市街地に施設するとき、地絡や短絡から自動遮断までの時間の上限は [[1]] である。
     answer: 1秒
     distractors: [0.1秒, 0.5秒, 2秒, 3秒]
     note: 3秒（100 kV 以上は2秒）は、第1種特別高圧保安工事の遮断時間である。
     basis:
       - { law: dengi-kaishaku, article: 第88条, terms: [1秒以内に自動的に] }
   - id: urban-insulated-height
-    sentence: 22 kV の架空電線路を特別高圧絶縁電線で市街地に施設するとき、電線の地表上の高さは原則として [[1]] 以上とする。
+    sentence: 22 kV の架空電線路を特別高圧絶縁電線で市街地に施設するとき、電線の地表上の高さの下限は、原則として [[1]] である。
     answer: 8 m
     distractors: [5 m, 6 m, 10 m, 12 m]
     note: 裸電線なら 10 m 以上である。
@@ -265,7 +268,7 @@ terms:
       - { law: dengi-kaishaku, article: 第88条, terms: [特別高圧絶縁電線 8m] }
   - id: trunk-line-voltage
     core: true
-    sentence: 省令が供給支障の防止のため、建造物との水平距離を 3 m 以上とするよう求めるのは、使用電圧 [[1]] 以上の架空電線である。
+    sentence: 省令が供給支障の防止のため、建造物との水平距離を 3 m 以上とするよう求める架空電線の、使用電圧の下限は [[1]] である。
     answer: 170 kV
     aliases: [17万V]
     distractors: [60 kV, 100 kV, 160 kV, 250 kV]
@@ -312,7 +315,7 @@ terms:
       - { law: dengi-kaishaku, article: 第98条, terms: [保護網は、A種接地工事] }
       - { law: dengi-kaishaku, article: 第100条, terms: [保護網は、A種接地工事] }
   - id: roadside-length
-    sentence: 第2種特別高圧保安工事の 66 kV 架空電線が、道路から水平距離 3 m 未満の所を通る長さは、連続して [[1]] 以下とする。
+    sentence: 第2種特別高圧保安工事の 66 kV 架空電線が、道路から水平距離 3 m 未満の所を連続して通る長さの上限は [[1]] である。
     answer: 100 m
     distractors: [50 m, 75 m, 150 m, 200 m]
     note: 1径間内の合計も同じ長さ以下とする。索道や低高圧の架空電線に対しては 50 m 以下である。

@@ -153,7 +153,7 @@ terms:
       - { law: dengi-shorei, article: 第27条, terms: [人による感知] }
   - id: electric-field-limit
     core: true
-    sentence: 人の往来が多い場所の特別高圧架空電線路は、地表上 1 m における電界強度が [[1]] 以下になるように施設する。
+    sentence: 人の往来が多い場所の特別高圧架空電線路について、省令が定める、地表上 1 m における電界強度の上限は [[1]] である。
     answer: 3 kV/m
     aliases: [30 V/cm]
     distractors: [1 kV/m, 2 kV/m, 5 kV/m, 30 kV/m]
@@ -161,7 +161,7 @@ terms:
       - { law: dengi-shorei, article: 第27条, terms: [三キロボルト毎メートル以下] }
   - id: flux-density-limit
     core: true
-    sentence: 市街地の変電所の付近では、人が占める空間の磁束密度の平均値を、通常の使用状態で [[1]] 以下にする。
+    sentence: 市街地の変電所の付近で、人が占める空間の磁束密度の平均値について、省令が定める通常の使用状態での上限は [[1]] である。
     answer: 200 μT
     aliases: [200マイクロテスラ]
     distractors: [20 μT, 100 μT, 300 μT, 1000 μT]
@@ -197,14 +197,14 @@ terms:
     basis:
       - { law: dengi-shorei, article: 第42条, terms: [管理者の承諾] }
   - id: parallel-clearance
-    sentence: 高圧架空電線と架空弱電流電線が並行し、どちらもケーブルでないとき、誘導による通信障害を防ぐ離隔距離は原則 [[1]] 以上である。
+    sentence: 高圧架空電線と架空弱電流電線が並行し、どちらもケーブルでないとき、誘導による通信障害を防ぐ離隔距離の下限は、原則 [[1]] である。
     answer: 2 m
     distractors: [0.8 m, 1.2 m, 3 m, 5 m]
     note: 0.8 m は、接近や交差の際に混触を防ぐための離隔距離である。
     basis:
       - { law: dengi-kaishaku, article: 第52条, terms: [離隔距離は、2m以上] }
   - id: induced-current-limit
-    sentence: 60 kV 以下の特別高圧架空電線路からの静電誘導による誘導電流は、架空電話線路のこう長 12 km ごとに [[1]] を超えないようにする。
+    sentence: 60 kV 以下の特別高圧架空電線路からの静電誘導による誘導電流の上限は、架空電話線路のこう長 12 km ごとに [[1]] である。
     answer: 2 μA
     distractors: [1 μA, 3 μA, 5 μA, 10 μA]
     note: 60 kV を超える線路では、こう長 40 km ごとに 3 μA である。

@@ -176,7 +176,7 @@ terms:
     basis: [{ law: dengi-shorei, article: 第35条, terms: [軸封部] }]
   - id: purity-alarm
     core: true
-    sentence: 解釈により、水素冷却式の発電機には、機内の水素の純度が [[1]] 以下に低下した場合に警報する装置を設ける。
+    sentence: 解釈は、水素冷却式の発電機で警報を要する場合を、機内の水素の純度が [[1]] 以下に低下したときと定めている。
     answer: 85%
     distractors: [75%, 80%, 90%, 95%]
     note: 常時監視をしない変電所の調相機は、90% 以下で警報し、85% 以下で自動遮断する。

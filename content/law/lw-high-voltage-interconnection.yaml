@@ -190,7 +190,7 @@ terms:
     distractors: [遠隔遮断装置, 自動遮断装置, 運転制御装置, 単独運転検出装置]
     basis: [{ law: dengi-kaishaku, article: 第220条, terms: [転送遮断装置] }]
   - id: ordinary-telephone-limit
-    sentence: 分散型電源の設置者と系統の運用者との連絡に一般加入電話や携帯電話を使えるのは、高圧又は [[1]] 以下の特別高圧で連系する場合である。
+    sentence: 分散型電源の設置者と系統の運用者との連絡に一般加入電話や携帯電話を使える、特別高圧連系の電圧の上限は [[1]] である。
     answer: 35 kV
     distractors: [15 kV, 25 kV, 60 kV, 100 kV]
     basis: [{ law: dengi-kaishaku, article: 第225条, terms: ['35,000V以下の特別高圧'] }]

@@ -141,7 +141,7 @@ terms:
     note: アーチダムではさらに温度荷重を加える。間げき圧はフィルダムの荷重である。
     basis: [{ law: suiryoku-shorei, article: 第6条, terms: [地震力及び揚圧力] }]
   - id: dam-monitoring-height
-    sentence: 水力設備の技術基準により、高さが [[1]] 以上のダムには、その健全性を監視するための施設を設ける。
+    sentence: 水力設備の技術基準が、健全性を監視するための施設を求めるダムの高さの下限は [[1]] である。
     answer: 15 m
     distractors: [10 m, 20 m, 30 m, 50 m]
     basis: [{ law: suiryoku-shorei, article: 第11条, terms: [十五メートル以上] }]

@@ -103,7 +103,7 @@ terms:
     note: ボイラー・タービン主任技術者免状にも、同じ除外がある。
     basis: [{ law: denki-jigyo-ho-sekokisoku, article: 第56条, terms: [電気的設備に係るものを除く] }]
   - id: second-class-dam-height
-    sentence: 第二種ダム水路主任技術者免状で保安の監督ができるダムは、高さ [[1]] 未満のものに限られる。
+    sentence: 第二種ダム水路主任技術者免状で保安の監督ができるダムの範囲は、高さ [[1]] 未満と定められている。
     answer: 70 m
     distractors: [15 m, 30 m, 50 m, 100 m]
     note: 15 m 以上は、発電所ごとにダム水路主任技術者の選任が要るダムの高さである。

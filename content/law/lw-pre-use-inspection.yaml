@@ -235,7 +235,7 @@ terms:
     note: 主要電気工作物は、破損事故の報告で使う語である。
     basis: [{ law: denki-jigyo-ho, article: 第55条, terms: [特定電気工作物] }]
   - id: steam-turbine-interval
-    sentence: 蒸気タービンの定期自主検査は、原則として、運転の開始又は前回の検査の終了から [[1]] を超えない時期に行う。
+    sentence: 蒸気タービンの定期自主検査について、運転の開始又は前回の検査の終了からの期間の上限は、原則として [[1]] である。
     answer: 4年
     distractors: [1年, 2年, 3年, 5年]
     note: ボイラーは2年、風力発電設備は3年である。

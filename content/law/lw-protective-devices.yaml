@@ -171,7 +171,7 @@ terms:
     basis: [{ law: dengi-kaishaku, article: 第42条, terms: [発電機に過電流を生じた場合] }]
   - id: hydro-oil-pressure-threshold
     core: true
-    sentence: 常時監視する水力発電所で、水車の圧油装置の油圧が著しく低下したときに自動遮断が要るのは、容量 [[1]] 以上の発電機である。
+    sentence: 常時監視する水力発電所で、水車の圧油装置の油圧が著しく低下したときに自動遮断が要る発電機の容量の下限は [[1]] である。
     answer: 500 kV·A
     distractors: [100 kV·A, 300 kV·A, 1000 kV·A, 2000 kV·A]
     note: 風車で駆動する発電機は 100 kV·A 以上である。
@@ -185,7 +185,7 @@ terms:
     basis: [{ law: dengi-kaishaku, article: 第42条, terms: [水車発電機のスラスト軸受] }]
   - id: generator-internal-fault-threshold
     core: true
-    sentence: 技術員が常時監視する発電所で、内部に故障を生じたときの自動遮断装置が要るのは、容量 [[1]] 以上の発電機である。
+    sentence: 技術員が常時監視する発電所で、内部に故障を生じたときの自動遮断装置が要る発電機の容量の下限は [[1]] である。
     answer: 10000 kV·A
     distractors: [2000 kV·A, 5000 kV·A, 15000 kV·A, 20000 kV·A]
     note: 常時監視をしない水力発電所や風力発電所では 2000 kV·A 以上になる。
@@ -211,7 +211,7 @@ terms:
     distractors: [直列リアクトル, 限流リアクトル, 消弧リアクトル, 調相機]
     basis: [{ law: dengi-kaishaku, article: 第43条, terms: [電力用コンデンサ又は分路リアクトル, 500kvarを超え] }]
   - id: synchronous-condenser-threshold
-    sentence: 特別高圧の調相機に、内部故障で動作する自動遮断装置が要るのは、バンク容量が [[1]] 以上の場合である。
+    sentence: 特別高圧の調相機で、内部故障で動作する自動遮断装置が要るバンク容量の下限は [[1]] である。
     answer: 15000 kV·A
     distractors: [2000 kV·A, 5000 kV·A, 10000 kV·A, 30000 kV·A]
     basis: [{ law: dengi-kaishaku, article: 第43条, terms: [調相機, '15,000kVA以上'] }]

@@ -136,7 +136,7 @@ terms:
       - { law: dengi-kaishaku, article: 第66条, terms: [硬銅線又は耐熱銅合金線 2.2] }
   - id: acsr-safety-factor
     core: true
-    sentence: 特別高圧架空電線に鋼心アルミより線を使うとき、解釈が求める引張強さに対する安全率は [[1]] 以上である。
+    sentence: 特別高圧架空電線に鋼心アルミより線を使うとき、解釈が定める、引張強さに対する安全率の下限は [[1]] である。
     answer: '2.5'
     distractors: ['1.5', '2.0', '2.2', '3.0']
     note: 特別高圧架空電線にも、高圧架空電線の規定を準用する。

@@ -187,21 +187,21 @@ terms:
       - { law: dengi-shorei, article: 第38条, terms: [所有者又は占有者の承諾] }
   - id: chained-line-reach
     core: true
-    sentence: 低圧連接引込線は、引込線から分岐する点から [[1]] を超える地域にわたってはならない。
+    sentence: 低圧連接引込線を施設できる地域について、解釈が定める、引込線から分岐する点からの距離の上限は [[1]] である。
     answer: 100 m
     distractors: [30 m, 50 m, 150 m, 200 m]
     note: 幅 5 m を超える道路の横断と、屋内の通過も認められない。
     basis:
       - { law: dengi-kaishaku, article: 第116条, terms: [100mを超える地域] }
   - id: short-service-span
-    sentence: 低圧架空引込線の絶縁電線に直径 2 mm の硬銅線を使えるのは、原則として径間が [[1]] 以下の場合に限られる。
+    sentence: 低圧架空引込線の絶縁電線に直径 2 mm の硬銅線を使える径間の上限は、原則として [[1]] である。
     answer: 15 m
     distractors: [10 m, 20 m, 30 m, 50 m]
     note: これより長い径間では、直径 2.6 mm 以上とする。
     basis:
       - { law: dengi-kaishaku, article: 第116条, terms: [径間が15m以下の場合に限り] }
   - id: lowered-road-crossing
-    sentence: 車道を横断する低圧架空引込線は、技術上やむを得ず、交通に支障がないときは、路面上 [[1]] まで下げられる。
+    sentence: 車道を横断する低圧架空引込線で、技術上やむを得ず、交通に支障がないときの高さの下限は、路面上 [[1]] である。
     answer: 3 m
     distractors: [2.5 m, 3.5 m, 4 m, 4.5 m]
     note: 原則は路面上 5 m 以上である。2.5 m は、道路などを横断しない場所の緩和値である。
@@ -209,7 +209,7 @@ terms:
       - { law: dengi-kaishaku, article: 第116条, terms: [交通に支障のないとき 路面上3m] }
   - id: high-voltage-service-height
     core: true
-    sentence: ケーブルの高圧架空引込線は、道路・鉄道・軌道の横断箇所と横断歩道橋の上を除き、地表上 [[1]] まで下げられる。
+    sentence: ケーブルの高圧架空引込線の高さの下限は、道路・鉄道・軌道の横断箇所と横断歩道橋の上を除き、地表上 [[1]] である。
     answer: 3.5 m
     distractors: [2.5 m, 3 m, 4 m, 4.5 m]
     note: ケーブル以外でも、電線の下方に危険である旨の表示をすれば同じ高さにできる。
@@ -223,7 +223,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第110条, terms: [合成樹脂管工事, 木造以外の造営物] }
   - id: wall-cable-pipe-clearance
-    sentence: 高圧屋側電線路のケーブルは、耐火性の隔壁や管で隔てない限り、同じ造営物の水管やガス管から [[1]] 以上離す。
+    sentence: 高圧屋側電線路のケーブルと、同じ造営物の水管やガス管との離隔距離の下限は、耐火性の隔壁や管で隔てない場合 [[1]] である。
     answer: 0.15 m
     distractors: [0.06 m, 0.1 m, 0.3 m, 0.6 m]
     basis:

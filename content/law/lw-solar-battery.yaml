@@ -190,7 +190,7 @@ terms:
     basis: [{ law: taiyodenchi-shorei, article: 第4条, terms: [杭基礎若しくは鉄筋コンクリート造の直接基礎] }]
   - id: building-code-height
     core: true
-    sentence: 土地に自立する太陽電池アレイは、設置面からの最高の高さが [[1]] を超えると、建築基準法の構造強度等の規定にも適合させる。
+    sentence: 土地に自立する太陽電池アレイに建築基準法の構造強度等の規定への適合も要るかどうかは、設置面からの最高の高さが [[1]] を超えるかで決まる。
     answer: 9 m
     distractors: [4 m, 6 m, 15 m, 20 m]
     basis: [{ law: taiyodenchi-shorei, article: 第4条, terms: [九メートルを超える, 建築基準法] }]
@@ -211,7 +211,7 @@ terms:
     distractors: [短絡電流, 地絡電流, 充電電流, 突入電流]
     basis: [{ law: dengi-kaishaku, article: 第200条, terms: [負荷電流を開閉できるものに限る] }]
   - id: pv-cable-voltage
-    sentence: 太陽電池発電所の高圧の直流電路に、高圧ケーブルに代えて太陽電池発電設備用直流ケーブルを使えるのは、使用電圧が [[1]] 以下の場合である。
+    sentence: 太陽電池発電所の高圧の直流電路で、高圧ケーブルに代えて太陽電池発電設備用直流ケーブルを使える使用電圧の上限は [[1]] である。
     answer: 1500 V
     distractors: [1000 V, 2000 V, 3500 V, 7000 V]
     note: 取扱者以外の者が立ち入らない措置を講じた場所に限られる。

@@ -217,7 +217,7 @@ terms:
     distractors: [随時監視制御方式, 断続監視制御方式, 遠隔断続監視制御方式, 随時巡回方式]
     basis: [{ law: dengi-kaishaku, article: 第48条, terms: [簡易監視制御方式] }]
   - id: staff-station-distance
-    sentence: 変電所の断続監視制御方式では、技術員は、その変電所か、そこから [[1]] 以内にある技術員駐在所に常時駐在する。
+    sentence: 変電所の断続監視制御方式で、技術員が常時駐在する技術員駐在所を構外に置くとき、変電所からの距離の上限は [[1]] である。
     answer: 300 m
     distractors: [100 m, 200 m, 500 m, 1000 m]
     basis: [{ law: dengi-kaishaku, article: 第48条, terms: [300m以内にある技術員駐在所] }]

@@ -290,7 +290,7 @@ terms:
     basis:
       - { law: dengi-kaishaku, article: 第49条, terms: [基礎の強度計算を行わず] }
   - id: embedment-depth
-    sentence: 設計荷重 6.87 kN 以下、全長 15 m 以下のA種鉄筋コンクリート柱は、根入れ深さを全長の [[1]] 以上とする。
+    sentence: 設計荷重 6.87 kN 以下、全長 15 m 以下のA種鉄筋コンクリート柱で、解釈が定める根入れ深さの下限は、全長の [[1]] である。
     answer: 1/6
     distractors: [1/3, 1/4, 1/8, 1/10]
     basis:

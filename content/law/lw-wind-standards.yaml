@@ -159,7 +159,7 @@ terms:
     basis: [{ law: furyoku-shorei, article: 第5条, terms: [制御装置の機能が著しく低下] }]
   - id: lightning-protection-height
     core: true
-    sentence: 最高部の地表からの高さが [[1]] を超える発電用風力設備には、原則として、雷撃から風車を保護する措置を講じる。
+    sentence: 雷撃から風車を保護する措置を原則として要する発電用風力設備は、最高部の地表からの高さが [[1]] を超えるものと定められている。
     answer: 20 m
     distractors: [9 m, 15 m, 30 m, 60 m]
     basis: [{ law: furyoku-shorei, article: 第5条, terms: [二十メートルを超える] }]
