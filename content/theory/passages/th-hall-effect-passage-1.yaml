@@ -1,21 +1,20 @@
-title: ホール素子による交流電力の測定
-topics: [th-hall-effect, th-carriers, th-ac-power]
+title: ホール素子の出力の限界と電極のずれ
+topics: [th-hall-effect, th-carriers]
 text: |
   図のように、長さ $l$、幅 $w$、紙面に垂直な厚さ $d$ のn形半導体に、右向きの電流 $i_c$ を流し、紙面の表から裏へ向かう磁束密度 $B$ の一様な磁界を加える。電子の電荷を $-q$、密度を $n$、移動度を $\mu$ とし、正孔と端の影響は無視する。端子a、bは開放しておく。
   ![](element)
   電子は左向きに一様な速さ $u=[[1]]$ で動く。電子が幅の方向に受ける力の釣合いから、端子bを基準とする端子aの電位は $v_H=[[2]]$ となる。また、素子の長さ方向の抵抗は $r=[[3]]$ である。
-  この素子で、電圧 $\sqrt{2}V\sin\omega t$、電流 $i=\sqrt{2}I\sin(\omega t-\theta)$ の負荷（$0<\theta<\pi/2$）の電力を測る。負荷の電圧を素子と外付け抵抗の直列回路（合成抵抗 $R$）に加えて $i_c$ を流し、負荷の電流をコイルに流して $B=Ki$（$K$ は正の定数）とする。このとき $v_H$ は、大きさ [[4]] の直流分と、角周波数 [[5]] の交流分の和になるので、直流分だけを取り出せばよい。
-samples: { l: 3.7, w: 1.3, d: 0.4, i_c: 1.1, B: 0.8, q: 1.6, n: 2.3, mu: 0.45, V: 2.9, I: 1.7, omega: 2.1, theta: 0.6, R: 5.3, K: 0.75 }
+  この素子で磁束密度を測る。電流を増やせば出力は大きくなるが、温度上昇を抑えるため、素子の消費電力は $P$ 以下にしなければならない。このとき、得られる $|v_H|$ の最大値は [[4]] である。
+  また、端子aの位置が図よりも右へ微小な距離 $s$ だけずれていると、磁界がなくても端子間に電圧が現れる。このずれを考えずに端子間の電圧から磁束密度を算出すると、その値から真の値 $B$ を引いた誤差は [[5]] となる。
+samples: { l: 3.7, w: 1.3, d: 0.4, i_c: 1.1, B: 0.8, q: 1.6, n: 2.3, mu: 0.45, P: 2.9, s: 0.07 }
 steps: |
-  velocity(current) = findRoot(f(s) = -q*n*s*w*d - current, -90, 90)
+  velocity(current) = findRoot(f(v) = -q*n*v*w*d - current, -90, 90)
   upwardField(current, b) = -cross([velocity(current), 0, 0], [0, 0, -b])[2]
   hallVoltage(current, b) = -upwardField(current, b)*w
   resistance = (-velocity(i_c)/mu)*l/i_c
-  unitOutput = hallVoltage(1, 1)
-  output(s) = unitOutput*sqrt(2)*V*sin(omega*s)/R*K*sqrt(2)*I*sin(omega*s - theta)
-  meanOutput = integrate(output, 0, 2*pi/omega)*omega/(2*pi)
-  ripple(s) = output(s) - meanOutput
-  halfPeriod = findRoot(ripple, 0.9, 1.6) - findRoot(ripple, 0.2, 0.9)
+  maxCurrent = findRoot(f(current) = (-velocity(current)/mu)*l*current - P, 0.01, 9)
+  shiftedOutput = -dot([-velocity(i_c)/mu, upwardField(i_c, B)], [s, w])
+  apparentFluxDensity = shiftedOutput/hallVoltage(i_c, 1)
 blanks:
   - kind: formula
     answer:
@@ -50,7 +49,7 @@ blanks:
       why: |
         導電率は $\sigma=qn\mu$ で、電流は断面積 $wd$、長さ $l$ の通路を流れる。
         $$r=\frac{l}{\sigma wd}=\frac{l}{qn\mu wd}$$
-        感度を上げようと $n$ や $d$ を小さくすると抵抗が増して発熱するので、ホール素子には移動度の大きい材料が向く。
+        感度を上げようと $n$ や $d$ を小さくすると、抵抗が増し、同じ電流での発熱が大きくなる。
     wrong:
       - text: $\frac{w}{qn\mu ld}$
         why: 長さと幅を取り違えており、幅の方向に一様な電流を流す場合の抵抗である。
@@ -58,27 +57,31 @@ blanks:
         why: $qn\mu$ を抵抗率として扱っている。これは導電率なので、分母に置く。
   - kind: formula
     answer:
-      text: $\frac{KVI\cos\theta}{qndR}$
-      value: abs(meanOutput)
+      text: $B\sqrt{\frac{\mu wP}{qnld}}$
+      value: abs(hallVoltage(maxCurrent, B))
       why: |
-        $v_H=-i_cB/(qnd)$ に、$i_c=(\sqrt{2}V/R)\sin\omega t$ と $B=Ki$ を代入する。
-        $$v_H=-\frac{2KVI}{qndR}\sin\omega t\sin(\omega t-\theta)$$
-        積を和に直すと、$2\sin\omega t\sin(\omega t-\theta)$ は $\cos\theta-\cos(2\omega t-\theta)$ になる。第1項による直流分は、負荷の有効電力 $VI\cos\theta$ に比例する。
+        端子a、bには電流が流れないので、消費電力は長さ方向の抵抗による $ri_c^2$ だけである。これが $P$ に等しいときの電流を求め、出力の式に代入する。
+        $$i_c=\sqrt{\frac{P}{r}}=\sqrt{\frac{qn\mu wdP}{l}}$$
+        $$|v_H|=\frac{i_cB}{qnd}=B\sqrt{\frac{\mu wP}{qnld}}$$
+        同じ発熱で大きな出力を得るには、移動度の大きい材料を薄くして使えばよい。
     wrong:
-      - text: $\frac{2KVI\cos\theta}{qndR}$
-        why: 最大値どうしの積に力率を掛けている。正弦波の積を平均すると、係数 $1/2$ が付く。
-      - text: $\frac{KVI}{qndR}$
-        why: 皮相電力に比例する値で、出力に含まれる交流分の振幅である。
+      - text: $\frac{\mu wPB}{l}$
+        why: 電流の上限を $P/r$ としている。消費電力は電流の2乗に比例するので、上限はその平方根である。
+      - text: $B\sqrt{\frac{\mu lP}{qnwd}}$
+        why: 長さと幅を取り違えた抵抗 $w/(qn\mu ld)$ で、電流の上限を求めている。
   - kind: formula
     answer:
-      text: $2\omega$
-      value: pi/halfPeriod
-      why: 同じ角周波数の二つの正弦波の積は、定数の項と $\cos(2\omega t-\theta)$ の項に分かれる。電流と磁界が両方とも反転する半周期後には出力が元の値に戻るので、交流分の角周波数は電源の2倍である。瞬時電力の脈動と同じものである。
+      text: $\frac{s}{\mu w}$
+      value: apparentFluxDensity - B
+      why: |
+        電流は右向きなので、電位は右へ行くほど低い。aが右へ $s$ だけずれると、その電位は長さ $s$ の部分の電圧降下 $i_crs/l$ だけ下がる。これが不平衡電圧であり、bを基準とするaの電位は次のようになる。
+        $$-\frac{i_cB}{qnd}-\frac{i_cs}{qn\mu wd}=-\frac{i_c}{qnd}\Bigl(B+\frac{s}{\mu w}\Bigr)$$
+        ずれのない場合の式と比べると、括弧の中が算出される磁束密度である。誤差は $i_c$ を含まないので、電流を増やしても減らない。
     wrong:
-      - text: $\omega$
-        why: 電流と磁界の一方だけが交流の場合の、出力の角周波数である。
-      - text: $\frac{\omega}{2}$
-        why: 半分になるのは出力の周期であり、角周波数は逆に高くなる。
+      - text: $-\frac{s}{\mu w}$
+        why: 端子aが左へずれた場合の誤差である。右へずれるとaの電位は下がり、負のホール電圧の大きさを増す向きに加わる。
+      - text: $-\frac{s}{\mu d}$
+        why: ずれによる電圧を、$v_H=uBd$ として磁束密度に換算している。aは低電位の側であり、ホール電界に掛ける距離は厚さではなく幅 $w$ である。
 figures:
   element:
     alt: 長さl、幅wのn形半導体を電流icが左から右へ流れ、磁界Bは紙面の表から裏へ向かう。上の側面に端子a、下の側面に端子bがある。
