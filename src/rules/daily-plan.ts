@@ -1,9 +1,9 @@
-import { partition } from 'es-toolkit/array';
+import { difference, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Problem, ProblemKind } from './content';
 import { countNewPerDay, getNewCapacity } from './pace';
 import { wasCorrectOn } from './review';
-import { isDue, isLeech, isUrgent, sortByUrgency, type ReviewContext } from './review-queue';
+import { isLeech, isUrgent, listDue, sortByUrgency, type ReviewContext } from './review-queue';
 
 /** The parts of today's study, in the order in which they are offered. */
 export const PART_KINDS = ['question', 'term', 'passage'] as const;
@@ -95,8 +95,8 @@ export function planPart(input: PlanInput): PlanPart {
   const { kind, problems, states, today, answeredCount } = input;
   const keepPossible = (candidates: Problem[]) =>
     input.paperless ? candidates.filter((problem) => !needsPaper(problem)) : candidates;
-  const [seen, unseen] = partition(problems, ({ id }) => states.has(id));
-  const [due, notYetDue] = partition(keepPossible(seen), (problem) => isDue(problem, input));
+  const unseen = problems.filter(({ id }) => !states.has(id));
+  const due = listDue(keepPossible(problems), input);
   const queue = sortByUrgency(due, input);
   if (kind === 'passage') return planPassage(queue, keepPossible(unseen), input);
 
@@ -117,7 +117,9 @@ export function planPart(input: PlanInput): PlanPart {
   const spareCount = setSize - newProblems.length - reviews.length;
   // Only questions count toward the goal, so only they are reviewed early to fill it.
   if (kind === 'question' && spareCount > 0) {
-    const early = notYetDue.filter(({ id }) => !wasCorrectOn(states.get(id), today));
+    const early = difference(keepPossible(problems), due).filter(
+      ({ id }) => !wasCorrectOn(states.get(id), today),
+    );
     reviews.push(...sortByUrgency(early, input).slice(0, spareCount));
   }
   return { reviews, newProblems };

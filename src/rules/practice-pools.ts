@@ -3,7 +3,7 @@ import { matchesSelection, shuffleItems, type Random } from './collections';
 import type { Difficulty, Problem, ProblemKind, Question } from './content';
 import { needsPaper } from './daily-plan';
 import { getStatus, wasCorrectOn, type ReviewStates } from './review';
-import { isDue, sortByUrgency, type ReviewContext } from './review-queue';
+import { listDue, sortByUrgency, type ReviewContext } from './review-queue';
 import { drawBalanced, sortByLastAnswer } from './sampling';
 import type { SubjectId } from './subjects';
 
@@ -55,7 +55,7 @@ export function listPool<Item extends Problem>(
   const { states, weakTags, bookmarkedIds } = context;
   switch (source) {
     case 'due':
-      return problems.filter((problem) => isDue(problem, context));
+      return listDue(problems, context);
     case 'wrong':
     case 'unanswered':
       return problems.filter(({ id }) => getStatus(states.get(id)) === source);

@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { catalog } from '@/content/catalog';
 import { createQuestion, listIds, listStates, replayAnswers } from '../../test/support/problems';
-import { forecastReviews, getDueDay, isDue, isLeech, sortByUrgency } from './review-queue';
+import { forecastReviews, getDueDay, isLeech, listDue, sortByUrgency } from './review-queue';
 
 const question = createQuestion('a');
 
@@ -17,7 +17,7 @@ test.each([
   [105, true],
 ])('on day %d, a 3-day interval from day 102 is due: %p', (today, expected) => {
   const states = new Map(listStates([question], ['correct', 101], ['correct', 102]));
-  expect(isDue(question, { states, today, examDay: null })).toBe(expected);
+  expect(listDue([question], { states, today, examDay: null }).includes(question)).toBe(expected);
 });
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
   [465, true],
 ])('on day 100, an answer dated day %d is due: %p', (day, expected) => {
   const states = new Map(listStates([question], ['correct', day]));
-  expect(isDue(question, { states, today: 100, examDay: null })).toBe(expected);
+  expect(listDue([question], { states, today: 100, examDay: null }).includes(question)).toBe(expected);
 });
 
 test('a question missed and retried yesterday comes before one that is long overdue', () => {

@@ -36,9 +36,11 @@ export function getDueDay(problem: Problem, state: ReviewState, { today, examDay
   return examDay - 1 - (problem.number % Math.min(FINAL_PERIOD_DAYS, Math.ceil(gapDays / 2)));
 }
 
-export function isDue(problem: Problem, context: ReviewContext): boolean {
-  const state = context.states.get(problem.id);
-  return state !== undefined && getDueDay(problem, state, context) <= context.today;
+export function listDue<Item extends Problem>(problems: Item[], context: ReviewContext): Item[] {
+  return problems.filter((problem) => {
+    const state = context.states.get(problem.id);
+    return state !== undefined && getDueDay(problem, state, context) <= context.today;
+  });
 }
 
 /** Returns the sort keys of a review; a higher value is more urgent. */

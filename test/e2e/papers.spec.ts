@@ -1,7 +1,15 @@
-import { findProblem } from '@/content/catalog';
+import { maxBy } from 'es-toolkit';
+import { getPassageBody } from '@/content/bank-text';
+import { catalog } from '@/content/catalog';
 import { SUBJECT_IDS } from '@/rules/subjects';
+import { isFormula, listSpans, measureFormula } from '@/typesetting/rich-text';
 import { createRecordedSession, listPaperProblems } from '../support/sample-data';
 import { COMPLETE_PACK, expect, test } from './app';
+
+function measureWidestChoice(passage) {
+  const formulas = listSpans(getPassageBody(passage).choices.flat()).filter(isFormula);
+  return Math.max(0, ...formulas.map(({ math }) => measureFormula(math).width));
+}
 
 async function openProblem(app, number) {
   await app.pressControl('checkbox', '解答一覧');
@@ -100,7 +108,7 @@ test("a free learner can solve the free passage and read a blank's reason", asyn
 
 test('the scroll hint of a wide choice scrolls it and answers nothing', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await app.resumeSession([findProblem('th-switching-networks-passage-1')], 'practice', {
+  await app.resumeSession([maxBy(catalog.passages, measureWidestChoice)], 'practice', {
     textSize: 'extraLarge',
   });
   const choice = app.getById('choice').filter({ hasText: '横にスクロール' }).first();

@@ -1,10 +1,10 @@
-import { use } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, use } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTextStyle } from '@/components/ui/app-text';
 import { FONT_FAMILIES, type TextVariant } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { layOutParagraphs } from '@/typesetting/paragraph-layout';
+import { layOutParagraphs, type TextRun } from '@/typesetting/paragraph-layout';
 import { isFormula, speakSpans, type Span, type TextSpan } from '@/typesetting/rich-text';
 import { BlankStateContext, BlankView } from './blank-view';
 import { HorizontalScroll } from './horizontal-scroll';
@@ -39,6 +39,22 @@ function renderSpans(spans: TextSpan[]) {
   );
 }
 
+/** Filling a blank moves only some of its paragraph's runs. */
+const RunView = memo(
+  function RunView({ run: { x, y, width, spans }, textStyle }: { run: TextRun; textStyle: TextStyle }) {
+    return (
+      <Text
+        allowFontScaling={false}
+        style={[textStyle, styles.run, { left: x, top: y, width: width + RUN_SPARE_WIDTH }]}
+      >
+        {renderSpans(spans)}
+      </Text>
+    );
+  },
+  (previous, { run, textStyle }) =>
+    previous.textStyle === textStyle && JSON.stringify(previous.run) === JSON.stringify(run),
+);
+
 /** Positions its text itself, because a line of native `Text` does not grow around a tall view. All its formulas are one SVG path. */
 function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: ParagraphProps) {
   const { colors } = useTheme();
@@ -59,14 +75,8 @@ function TypesetParagraph({ paragraphs, variant, width, bold, isEquation }: Para
 
   let content = (
     <View accessible role="math" aria-label={spokenText} style={[styles.content, size]}>
-      {layout.runs.map(({ x, y, width: runWidth, spans }, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={[textStyle, styles.run, { left: x, top: y, width: runWidth + RUN_SPARE_WIDTH }]}
-        >
-          {renderSpans(spans)}
-        </Text>
+      {layout.runs.map((run, index) => (
+        <RunView key={index} run={run} textStyle={textStyle} />
       ))}
       {layout.path !== '' && (
         <Svg

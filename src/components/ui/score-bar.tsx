@@ -1,10 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import type { Score } from '@/rules/score';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { ProgressBar } from './progress-bar';
-import { Column, Row } from './stack';
+import { Row } from './stack';
 import { Touchable } from './touchable';
 
 interface ScoreBarProps {
@@ -16,19 +17,27 @@ interface ScoreBarProps {
 }
 
 export function ScoreBar({ label, score: { earned, total }, color, threshold, onPress }: ScoreBarProps) {
-  const bar = (
-    <Row>
-      <Column gap={4} fill>
-        <Row spread>
-          <AppText variant="detail">{label}</AppText>
-          <AppText variant="label" style={{ flexShrink: 0 }}>
-            {COMMON_TEXT.formatFraction(earned, total)}
-          </AppText>
-        </Row>
-        <ProgressBar fraction={earned / total} threshold={threshold} color={color} height={6} />
-      </Column>
-      {onPress && <Icon name="chevron-forward" color="inkMuted" size={18} />}
-    </Row>
+  const content = (
+    <>
+      <Row>
+        <AppText variant="detail" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="label" style={styles.score}>
+          {COMMON_TEXT.formatFraction(earned, total)}
+        </AppText>
+        {onPress && <Icon name="chevron-forward" color="inkMuted" size={16} />}
+      </Row>
+      <ProgressBar fraction={earned / total} threshold={threshold} color={color} height={6} />
+    </>
   );
-  return onPress ? <Touchable onPress={onPress}>{bar}</Touchable> : bar;
+  return onPress ? (
+    <Touchable style={styles.bar} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.bar}>{content}</View>
+  );
 }
+
+const styles = StyleSheet.create({ bar: { gap: 4 }, label: { flexGrow: 1 }, score: { flexShrink: 0 } });

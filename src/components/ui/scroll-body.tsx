@@ -1,8 +1,8 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+import { ScrollView, StyleSheet, type View } from 'react-native';
 import { CONTENT_COLUMN, GUTTER } from '@/constants/layout';
 
-/** How far below the screen content is kept mounted: little at rest, and a window's height once the learner scrolls. */
+/** How far below the screen content is kept mounted: little at rest, and a screenful once the learner scrolls. */
 const RESTING_MARGIN_PX = 40;
 /** A revealed view has at least this much of what follows it in view. */
 const REVEAL_MARGIN_PX = 30;
@@ -40,9 +40,8 @@ export function ScrollBody({
   resetKey,
   keyboardDismissMode,
 }: ScrollBodyProps) {
-  const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
-  const metrics = useRef({ contentHeight: 0, offset: 0, restingOffset: 0 });
+  const metrics = useRef({ viewportHeight: 0, contentHeight: Infinity, offset: 0, restingOffset: 0 });
   const [mounted, setMounted] = useState({ resetKey, count: 0 });
   const mountedCount = mounted.resetKey === resetKey ? mounted.count : 0;
 
@@ -54,11 +53,11 @@ export function ScrollBody({
   }, [resetKey]);
 
   const mountNextSection = () => {
-    const { contentHeight, offset, restingOffset } = metrics.current;
+    const { viewportHeight, contentHeight, offset, restingOffset } = metrics.current;
     const requiredHeight =
       offset > restingOffset + 1
-        ? offset + 2 * windowHeight
-        : restingOffset + windowHeight + RESTING_MARGIN_PX;
+        ? offset + 2 * viewportHeight
+        : restingOffset + viewportHeight + RESTING_MARGIN_PX;
     if (contentHeight < requiredHeight && mountedCount < laterSections.length)
       setMounted({ resetKey, count: mountedCount + 1 });
   };
@@ -91,6 +90,10 @@ export function ScrollBody({
       keyboardDismissMode={keyboardDismissMode}
       contentContainerStyle={styles.content}
       scrollEventThrottle={100}
+      onLayout={({ nativeEvent }) => {
+        metrics.current.viewportHeight = nativeEvent.layout.height;
+        mountNextSection();
+      }}
       onScroll={({ nativeEvent }) => {
         metrics.current.offset = nativeEvent.contentOffset.y;
         mountNextSection();

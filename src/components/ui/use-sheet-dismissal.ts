@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** Returns the props that close a `Sheet`, and a function that runs an action once the sheet has gone. */
 export function useSheetDismissal(onClose: () => void) {
@@ -7,8 +7,9 @@ export function useSheetDismissal(onClose: () => void) {
     onClose();
     next?.runAction();
   };
+  const dismissThen = useCallback((runAction: () => void) => setNext({ runAction }), []);
   return {
     sheetProps: { visible: !next, onClose, onDismiss },
-    dismissThen: (runAction: () => void) => setNext({ runAction }),
+    dismissThen,
   };
 }

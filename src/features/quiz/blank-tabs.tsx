@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { openFigures } from '@/components/ui/navigation';
 import { Row } from '@/components/ui/stack';
@@ -21,7 +22,14 @@ interface BlankTabsProps {
 type BlankTabProps = PassageBlank &
   Pick<BlankTabsProps, 'onSelect'> & { index: number; response: number | null };
 
-function BlankTab({ index, response, appearance, isSelected, label, onSelect }: BlankTabProps) {
+const BlankTab = memo(function BlankTab({
+  index,
+  response,
+  appearance,
+  isSelected,
+  label,
+  onSelect,
+}: BlankTabProps) {
   const styles = useStyles();
   const verdict = appearance === 'right' || appearance === 'wrong' ? appearance : undefined;
   const sign = verdict ? TEXT.verdictSigns[verdict] : (PASSAGE_CHOICE_LABELS[response ?? -1] ?? '');
@@ -41,7 +49,7 @@ function BlankTab({ index, response, appearance, isSelected, label, onSelect }: 
       >{`(${index + 1})${sign}`}</AppText>
     </Touchable>
   );
-}
+});
 
 /** One tab per blank, with its chosen label or its verdict, and a button for the passage's figures. */
 export function BlankTabs({ blanks, responses, figureIds, onSelect }: BlankTabsProps) {

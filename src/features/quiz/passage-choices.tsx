@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { ContentPressContext } from '@/components/content/horizontal-scroll';
 import { RichTextView } from '@/components/content/rich-text-view';
@@ -23,7 +23,7 @@ interface ChoiceProps {
   onChoose: (index: number) => void;
 }
 
-function PassageChoice({ index, text, state, onChoose }: ChoiceProps) {
+const PassageChoice = memo(function PassageChoice({ index, text, state, onChoose }: ChoiceProps) {
   const styles = useStyles();
   const width = useContentWidth() - useTheme().getTextMetrics('caption').fontSize - CHOICE_INSET;
   const chooseThis = () => onChoose(index);
@@ -44,7 +44,7 @@ function PassageChoice({ index, text, state, onChoose }: ChoiceProps) {
       </ContentPressContext>
     </Touchable>
   );
-}
+});
 
 interface PassageChoicesProps extends Pick<ChoiceProps, 'onChoose'> {
   choices: RichText[];

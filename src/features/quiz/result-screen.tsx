@@ -24,7 +24,7 @@ import { TodayProgress } from './today-progress';
 import { useRecordedSession, type Answer } from './use-recorded-session';
 
 const TEXT = QUIZ_TEXT.result;
-const ROWS_PER_SECTION = 5;
+const ROWS_PER_SECTION = 2;
 
 function AnswerRows({ session, title, answers }: { session: Session; title?: string; answers: Answer[] }) {
   const getProblemRow = useProblemRows('subject');

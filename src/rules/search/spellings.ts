@@ -85,7 +85,7 @@ function expandWord(word: string, index: SearchIndex, lexicon: Lexicon, expansio
  */
 export function listSpellings(word: string, index: SearchIndex, lexicon: Lexicon): string[] {
   let spellings = expandWord(word, index, lexicon, 'exact');
-  if (spellings.length === 0) spellings = expandWord(toHiragana(word), index, lexicon, 'loose');
   if (spellings.length === 0) spellings = expandWord(word, index, lexicon, 'unfinished');
+  if (spellings.length === 0) spellings = expandWord(toHiragana(word), index, lexicon, 'loose');
   return spellings;
 }
