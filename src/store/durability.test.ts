@@ -100,7 +100,7 @@ test.each([...'abcdefghijkl'])(
   async (seed) => {
     const expectedData = await loadSnapshot(frozenVersion1.entries);
     const storage = new UnreliableStorage(seedrandom(seed), 0.2);
-    while (storage.values.has('shoatsu/chunk/install/history/0')) {
+    while (storage.values.get('shoatsu/head/1') === frozenVersion1.entries['shoatsu/head/1']) {
       await createAppStore(createServices({ storage }));
       await flushWrites();
     }

@@ -34,9 +34,20 @@ interface ClockReading {
   monotonicMs: number;
 }
 
+type TimedAction<Payload> = PayloadAction<Payload, string, ClockReading>;
+
+interface MasteryChange {
+  itemIds: string[];
+  mastery: Mastery;
+}
+
 interface Answer {
   problemId: string;
   responses: Responses;
+}
+
+function attachClock<Payload>(payload: Payload): { payload: Payload; meta: ClockReading } {
+  return { payload, meta: { now: Date.now(), monotonicMs: Math.round(performance.now()) } };
 }
 
 /** Defines an action on the active session. It reads the clocks when it is created, and brings the timer up to date first. */
@@ -44,11 +55,8 @@ function defineSessionAction<Payload = void>(
   reduce: (state: ActiveState, payload: Payload, clock: ClockReading) => ProgressState,
 ) {
   return {
-    prepare: (payload: Payload) => ({
-      payload,
-      meta: { now: Date.now(), monotonicMs: Math.round(performance.now()) },
-    }),
-    reducer(draft: Draft<ProgressState>, { payload, meta }: PayloadAction<Payload, string, ClockReading>) {
+    prepare: attachClock<Payload>,
+    reducer(draft: Draft<ProgressState>, { payload, meta }: TimedAction<Payload>) {
       const state: ProgressState = current(draft);
       const { activeSession } = state;
       return activeSession
@@ -88,12 +96,18 @@ export const progressSlice = createSlice({
     bookmarkToggled(state, { payload: problemId }: PayloadAction<string>) {
       state.bookmarkedIds = toggleItem(state.bookmarkedIds, problemId);
     },
-    masteryChanged(state, { payload }: PayloadAction<{ itemId: string; mastery: Mastery; now: number }>) {
-      state.knowledgeStates[payload.itemId] = { mastery: payload.mastery, updatedAt: payload.now };
+    masteryChanged: {
+      prepare: attachClock<MasteryChange>,
+      reducer(state, { payload: { itemIds, mastery }, meta }: TimedAction<MasteryChange>) {
+        for (const itemId of itemIds) state.knowledgeStates[itemId] = { mastery, updatedAt: meta.now };
+      },
     },
-    lessonOpened(state, { payload: { itemId, now } }: PayloadAction<{ itemId: string; now: number }>) {
-      const mastery = state.knowledgeStates[itemId]?.mastery ?? 'new';
-      if (mastery === 'new') state.knowledgeStates[itemId] = { mastery: 'learning', updatedAt: now };
+    lessonOpened: {
+      prepare: attachClock<string>,
+      reducer(state, { payload: itemId, meta }: TimedAction<string>) {
+        const mastery = state.knowledgeStates[itemId]?.mastery ?? 'new';
+        if (mastery === 'new') state.knowledgeStates[itemId] = { mastery: 'learning', updatedAt: meta.now };
+      },
     },
     progressReplaced: (_state, { payload }: PayloadAction<ProgressReplacement>) =>
       createProgressState(payload.progress),

@@ -31,7 +31,7 @@ function Lesson({ item }: { item: KnowledgeItem }) {
   const { practiseButton, terms } = useTopicPractice(item);
   const width = useCardWidth();
   const [isConcealed, setIsConcealed] = useState(false);
-  useEffect(() => void dispatch(lessonOpened({ itemId: item.id, now: Date.now() })), [dispatch, item.id]);
+  useEffect(() => void dispatch(lessonOpened(item.id)), [dispatch, item.id]);
 
   const [opening, ...sections] = splitAtHeadings(overview).map((text, index) => (
     <Card key={index} title={index === 0 ? KNOWLEDGE_TEXT.overview : undefined} icon="book">

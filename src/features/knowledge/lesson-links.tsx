@@ -48,7 +48,7 @@ export function MasteryCard({ item }: { item: KnowledgeItem }) {
         values={MASTERY_LEVELS}
         getLabel={(level) => COMMON_TEXT.masteryLevels[level]}
         selected={mastery}
-        onChange={(level) => dispatch(masteryChanged({ itemId: item.id, mastery: level, now: Date.now() }))}
+        onChange={(level) => dispatch(masteryChanged({ itemIds: [item.id], mastery: level }))}
       />
       {isAllCorrect && mastery !== 'mastered' && (
         <AppText variant="detail" color="right">

@@ -32,8 +32,7 @@ export function MasteryOffer({ answers }: { answers: Answer[] }) {
   if (items.length === 0) return null;
 
   const acceptOffer = () => {
-    for (const { id } of items)
-      dispatch(masteryChanged({ itemId: id, mastery: 'mastered', now: Date.now() }));
+    dispatch(masteryChanged({ itemIds: items.map(({ id }) => id), mastery: 'mastered' }));
     dispatch(toastShown(TEXT.accepted));
   };
   return (

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as bankText from '@/content/bank-text';
 import { foldText } from '@/rules/search/fold';
 import { listIds } from '../../../test/support/problems';

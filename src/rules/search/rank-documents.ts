@@ -8,11 +8,10 @@ import {
 
 /** A match costs less the better it is. Any match in a name is better than one in a body. */
 const EXACT_NAME_COST = 1;
-const EXACT_GLOSSARY_COST = 2;
-const PARTIAL_NAME_COST = 10;
-/** A title with the word is about it, whereas a longer term names something else. */
-const TITLE_CHARACTERS_PER_COST = 3;
-const OTHER_TERM_COST = 4;
+const PARTIAL_TITLE_COST = 5;
+const TITLE_CHARACTERS_PER_COST = 4;
+const EXACT_GLOSSARY_COST = 22;
+const PARTIAL_NAME_COST = 25;
 const INSIDE_WORD_COST = 40;
 const BODY_COSTS: Record<DocumentKind, number> = {
   lesson: 200,
@@ -51,25 +50,32 @@ function visitFirstMatches(
   }
 }
 
+function countRepeats({ text, starts }: Corpus, spelling: string, documentIndex: number): number {
+  return text.slice(starts[documentIndex], starts[documentIndex + 1]).split(spelling, MAX_COUNTED_REPEATS)
+    .length;
+}
+
 /** A partial match costs more the longer the name is, and more again inside a longer katakana word. */
 function rateNameMatch(
-  { names, kinds }: SearchIndex,
+  { names, bodies, kinds }: SearchIndex,
   spelling: string,
   documentIndex: number,
   position: number,
 ): number {
-  if (
-    names.text.slice(names.starts[documentIndex], names.starts[documentIndex + 1]).includes(`\n${spelling}\n`)
-  )
-    return kinds[documentIndex] === 'glossary' ? EXACT_GLOSSARY_COST : EXACT_NAME_COST;
+  const kind = kinds[documentIndex];
+  const documentNames = names.text.slice(names.starts[documentIndex], names.starts[documentIndex + 1]);
+  if (documentNames.includes(`\n${spelling}\n`))
+    return kind === 'glossary'
+      ? EXACT_GLOSSARY_COST - countRepeats(bodies, spelling, documentIndex - 1)
+      : EXACT_NAME_COST;
   const extraLength =
     names.text.indexOf('\n', position) - names.text.lastIndexOf('\n', position) - 1 - spelling.length;
   const startsInsideWord = /^[ァ-ヶー]{2}$/.test(names.text.slice(position - 1, position + 1));
-  const lengthCost =
-    kinds[documentIndex] === 'lesson'
-      ? Math.floor(extraLength / TITLE_CHARACTERS_PER_COST)
-      : OTHER_TERM_COST + extraLength;
-  return PARTIAL_NAME_COST + lengthCost + (startsInsideWord ? INSIDE_WORD_COST : 0);
+  const cost =
+    kind === 'lesson'
+      ? PARTIAL_TITLE_COST + Math.floor(extraLength / TITLE_CHARACTERS_PER_COST)
+      : PARTIAL_NAME_COST + extraLength;
+  return cost + (startsInsideWord ? INSIDE_WORD_COST : 0);
 }
 
 function rateBodyMatch(
@@ -79,16 +85,10 @@ function rateBodyMatch(
   position: number,
 ): number {
   const kind = kinds[documentIndex];
-  if (kind === 'lesson') {
-    const repeatCount = bodies.text
-      .slice(position, bodies.starts[documentIndex + 1])
-      .split(spelling, MAX_COUNTED_REPEATS).length;
-    return BODY_COSTS.lesson - repeatCount * REPEAT_DISCOUNT;
-  }
-  return (
-    BODY_COSTS[kind] +
-    (position - bodies.starts[documentIndex] > excerptTexts[documentIndex].length ? KEYWORD_COST : 0)
-  );
+  if (kind === 'lesson')
+    return BODY_COSTS.lesson - countRepeats(bodies, spelling, documentIndex) * REPEAT_DISCOUNT;
+  const isKeyword = position - bodies.starts[documentIndex] > excerptTexts[documentIndex].length;
+  return BODY_COSTS[kind] + (isKeyword ? KEYWORD_COST : 0);
 }
 
 /** Returns the lowest cost of any of `spellings` in each document that has one. */
@@ -111,7 +111,7 @@ function rateWord(index: SearchIndex, spellings: string[]): Map<number, number> 
 }
 
 function getNameMatch(cost: number): Hit['nameMatch'] {
-  if (cost < PARTIAL_NAME_COST) return 'exact';
+  if (cost < PARTIAL_TITLE_COST) return 'exact';
   return cost < KEYWORD_COST ? 'partial' : 'none';
 }
 

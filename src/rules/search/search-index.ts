@@ -1,7 +1,7 @@
 import { foldText } from './fold';
 import { buildTrigramFilter, mayContain, type TrigramFilter } from './trigram-filter';
 
-/** A `glossary` holds the terms that one lesson defines in bold. */
+/** A `glossary` holds the terms that the lesson just before it defines in bold. */
 export type DocumentKind = 'term' | 'formula' | 'glossary' | 'lesson' | 'question' | 'passage';
 
 export interface SearchDocument {

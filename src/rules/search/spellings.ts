@@ -8,7 +8,7 @@ export type Lexicon = Record<string, string[]>;
 
 const MAX_LEXICON_KEY_LENGTH = 24;
 /** Bounds the work for a long or repetitive word. */
-const MAX_PREFIX_COUNT = 200;
+const MAX_PREFIX_COUNT = 100;
 const READING_ENDINGS = [...'ういんきくちつ'];
 const OKURIGANA = [...'きみりしけえちいめれげ'];
 const INNER_OKURIGANA = new RegExp(`^[一-龯][${OKURIGANA.join('')}][一-龯]$`);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildTrigramFilter, mayContain } from './trigram-filter';
 
 const TEXT = '接地抵抗と絶縁抵抗を6.6kvの電路で測る';
