@@ -108,7 +108,7 @@ terms:
     core: true
     sentence: 省令の電線の定義は、ケーブルに当たるものを、絶縁物で覆った上をさらに [[1]] で覆った電気導体として表している。
     answer: 保護被覆
-    aliases: [シース, 外装]
+    aliases: [外装]
     distractors: [金属被覆, 防食被覆, 防護具, 電気的遮へい層]
     basis: [{ law: dengi-shorei, article: 第1条, terms: [保護被覆で保護した電気導体] }]
   - id: insulated-and-bare-conductors

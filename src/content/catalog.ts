@@ -51,7 +51,7 @@ export function findProblem(id: string): Problem | undefined {
   return problemsById.get(id);
 }
 
-export function findProblemByNumber(number: number): Problem | undefined {
+function findProblemByNumber(number: number): Problem | undefined {
   return problemsByNumber[number];
 }
 

@@ -65,7 +65,7 @@ function isRevoked(entitlement: Entitlement, listing: PurchaseListing): boolean 
 }
 
 /** iOS never reports that an Ask to Buy request was declined, so it must not block a new purchase. */
-export function isApprovalRequest({ paymentRef }: Payment): boolean {
+function isApprovalRequest({ paymentRef }: Payment): boolean {
   return paymentRef === '';
 }
 

@@ -25,7 +25,7 @@ export const selectTodayRecord = (state: RootState) =>
 const selectEntitlements = (state: RootState) => state.purchases.entitlements;
 const selectBookmarkList = (state: RootState) => state.progress.bookmarkedIds;
 
-export function selectUpcomingExamDay({ settings, device }: RootState) {
+function selectUpcomingExamDay({ settings, device }: RootState) {
   return isUpcoming(settings.examDay, device.today) ? settings.examDay : null;
 }
 

@@ -7,7 +7,7 @@ const CANNOT_START_LINE =
 const INSIDE_LATIN_WORD = /^[!-~·°²³⁴−±µμΩ]{2}$/;
 
 /** True if kinsoku allows a line break before `index`. A no-break space joins both its neighbours. */
-export function canBreakBefore(text: string, index: number): boolean {
+function canBreakBefore(text: string, index: number): boolean {
   return (
     !CANNOT_END_LINE.test(text[index - 1]) &&
     !CANNOT_START_LINE.test(text[index]) &&

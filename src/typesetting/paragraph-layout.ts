@@ -15,6 +15,7 @@ const MATH_SCALE = 1.1;
 const BASELINE_OFFSET_EM = 0.436;
 const FORMULA_MARGIN_PX = 1;
 const BLANK_PADDING_EM = 0.4;
+const WRAPPED_BLANK_PADDING_PX = 4;
 const FIRST_FULL_WIDTH_CODE = 0x3000;
 
 /** The width in em of each character that is not full width, by character code. */
@@ -153,6 +154,18 @@ function addBlankBox(boxes: BlankBox[], box: BlankBox): void {
   else boxes.push(box);
 }
 
+/** Pads a blank where it wraps, into the margins, so that its frame does not touch its text. */
+function padWrappedEdges(boxes: BlankBox[]): void {
+  boxes.forEach((box, index) => {
+    const previous = boxes[index - 1];
+    if (box.x > 0 || previous?.blankIndex !== box.blankIndex || previous.y + previous.height !== box.y)
+      return;
+    previous.width += WRAPPED_BLANK_PADDING_PX;
+    box.width += WRAPPED_BLANK_PADDING_PX;
+    box.x -= WRAPPED_BLANK_PADDING_PX;
+  });
+}
+
 export interface LayoutOptions {
   width: number;
   centered?: boolean;
@@ -216,5 +229,6 @@ export function layOutParagraphs(
     layout.width = Math.max(layout.width, Math.ceil(line.width));
     layout.height = top + height;
   }
+  padWrappedEdges(layout.blankBoxes);
   return { ...layout, runs: layout.runs.filter(({ spans }) => spans.some(({ text }) => text.trim() !== '')) };
 }

@@ -3,10 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { GRADIENTS, type GradientName } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Badge } from './badge';
 import { IconSquare, type IconName } from './icon';
 import { Column, Row } from './stack';
+import { useContentWidth } from './use-content-width';
+
+/** The card's padding, and the icon with its gap. */
+const TITLE_INSET = 100;
 
 export function GradientCard({
   gradient = 'accent',
@@ -26,12 +31,14 @@ interface HeroCardProps {
 }
 
 export function HeroCard({ gradient, icon, title, subtitle, facts, children }: HeroCardProps) {
+  const fitsOneLine =
+    title.length * useTheme().getTextMetrics('title').fontSize <= useContentWidth() - TITLE_INSET;
   return (
     <GradientCard gradient={gradient}>
       <Row gap={12}>
         <IconSquare name={icon} size={48} />
         <Column gap={2} fill>
-          <AppText role="heading" variant="title" color="onAction">
+          <AppText role="heading" variant={fitsOneLine ? 'title' : 'heading'} color="onAction">
             {title}
           </AppText>
           <AppText variant="detail" color="onAction">

@@ -7,7 +7,9 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-const getGapStyle = memoize((gap: number) => StyleSheet.create({ style: { gap } }).style);
+const getGapStyle = memoize(
+  (gap: number) => StyleSheet.create({ style: { rowGap: gap, columnGap: gap } }).style,
+);
 
 export function Column({ gap = 0, fill, style, ...viewProps }: StackProps) {
   return <View style={[styles.column, getGapStyle(gap), fill && styles.fill, style]} {...viewProps} />;

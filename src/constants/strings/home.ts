@@ -74,9 +74,9 @@ export const HOME_TEXT = {
     ],
   },
   trialSummary: {
-    legend: '初めて解いたときの分野別の成績',
+    legend: '初めて解いたときの、分野別の正解数です。',
     viewPack: '内容と価格を見る',
-    formatTitle: (subject: string, count: number) => `${subject}の無料${count}問を解き終えました`,
+    formatTitle: (subject: string, count: number) => `${subject}の無料${count}問の成績`,
     formatOffer: (questionCount: number, paperCount: number) =>
       `この科目の問題を購入すると、残りの${questionCount}問と、本番形式の模試${paperCount}回分が加わります。`,
   },

@@ -36,11 +36,11 @@ function ReadinessLine() {
           const { recent } = readiness[subjectId];
           return (
             <Column key={subjectId} fill>
-              <AppText variant="label" color={recent.total > 0 ? subjectId : 'inkMuted'} centered>
-                {`${COMMON_TEXT.subjects[subjectId]} ${COMMON_TEXT.formatPercent(recent.total > 0 ? toPercent(recent) : null)}`}
+              <AppText variant="heading" color={recent.total > 0 ? subjectId : 'inkMuted'} centered>
+                {COMMON_TEXT.formatPercent(recent.total > 0 ? toPercent(recent) : null)}
               </AppText>
               <AppText variant="caption" color="inkMuted" centered>
-                {COMMON_TEXT.formatQuestionCount(recent.total)}
+                {`${COMMON_TEXT.subjects[subjectId]} ${COMMON_TEXT.formatQuestionCount(recent.total)}`}
               </AppText>
             </Column>
           );
