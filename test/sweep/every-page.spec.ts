@@ -5,8 +5,8 @@ import { COMPLETE_PACK, expect, test } from '../e2e/app';
 import { findLayoutFaults } from '../e2e/layout-faults';
 import { createRecordedSession } from '../support/sample-data';
 
-/** Tall enough for the longest lesson, so that every section mounts without scrolling. */
-const WINDOW_HEIGHT = 40_000;
+/** Tall enough that every section of the longest page mounts without scrolling. */
+const WINDOW_HEIGHTS = { question: 6000, passage: 700, term: 700, lesson: 40_000 };
 
 async function listFaults(page, id) {
   return (await page.locator('body').evaluate(findLayoutFaults)).map((fault) => `${id}: ${fault}`);
@@ -28,7 +28,7 @@ for (const [width, textSize] of [
   [390, 'medium'],
 ]) {
   test.describe(`at ${width} px with ${textSize} text`, () => {
-    test.use({ viewport: { width, height: WINDOW_HEIGHT } });
+    test.use({ viewport: { width, height: WINDOW_HEIGHTS.lesson } });
     test.describe.configure({ timeout: 900_000 });
 
     for (const subjectId of SUBJECT_IDS) {
@@ -36,7 +36,7 @@ for (const [width, textSize] of [
         test(`every ${subjectId} ${kind} fits, with its explanation open`, async ({ app, page }) => {
           const problems = PROBLEMS_BY_KIND[kind].filter((problem) => problem.subjectId === subjectId);
           const session = createRecordedSession(problems, Date.now(), () => false);
-          await page.setViewportSize({ width, height: kind === 'question' ? WINDOW_HEIGHT / 6 : 700 });
+          await page.setViewportSize({ width, height: WINDOW_HEIGHTS[kind] });
           await app.open(`/review?sessionId=${session.id}&problemId=${problems[0].id}`, {
             ...COMPLETE_PACK,
             sessions: [session],

@@ -47,6 +47,7 @@ export function BlankView({
     left: box.x - (width - box.width) / 2,
     top: box.y - (height - box.height) / 2,
     width,
+    maxWidth: width,
     height,
   };
   return (
@@ -63,7 +64,7 @@ export function BlankView({
 }
 
 const positioning = StyleSheet.create({
-  target: { position: 'absolute', maxWidth: undefined, alignItems: 'center' },
+  target: { position: 'absolute', alignItems: 'center' },
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
