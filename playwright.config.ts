@@ -8,7 +8,7 @@ export default defineConfig({
   projects: ['e2e', 'sweep'].map((name) => ({ name, testDir: `test/${name}` })),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
