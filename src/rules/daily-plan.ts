@@ -96,7 +96,8 @@ export function planPart(input: PlanInput): PlanPart {
   const keepPossible = (candidates: Problem[]) =>
     input.paperless ? candidates.filter((problem) => !needsPaper(problem)) : candidates;
   const unseen = problems.filter(({ id }) => !states.has(id));
-  const due = listDue(keepPossible(problems), input);
+  const possible = keepPossible(problems);
+  const due = listDue(possible, input);
   const queue = sortByUrgency(due, input);
   if (kind === 'passage') return planPassage(queue, keepPossible(unseen), input);
 
@@ -117,9 +118,7 @@ export function planPart(input: PlanInput): PlanPart {
   const spareCount = setSize - newProblems.length - reviews.length;
   // Only questions count toward the goal, so only they are reviewed early to fill it.
   if (kind === 'question' && spareCount > 0) {
-    const early = difference(keepPossible(problems), due).filter(
-      ({ id }) => !wasCorrectOn(states.get(id), today),
-    );
+    const early = difference(possible, due).filter(({ id }) => !wasCorrectOn(states.get(id), today));
     reviews.push(...sortByUrgency(early, input).slice(0, spareCount));
   }
   return { reviews, newProblems };

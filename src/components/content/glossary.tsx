@@ -1,7 +1,6 @@
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/stack';
 import { KNOWLEDGE_TEXT } from '@/constants/strings/knowledge';
-import type { TextVariant } from '@/constants/typography';
 import { useBankText } from '@/content/bank-loader';
 import type { Term } from '@/rules/content';
 import { completeSentence } from '@/typesetting/blanks';
@@ -18,17 +17,16 @@ interface GlossaryProps {
 /** A term's sentence with its answer filled in. */
 export function TermDefinition({
   term,
-  variant = 'detail',
   showsAliases,
   isConcealed = false,
   width,
-}: GlossaryProps & { term: Term; variant?: TextVariant; showsAliases?: boolean }) {
+}: GlossaryProps & { term: Term; showsAliases?: boolean }) {
   const { stem, choices, aliases } = useBankText().getTermBody(term);
   return (
     <Column>
       <RecallText
         text={completeSentence(stem, listSpans(choices[term.keys[0]]))}
-        variant={variant}
+        variant="detail"
         width={width}
         isConcealed={isConcealed}
       />

@@ -6,7 +6,7 @@ import { ScoreBar } from '@/components/ui/score-bar';
 import { Row } from '@/components/ui/stack';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { HOME_TEXT } from '@/constants/strings/home';
-import { catalog } from '@/content/catalog';
+import { catalog, listSubjectQuestions } from '@/content/catalog';
 import { useSettings } from '@/hooks/use-settings';
 import { useAppSelector } from '@/hooks/use-store';
 import { tallyScore } from '@/rules/score';
@@ -22,7 +22,7 @@ export function TrialSummaryCard() {
   const subjectId = useAppSelector(selectFinishedTrialSubject);
   if (!subjectId) return null;
 
-  const questions = catalog.questions.filter((question) => question.subjectId === subjectId);
+  const questions = listSubjectQuestions(subjectId);
   const freeQuestions = questions.filter(({ trialFree }) => trialFree);
   const paperCount = catalog.papers.filter((paper) => paper.subjectId === subjectId).length;
   const dismissSummary = () =>

@@ -2,12 +2,12 @@ import { partition } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { FieldChips } from '@/components/content/field-chips';
 import { MnemonicText } from '@/components/content/study-aids';
+import { SubjectControl } from '@/components/content/subject-control';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { NoMatches } from '@/components/ui/empty-state';
 import { LinkRow } from '@/components/ui/link-row';
 import { Screen, StackHeader } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { COMMON_TEXT } from '@/constants/strings/common';
@@ -18,7 +18,6 @@ import { useLessonLinks } from '@/hooks/use-entry-rows';
 import { useAppSelector } from '@/hooks/use-store';
 import { matchesSelection } from '@/rules/collections';
 import type { KnowledgeItem } from '@/rules/content';
-import { SUBJECT_IDS } from '@/rules/subjects';
 import { selectActiveSubjects } from '@/store/selectors';
 import { FormulaList } from './lesson-cards';
 
@@ -39,14 +38,7 @@ function ReferenceList({ items, renderContent }: ReferenceListProps) {
 
   const header = (
     <Column gap={8}>
-      <SegmentedControl
-        title={COMMON_TEXT.subject}
-        hideTitle
-        values={SUBJECT_IDS}
-        getLabel={(id) => COMMON_TEXT.subjects[id]}
-        selected={subjectId}
-        onChange={(id) => setFilter({ subjectId: id, fieldIds: [] })}
-      />
+      <SubjectControl selected={subjectId} onChange={(id) => setFilter({ subjectId: id, fieldIds: [] })} />
       <FieldChips
         subjectIds={[subjectId]}
         selection={fieldIds}

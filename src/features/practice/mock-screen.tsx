@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { SubjectControl } from '@/components/content/subject-control';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { HeroCard } from '@/components/ui/gradient-card';
@@ -20,7 +21,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { PAPER_FORMATS, PAPER_POINTS } from '@/rules/papers';
 import { drawMockExam, MOCK_QUESTION_COUNT } from '@/rules/sampling';
 import { getPassingScore, PASSING_PERCENT } from '@/rules/score';
-import { findSubjectId, SUBJECT_IDS } from '@/rules/subjects';
+import { findSubjectId } from '@/rules/subjects';
 import { selectActiveSubjects, selectReviewStates } from '@/store/selectors';
 import { MockHistory } from './mock-history';
 import { PaperList } from './paper-list';
@@ -72,14 +73,7 @@ export function MockScreen() {
             selected={format}
             onChange={(value) => router.setParams({ format: value })}
           />
-          <SegmentedControl
-            title={COMMON_TEXT.subject}
-            hideTitle
-            values={SUBJECT_IDS}
-            getLabel={(id) => COMMON_TEXT.subjects[id]}
-            selected={subjectId}
-            onChange={(id) => router.setParams({ subjectId: id })}
-          />
+          <SubjectControl selected={subjectId} onChange={(id) => router.setParams({ subjectId: id })} />
         </Column>
         <HeroCard
           gradient={subjectId}
