@@ -4,10 +4,12 @@ import { catalog, findProblem } from '@/content/catalog';
 import { PRODUCTS } from '@/rules/products';
 import { EMPTY_PROGRESS } from '@/rules/user-data';
 import frozenVersion1 from '../../test/fixtures/storage-v1.json';
+import frozenVersion2 from '../../test/fixtures/storage-v2.json';
 import { answerProblem, createServices, flushWrites, silenceWarnings } from '../../test/support/app-store';
 import { MemoryStorage } from '../../test/support/memory-storage';
 import { createMixedHistory, listPaperProblems, openRepository } from '../../test/support/sample-data';
 import { createAppStore } from './create-store';
+import { HEAD_KEYS } from './persistence/heads';
 import { bookmarkToggled, sessionGraded, unsureToggled } from './progress-slice';
 import { replaceProgress, startSession } from './progress-thunks';
 import { purchaseReceived } from './purchases-slice';
@@ -15,13 +17,14 @@ import { selectActiveSession, selectUserData } from './selectors';
 
 const STEP_COUNT = 1500;
 const WRITE_FAILURE_RATE = 0.04;
+const RELAUNCH_RATE = 0.02;
 
 /** Fails some writes, half of them torn, and keeps a snapshot of what a kill after each write would leave. */
 class UnreliableStorage extends MemoryStorage {
   snapshots = [];
 
-  constructor(random, failureRate) {
-    super(frozenVersion1.entries);
+  constructor(entries, random, failureRate) {
+    super(entries);
     this.random = random;
     this.failureRate = failureRate;
   }
@@ -95,30 +98,33 @@ async function runRandomStep(store, random) {
 
 beforeAll(() => void silenceWarnings());
 
-test.each([...'abcdefghijkl'])(
-  'a kill at any write of the migration leaves the same data (seed %s)',
-  async (seed) => {
-    const expectedData = await loadSnapshot(frozenVersion1.entries);
-    const storage = new UnreliableStorage(seedrandom(seed), 0.2);
-    while (storage.values.get('shoatsu/head/1') === frozenVersion1.entries['shoatsu/head/1']) {
-      await createAppStore(createServices({ storage }));
-      await flushWrites();
-    }
-    for (const snapshot of storage.snapshots) expect(await loadSnapshot(snapshot)).toEqual(expectedData);
-  },
-);
+describe.each([
+  [1, frozenVersion1.entries],
+  [2, frozenVersion2.entries],
+])('from storage version %d', (version, entries) => {
+  const hasOldHead = (storage) => HEAD_KEYS.some((key) => storage.values.get(key) === entries[key]);
 
-test.each(['a', 'b'])(
-  'a kill at any write leaves the last saved state or the new one (seed %s)',
-  async (seed) => {
-    const random = seedrandom(seed);
-    const storage = new UnreliableStorage(random, WRITE_FAILURE_RATE);
+  test.each([...'abcdefghijkl'])(
+    'a kill at any write of the migration leaves the same data (seed %s)',
+    async (seed) => {
+      const expectedData = await loadSnapshot(entries);
+      const storage = new UnreliableStorage(entries, seedrandom(seed), 0.2);
+      while (hasOldHead(storage)) {
+        await createAppStore(createServices({ storage }));
+        await flushWrites();
+      }
+      for (const snapshot of storage.snapshots) expect(await loadSnapshot(snapshot)).toEqual(expectedData);
+    },
+  );
+
+  test('a kill at any write leaves the last saved state or the new one', async () => {
+    const random = seedrandom(String(version));
+    const storage = new UnreliableStorage(entries, random, WRITE_FAILURE_RATE);
     const services = createServices({ storage });
-    let savedData = await loadSnapshot(frozenVersion1.entries);
+    let savedData = await loadSnapshot(entries);
     let store = await createAppStore(services);
 
-    for (let step = 0; step < STEP_COUNT; step++) {
-      await runRandomStep(store, random);
+    async function verifySnapshots() {
       await flushWrites();
       const currentData = selectUserData(store.getState());
       for (const snapshot of storage.snapshots.splice(0)) {
@@ -126,16 +132,20 @@ test.each(['a', 'b'])(
         if (isDeepStrictEqual(loadedData, currentData)) savedData = currentData;
         else if (!isDeepStrictEqual(loadedData, savedData)) expect(loadedData).toStrictEqual(savedData);
       }
-      const { hasSaveFailed } = store.getState().device;
-      expect(hasSaveFailed || isDeepStrictEqual(savedData, currentData)).toBe(true);
-
-      if (random() < 0.02) {
-        const { statistics } = store.getState().progress;
-        store = await createAppStore(services);
-        expect(hasSaveFailed || isDeepStrictEqual(store.getState().progress.statistics, statistics)).toBe(
-          true,
-        );
-      }
+      expect(store.getState().device.hasSaveFailed || isDeepStrictEqual(savedData, currentData)).toBe(true);
     }
-  },
-);
+
+    for (let step = 0; step < STEP_COUNT; step++) {
+      await runRandomStep(store, random);
+      await verifySnapshots();
+      if (random() >= RELAUNCH_RATE) continue;
+
+      const { device, progress } = store.getState();
+      store = await createAppStore(services);
+      if (!device.hasSaveFailed)
+        expect(store.getState().progress.statistics).toStrictEqual(progress.statistics);
+      // A launch can change the data: it closes a session whose problems are locked.
+      await verifySnapshots();
+    }
+  });
+});

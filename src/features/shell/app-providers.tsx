@@ -10,7 +10,7 @@ import { ServicesContext } from '@/hooks/use-services';
 import { DEFAULT_SETTINGS } from '@/rules/settings';
 import type { Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/create-store';
-import { NewerVersionError } from '@/store/persistence/load-data';
+import { NewerVersionError } from '@/store/persistence/heads';
 import { FONTS } from './fonts';
 import { StoredThemeProvider, ThemeProvider } from './theme-provider';
 

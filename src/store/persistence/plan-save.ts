@@ -1,7 +1,9 @@
+import { omitBy } from 'es-toolkit/object';
 import type * as v from 'valibot';
 import type { Session, UserData } from '@/rules/user-data';
 import { continuesFrom, LOG_START, takeSegments, type LogPosition } from './attempt-log';
-import type { Manifest } from './load-data';
+import { STORAGE_VERSION } from './heads';
+import type { StoredRecords } from './load-data';
 import { parseValue } from './parsing';
 import { encodeCursor, encodeSegment } from './session-codec';
 import {
@@ -11,31 +13,45 @@ import {
   SECTION_NAMES,
   SECTION_SCHEMAS,
   segmentsSchema,
-  type Head,
   type Sections,
 } from './version-2';
+import { getOpenChunkKey, type Head, type Log } from './version-3';
 
 const ATTEMPTS_PER_CHUNK = 1000;
-/** The longest tail that a head carries, which keeps the head of a 20-question mock exam under 4 KB. */
+/** The longest tail that a head carries. It keeps a head and the open chunk written with it under 4 KB together. */
 const MAX_TAIL_LENGTH = 1500;
 
+/** The stored chunks, and where in the history their attempts end. */
+interface SavedLog {
+  log: Log;
+  sealedEnd: LogPosition;
+  openEnd: LogPosition;
+}
+
 /** What the latest committed save holds. */
-export interface SavedState {
-  manifest: Manifest;
+export interface SavedState extends SavedLog {
+  sectionRevisions: Head['sections'];
   /** A section is rewritten when its value is no longer this object. */
   sections: Partial<Sections>;
-  sealedEnd: LogPosition;
-  /** Null if the open chunk has to be rewritten. */
-  openEnd: LogPosition | null;
 }
 
 type StoredRecord = [key: string, text: string];
 
-export function splitSections({ sessions: _sessions, activeSession, ...sections }: UserData): Sections {
+function splitSections({ sessions: _sessions, activeSession, ...sections }: UserData): Sections {
   return { ...sections, plan: activeSession?.plan ?? null };
 }
 
-export function createRecord(key: string, schema: v.GenericSchema, value: unknown): StoredRecord {
+/** Describes the loaded `records`, which hold `data`. A section whose key is in `corruptKeys` counts as unsaved. */
+export function createSavedState(data: UserData, records: StoredRecords, corruptKeys: string[]): SavedState {
+  const sections = omitBy(splitSections(data), (_value, name) =>
+    corruptKeys.includes(getRecordKey(name, records.sections[name])),
+  );
+  const sealedEnd = takeSegments(data, LOG_START, records.sealedAttemptCount).end;
+  const openEnd = takeSegments(data, sealedEnd, records.openAttemptCount).end;
+  return { log: records.log, sealedEnd, openEnd, sectionRevisions: records.sections, sections };
+}
+
+function createRecord(key: string, schema: v.GenericSchema, value: unknown): StoredRecord {
   try {
     return [key, JSON.stringify({ version: 2, value: parseValue(schema, value) })];
   } catch (cause) {
@@ -43,63 +59,56 @@ export function createRecord(key: string, schema: v.GenericSchema, value: unknow
   }
 }
 
-function createChunk(key: string, segments: Session[]): StoredRecord {
+export function createChunk(key: string, segments: Session[]): StoredRecord {
   return createRecord(key, segmentsSchema, segments.map(encodeSegment));
 }
 
-/** Moves all attempts but the latest, which can still change, from the tail into sealed chunks and the open chunk. */
-function planChunks(data: UserData, base: SavedState | null, revision: number) {
-  const log = { ...(base?.manifest.log ?? { id: revision, sealedCount: 0 }), openRevision: revision };
-  const records: StoredRecord[] = [];
-  let sealedEnd = base?.sealedEnd ?? LOG_START;
-  const movedCount = takeSegments(data, sealedEnd, Infinity).end.totalCount - 1;
+/**
+ * Moves the tail into a new open chunk, except for its latest attempt, which can still change.
+ * Once the open chunks hold `ATTEMPTS_PER_CHUNK` attempts, a sealed chunk replaces them.
+ */
+function planChunks(data: UserData, base: SavedLog) {
+  const chunks: StoredRecord[] = [];
+  let { log, sealedEnd, openEnd } = base;
+  const movedCount = takeSegments(data, openEnd, Infinity).end.totalCount - 1;
   while (movedCount - sealedEnd.totalCount >= ATTEMPTS_PER_CHUNK) {
-    const { segments, end } = takeSegments(data, sealedEnd, ATTEMPTS_PER_CHUNK);
-    records.push(createChunk(getSealedChunkKey(log.id, log.sealedCount++), segments));
-    sealedEnd = end;
+    const sealed = takeSegments(data, sealedEnd, ATTEMPTS_PER_CHUNK);
+    chunks.push(createChunk(getSealedChunkKey(log.id, log.sealedCount), sealed.segments));
+    log = { ...log, sealedCount: log.sealedCount + 1, openCount: 0 };
+    sealedEnd = openEnd = sealed.end;
   }
-  const open = takeSegments(data, sealedEnd, movedCount - sealedEnd.totalCount);
-  records.push(createChunk(getRecordKey('open', revision), open.segments));
-  return { log, records, sealedEnd, openEnd: open.end };
+  const open = takeSegments(data, openEnd, movedCount - openEnd.totalCount);
+  chunks.push(createChunk(getOpenChunkKey(log, log.openCount), open.segments));
+  return { chunks, log: { ...log, openCount: log.openCount + 1 }, sealedEnd, openEnd: open.end };
 }
 
-function encodeTail(data: UserData, openEnd: LogPosition) {
-  const { segments, end } = takeSegments(data, openEnd, Infinity);
-  return { tail: segments.map(encodeSegment), attemptCount: end.totalCount };
-}
-
-function planLog(data: UserData, saved: SavedState | null, revision: number) {
-  const base = saved && continuesFrom(data, saved.openEnd ?? saved.sealedEnd) ? saved : null;
-  if (base?.openEnd) {
-    const latest = encodeTail(data, base.openEnd);
-    if (JSON.stringify(latest.tail).length <= MAX_TAIL_LENGTH)
-      return {
-        log: base.manifest.log,
-        records: [],
-        sealedEnd: base.sealedEnd,
-        openEnd: base.openEnd,
-        ...latest,
-      };
-  }
-  const chunks = planChunks(data, base, revision);
-  return { ...chunks, ...encodeTail(data, chunks.openEnd) };
+function planLog(data: UserData, saved: SavedLog | null, revision: number) {
+  const base =
+    saved && continuesFrom(data, saved.openEnd)
+      ? saved
+      : { log: { id: revision, sealedCount: 0, openCount: 0 }, sealedEnd: LOG_START, openEnd: LOG_START };
+  const { segments } = takeSegments(data, base.openEnd, ATTEMPTS_PER_CHUNK);
+  const fitsInHead = JSON.stringify(segments.map(encodeSegment)).length <= MAX_TAIL_LENGTH;
+  return fitsInHead ? { ...base, chunks: [] } : planChunks(data, base);
 }
 
 /** Validates and serializes what has changed since `saved`. Throws before anything is written if a value is invalid. */
 export function planSave(data: UserData, saved: SavedState | null, revision: number) {
-  const { log, records: chunks, sealedEnd, openEnd, tail, attemptCount } = planLog(data, saved, revision);
+  const { chunks, log, sealedEnd, openEnd } = planLog(data, saved, revision);
+  const tail = takeSegments(data, openEnd, Infinity);
   const sections = splitSections(data);
   const changedNames = SECTION_NAMES.filter((name) => sections[name] !== saved?.sections[name]);
-  const revisions = {
-    ...saved?.manifest.sections,
+  const sectionRevisions = {
+    ...saved?.sectionRevisions,
     ...Object.fromEntries(changedNames.map((name) => [name, revision])),
-  };
-  const manifest = { revision, log, sections: revisions as Manifest['sections'] };
+  } as Head['sections'];
   const head: Head = {
-    version: 2,
-    ...manifest,
-    attemptCount,
-    tail: parseValue(segmentsSchema, tail),
+    version: STORAGE_VERSION,
+    revision,
+    log,
+    sections: sectionRevisions,
+    attemptCount: tail.end.totalCount,
+    tail: parseValue(segmentsSchema, tail.segments.map(encodeSegment)),
     cursor: parseValue(cursorSchema, data.activeSession && encodeCursor(data.activeSession)),
   };
   return {
@@ -109,7 +118,7 @@ export function planSave(data: UserData, saved: SavedState | null, revision: num
         createRecord(getRecordKey(name, revision), SECTION_SCHEMAS[name], sections[name]),
       ),
     ],
-    headText: JSON.stringify(head),
-    saved: { manifest, sections, sealedEnd, openEnd } satisfies SavedState,
+    head,
+    saved: { log, sealedEnd, openEnd, sectionRevisions, sections } satisfies SavedState,
   };
 }

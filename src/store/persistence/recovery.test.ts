@@ -1,10 +1,13 @@
 import {
   answerProblem,
   createServices,
+  flushWrites,
+  launchStore,
   relaunchStore,
   silenceWarnings,
 } from '../../../test/support/app-store';
 import { catalog } from '@/content/catalog';
+import { countAttempts } from '@/rules/history';
 import { MemoryStorage } from '../../../test/support/memory-storage';
 import {
   createMixedHistory,
@@ -14,6 +17,7 @@ import {
 } from '../../../test/support/sample-data';
 import { startSession } from '../progress-thunks';
 import { selectUserData } from '../selectors';
+import { decodeSegment } from './session-codec';
 
 const data = createUserData({
   sessions: createMixedHistory(10_000),
@@ -42,6 +46,40 @@ test('without either head, everything but the latest attempt is recovered', asyn
     settings: data.settings,
     purchases: data.purchases,
     bookmarkedIds: data.bookmarkedIds,
+  });
+});
+
+describe('after 300 answers, which fill several open chunks', () => {
+  async function createAnsweredStorage() {
+    const { store, services } = await launchStore(data);
+    const problems = catalog.questions.slice(0, 300);
+    store.dispatch(startSession({ mode: 'practice', source: 'subject', problems }));
+    for (const problem of problems) {
+      answerProblem(store, problem);
+      await flushWrites();
+    }
+    return services.storage;
+  }
+
+  function countChunkAttempts(text) {
+    return countAttempts(JSON.parse(text).value.map(decodeSegment));
+  }
+
+  test('without either head, only the tail is lost', async () => {
+    const storage = await createAnsweredStorage();
+    const tailCount = countAttempts(JSON.parse(storage.values.get('shoatsu/head/1')).tail.map(decodeSegment));
+    storage.values.set('shoatsu/head/0', '{').set('shoatsu/head/1', '{');
+    const { loss } = await openRepository(storage).loadData();
+    expect(loss.keptAttemptCount).toBe(10_300 - tailCount);
+  });
+
+  test('a corrupt open chunk loses only its own attempts', async () => {
+    const storage = await createAnsweredStorage();
+    const key = 'shoatsu/3/open/1/10/1';
+    const lostAttemptCount = countChunkAttempts(storage.values.get(key));
+    storage.values.set(key, '{');
+    const { loss } = await openRepository(storage).loadData();
+    expect(loss).toMatchObject({ lostAttemptCount, keptAttemptCount: 10_300 - lostAttemptCount });
   });
 });
 

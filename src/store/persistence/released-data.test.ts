@@ -1,6 +1,8 @@
 import { getChoiceOrder } from '@/rules/choice-order';
 import frozenVersion1 from '../../../test/fixtures/storage-v1.json';
 import frozenVersion2 from '../../../test/fixtures/storage-v2.json';
+import frozenVersion3 from '../../../test/fixtures/storage-v3.json';
+import { silenceWarnings } from '../../../test/support/app-store';
 import { MemoryStorage } from '../../../test/support/memory-storage';
 import { openRepository } from '../../../test/support/sample-data';
 import { listVersion1Fields } from '../../../test/support/version-1';
@@ -48,19 +50,32 @@ describe('storage version 1', () => {
   test('leaves no value of version 1 after a save', async () => {
     expect(
       Object.values(await saveEntries(frozenVersion1.entries)).filter(
-        (text) => JSON.parse(text).version !== 2,
+        (text) => JSON.parse(text).version === 1,
       ),
     ).toEqual([]);
   });
 });
 
-test('storage version 2 opens whole', async () => {
-  expect(await loadEntries(frozenVersion2.entries)).toEqual({ data: frozenVersion2.expected, loss: null });
+test.each([
+  [2, frozenVersion2],
+  [3, frozenVersion3],
+])('storage version %d opens whole', async (_version, { entries, expected }) => {
+  expect(await loadEntries(entries)).toEqual({ data: expected, loss: null });
+});
+
+test.each([
+  [2, frozenVersion2, 12],
+  [3, frozenVersion3, 12],
+])('storage version %d keeps its chunks without a head', async (_version, { entries }, keptAttemptCount) => {
+  silenceWarnings();
+  const { loss } = await loadEntries({ ...entries, 'shoatsu/head/0': '{', 'shoatsu/head/1': '{' });
+  expect(loss).toMatchObject({ keptAttemptCount, lostSections: [] });
 });
 
 test.each([
   [1, frozenVersion1],
   [2, frozenVersion2],
+  [3, frozenVersion3],
 ])('storage version %d is unchanged by a save', async (_version, { entries }) => {
   expect(await loadEntries(await saveEntries(entries))).toEqual(await loadEntries(entries));
 });

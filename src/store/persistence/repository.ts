@@ -1,17 +1,10 @@
 import { createTaskQueue } from '@/rules/task-queue';
 import type { UserData } from '@/rules/user-data';
 import type { Services } from '@/services/services';
-import { LOG_START, takeSegments } from './attempt-log';
-import { HEAD_KEYS, readStoredData, type DataLoss, type Manifest } from './load-data';
-import { createRecord, planSave, splitSections, type SavedState } from './plan-save';
-import {
-  getRecordKey,
-  KEY_PREFIX,
-  listReferencedKeys,
-  SECTION_NAMES,
-  segmentsSchema,
-  type Sections,
-} from './version-2';
+import { getHeadKey, isChunkKey, listReferencedKeys, STORAGE_VERSION, type KnownHead } from './heads';
+import { readStoredData, type DataLoss } from './load-data';
+import { createChunk, createSavedState, planSave, type SavedState } from './plan-save';
+import { KEY_PREFIX } from './version-2';
 
 /** Android stores a value of over 2 MB but cannot read it back. */
 const MAX_VALUE_BYTES = 1_000_000;
@@ -25,10 +18,10 @@ function logCleanupFailure(error: unknown): void {
  * Changed records are written first, under new keys. The head commits them, alternating between two keys.
  */
 export class Repository {
-  private revision = 0;
+  private head: KnownHead | null = null;
+  /** The older head, which is read if `head` is corrupt. */
+  private spareHead: KnownHead | null = null;
   private saved: SavedState | null = null;
-  /** What the older head refers to. */
-  private spareManifest: Manifest | null = null;
   private corruptValues = new Map<string, string | null>();
   private version1Keys: string[] = [];
   /** True while a record may exist that neither head needs after the next save. */
@@ -41,37 +34,37 @@ export class Repository {
   async loadData(): Promise<{ data: UserData | null; loss: DataLoss | null }> {
     const stored = await readStoredData(this.services.storage);
     if (!stored) return { data: null, loss: null };
-    const { data, loss, manifest, corruptValues } = stored;
-    this.revision = stored.revision;
-    this.spareManifest = stored.spareManifest;
+    const { data, loss, records, corruptValues } = stored;
+    this.head = stored.head;
+    this.spareHead = stored.spareHead;
+    this.saved = records && createSavedState(data, records, [...corruptValues.keys()]);
     this.corruptValues = corruptValues;
     this.version1Keys = stored.version1Keys;
-    if (manifest) {
-      const sections: Partial<Sections> = splitSections(data);
-      for (const name of SECTION_NAMES)
-        if (corruptValues.has(getRecordKey(name, manifest.sections[name]))) delete sections[name];
-      const sealedEnd = takeSegments(data, LOG_START, stored.sealedAttemptCount).end;
-      const isOpenChunkCorrupt = corruptValues.has(getRecordKey('open', manifest.log.openRevision));
-      const openEnd = isOpenChunkCorrupt ? null : takeSegments(data, sealedEnd, stored.openAttemptCount).end;
-      this.saved = { manifest, sections, sealedEnd, openEnd };
-    }
     return { data, loss };
   }
 
   /** True if what was loaded still has to be migrated or repaired by a save. */
   needsSave(): boolean {
-    return !this.saved || this.corruptValues.size > 0 || this.version1Keys.length > 0;
+    return this.corruptValues.size > 0 || !this.doHeadsShareLog();
   }
 
   /** Saves after every earlier call has settled. */
   saveData(data: UserData): Promise<void> {
     return this.enqueueSave(async () => {
       await this.quarantineCorruptValues().catch(logCleanupFailure);
-      const previousLogId = this.saved?.manifest.log.id;
       await this.commitData(data);
-      if (this.saved?.manifest.log.id !== previousLogId || this.version1Keys.length > 0)
-        await this.discardReplacedData(data).catch(logCleanupFailure);
+      if (!this.doHeadsShareLog()) await this.replaceSpareHead(data).catch(logCleanupFailure);
     });
+  }
+
+  /** False while a head is missing, has an older version, or refers to a history that was reset or replaced. */
+  private doHeadsShareLog(): boolean {
+    const { head, spareHead } = this;
+    return (
+      head?.version === STORAGE_VERSION &&
+      spareHead?.version === STORAGE_VERSION &&
+      head.log.id === spareHead.log.id
+    );
   }
 
   /** Keeps a copy of each corrupt value, and clears the original so that its loss is reported only once. */
@@ -80,31 +73,29 @@ export class Repository {
     for (const [key, text] of this.corruptValues) {
       this.corruptValues.delete(key);
       if (text !== null) await storage.setItem(`shoatsu/unreadable/${createUuid()}`, text);
-      if (key.startsWith(`${KEY_PREFIX}sealed/`))
-        await storage.setItem(...createRecord(key, segmentsSchema, []));
-      if (key === HEAD_KEYS[this.revision % HEAD_KEYS.length]) await storage.removeItem(key);
+      if (isChunkKey(key)) await storage.setItem(...createChunk(key, []));
+      // With both heads corrupt, the save overwrites only one of them.
+      if (this.head && key === getHeadKey(this.head.revision)) await storage.removeItem(key);
     }
   }
 
-  /** Overwrites the older head too, so that neither refers to a replaced or migrated history, and frees that history. */
-  private async discardReplacedData(data: UserData): Promise<void> {
+  /** Commits `data` once more, which frees the records that only the older head refers to. */
+  private async replaceSpareHead(data: UserData): Promise<void> {
+    this.hasGarbage = true;
     await this.commitData(data);
-    for (const key of this.version1Keys) await this.services.storage.removeItem(key);
-    this.version1Keys = [];
   }
 
   private async commitData(data: UserData): Promise<void> {
-    const revision = this.revision + 1;
-    const { records, headText, saved } = planSave(data, this.saved, revision);
+    const { records, head, saved } = planSave(data, this.saved, (this.head?.revision ?? 0) + 1);
     try {
       for (const [key, text] of records) await this.writeValue(key, text);
-      await this.writeHead(HEAD_KEYS[revision % HEAD_KEYS.length], headText);
+      await this.writeHead(getHeadKey(head.revision), JSON.stringify(head));
     } catch (error) {
       await this.removeUnreferencedRecords().catch(logCleanupFailure);
       throw error;
     }
-    this.revision = revision;
-    this.spareManifest = this.saved?.manifest ?? null;
+    this.spareHead = this.head;
+    this.head = head;
     this.saved = saved;
     if (this.hasGarbage) await this.removeUnreferencedRecords().catch(logCleanupFailure);
     this.hasGarbage = records.length > 0;
@@ -127,10 +118,12 @@ export class Repository {
   }
 
   private async removeUnreferencedRecords(): Promise<void> {
-    const manifests = [this.saved?.manifest, this.spareManifest].flatMap((manifest) => manifest ?? []);
-    const referencedKeys = new Set(manifests.flatMap(listReferencedKeys));
-    for (const key of await this.services.storage.getAllKeys()) {
-      if (key.startsWith(KEY_PREFIX) && !referencedKeys.has(key)) await this.services.storage.removeItem(key);
+    const { storage } = this.services;
+    const heads = [this.head, this.spareHead].flatMap((head) => head ?? []);
+    const referencedKeys = new Set(heads.flatMap(listReferencedKeys));
+    for (const key of await storage.getAllKeys()) {
+      const isRecord = key.startsWith(KEY_PREFIX) || isChunkKey(key) || this.version1Keys.includes(key);
+      if (isRecord && !referencedKeys.has(key)) await storage.removeItem(key);
     }
   }
 }
