@@ -1,16 +1,15 @@
 import { openQuiz } from '@/components/ui/navigation';
-import { isPartlyDone, type SessionRequest } from '@/rules/session';
+import type { SessionRequest } from '@/rules/session';
 import { requestDeferred } from '@/store/device-slice';
 import { startSession } from '@/store/progress-thunks';
-import { selectActiveSession } from '@/store/selectors';
+import { selectHasPartlyDoneSession } from '@/store/selectors';
 import { useAppStore } from './use-store';
 
 /** Returns a function that starts a session, asking first if that would end a partly done one. */
 export function useStartSession() {
   const store = useAppStore();
   return (request: SessionRequest) => {
-    const activeSession = selectActiveSession(store.getState());
-    if (activeSession && isPartlyDone(activeSession)) return void store.dispatch(requestDeferred(request));
+    if (selectHasPartlyDoneSession(store.getState())) return void store.dispatch(requestDeferred(request));
     store.dispatch(startSession(request));
     openQuiz();
   };

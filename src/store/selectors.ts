@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { History } from '@/rules/history';
 import { getUnlockedScopes } from '@/rules/products';
+import { isPartlyDone } from '@/rules/session';
 import { isUpcoming, listActiveSubjects } from '@/rules/settings';
 import { EMPTY_DAY_RECORD } from '@/rules/statistics';
 import type { ReviewContext } from '@/rules/review-queue';
@@ -27,6 +28,10 @@ const selectBookmarkList = (state: RootState) => state.progress.bookmarkedIds;
 
 function selectUpcomingExamDay({ settings, device }: RootState) {
   return isUpcoming(settings.examDay, device.today) ? settings.examDay : null;
+}
+
+export function selectHasPartlyDoneSession({ progress: { activeSession } }: RootState): boolean {
+  return activeSession !== null && isPartlyDone(activeSession);
 }
 
 export function selectIsGoalMet(state: RootState): boolean {

@@ -43,9 +43,21 @@ test('the quiz reveals an explanation after the setup sheet', async () => {
   await renderApp('/subject/theory');
   await pressText('演習する');
   await pressText('開始');
-  if (Platform.OS === 'ios') await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   await pressText('わからない');
   expect(await screen.findByTestId('verdict')).toHaveTextContent('× 不正解');
+});
+
+test('the setup sheet is dismissed before the dialog that replaces a partly done session', async () => {
+  const activeSession = createActiveSession(catalog.questions.slice(0, 20), 'mock');
+  activeSession.drafts[catalog.questions[0].id] = { responses: [0], flagged: false, elapsedMs: 0 };
+  await renderApp('/subject/theory', { activeSession });
+  await pressText('演習する');
+  await pressText('開始');
+  if (Platform.OS === 'ios') {
+    expect(screen.queryByText('途中の学習を終了しますか')).toBeNull();
+    await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
+  }
+  expect(await screen.findByText('途中の学習を終了しますか')).toBeOnTheScreen();
 });
 
 test('system Back in a mock exam asks first', async () => {

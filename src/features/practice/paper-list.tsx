@@ -6,7 +6,6 @@ import { MenuCard, MenuRow } from '@/components/ui/menu-row';
 import { openResult, openStore } from '@/components/ui/navigation';
 import { IconLine } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { useSheetDismissal } from '@/components/ui/use-sheet-dismissal';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { MOCK_TEXT } from '@/constants/strings/mock';
 import { catalog, listProblems } from '@/content/catalog';
@@ -19,6 +18,7 @@ import { listElectiveIds, PAPER_FORMATS } from '@/rules/papers';
 import type { SubjectId } from '@/rules/subjects';
 import { selectReviewStates } from '@/store/selectors';
 import { selectPaperResults } from '@/store/study-selectors';
+import { useSessionSheet } from './use-session-sheet';
 
 const TEXT = MOCK_TEXT.paper;
 
@@ -27,19 +27,18 @@ function usePaperResults(paper: Paper) {
 }
 
 function PaperSheet({ paper, onClose }: { paper: Paper; onClose: () => void }) {
-  const startSession = useStartSession();
   const results = usePaperResults(paper);
-  const { sheetProps, dismissThen } = useSheetDismissal(onClose);
+  const { sheetProps, closeAndRun, requestSession } = useSessionSheet(onClose);
   const rules = TEXT.listRules(
     PAPER_FORMATS[paper.subjectId].minutes,
     listElectiveIds(paper.passageIds).length > 0,
   );
   const startPaper = () =>
-    startSession({ mode: 'paper', source: 'subject', problems: listProblems(paper.passageIds) });
+    requestSession({ mode: 'paper', source: 'subject', problems: listProblems(paper.passageIds) });
   return (
     <Sheet
       title={getPaperTitle(paper)}
-      footer={<Button label={COMMON_TEXT.start} onPress={() => dismissThen(startPaper)} />}
+      footer={<Button label={COMMON_TEXT.start} onPress={startPaper} />}
       {...sheetProps}
     >
       {rules.map((rule) => (
@@ -53,7 +52,7 @@ function PaperSheet({ paper, onClose }: { paper: Paper; onClose: () => void }) {
           title={COMMON_TEXT.formatDate(toDate(session.attempts[0].day))}
           value={COMMON_TEXT.formatPoints(score.earned)}
           hint={COMMON_TEXT.formatElapsed(session.elapsedMs)}
-          onPress={() => dismissThen(() => openResult(session.id))}
+          onPress={() => closeAndRun(() => openResult(session.id))}
         />
       ))}
     </Sheet>

@@ -10,16 +10,15 @@ import { openStore } from '@/components/ui/navigation';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchIndicator } from '@/components/ui/switch-indicator';
-import { useSheetDismissal } from '@/components/ui/use-sheet-dismissal';
 import { COMMON_TEXT } from '@/constants/strings/common';
 import { PRACTICE_TEXT } from '@/constants/strings/practice';
 import { useSettings } from '@/hooks/use-settings';
-import { useStartSession } from '@/hooks/use-start-session';
 import { useAppSelector } from '@/hooks/use-store';
 import { PROBLEM_KINDS, type ProblemKind } from '@/rules/content';
 import { drawPracticeSet, type PoolSource, type SessionSetup } from '@/rules/practice-pools';
 import { SUBJECT_IDS } from '@/rules/subjects';
 import { selectReviewContext } from '@/store/selectors';
+import { useSessionSheet } from './use-session-sheet';
 import { useSetupPool } from './use-setup-pool';
 
 const COUNTS: Record<ProblemKind, number[]> = {
@@ -56,11 +55,10 @@ function createSetup({
 }
 
 export function SetupSheet({ preset, onClose }: { preset: SetupPreset; onClose: () => void }) {
-  const startSession = useStartSession();
   const context = useAppSelector(selectReviewContext);
   const [{ paperless }, updateSettings] = useSettings();
   const [setup, setSetup] = useState(createSetup(preset));
-  const { sheetProps, dismissThen } = useSheetDismissal(onClose);
+  const { sheetProps, closeAndRun, requestSession } = useSessionSheet(onClose);
   const { pool, emptyCause, lockedScope } = useSetupPool(setup, paperless);
   const { kind, source } = setup;
   const kinds = KINDS_BY_SOURCE[source] ?? PROBLEM_KINDS;
@@ -68,7 +66,11 @@ export function SetupSheet({ preset, onClose }: { preset: SetupPreset; onClose: 
   const formatCount = (count: number) => COMMON_TEXT.formatProblemCount(kind, count);
 
   const startPractice = () =>
-    startSession({ mode: 'practice', source, problems: drawPracticeSet(pool, setup, context, Math.random) });
+    requestSession({
+      mode: 'practice',
+      source,
+      problems: drawPracticeSet(pool, setup, context, Math.random),
+    });
 
   const footer = (
     <>
@@ -90,14 +92,10 @@ export function SetupSheet({ preset, onClose }: { preset: SetupPreset; onClose: 
           label={COMMON_TEXT.viewStore}
           variant="tinted"
           compact
-          onPress={() => dismissThen(() => openStore(lockedScope))}
+          onPress={() => closeAndRun(() => openStore(lockedScope))}
         />
       )}
-      <Button
-        label={COMMON_TEXT.start}
-        disabled={pool.length === 0}
-        onPress={() => dismissThen(startPractice)}
-      />
+      <Button label={COMMON_TEXT.start} disabled={pool.length === 0} onPress={startPractice} />
     </>
   );
 
@@ -111,7 +109,7 @@ export function SetupSheet({ preset, onClose }: { preset: SetupPreset; onClose: 
         <LinkRow
           icon="list"
           label={PRACTICE_TEXT.mistakes.open}
-          onPress={() => dismissThen(() => router.navigate('/mistakes'))}
+          onPress={() => closeAndRun(() => router.navigate('/mistakes'))}
         />
       )}
       {preset.kind ? (
