@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { KnowledgeItem, Paper, Problem, Question } from './content';
 import type { ReviewState, ReviewStates } from './review';
 import { tallyScore, type Score } from './score';
-import type { Statistics } from './statistics';
+import { wereUnseenAt, type Statistics } from './statistics';
 import { mapSubjects, type SubjectId } from './subjects';
 import type { Session } from './user-data';
 
@@ -43,7 +43,7 @@ export function wasPaperUnseen(
   session: Session,
   firstAttempts: Statistics['firstAttempts'],
 ): boolean {
-  return paper.passageIds.every((id) => (firstAttempts.get(id)?.answeredAt ?? Infinity) >= session.startedAt);
+  return wereUnseenAt(firstAttempts, paper.passageIds, session.startedAt);
 }
 
 /** A question that is still wrong costs twice as much as one that was wrong before. */

@@ -9,7 +9,6 @@ import type { SubjectId } from './subjects';
 import type { ActiveSession, Attempt, Draft, Responses, Session, SessionMode } from './user-data';
 
 export interface SessionPolicy {
-  /** `deferred` keeps every answer as a draft until the whole session is graded. */
   feedback: 'immediate' | 'deferred';
   /** True for the time limit, points and electives of the real exam. */
   followsExamRules: boolean;
@@ -24,6 +23,11 @@ const SESSION_POLICIES: Record<SessionMode, SessionPolicy> = {
 
 export function getPolicy({ mode }: Pick<Session, 'mode'>): SessionPolicy {
   return SESSION_POLICIES[mode];
+}
+
+/** True for a mock exam or paper, whose answers stay drafts until the whole session is graded. */
+export function hasDeferredFeedback(session: Pick<Session, 'mode'>): boolean {
+  return getPolicy(session).feedback === 'deferred';
 }
 
 export function getTimeLimitMs(session: ActiveSession, subjectId: SubjectId): number | null {
@@ -133,7 +137,7 @@ export function listGradedIds(session: ActiveSession): string[] {
 }
 
 export function countAnswered(session: ActiveSession): number {
-  if (getPolicy(session).feedback === 'immediate') return session.attempts.length;
+  if (!hasDeferredFeedback(session)) return session.attempts.length;
   return listGradedIds(session).filter((id) => countResponses(session.drafts[id]?.responses) > 0).length;
 }
 
@@ -169,7 +173,7 @@ export function reconcileSession(
   const resolvedIds = session.plan.problemIds.map(resolveId);
   if (resolvedIds.every((id, index) => id === session.plan.problemIds[index])) return session;
   const problemIds = resolvedIds.filter((id) => id !== null);
-  const requiredCount = getPolicy(session).feedback === 'deferred' ? resolvedIds.length : 1;
+  const requiredCount = hasDeferredFeedback(session) ? resolvedIds.length : 1;
   if (problemIds.length < requiredCount) return null;
   const precedingCount = resolvedIds.slice(0, session.currentIndex).filter(Boolean).length;
   return {

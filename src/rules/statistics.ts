@@ -101,6 +101,15 @@ export function addAttempts(
   });
 }
 
+/** True if none of `problemIds` had been answered before `instant`. */
+export function wereUnseenAt(
+  firstAttempts: Statistics['firstAttempts'],
+  problemIds: string[],
+  instant: number,
+): boolean {
+  return problemIds.every((id) => (firstAttempts.get(id)?.answeredAt ?? Infinity) >= instant);
+}
+
 /** Returns each subject's score over the last 90 days. */
 export function getSubjectScores(dayRecords: DayRecords, today: Day): Record<SubjectId, Score> {
   const records = listDays(today - ACCURACY_WINDOW_DAYS + 1, ACCURACY_WINDOW_DAYS).flatMap(

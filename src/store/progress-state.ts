@@ -8,6 +8,7 @@ import {
   findAttempt,
   getDraft,
   getPolicy,
+  hasDeferredFeedback,
   listGradedIds,
   listSessionElectiveIds,
 } from '@/rules/session';
@@ -115,7 +116,7 @@ export function openProblem(state: ActiveState, currentIndex: number): ActiveSta
 export function submitDraft(state: ActiveState, problemId: string, now: number): ActiveState {
   const { activeSession: session } = state;
   const problem = findOpenProblem(state, problemId);
-  if (!problem || !session.drafts[problemId] || getPolicy(session).feedback === 'deferred') return state;
+  if (!problem || !session.drafts[problemId] || hasDeferredFeedback(session)) return state;
   const attempt = createAttempt(session, problem, now);
   const graded = appendAttempts(updateSession(state, { drafts: {} }), [attempt]);
   return problem.kind === 'term' && attempt.correct ? openProblem(graded, session.currentIndex + 1) : graded;
@@ -144,7 +145,7 @@ export function closeSession(state: ProgressState, now: number): ProgressState {
 /** Records a whole mock exam or paper in one state change, and therefore in one save. */
 export function gradeSession(state: ActiveState, now: number): ProgressState {
   const { activeSession: session } = state;
-  if (getPolicy(session).feedback !== 'deferred') return state;
+  if (!hasDeferredFeedback(session)) return state;
   const attempts = listProblems(listGradedIds(session)).map((problem) =>
     createAttempt(session, problem, now),
   );

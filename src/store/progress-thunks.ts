@@ -1,7 +1,7 @@
 import { catalog, findKnowledgeItem, findProblem, listTopicProblems } from '@/content/catalog';
 import { getSourceId } from '@/rules/content';
 import { isUsable, type Scope } from '@/rules/products';
-import { createSession, getPolicy, reconcileSession, type SessionRequest } from '@/rules/session';
+import { createSession, hasDeferredFeedback, reconcileSession, type SessionRequest } from '@/rules/session';
 import type { AppThunk } from './create-store';
 import { examDiscardReported, saveFailureChanged } from './device-slice';
 import {
@@ -46,7 +46,7 @@ export function reconcileActiveSession(): AppThunk {
     const session = selectActiveSession(getState());
     if (!session) return;
     const scopes = selectUnlockedScopes(getState());
-    const isExam = getPolicy(session).feedback === 'deferred';
+    const isExam = hasDeferredFeedback(session);
     const usedIds = new Set(session.plan.problemIds);
     const reconciled = reconcileSession(session, (id) => {
       const problem = findProblem(id);

@@ -39,6 +39,17 @@ export function selectIsGoalMet(state: RootState): boolean {
   return hasGradedPaper || attemptCounts.question >= state.settings.dailyGoal;
 }
 
+export const selectGoalProgress = createSelector(
+  [selectTodayRecord, selectSettings, selectIsGoalMet],
+  ({ attemptCounts: { question: answeredCount } }, { dailyGoal }, isGoalMet) => ({
+    answeredCount,
+    dailyGoal,
+    isGoalMet,
+    isMetByPaper: isGoalMet && answeredCount < dailyGoal,
+    fraction: isGoalMet ? 1 : answeredCount / dailyGoal,
+  }),
+);
+
 export const selectUserData = createSelector(
   [
     selectSessions,

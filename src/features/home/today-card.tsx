@@ -12,7 +12,7 @@ import { HOME_TEXT } from '@/constants/strings/home';
 import { useSettings } from '@/hooks/use-settings';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTodayPart } from '@/hooks/use-today-part';
-import { selectIsGoalMet, selectTodayRecord } from '@/store/selectors';
+import { selectGoalProgress } from '@/store/selectors';
 import { selectStreak } from '@/store/study-selectors';
 import { Countdown } from './countdown';
 
@@ -57,11 +57,9 @@ function PartButton({ kind }: { kind: 'term' | 'passage' }) {
 }
 
 export function TodayCard() {
-  const [{ dailyGoal, paperless }, updateSettings] = useSettings();
-  const answeredCount = useAppSelector(selectTodayRecord).attemptCounts.question;
-  const isGoalMet = useAppSelector(selectIsGoalMet);
+  const [{ paperless }, updateSettings] = useSettings();
+  const { answeredCount, dailyGoal, isGoalMet, isMetByPaper, fraction } = useAppSelector(selectGoalProgress);
   const { isAfterBreak } = useAppSelector(selectStreak);
-  const isMetByPaper = isGoalMet && answeredCount < dailyGoal;
   return (
     <GradientCard style={styles.card}>
       <Countdown />
@@ -81,7 +79,7 @@ export function TodayCard() {
               : `${answeredCount} / ${COMMON_TEXT.formatQuestionCount(dailyGoal)}`}
           </AppText>
         </Row>
-        <ProgressBar fraction={isGoalMet ? 1 : answeredCount / dailyGoal} color="onAction" />
+        <ProgressBar fraction={fraction} color="onAction" />
       </Column>
       <Column gap={8}>
         <QuestionsButton />

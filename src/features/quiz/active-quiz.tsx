@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { Problem } from '@/rules/content';
-import { findAttempt, getPolicy, isPartlyDone } from '@/rules/session';
+import { findAttempt, hasDeferredFeedback, isPartlyDone } from '@/rules/session';
 import type { ActiveSession, Responses } from '@/rules/user-data';
 import { answerSubmitted, draftChanged, sessionClosed, timerToggled } from '@/store/progress-slice';
 import { selectIsForeground } from '@/store/selectors';
@@ -36,7 +36,7 @@ export function ActiveQuiz({ session, problem }: { session: ActiveSession; probl
   const isForeground = useAppSelector(selectIsForeground);
   const [panel, setPanel] = useState<Panel | null>(null);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const isExam = getPolicy(session).feedback === 'deferred';
+  const isExam = hasDeferredFeedback(session);
   const attempt = findAttempt(session, problem.id);
 
   const closeSession = () => dispatch(sessionClosed());

@@ -8,7 +8,7 @@ import { COMMON_TEXT } from '@/constants/strings/common';
 import { QUIZ_TEXT } from '@/constants/strings/quiz';
 import { getSessionTitle } from '@/content/titles';
 import type { Problem } from '@/rules/content';
-import { countAnswered, getPolicy, getTimeLimitMs, listGradedIds } from '@/rules/session';
+import { countAnswered, hasDeferredFeedback, getTimeLimitMs, listGradedIds } from '@/rules/session';
 import type { ActiveSession } from '@/rules/user-data';
 import { BookmarkButton } from './bookmark-button';
 import { Timer } from './timer';
@@ -40,7 +40,7 @@ export function QuizHeader({
             {COMMON_TEXT.formatFraction(session.currentIndex + 1, session.plan.problemIds.length)}
           </AppText>
         </Column>
-        {getPolicy(session).feedback === 'deferred' ? (
+        {hasDeferredFeedback(session) ? (
           <Timer elapsedMs={session.elapsedMs} limitMs={getTimeLimitMs(session, problem.subjectId)} />
         ) : (
           problem.kind !== 'term' && <BookmarkButton problemId={problem.id} />

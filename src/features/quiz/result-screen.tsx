@@ -15,7 +15,7 @@ import { useProblemRows } from '@/hooks/use-entry-rows';
 import { useStartSession } from '@/hooks/use-start-session';
 import { useAppSelector } from '@/hooks/use-store';
 import { isUsable } from '@/rules/products';
-import { countResponses, getPolicy } from '@/rules/session';
+import { countResponses, getPolicy, hasDeferredFeedback } from '@/rules/session';
 import type { Session } from '@/rules/user-data';
 import { selectUnlockedScopes } from '@/store/selectors';
 import { MasteryOffer } from './mastery-offer';
@@ -79,7 +79,7 @@ export function ResultScreen() {
   const startSession = useStartSession();
   if (!session) return <NotFoundScreen />;
 
-  const isExam = getPolicy(session).feedback === 'deferred';
+  const isExam = hasDeferredFeedback(session);
   const retryProblems = answers
     .filter(({ score, problem }) => score.earned < score.total && isUsable(problem, scopes))
     .map(({ problem }) => problem);

@@ -13,13 +13,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useTodayPart } from '@/hooks/use-today-part';
 import type { ProblemKind } from '@/rules/content';
 import type { Session } from '@/rules/user-data';
-import {
-  selectIsGoalMet,
-  selectSessions,
-  selectSettings,
-  selectToday,
-  selectTodayRecord,
-} from '@/store/selectors';
+import { selectGoalProgress, selectSessions, selectToday } from '@/store/selectors';
 import { selectNextPartKind, selectStreak } from '@/store/study-selectors';
 
 const TEXT = QUIZ_TEXT.result;
@@ -45,9 +39,7 @@ function NextPartButton({ kind }: { kind: ProblemKind }) {
 export function TodayProgress({ session }: { session: Session }) {
   const today = useAppSelector(selectToday);
   const isLatest = useAppSelector(selectSessions).at(-1) === session;
-  const { dailyGoal } = useAppSelector(selectSettings);
-  const answeredCount = useAppSelector(selectTodayRecord).attemptCounts.question;
-  const isGoalMet = useAppSelector(selectIsGoalMet);
+  const { answeredCount, dailyGoal, isGoalMet, isMetByPaper, fraction } = useAppSelector(selectGoalProgress);
   const streak = useAppSelector(selectStreak);
   const nextKind = useAppSelector(selectNextPartKind);
   const todayAttempts = session.attempts.filter(({ day }) => day === today);
@@ -56,20 +48,16 @@ export function TodayProgress({ session }: { session: Session }) {
   const addedCount = todayAttempts.filter(
     ({ problemId }) => findProblem(problemId)?.kind === 'question',
   ).length;
-  const progressText =
-    isGoalMet && answeredCount < dailyGoal
-      ? HOME_TEXT.metByPaper
-      : TEXT.formatGoal(answeredCount, dailyGoal, addedCount);
+  const progressText = isMetByPaper
+    ? HOME_TEXT.metByPaper
+    : TEXT.formatGoal(answeredCount, dailyGoal, addedCount);
   return (
     <Card testID="today-progress" style={{ gap: 8 }}>
       <Row wrap spread>
         <AppText variant="label">{`${isGoalMet ? HOME_TEXT.goalMet : HOME_TEXT.dailyGoal}  ${progressText}`}</AppText>
         <Badge icon="flame" tone="power" label={`${streak.current}${HOME_TEXT.streakUnit}`} />
       </Row>
-      <ProgressBar
-        fraction={isGoalMet ? 1 : answeredCount / dailyGoal}
-        color={isGoalMet ? 'right' : 'accent'}
-      />
+      <ProgressBar fraction={fraction} color={isGoalMet ? 'right' : 'accent'} />
       {nextKind && <NextPartButton kind={nextKind} />}
     </Card>
   );

@@ -2,7 +2,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { openQuiz } from '@/components/ui/navigation';
 import { SHELL_TEXT } from '@/constants/strings/shell';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { getPolicy } from '@/rules/session';
+import { hasDeferredFeedback } from '@/rules/session';
 import { requestDeferred } from '@/store/device-slice';
 import { startSession } from '@/store/progress-thunks';
 
@@ -12,8 +12,7 @@ export function ReplaceSessionDialog() {
   const dispatch = useAppDispatch();
   const request = useAppSelector((state) => state.device.deferredRequest);
   const isExam = useAppSelector(
-    ({ progress: { activeSession } }) =>
-      activeSession !== null && getPolicy(activeSession).feedback === 'deferred',
+    ({ progress: { activeSession } }) => activeSession !== null && hasDeferredFeedback(activeSession),
   );
   if (!request) return null;
 
