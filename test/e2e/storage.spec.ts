@@ -121,3 +121,17 @@ test('a backup with the reminder on turns it on', async ({ app, page }) => {
   await app.pressControl('button', '置き換える');
   await expect(page.getByRole('switch')).toBeChecked();
 });
+
+test('a backup with the reminder off turns it off', async ({ app, page }) => {
+  await app.open('/settings', { settings: { reminderOn: true } });
+  await importData(app, { settings: { reminderOn: false } });
+  await app.pressControl('button', '置き換える');
+  await expect(app.getText('バックアップを読み込みました')).toBeVisible();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
+test('the import dialog names instants that seem to be in seconds', async ({ app }) => {
+  const knowledgeStates = { 'th-ohms-law': { mastery: 'mastered', updatedAt: 1_799_352_180 } };
+  await importData(app, { knowledgeStates });
+  await expect(app.getText(/ミリ秒ではなく秒/)).toBeVisible();
+});

@@ -74,11 +74,12 @@ export const SETTINGS_TEXT = {
     },
     formatSummary: (attemptCount: number, bookmarkCount: number, masteryCount: number) =>
       `解答 ${attemptCount}件・ブックマーク ${bookmarkCount}件・習得状況 ${masteryCount}件`,
-    formatComparison: (current: string, incoming: string, date: string, skippedNames: string[]) =>
-      `この端末の記録\n${current}\n\n${date}のバックアップ\n${incoming}\n\n設定も置き換わり、途中の学習は終了します。購入は変わりません。` +
-      (skippedNames.length > 0
-        ? `\n\n${skippedNames.join('、')}の設定は読み取れないため、今のままにします。`
-        : ''),
+    formatComparison: (current: string, incoming: string, date: string) =>
+      `この端末の記録\n${current}\n\n${date}のバックアップ\n${incoming}\n\n設定も置き換わり、途中の学習は終了します。購入は変わりません。`,
+    formatSkippedSettings: (names: string[]) =>
+      `${names.join('、')}の設定は読み取れないため、今のままにします。`,
+    implausibleInstant:
+      '1970年ごろの日時の記録があります。日時がミリ秒ではなく秒で書かれているか、端末の時計がずれていたようです。その日時のまま読み込みます。',
   },
   reset: {
     label: '学習記録をリセット',

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { omit } from 'es-toolkit/object';
 import { useState } from 'react';
 import { Card, Divider } from '@/components/ui/card';
 import { Dialog, type DialogProps } from '@/components/ui/dialog';
@@ -8,21 +9,15 @@ import { SETTINGS_TEXT } from '@/constants/strings/settings';
 import { useEnableReminder } from '@/hooks/use-enable-reminder';
 import { useServices } from '@/hooks/use-services';
 import { useAppStore } from '@/hooks/use-store';
-import { countAttempts } from '@/rules/history';
-import { appendSession } from '@/rules/session';
-import { EMPTY_PROGRESS, type Progress } from '@/rules/user-data';
+import { EMPTY_PROGRESS } from '@/rules/user-data';
 import { toastShown } from '@/store/device-slice';
 import { createBackupText, readBackup } from '@/store/persistence/backup';
 import type { ProgressReplacement } from '@/store/progress-slice';
 import { replaceProgress } from '@/store/progress-thunks';
 import { selectUserData } from '@/store/selectors';
+import { describeImport } from './describe-import';
 
 const { backup: BACKUP_TEXT, reset: RESET_TEXT } = SETTINGS_TEXT;
-
-function summarizeProgress({ sessions, bookmarkedIds, knowledgeStates }: Progress): string {
-  const masteryCount = Object.values(knowledgeStates).filter((state) => state?.mastery !== 'new').length;
-  return BACKUP_TEXT.formatSummary(countAttempts(sessions), bookmarkedIds.length, masteryCount);
-}
 
 export function DataSection() {
   const { dispatch, getState } = useAppStore();
@@ -75,30 +70,21 @@ export function DataSection() {
       });
       return;
     }
-    const {
-      progress,
-      settings: { reminderOn, ...settings },
-      skippedSettings,
-      exportedAt,
-    } = result.backup;
-    const data = selectUserData(getState());
+    const { progress, settings } = result.backup;
     const applyBackup = async () => {
-      const wasReplaced = await applyReplacement({ progress, settings }, BACKUP_TEXT.imported);
-      if (wasReplaced && reminderOn) await enableReminder();
+      // Turning the reminder on needs the notification permission, so that waits until the import has succeeded.
+      const storedSettings = settings.reminderOn ? omit(settings, ['reminderOn']) : settings;
+      const wasReplaced = await applyReplacement(
+        { progress, settings: storedSettings },
+        BACKUP_TEXT.imported,
+      );
+      if (wasReplaced && settings.reminderOn) await enableReminder();
     };
     setDialog({
       icon: 'download',
       tone: 'wrong',
       title: BACKUP_TEXT.confirmTitle,
-      message: BACKUP_TEXT.formatComparison(
-        summarizeProgress({
-          ...data,
-          sessions: appendSession(data.sessions, data.activeSession, Date.now()),
-        }),
-        summarizeProgress(progress),
-        COMMON_TEXT.formatDate(new Date(exportedAt)),
-        skippedSettings.map((name) => BACKUP_TEXT.settingNames[name]),
-      ),
+      message: describeImport(selectUserData(getState()), result.backup, Date.now()),
       confirmLabel: BACKUP_TEXT.confirm,
       onConfirm: applyBackup,
     });

@@ -18,7 +18,13 @@ describe.each([1, 2])('backup version %d', (version) => {
   const { exportedAt, settings, progress } = file;
   const sessions = version === 1 ? listVersion1Fields(progress.sessions) : frozenStorage.expected.sessions;
   const expected = {
-    backup: { exportedAt, settings, progress: { ...progress, sessions }, skippedSettings: [] },
+    backup: {
+      exportedAt,
+      settings,
+      progress: { ...progress, sessions },
+      skippedSettings: [],
+      hasImplausibleInstant: false,
+    },
   };
   const editFile = (changes) => JSON.stringify({ ...file, ...changes });
 
@@ -49,6 +55,12 @@ describe.each([1, 2])('backup version %d', (version) => {
     const { backup } = await readText(editFile({ settings: { ...settings, [name]: value } }));
     expect(backup).toMatchObject({ progress: { sessions }, skippedSettings: [name] });
     expect(backup.settings).toEqual({ ...settings, [name]: undefined });
+  });
+
+  test('with an instant in seconds keeps it and reports it', async () => {
+    const knowledgeStates = { 'th-ohms-law': { mastery: 'learning', updatedAt: 1_799_352_180 } };
+    const { backup } = await readText(editFile({ progress: { ...progress, knowledgeStates } }));
+    expect(backup).toMatchObject({ progress: { knowledgeStates }, hasImplausibleInstant: true });
   });
 
   test('ignores purchases that were added to the file', async () => {

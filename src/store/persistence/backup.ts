@@ -12,6 +12,8 @@ import * as version2 from './version-2';
 const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
 const BACKUP_FORMAT = 'shoatsu-backup';
 const BACKUP_VERSION = 2;
+/** March 1973. Any present-day time that is written in seconds reads as an earlier instant. */
+const EARLIEST_PLAUSIBLE_INSTANT = 1e11;
 
 /** The other settings belong to one install. */
 const PORTABLE_SETTINGS = [
@@ -34,6 +36,8 @@ export interface Backup {
   settings: Partial<Settings>;
   /** The settings whose value in the file is not valid. They keep their current value. */
   skippedSettings: (typeof PORTABLE_SETTINGS)[number][];
+  /** True if an instant seems to be in seconds. It is kept, because a device with a reset clock exports the same. */
+  hasImplausibleInstant: boolean;
 }
 
 export type BackupRejection = 'tooLarge' | 'notJson' | 'foreign' | 'newer' | 'corrupt';
@@ -68,6 +72,13 @@ function removeRepeatedSessions(sessions: Session[]): Session[] {
   return [...sessionsById.values()];
 }
 
+function listInstants({ sessions, knowledgeStates }: Progress): number[] {
+  return [
+    ...sessions.flatMap(({ startedAt, endedAt, attempts }) => [startedAt, endedAt, attempts[0].answeredAt]),
+    ...Object.values(knowledgeStates).flatMap((state) => state?.updatedAt ?? []),
+  ];
+}
+
 function parseBackup(json: unknown): Backup {
   const file = parseValue(knownBackupSchema, json);
   const sessions =
@@ -78,15 +89,17 @@ function parseBackup(json: unknown): Backup {
     PORTABLE_SETTINGS.filter((name) => name in file.settings),
     (name) => v.is(version2.SECTION_SCHEMAS.settings.entries[name], file.settings[name]),
   );
+  const progress = {
+    sessions: removeRepeatedSessions(sessions),
+    bookmarkedIds: uniq(file.progress.bookmarkedIds),
+    knowledgeStates: file.progress.knowledgeStates,
+  };
   return {
     exportedAt: file.exportedAt,
-    progress: {
-      sessions: removeRepeatedSessions(sessions),
-      bookmarkedIds: uniq(file.progress.bookmarkedIds),
-      knowledgeStates: file.progress.knowledgeStates,
-    },
+    progress,
     settings: Object.fromEntries(validSettings.map((name) => [name, file.settings[name]])),
     skippedSettings,
+    hasImplausibleInstant: listInstants(progress).some((instant) => instant < EARLIEST_PLAUSIBLE_INSTANT),
   };
 }
 
