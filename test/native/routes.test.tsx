@@ -3,7 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { Modal, Platform } from 'react-native';
 import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { catalog } from '@/content/catalog';
+import { COMMON_TEXT } from '@/constants/strings/common';
+import { catalog, findProblem } from '@/content/catalog';
 import { pressElement, pressText, renderApp } from '../support/native-app';
 import { createActiveSession, createHistory } from '../support/sample-data';
 
@@ -45,6 +46,13 @@ test('the quiz reveals an explanation after the setup sheet', async () => {
   await pressText('開始');
   await pressText('わからない');
   expect(await screen.findByTestId('verdict')).toHaveTextContent('× 不正解');
+});
+
+test('a question with formulas fits the width of a phone', async () => {
+  const activeSession = createActiveSession([findProblem('th-rc-transient.current-with-precharge')]);
+  await renderApp('/quiz', { activeSession });
+  expect(await screen.findAllByRole('math')).not.toHaveLength(0);
+  expect(screen.queryByText(COMMON_TEXT.scrollHint)).toBeNull();
 });
 
 test('the setup sheet is dismissed before the dialog that replaces a partly done session', async () => {
