@@ -82,20 +82,26 @@ function planChunks(data: UserData, base: SavedLog) {
   return { chunks, log: { ...log, openCount: log.openCount + 1 }, sealedEnd, openEnd: open.end };
 }
 
+/** Encodes at most a chunk's attempts, which is far more than a head takes, so that an import is not encoded twice. */
+function encodeTail(data: UserData, openEnd: LogPosition) {
+  const { segments, end } = takeSegments(data, openEnd, ATTEMPTS_PER_CHUNK);
+  return { tail: segments.map(encodeSegment), attemptCount: end.totalCount };
+}
+
 function planLog(data: UserData, saved: SavedLog | null, revision: number) {
   const base =
     saved && continuesFrom(data, saved.openEnd)
       ? saved
       : { log: { id: revision, sealedCount: 0, openCount: 0 }, sealedEnd: LOG_START, openEnd: LOG_START };
-  const { segments } = takeSegments(data, base.openEnd, ATTEMPTS_PER_CHUNK);
-  const fitsInHead = JSON.stringify(segments.map(encodeSegment)).length <= MAX_TAIL_LENGTH;
-  return fitsInHead ? { ...base, chunks: [] } : planChunks(data, base);
+  const unchunked = encodeTail(data, base.openEnd);
+  if (JSON.stringify(unchunked.tail).length <= MAX_TAIL_LENGTH) return { ...base, ...unchunked, chunks: [] };
+  const planned = planChunks(data, base);
+  return { ...planned, ...encodeTail(data, planned.openEnd) };
 }
 
 /** Validates and serializes what has changed since `saved`. Throws before anything is written if a value is invalid. */
 export function planSave(data: UserData, saved: SavedState | null, revision: number) {
-  const { chunks, log, sealedEnd, openEnd } = planLog(data, saved, revision);
-  const tail = takeSegments(data, openEnd, Infinity);
+  const { chunks, log, sealedEnd, openEnd, tail, attemptCount } = planLog(data, saved, revision);
   const sections = splitSections(data);
   const changedNames = SECTION_NAMES.filter((name) => sections[name] !== saved?.sections[name]);
   const sectionRevisions = {
@@ -107,8 +113,8 @@ export function planSave(data: UserData, saved: SavedState | null, revision: num
     revision,
     log,
     sections: sectionRevisions,
-    attemptCount: tail.end.totalCount,
-    tail: parseValue(segmentsSchema, tail.segments.map(encodeSegment)),
+    attemptCount,
+    tail: parseValue(segmentsSchema, tail),
     cursor: parseValue(cursorSchema, data.activeSession && encodeCursor(data.activeSession)),
   };
   return {
