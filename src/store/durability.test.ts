@@ -101,7 +101,7 @@ beforeAll(() => void silenceWarnings());
 describe.each([
   [1, frozenVersion1.entries],
   [2, frozenVersion2.entries],
-])('from storage version %d', (version, entries) => {
+])('from storage version %d', (_version, entries) => {
   const hasOldHead = (storage) => HEAD_KEYS.some((key) => storage.values.get(key) === entries[key]);
 
   test.each([...'abcdefghijkl'])(
@@ -117,35 +117,38 @@ describe.each([
     },
   );
 
-  test('a kill at any write leaves the last saved state or the new one', async () => {
-    const random = seedrandom(String(version));
-    const storage = new UnreliableStorage(entries, random, WRITE_FAILURE_RATE);
-    const services = createServices({ storage });
-    let savedData = await loadSnapshot(entries);
-    let store = await createAppStore(services);
+  test.each(['a', 'b'])(
+    'a kill at any write leaves the last saved state or the new one (seed %s)',
+    async (seed) => {
+      const random = seedrandom(seed);
+      const storage = new UnreliableStorage(entries, random, WRITE_FAILURE_RATE);
+      const services = createServices({ storage });
+      let savedData = await loadSnapshot(entries);
+      let store = await createAppStore(services);
 
-    async function verifySnapshots() {
-      await flushWrites();
-      const currentData = selectUserData(store.getState());
-      for (const snapshot of storage.snapshots.splice(0)) {
-        const loadedData = await loadSnapshot(snapshot);
-        if (isDeepStrictEqual(loadedData, currentData)) savedData = currentData;
-        else if (!isDeepStrictEqual(loadedData, savedData)) expect(loadedData).toStrictEqual(savedData);
+      async function verifySnapshots() {
+        await flushWrites();
+        const currentData = selectUserData(store.getState());
+        for (const snapshot of storage.snapshots.splice(0)) {
+          const loadedData = await loadSnapshot(snapshot);
+          if (isDeepStrictEqual(loadedData, currentData)) savedData = currentData;
+          else if (!isDeepStrictEqual(loadedData, savedData)) expect(loadedData).toStrictEqual(savedData);
+        }
+        expect(store.getState().device.hasSaveFailed || isDeepStrictEqual(savedData, currentData)).toBe(true);
       }
-      expect(store.getState().device.hasSaveFailed || isDeepStrictEqual(savedData, currentData)).toBe(true);
-    }
 
-    for (let step = 0; step < STEP_COUNT; step++) {
-      await runRandomStep(store, random);
-      await verifySnapshots();
-      if (random() >= RELAUNCH_RATE) continue;
+      for (let step = 0; step < STEP_COUNT; step++) {
+        await runRandomStep(store, random);
+        await verifySnapshots();
+        if (random() >= RELAUNCH_RATE) continue;
 
-      const { device, progress } = store.getState();
-      store = await createAppStore(services);
-      if (!device.hasSaveFailed)
-        expect(store.getState().progress.statistics).toStrictEqual(progress.statistics);
-      // A launch can change the data: it closes a session whose problems are locked.
-      await verifySnapshots();
-    }
-  });
+        const { device, progress } = store.getState();
+        store = await createAppStore(services);
+        if (!device.hasSaveFailed)
+          expect(store.getState().progress.statistics).toStrictEqual(progress.statistics);
+        // A launch can change the data: it closes a session whose problems are locked.
+        await verifySnapshots();
+      }
+    },
+  );
 });

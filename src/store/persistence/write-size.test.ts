@@ -11,6 +11,7 @@ import { MemoryStorage } from '../../../test/support/memory-storage';
 import { createMixedHistory, listPaperProblems } from '../../../test/support/sample-data';
 import { sessionGraded } from '../progress-slice';
 import { startSession } from '../progress-thunks';
+import { isChunkKey } from './heads';
 
 const MAX_ANSWER_BYTES = 4000;
 
@@ -51,7 +52,7 @@ function findLargestByteCount(answerWrites) {
 
 test.each([
   ['a session of 1,200 questions', 'practice', [catalog.questions]],
-  ['a drill of 1,200 terms', 'practice', [catalog.terms.slice(0, 1200)]],
+  ['a drill of every term', 'practice', [catalog.terms]],
   ['a session of every passage', 'practice', [catalog.passages]],
   ['1,200 sessions of one question', 'practice', catalog.questions.map((question) => [question])],
   ['60 mock exams', 'mock', Array(60).fill(catalog.questions.slice(0, 20))],
@@ -59,6 +60,18 @@ test.each([
 ])('an answer in %s writes at most 4 KB apart from a sealed chunk', async (_title, mode, sessions) => {
   const answerWrites = await recordAnswerWrites(await launchWithHistory(), mode, sessions);
   expect(findLargestByteCount(answerWrites)).toBeLessThanOrEqual(MAX_ANSWER_BYTES);
+});
+
+test.each([
+  ['questions', catalog.questions],
+  ['terms', catalog.terms],
+  ['passages', catalog.passages],
+])('at most one in 30 answers to %s writes a chunk', async (_title, problems) => {
+  const answerWrites = await recordAnswerWrites(await launchWithHistory(), 'practice', [
+    problems.slice(0, 300),
+  ]);
+  const chunkWrites = answerWrites.filter((writes) => writes.some(([key]) => isChunkKey(key)));
+  expect(chunkWrites.length).toBeLessThanOrEqual(10);
 });
 
 test('1,000 answers seal one chunk', async () => {
